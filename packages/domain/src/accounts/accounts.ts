@@ -1,0 +1,77 @@
+import * as z from 'zod';
+import { defineEndpoints } from '../common/endpoint';
+import { characterCount } from '../common/text';
+
+export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
+
+const NOT_AN_EMAIL = 'Enter an email address, such as name@example.com.';
+const PASSWORD_TOO_LONG = `A password can be at most ${PASSWORD_LENGTH.max} characters.`;
+
+export const emailAddress = z
+  .string(NOT_AN_EMAIL)
+  .trim()
+  .normalize('NFC')
+  .toLowerCase()
+  .max(254, { abort: true })
+  .regex(/^[^\s\p{C}@<>(),;:"[\]\\]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u);
+
+const typedPassword = z
+  .string('Enter your password.')
+  .max(PASSWORD_LENGTH.max * 20, { error: PASSWORD_TOO_LONG, abort: true })
+  .normalize('NFC');
+
+export const newPassword = typedPassword
+  .refine(
+    (password) => characterCount(password) >= PASSWORD_LENGTH.min,
+    `A password needs at least ${PASSWORD_LENGTH.min} characters.`,
+  )
+  .refine((password) => characterCount(password) <= PASSWORD_LENGTH.max, PASSWORD_TOO_LONG);
+
+/** `authUserId` tells the app whose cache and edit queue to open. */
+const signedIn = z.object({ token: z.string(), authUserId: z.string() });
+export type SignedIn = z.infer<typeof signedIn>;
+
+export const accountEndpoints = defineEndpoints({
+  signUp: {
+    method: 'POST',
+    path: '/auth/signup',
+    summary: 'Create an account with a password',
+    access: 'visitor',
+    body: z.object({ email: emailAddress, password: newPassword }),
+    answer: signedIn,
+    status: 201,
+  },
+  logIn: {
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in with a password',
+    access: 'visitor',
+    body: z.object({ email: emailAddress, password: typedPassword.min(1) }),
+    answer: signedIn,
+  },
+  sendMagicLink: {
+    method: 'POST',
+    path: '/auth/magic-link',
+    summary: 'Mail a sign-in link',
+    access: 'visitor',
+    body: z.object({ email: emailAddress }),
+    answer: z.object({ sendsMail: z.boolean() }),
+  },
+  redeemMagicLink: {
+    method: 'POST',
+    path: '/auth/magic-link/redeem',
+    summary: 'Sign in with the token of a mailed link',
+    access: 'visitor',
+    body: z.object({ token: z.string('This link is incomplete. Ask for a new one.').min(1).max(200) }),
+    answer: signedIn.extend({ passwordRevoked: z.boolean() }),
+  },
+  logOut: { method: 'POST', path: '/auth/logout', summary: 'End this session', access: 'account' },
+  setPassword: {
+    method: 'PUT',
+    path: '/auth/password',
+    summary: 'Set or change the password, and end the other sessions',
+    access: 'account',
+    body: z.object({ password: newPassword, currentPassword: typedPassword.optional() }),
+  },
+  deleteMe: { method: 'DELETE', path: '/me', summary: 'Delete the account and all its data', access: 'account' },
+});

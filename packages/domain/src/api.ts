@@ -1,0 +1,16 @@
+import { accountEndpoints } from './accounts/accounts';
+import { serverEndpoints } from './common/server-info';
+import { followEndpoints } from './followers/follows';
+import { notificationEndpoints } from './notifications/notification';
+import { meEndpoints } from './owners/me';
+import { petEndpoints } from './pets/pet';
+
+/** Every route of the API, by name. */
+export const api = {
+  ...accountEndpoints,
+  ...followEndpoints,
+  ...meEndpoints,
+  ...notificationEndpoints,
+  ...petEndpoints,
+  ...serverEndpoints,
+};

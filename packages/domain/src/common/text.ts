@@ -1,0 +1,67 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import * as z from 'zod';
+
+/** A joined emoji takes up to 15 UTF-16 units, so no honest text comes near this. */
+const MOST_UNITS_PER_CHARACTER = 20;
+const BLANK = /[\s\u200b\u2060\u2800\u3164]/;
+const LINE_BREAKS = /[\t\n\r\u2028\u2029]+/g;
+const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
+
+/** Counts what a reader sees: a joined emoji is one character. */
+export const characterCount: (text: string) => number = countGraphemes;
+
+/** Text as it is stored: in NFC, without the blank or invisible characters around it. */
+export function tidyText(typed: string): string {
+  let start = 0;
+  let end = typed.length;
+  while (start < end && BLANK.test(typed.charAt(start))) start++;
+  while (end > start && BLANK.test(typed.charAt(end - 1))) end--;
+  return typed.slice(start, end).replaceAll('\r\n', '\n').normalize('NFC');
+}
+
+const STROKED_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ħ: 'h', æ: 'ae', œ: 'oe', ς: 'σ' };
+
+/** The form in which two texts are compared: no letter case, accents, extra spaces or leading `@`. */
+export function foldText(typed: string): string {
+  return (
+    tidyText(typed)
+      .normalize('NFKD')
+      // The round trip through capitals turns ß into ss and ı into i.
+      .toLowerCase()
+      .toUpperCase()
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]/g, '')
+      .replace(/[øłđħæœς]/g, (letter) => STROKED_LETTERS[letter] ?? letter)
+      .replace(/[\u2018\u2019]/g, "'")
+      .replace(/\s+/g, ' ')
+      .replace(/^@ ?/, '')
+      .normalize('NFC')
+  );
+}
+
+interface TextRule {
+  label: string;
+  max: number;
+  required?: boolean;
+  multiline?: boolean;
+}
+
+/** Something that a member types. */
+export function typedText({ label, max, required = false, multiline = false }: TextRule): z.ZodString {
+  const tooLong = `${label} can be at most ${max.toLocaleString('en')} characters.`;
+  return z
+    .string({ error: ({ input }) => (input === undefined ? `${label} is required.` : `${label} must be text.`) })
+    .max(max * MOST_UNITS_PER_CHARACTER, { error: tooLong, abort: true })
+    .overwrite((typed) => tidyText(multiline ? typed : typed.replace(LINE_BREAKS, ' ')))
+    .refine((text) => !UNSTORABLE.test(text), `${label} has a control character that cannot be saved.`)
+    .refine((text) => !required || text !== '', `${label} is required.`)
+    .refine((text) => text.length <= max || characterCount(text) <= max, tooLong);
+}
+
+/** Typed text that may be left out, or cleared with null or a blank. */
+export function clearableText(rule: Omit<TextRule, 'required'>): z.ZodOptional<z.ZodNullable<z.ZodString>> {
+  return typedText(rule)
+    .nullable()
+    .overwrite((text) => text || null)
+    .optional();
+}

@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { defineEndpoints } from '../common/endpoint';
+import { recordId } from '../common/fields';
+import { pageOf, pageQuery } from '../common/paging';
+import { changeGroup } from '../followers/changes';
+import { reportState } from '../lost/report';
+import { signedPicture } from '../media/picture';
+import { badgeName, ownerSummary } from '../owners/owner';
+import { notificationKind } from './kinds';
+
+export const ownerNotification = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  kind: notificationKind,
+  /** The pet, report, sighting, family link or voucher that the kind is about; for a badge, its owner. */
+  refId: z.string(),
+  read: z.boolean(),
+  createdAt: z.string(),
+  text: z.string(),
+  pet: z.object({ id: z.string(), name: z.string(), cover: signedPicture.nullable() }).nullable(),
+  /** Who vouched, saw the pet or asked for the link. */
+  actor: ownerSummary.nullable(),
+  changes: z.array(changeGroup),
+  report: z.object({ id: z.string(), state: reportState }).nullable(),
+  badge: badgeName.nullable(),
+});
+export type OwnerNotification = z.infer<typeof ownerNotification>;
+
+const unread = z.object({ unreadCount: z.number() });
+
+export const notificationEndpoints = defineEndpoints({
+  listNotifications: {
+    method: 'GET',
+    path: '/notifications',
+    summary: 'Your notifications',
+    query: pageQuery,
+    answer: pageOf(ownerNotification).extend(unread.shape),
+  },
+  markNotificationsRead: {
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark some notifications read, or all of them',
+    body: z.object({ ids: z.array(recordId).max(500).optional() }),
+    answer: unread,
+  },
+});

@@ -1,0 +1,86 @@
+import * as z from 'zod';
+import { defineEndpoints } from '../common/endpoint';
+import { geoPoint, latitude, longitude } from '../common/fields';
+import { typedText } from '../common/text';
+import { notificationKind } from '../notifications/kinds';
+import { ownerSummary } from './owner';
+
+export const OWNER_LIMITS = { displayName: 50, bio: 500 } as const;
+export const ALERT_RADIUS_KM = { min: 1, max: 50 } as const;
+
+export const ownerHandle = z
+  .string('A handle is 3 to 20 characters: letters a–z, digits or _.')
+  .trim()
+  .toLowerCase()
+  .overwrite((typed) => typed.replace(/^@/, ''))
+  .regex(/^[a-z0-9_]{3,20}$/);
+
+/** The owner's own record. Other members never receive this shape. */
+export const privateOwner = ownerSummary.extend({
+  authUserId: z.string(),
+  email: z.string(),
+  hasPassword: z.boolean(),
+  bio: z.string(),
+  homeLat: z.number().nullable(),
+  homeLng: z.number().nullable(),
+  alertRadiusKm: z.number(),
+  sharesLocation: z.boolean(),
+  pushToken: z.string().nullable(),
+  notificationSwitches: z.record(notificationKind, z.boolean().default(true)),
+  petCount: z.number(),
+  vouchCount: z.number(),
+  createdAt: z.string(),
+});
+export type PrivateOwner = z.infer<typeof privateOwner>;
+
+const setupFields = z.object({
+  handle: ownerHandle,
+  displayName: typedText({ label: 'Display name', max: OWNER_LIMITS.displayName, required: true }),
+  bio: typedText({ label: 'Bio', max: OWNER_LIMITS.bio, multiline: true }).optional(),
+  homeLat: latitude.nullish(),
+  homeLng: longitude.nullish(),
+});
+
+const wholeHomeArea = z.refine<{ homeLat?: number | null; homeLng?: number | null }>(
+  ({ homeLat, homeLng }) => typeof homeLat === typeof homeLng,
+  { path: ['homeLat'], error: 'A home area needs both a latitude and a longitude.' },
+);
+
+export const ownerSetup = setupFields.check(wholeHomeArea);
+export type OwnerSetup = z.infer<typeof ownerSetup>;
+
+export const ownerPatch = setupFields
+  .extend({
+    alertRadiusKm: z
+      .int(`The alert radius is a whole number from ${ALERT_RADIUS_KM.min} to ${ALERT_RADIUS_KM.max} km.`)
+      .min(ALERT_RADIUS_KM.min)
+      .max(ALERT_RADIUS_KM.max),
+    sharesLocation: z.boolean(),
+    pushToken: typedText({ label: 'Push token', max: 500 }).nullable(),
+    notificationSwitches: z.partialRecord(notificationKind, z.boolean()),
+  })
+  .partial()
+  .check(wholeHomeArea);
+export type OwnerPatch = z.infer<typeof ownerPatch>;
+
+export const meEndpoints = defineEndpoints({
+  setUpMe: {
+    method: 'POST',
+    path: '/me',
+    summary: 'Owner Setup',
+    access: 'account',
+    body: ownerSetup,
+    answer: privateOwner,
+    status: 201,
+  },
+  getMe: { method: 'GET', path: '/me', summary: 'Your own record', answer: privateOwner },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change your profile or settings',
+    body: ownerPatch,
+    answer: privateOwner,
+  },
+  shareLocation: { method: 'PUT', path: '/me/location', summary: 'Save your last location', body: geoPoint },
+  eraseLocation: { method: 'DELETE', path: '/me/location', summary: 'Erase your last location and stop sharing it' },
+});

@@ -1,0 +1,37 @@
+import { characterCount } from '../common/text';
+
+export interface CompletenessFacts {
+  name: string;
+  speciesName: string;
+  coverMediaId: string | null;
+  bio: string;
+  traits: readonly string[];
+  habits: readonly string[];
+  tricks: readonly string[];
+  achievementCount: number;
+  healthEntryCount: number;
+}
+
+interface CompletenessPart {
+  points: number;
+  needs: number;
+  has: (pet: CompletenessFacts) => number;
+}
+
+export const COMPLETENESS_PARTS = {
+  basics: { points: 15, needs: 2, has: (pet) => Number(pet.name !== '') + Number(pet.speciesName !== '') },
+  cover: { points: 15, needs: 1, has: (pet) => Number(pet.coverMediaId !== null) },
+  bio: { points: 15, needs: 20, has: (pet) => characterCount(pet.bio) },
+  traits: { points: 15, needs: 3, has: (pet) => pet.traits.length },
+  habits: { points: 10, needs: 1, has: (pet) => pet.habits.length },
+  tricks: { points: 10, needs: 1, has: (pet) => pet.tricks.length },
+  achievements: { points: 10, needs: 1, has: (pet) => pet.achievementCount },
+  health: { points: 10, needs: 1, has: (pet) => pet.healthEntryCount },
+} satisfies Record<string, CompletenessPart>;
+
+export function completenessOf(pet: CompletenessFacts): number {
+  return Object.values(COMPLETENESS_PARTS).reduce(
+    (percent, { points, needs, has }) => (has(pet) >= needs ? percent + points : percent),
+    0,
+  );
+}

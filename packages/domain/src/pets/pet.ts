@@ -1,0 +1,65 @@
+import * as z from 'zod';
+import { defineEndpoints } from '../common/endpoint';
+import { byId } from '../common/fields';
+import { pageOf, pageQuery } from '../common/paging';
+import { lostReport } from '../lost/report';
+import { signedPicture } from '../media/picture';
+import { ownerSummary } from '../owners/owner';
+import { newPet, petPatch, petSex } from './pet-input';
+
+/** A pet on a tile, a card or a row. */
+export const petSummary = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  ownerHandle: z.string(),
+  name: z.string(),
+  speciesName: z.string(),
+  breed: z.string().nullable(),
+  status: z.enum(['normal', 'lost']),
+  completeness: z.number(),
+  followerCount: z.number(),
+  updatedAt: z.string(),
+  cover: signedPicture.nullable(),
+});
+export type PetSummary = z.infer<typeof petSummary>;
+
+export const petProfile = petSummary.extend({
+  speciesKey: z.number().nullable(),
+  sex: petSex,
+  birthDate: z.string().nullable(),
+  bio: z.string(),
+  traits: z.array(z.string()),
+  habits: z.array(z.string()),
+  tricks: z.array(z.string()),
+  coverMediaId: z.string().nullable(),
+  owner: ownerSummary,
+  activeReport: lostReport.nullable(),
+  following: z.boolean(),
+  muted: z.boolean(),
+  /** What completeness needs beyond the public fields. Null for everyone but the owner. */
+  ownerOnly: z
+    .object({ photoCount: z.number(), achievementCount: z.number(), healthEntryCount: z.number() })
+    .nullable(),
+});
+export type PetProfile = z.infer<typeof petProfile>;
+
+export const petEndpoints = defineEndpoints({
+  listRecentPets: {
+    method: 'GET',
+    path: '/pets',
+    summary: 'Recently updated pets',
+    query: pageQuery,
+    answer: pageOf(petSummary),
+  },
+  createPet: { method: 'POST', path: '/pets', summary: 'Add a pet', body: newPet, answer: petProfile, status: 201 },
+  getPet: { method: 'GET', path: '/pets/:id', summary: "A pet's profile", params: byId, answer: petProfile },
+  updatePet: {
+    method: 'PATCH',
+    path: '/pets/:id',
+    summary: "Change a pet's profile",
+    params: byId,
+    body: petPatch,
+    answer: petProfile,
+  },
+  deletePet: { method: 'DELETE', path: '/pets/:id', summary: 'Delete a pet and all its parts', params: byId },
+});
