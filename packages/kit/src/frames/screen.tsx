@@ -1,0 +1,21 @@
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, View } from 'react-native';
+import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
+import { useRefreshControl } from './use-refresh-control';
+
+interface ScreenProps extends ScreenFrameProps {
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** A heading, a caption, then a scrolling stack of cards or fields. */
+export function Screen({ onRefresh, scrollRef, children, ...frame }: ScreenProps): ReactElement {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScreenFrame {...frame}>
+      <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
+        <View className="gap-4 px-gutter pb-8 pt-1">{children}</View>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}

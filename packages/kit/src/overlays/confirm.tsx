@@ -1,0 +1,23 @@
+import { Alert } from 'react-native';
+import type { Question } from './question';
+
+/** Resolves to whether the member agreed. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive } = question;
+  return new Promise((answer) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: 'cancel', onPress: () => answer(false) },
+        { text: confirmLabel, style: destructive ? 'destructive' : 'default', onPress: () => answer(true) },
+      ],
+      { cancelable: true, onDismiss: () => answer(false) },
+    );
+  });
+}
+
+/** Phones draw the question themselves, so only the web has something to mount. */
+export function ConfirmHost(): null {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { formatISO } from 'date-fns/formatISO';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { toDateValue, type DateFieldProps } from './date-value';
+import { Field, inputBox } from './field';
+
+const INPUTS = {
+  date: { type: 'date', length: 'YYYY-MM-DD'.length },
+  datetime: { type: 'datetime-local', length: 'YYYY-MM-DDThh:mm'.length },
+};
+
+export function DateField({
+  mode = 'date',
+  value,
+  onChange,
+  latest,
+  optional,
+  ...field
+}: DateFieldProps): ReactElement {
+  const { type, length } = INPUTS[mode];
+  const local = (date: Date): string => formatISO(date).slice(0, length);
+  const fromInput = (typed: string): string => (mode === 'date' ? typed : toDateValue(new Date(typed), mode));
+  return (
+    <Field {...field}>
+      <View className={inputBox(field.error)}>
+        <input
+          type={type}
+          aria-label={field.label}
+          aria-invalid={Boolean(field.error)}
+          required={!optional}
+          // Without a limit, browsers take six-digit years.
+          max={local(latest ?? new Date(9999, 0))}
+          value={value && mode === 'datetime' ? local(new Date(value)) : (value ?? '')}
+          onChange={({ target }) => onChange(target.value ? fromInput(target.value) : null)}
+          className="min-w-0 flex-1 self-stretch rounded-control bg-transparent px-3 text-prose text-bright"
+        />
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,45 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Animated, Easing, View } from 'react-native';
+import { palette, type Accent } from '../tokens';
+import { useReducedMotion } from '../use-reduced-motion';
+
+interface ProgressBarProps {
+  /** From 0 to 100. */
+  percent: number;
+  /** What a screen reader calls the bar. */
+  label: string;
+  tone?: Accent;
+  height?: number;
+}
+
+export function ProgressBar({ percent, label, tone = 'action', height = 10 }: ProgressBarProps): ReactElement {
+  const [shown] = useState(() => new Animated.Value(percent));
+  const duration = useReducedMotion() ? 0 : 450;
+
+  useEffect(() => {
+    const glide = Animated.timing(shown, {
+      toValue: percent,
+      duration,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: false,
+    });
+    glide.start();
+    return glide.stop;
+  }, [shown, percent, duration]);
+
+  const width = shown.interpolate({ inputRange: [0, 100], outputRange: ['0%', '100%'], extrapolate: 'clamp' });
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(percent)}
+      className="overflow-hidden rounded-full border border-outline bg-page"
+      style={{ height }}
+    >
+      <Animated.View style={{ width, height: '100%', borderRadius: height, backgroundColor: palette[tone] }} />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { clsx } from 'clsx';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { palette } from '../tokens';
+import { Field, inputBox, type FieldProps } from './field';
+import { Icon, type IconName } from './icon';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className'> {
+  icon?: IconName;
+  /** A control at the end of the box, such as a clear button. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, hideLabel, hint, error, counter, icon, trailing, onFocus, onBlur, ...input } = props;
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field {...{ label, hideLabel, hint, error, counter }}>
+      <View className={clsx(inputBox(error, focused), icon && 'pl-3')}>
+        {icon && <Icon name={icon} tone="quiet" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance="dark"
+          placeholderTextColor={palette.quiet}
+          selectionColor={palette.action}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={clsx(
+            'min-w-0 flex-1 self-stretch rounded-control px-3 py-2.5 text-[16px] text-bright web:outline-none',
+            input.multiline && 'min-h-28',
+          )}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,8 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+export const useReducedMotion = create<boolean>(() => false);
+
+const remember = (reduced: boolean): void => useReducedMotion.setState(reduced, true);
+void AccessibilityInfo.isReduceMotionEnabled().then(remember);
+AccessibilityInfo.addEventListener('reduceMotionChanged', remember);
