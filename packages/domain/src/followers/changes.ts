@@ -22,3 +22,13 @@ export const changeGroup = z.object({
   pictures: z.array(signedPicture),
 });
 export type ChangeGroup = z.infer<typeof changeGroup>;
+
+/** One thing that a save changed. Naming its item lets the change vanish when the item does. */
+export interface PetChange {
+  kind: ChangeKind;
+  /** The trick, habit or trait key. */
+  label?: string;
+  mediaId?: string;
+  achievementId?: string;
+  healthEntryId?: string;
+}

@@ -4,8 +4,8 @@ import { recordId } from '../common/fields';
 import { pageOf, pageQuery } from '../common/paging';
 import { changeGroup } from '../followers/changes';
 import { reportState } from '../lost/report';
-import { signedPicture } from '../media/picture';
 import { badgeName, ownerSummary } from '../owners/owner';
+import { petSummary } from '../pets/pet';
 import { notificationKind } from './kinds';
 
 export const ownerNotification = z.object({
@@ -17,7 +17,7 @@ export const ownerNotification = z.object({
   read: z.boolean(),
   createdAt: z.string(),
   text: z.string(),
-  pet: z.object({ id: z.string(), name: z.string(), cover: signedPicture.nullable() }).nullable(),
+  pet: petSummary.pick({ id: true, name: true, status: true, cover: true }).nullable(),
   /** Who vouched, saw the pet or asked for the link. */
   actor: ownerSummary.nullable(),
   changes: z.array(changeGroup),

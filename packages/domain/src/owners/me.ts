@@ -82,5 +82,5 @@ export const meEndpoints = defineEndpoints({
     answer: privateOwner,
   },
   shareLocation: { method: 'PUT', path: '/me/location', summary: 'Save your last location', body: geoPoint },
-  eraseLocation: { method: 'DELETE', path: '/me/location', summary: 'Erase your last location and stop sharing it' },
+  eraseLocation: { method: 'DELETE', path: '/me/location', summary: 'Erase your last location' },
 });
