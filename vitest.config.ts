@@ -8,6 +8,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['server/**/*.test.ts'],
+          globalSetup: 'scripts/build-server.ts',
           testTimeout: 120_000,
           hookTimeout: 120_000,
         },

@@ -1,0 +1,32 @@
+import type { ProblemDetails } from '@pet-social/domain';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type * as z from 'zod';
+import { Refusal } from './refusal';
+
+/** Checks and tidies one part of a request. */
+export function checked<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const errors: Record<string, string> = {};
+  for (const { path, message } of result.error.issues) errors[String(path[0] ?? 'body')] ??= message;
+  throw new Refusal(400, 'invalid', Object.values(errors).join(' '), { errors });
+}
+
+function asRefusal(error: FastifyError | Refusal): Refusal {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return new Refusal(413, 'too_large', 'That request is too large.');
+  if (statusCode < 500) return new Refusal(statusCode, 'invalid', error.message);
+  return new Refusal(500, 'server_error', 'Something went wrong on the server. Try again in a moment.');
+}
+
+export function sendProblem(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message, extras } = asRefusal(error);
+  if (status >= 500) request.log.error({ err: error }, 'A request failed');
+  if (status === 401) reply.header('www-authenticate', 'Bearer');
+  if (extras.retryAfterSeconds !== undefined) reply.header('retry-after', extras.retryAfterSeconds);
+  const title = STATUS_CODES[status] ?? 'Error';
+  const problem: ProblemDetails = { type: 'about:blank', title, status, code, detail: message, errors: extras.errors };
+  reply.code(status).type('application/problem+json').send(problem);
+}

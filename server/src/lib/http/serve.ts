@@ -1,0 +1,77 @@
+import type { CheckedInput, Endpoint, EndpointAnswer } from '@pet-social/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FindSession, Session } from '../../accounts/sessions';
+import type { Job } from '../jobs';
+import type { Services } from '../services';
+import type { Viewer } from '../visibility';
+import { checked } from './problems';
+import { Refusal } from './refusal';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    session: Session | null;
+  }
+}
+
+type Caller<E extends Endpoint> = E extends { access: 'visitor' }
+  ? unknown
+  : E extends { access: 'account' }
+    ? { session: Session }
+    : { session: Session; viewer: Viewer };
+
+type Call<E extends Endpoint> = CheckedInput<E> & Caller<E> & { request: FastifyRequest; reply: FastifyReply };
+
+export type Serve = <E extends Endpoint>(endpoint: E, handler: (call: Call<E>) => Promise<EndpointAnswer<E>>) => void;
+
+export interface RouteContext {
+  serve: Serve;
+  services: Services;
+  app: FastifyInstance;
+  findSession: FindSession;
+  /** The address of this server in links. */
+  publicUrl(): string;
+}
+
+/** One part of the product. */
+export interface Area {
+  routes?(context: RouteContext): void;
+  jobs?: Job[];
+}
+
+/** Binds handlers to endpoints: the caller and the request are checked first, and the answer is shaped last. */
+export function createServe(app: FastifyInstance, { clock }: Services, findSession: FindSession): Serve {
+  app.decorateRequest('session', null);
+
+  async function requireSession(request: FastifyRequest, { access }: Endpoint): Promise<void> {
+    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const session = token && (await findSession(token));
+    if (!session) throw new Refusal(401, 'unauthenticated', 'Sign in to continue.');
+    if (!access && !session.ownerId) throw new Refusal(403, 'setup_required', 'Finish setting up your profile first.');
+    request.session = session;
+  }
+
+  return (endpoint, handler) =>
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      // Before the body is read, so that a visitor cannot make the server take an upload.
+      onRequest: endpoint.access === 'visitor' ? [] : (request) => requireSession(request, endpoint),
+      async handler(request, reply) {
+        const { session } = request;
+        const answer = await handler({
+          request,
+          reply,
+          session,
+          viewer: { id: session?.ownerId, now: clock() },
+          params: endpoint.params && checked(endpoint.params, request.params),
+          query: endpoint.query && checked(endpoint.query, request.query),
+          body: endpoint.body && checked(endpoint.body, request.body ?? {}),
+        } as unknown as Call<typeof endpoint>);
+        // A handler that streams a file has answered by itself.
+        if (reply.raw.headersSent) return reply;
+        reply.header('cache-control', 'no-store');
+        if (!endpoint.answer) return reply.code(204).send();
+        return reply.code(endpoint.status ?? 200).send(endpoint.answer.parse(answer));
+      },
+    });
+}

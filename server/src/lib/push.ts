@@ -1,0 +1,27 @@
+import type { Db } from './database/db';
+import { inEventSizedGroups, type EventBus } from './events';
+
+export interface Push {
+  ownerId: string;
+  notificationId: string;
+  token: string | null;
+}
+
+export interface PushChannel {
+  /** Called in the transaction that stores the notifications, so that each is pushed exactly when it is stored. */
+  send(tx: Db, pushes: Push[]): Promise<void>;
+}
+
+/** With no vendor, a push reaches the member's open sockets as `notification.created`. */
+export function localPushChannel(events: EventBus): PushChannel {
+  return {
+    send: (tx, pushes) =>
+      events.publish(
+        tx,
+        inEventSizedGroups(pushes).map((group) => ({
+          type: 'push',
+          pushes: group.map(({ ownerId, notificationId }) => [ownerId, notificationId]),
+        })),
+      ),
+  };
+}

@@ -1,0 +1,61 @@
+import type { Logger } from 'pino';
+import type { Db } from './database/db';
+import { openDatabase } from './database/open';
+import { inProcessEventBus, postgresEventBus, type EventBus } from './events';
+import { openJobQueue, type Job, type JobQueue } from './jobs';
+import { localPushChannel, type PushChannel } from './push';
+import { noRateLimits, sharedRateLimiter, type RateLimiter } from './rate-limits';
+import type { Settings } from './settings';
+
+export type Clock = () => Date;
+
+/** All that routes and jobs need from outside. It is passed in, never global. */
+export interface Services {
+  settings: Settings;
+  log: Logger;
+  clock: Clock;
+  db: Db;
+  jobs: JobQueue;
+  events: EventBus;
+  push: PushChannel;
+  rateLimiter: RateLimiter;
+}
+
+export interface OpenServices extends Services {
+  close(): Promise<void>;
+}
+
+export async function openServices(
+  settings: Settings,
+  log: Logger,
+  clock: Clock,
+  jobList: Job[],
+): Promise<OpenServices> {
+  const database = await openDatabase(settings, log);
+  const { db } = database;
+  const jobs = await openJobQueue(db, jobList, log);
+  const events = settings.DATABASE_URL ? await postgresEventBus(settings.DATABASE_URL, log) : inProcessEventBus();
+  return {
+    settings,
+    log,
+    clock,
+    db,
+    jobs,
+    events,
+    push: localPushChannel(events),
+    rateLimiter: settings.RATE_LIMITS ? sharedRateLimiter(db) : noRateLimits,
+    async close() {
+      await jobs.stop();
+      await events.close();
+      await database.close();
+    },
+  };
+}
+
+/** Runs `work` with services whose `db` is one transaction, or the one that is already open. */
+export function inTransaction<Result>(
+  services: Services,
+  work: (services: Services) => Promise<Result>,
+): Promise<Result> {
+  return services.db.transaction((db) => work({ ...services, db }));
+}

@@ -1,0 +1,39 @@
+import { resolve } from 'node:path';
+import * as z from 'zod';
+import { StartupError } from './startup-error';
+
+const environment = z.object({
+  PORT: z.coerce.number('must be a port number, from 0 to 65535').int().min(0).max(65_535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http or https address' })
+    .transform((address) => address.replace(/\/+$/, ''))
+    .optional(),
+  DATA_DIR: z
+    .string()
+    .default('./data')
+    .transform((folder) => resolve(folder)),
+  IN_MEMORY: z.stringbool('must be 1 or 0').default(false),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  RATE_LIMITS: z.stringbool('must be on or off').default(true),
+  OPERATOR_CONTACT: z.string().optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+const consistentEnvironment = environment.refine((settings) => !(settings.IN_MEMORY && settings.DATABASE_URL), {
+  path: ['IN_MEMORY'],
+  error: 'cannot be combined with DATABASE_URL',
+});
+
+export type Settings = z.infer<typeof environment>;
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const { data, error } = consistentEnvironment.safeParse(given);
+  if (error)
+    throw new StartupError(error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('\n'));
+  return data;
+}

@@ -1,0 +1,32 @@
+import sql, { raw, type Sql } from 'sql-template-tag';
+
+/** The member on whose behalf something is read or written, and when. */
+export interface Viewer {
+  id: string;
+  now: Date;
+}
+
+/** A viewer, or a column that names one for each row. */
+export interface Audience {
+  id: string | Sql;
+  now: Date;
+}
+
+/** Whether the `owners` row with this alias, and so all that is theirs, is visible: not deleted, suspended or blocked. */
+export function seesOwner(viewer: Audience, alias: string): Sql {
+  const owner = raw(alias);
+  return sql`(not ${owner}.hidden and ${owner}.id <> all (array(
+    select blocked_id from blocks where blocker_id = ${viewer.id}
+    union all
+    select blocker_id from blocks where blocked_id = ${viewer.id})))`;
+}
+
+/** Joins the owner, as `o`, to the pets aliased `p`, and so drops the pets that are not visible. */
+export function joinVisibleOwner(viewer: Audience): Sql {
+  return sql`join owners o on o.id = p.owner_id and ${seesOwner(viewer, 'o')}`;
+}
+
+/** Whether the health entry aliased `h`, of the visible pet aliased `p`, is visible. */
+export function seesHealthEntry(viewer: Audience): Sql {
+  return sql`(h.is_public or p.owner_id = ${viewer.id})`;
+}
