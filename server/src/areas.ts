@@ -1,0 +1,21 @@
+import { accounts } from './accounts/routes';
+import { follows } from './follows/routes';
+import type { Area } from './lib/http/serve';
+import { notifications } from './notifications/routes';
+import { me } from './owners/me-routes';
+import { pets } from './pets/routes';
+import { realtime } from './realtime/routes';
+import { status } from './status';
+import { webApp } from './web-app';
+
+// prettier-ignore
+export const AREAS: Area[] = [
+  accounts,
+  follows,
+  me,
+  notifications,
+  pets,
+  realtime,
+  status,
+  webApp,
+];

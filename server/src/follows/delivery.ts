@@ -1,0 +1,91 @@
+import sql from 'sql-template-tag';
+import type { Db } from '../lib/database/db';
+import type { Job } from '../lib/jobs';
+import { inTransaction, type Services } from '../lib/services';
+import { notify } from '../notifications/notify';
+import type { StoredPet } from '../pets/stored-pet';
+import { WINDOW } from './change-log';
+
+/** Short enough that requests on the embedded database's one connection never wait long. */
+export const FOLLOWERS_PER_BATCH = 2000;
+
+interface Delivery {
+  petId: string;
+  changedAt: Date;
+  lastFollowerId: string;
+}
+
+interface Batch {
+  size: number;
+  lastFollowerId: string | null;
+  earliestWindowAt: Date | null;
+  /** Array literals, which go straight back to the database: who has no open window, and whether each has muted. */
+  dueIds: string | null;
+  dueMuted: string | null;
+}
+
+function readBatch(tx: Db, { petId, changedAt, lastFollowerId }: Delivery): Promise<Batch> {
+  return tx.one(sql`
+    select count(*) as size, max(owner_id::text collate "C") as "lastFollowerId", min(window_at) as "earliestWindowAt",
+           (array_agg(owner_id) filter (where window_at is null))::text as "dueIds",
+           (array_agg(muted) filter (where window_at is null))::text as "dueMuted"
+    from (
+      select f.owner_id, f.muted,
+             (select n.created_at from notifications n
+              where n.pet_id = f.pet_id and n.owner_id = f.owner_id and n.kind = 'pet_updated'
+                and n.created_at > ${changedAt}::timestamptz - ${WINDOW} limit 1) as window_at
+      from follows f
+      where f.pet_id = ${petId} and f.owner_id > ${lastFollowerId} and f.created_at < ${changedAt}
+      order by f.owner_id limit ${FOLLOWERS_PER_BATCH}) followers`);
+}
+
+/** Every follower now has a window. Unless someone has followed since, changes need no delivery until the first closes. */
+async function finish(tx: Db, { petId, changedAt }: Delivery): Promise<void> {
+  await tx.run(sql`
+    with quiet as (
+      update pets p set quiet_until = d.earliest_window_at + ${WINDOW}
+      from deliveries d
+      where p.id = ${petId} and d.pet_id = p.id and d.changed_at = ${changedAt}
+        and coalesce(p.last_followed_at < d.changed_at, true)
+      returning p.quiet_until)
+    delete from deliveries
+    where pet_id = ${petId} and (changed_at = ${changedAt} or changed_at < (select quiet_until from quiet))`);
+}
+
+/**
+ * Tells one batch of followers of a pet's oldest undelivered change. The lock on that delivery makes servers take
+ * turns, and its progress commits with the notifications, so a retry tells nobody twice.
+ */
+export const deliverChange: Job<{ petId: string }> = {
+  name: 'deliver-change',
+  run: (outer, { petId }) =>
+    inTransaction(outer, async (services) => {
+      const { db: tx, jobs } = services;
+      const delivery = await tx.first<Delivery>(sql`
+        select pet_id as "petId", changed_at as "changedAt", last_follower_id as "lastFollowerId"
+        from deliveries where pet_id = ${petId} order by changed_at limit 1 for update`);
+      if (!delivery) return;
+
+      const batch = await readBatch(tx, delivery);
+      if (batch.dueIds) {
+        await notify(
+          services,
+          { kind: 'pet_updated', refId: petId, petId, at: delivery.changedAt },
+          sql`select * from unnest(${batch.dueIds}::uuid[], ${batch.dueMuted}::boolean[])`,
+        );
+      }
+      await tx.run(sql`
+        update deliveries set last_follower_id = coalesce(${batch.lastFollowerId}, last_follower_id),
+                              earliest_window_at = least(earliest_window_at, ${batch.earliestWindowAt})
+        where pet_id = ${petId} and changed_at = ${delivery.changedAt}`);
+      // The rest goes to the back of the queue, so that a famous pet does not hold up the others.
+      await (batch.size === FOLLOWERS_PER_BATCH ? jobs.enqueue(tx, deliverChange, { petId }) : finish(tx, delivery));
+    }),
+};
+
+export async function queueDelivery({ db: tx, jobs }: Services, pet: StoredPet, changedAt: Date): Promise<void> {
+  if (pet.followerCount === 0 || (pet.quietUntil && changedAt < pet.quietUntil)) return;
+  await tx.run(sql`
+    insert into deliveries (pet_id, changed_at, earliest_window_at) values (${pet.id}, ${changedAt}, ${changedAt})`);
+  await jobs.enqueue(tx, deliverChange, { petId: pet.id });
+}

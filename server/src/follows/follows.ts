@@ -1,0 +1,52 @@
+import type { FollowedPet, FollowState, Page } from '@pet-social/domain';
+import sql from 'sql-template-tag';
+import type { Db } from '../lib/database/db';
+import { newestFirst, readPage } from '../lib/database/paging';
+import { againstRule } from '../lib/http/refusal';
+import { joinVisibleOwner, type Viewer } from '../lib/visibility';
+import { petSummaryColumns } from '../pets/columns';
+import { readPet, requireVisiblePet } from '../pets/read';
+
+export function follow(db: Db, viewer: Viewer, petId: string, muted?: boolean): Promise<FollowState> {
+  return db.transaction(async (tx) => {
+    // A block or a deletion locks the member, so it either sees this follow or is seen by the check below.
+    await tx.run(sql`select from owners where id = ${viewer.id} for share`);
+    await tx.run(sql`select from pets where id = ${petId} for no key update`);
+    const { ownerId } = await requireVisiblePet(tx, viewer, petId);
+    if (ownerId === viewer.id) throw againstRule('own_pet', 'You cannot follow your own pet.');
+
+    const alreadyFollows = await tx.run(sql`
+      update follows set muted = coalesce(${muted ?? null}, muted) where pet_id = ${petId} and owner_id = ${viewer.id}`);
+    if (!alreadyFollows) {
+      // The newcomer has no open window, so the next change must be delivered.
+      await tx.run(sql`
+        with followed as (
+          update pets set quiet_until = null,
+                          last_followed_at = greatest(${viewer.now}, last_followed_at, updated_at + interval '1 ms')
+          where id = ${petId} returning id, last_followed_at)
+        insert into follows (pet_id, owner_id, muted, created_at)
+        select id, ${viewer.id}, ${muted ?? false}, last_followed_at from followed`);
+    }
+    return readPet(tx, viewer, petId);
+  });
+}
+
+export function unfollow(db: Db, viewer: Viewer, petId: string): Promise<FollowState> {
+  return db.transaction(async (tx) => {
+    await tx.run(sql`select from pets where id = ${petId} for no key update`);
+    await tx.run(sql`delete from follows where pet_id = ${petId} and owner_id = ${viewer.id}`);
+    return readPet(tx, viewer, petId);
+  });
+}
+
+export function listFollowing(db: Db, viewer: Viewer, cursor?: string): Promise<Page<FollowedPet>> {
+  return readPage(
+    db,
+    newestFirst('f.created_at', 'f.pet_id'),
+    cursor,
+    (page) => sql`
+      select ${petSummaryColumns(viewer)}, f.muted, ${page.position}
+      from follows f join pets p on p.id = f.pet_id ${joinVisibleOwner(viewer)}
+      where f.owner_id = ${viewer.id} and ${page.afterCursor} ${page.orderAndLimit}`,
+  );
+}

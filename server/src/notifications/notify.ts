@@ -1,0 +1,42 @@
+import type { BadgeName, NotificationKind } from '@pet-social/domain';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Push } from '../lib/push';
+import type { Services } from '../lib/services';
+
+/** What happened. Each record that is named takes its notifications with it when it is deleted or hidden. */
+interface News {
+  kind: NotificationKind;
+  refId: string;
+  at: Date;
+  petId?: string;
+  actorId?: string;
+  reportId?: string;
+  linkId?: string;
+  badge?: BadgeName;
+}
+
+/** Recipients for `notify`, from a list of owner ids. */
+export function toOwners(ownerIds: string[]): Sql {
+  return sql`select unnest(${ownerIds}::uuid[]), false`;
+}
+
+/**
+ * Stores a notification for each row (owner id, muted) of `recipients`, and pushes those that are not silenced.
+ * Apart from `pet_updated`, nobody is told twice of one `refId`. Answers with the owners who were newly told.
+ */
+export async function notify({ db: tx, push }: Services, news: News, recipients: Sql): Promise<string[]> {
+  const { told } = await tx.one<{ told: (Push & { read: boolean })[] }>(sql`
+    with stored as (
+      insert into notifications (owner_id, kind, ref_id, pet_id, actor_id, report_id, link_id, badge, created_at, read)
+      select o.id, ${news.kind}, ${news.refId}, ${news.petId ?? null}, ${news.actorId ?? null},
+             ${news.reportId ?? null}, ${news.linkId ?? null}, ${news.badge ?? null}, ${news.at},
+             recipient.muted or o.notification_switches @> jsonb_build_object(${news.kind}::text, false)
+      from (${recipients}) recipient (id, muted) join owners o using (id)
+      ${news.kind === 'pet_updated' ? sql`` : sql`on conflict do nothing`}
+      returning id as "notificationId", owner_id as "ownerId", read,
+                (select push_token from owners where id = owner_id) as token)
+    select coalesce(json_agg(stored), '[]') as told from stored`);
+  const unsilenced = told.filter(({ read }) => !read);
+  await push.send(tx, unsilenced);
+  return told.map(({ ownerId }) => ownerId);
+}

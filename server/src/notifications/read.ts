@@ -1,0 +1,63 @@
+import { notificationText, type OwnerNotification, type Page } from '@pet-social/domain';
+import sql, { type Sql } from 'sql-template-tag';
+import { changeGroups, hasVisibleChanges, inTellingOrder } from '../follows/change-log';
+import { nested, type Db } from '../lib/database/db';
+import { newestFirst, readPage } from '../lib/database/paging';
+import { signedPicture } from '../lib/signed-picture';
+import { seesOwner, type Audience, type Viewer } from '../lib/visibility';
+import { ownerSummaryColumns } from '../owners/columns';
+
+type Row = Omit<OwnerNotification, 'text'>;
+
+const WITH_PETS = sql`notifications n left join pets p on p.id = n.pet_id`;
+
+/** A notification is hidden with its pet or its actor, and when none of its changes is left. */
+function isShown(viewer: Audience): Sql {
+  return sql`
+    (p.id is null or (select ${seesOwner(viewer, 'o')} from owners o where o.id = p.owner_id))
+    and (n.actor_id is null or (select ${seesOwner(viewer, 'a')} from owners a where a.id = n.actor_id))
+    and (n.kind <> 'pet_updated' or ${hasVisibleChanges(sql`n.created_at`)})`;
+}
+
+function notificationColumns(viewer: Audience): Sql {
+  const pet = sql`p.id, p.name, p.status, ${signedPicture(viewer, sql`p.cover_media_id`)} as cover`;
+  return sql`
+    n.id, n.owner_id as "ownerId", n.kind, n.ref_id as "refId", n.read, n.badge, iso(n.created_at) as "createdAt",
+    case when p.id is not null then ${nested(pet)} end as pet,
+    case when n.actor_id is not null
+      then ${nested(ownerSummaryColumns(viewer, 'a'), sql`from owners a where a.id = n.actor_id`)} end as actor,
+    case when n.report_id is not null
+      then ${nested(sql`r.id, r.state`, sql`from lost_reports r where r.id = n.report_id`)} end as report,
+    case when n.kind = 'pet_updated' then ${changeGroups(viewer, sql`n.created_at`)} end as changes`;
+}
+
+function withText(row: Row): OwnerNotification {
+  const ordered = { ...row, changes: inTellingOrder(row.changes) };
+  return { ...ordered, text: notificationText(ordered) };
+}
+
+export async function listNotifications(db: Db, viewer: Viewer, cursor?: string): Promise<Page<OwnerNotification>> {
+  const { items, nextCursor } = await readPage<Row>(
+    db,
+    newestFirst('n.created_at', 'n.id'),
+    cursor,
+    (page) => sql`
+      select ${notificationColumns(viewer)}, ${page.position} from ${WITH_PETS}
+      where n.owner_id = ${viewer.id} and ${page.afterCursor} and ${isShown(viewer)} ${page.orderAndLimit}`,
+  );
+  return { items: items.map(withText), nextCursor };
+}
+
+export function countUnread(db: Db, viewer: Viewer): Promise<{ unreadCount: number }> {
+  return db.one(sql`
+    select count(*) as "unreadCount" from ${WITH_PETS}
+    where n.owner_id = ${viewer.id} and not n.read and ${isShown(viewer)}`);
+}
+
+/** Each notification as its own owner sees it. */
+export async function readForOwners(db: Db, now: Date, ids: string[]): Promise<OwnerNotification[]> {
+  const eachOwner = { id: sql`n.owner_id`, now };
+  const rows = await db.all<Row>(sql`
+    select ${notificationColumns(eachOwner)} from ${WITH_PETS} where n.id = any (${ids}) and ${isShown(eachOwner)}`);
+  return rows.map(withText);
+}

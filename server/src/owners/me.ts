@@ -1,0 +1,65 @@
+import type { GeoPoint, OwnerPatch, OwnerSetup, PrivateOwner } from '@pet-social/domain';
+import sql from 'sql-template-tag';
+import { violates, type Db } from '../lib/database/db';
+import { againstRule } from '../lib/http/refusal';
+import type { Viewer } from '../lib/visibility';
+import { ownerSummaryColumns } from './columns';
+
+export function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
+  return db.one(sql`
+    select ${ownerSummaryColumns(viewer, 'o')}, a.id as "authUserId", a.email,
+           a.password_hash is not null as "hasPassword", o.bio, o.home_lat as "homeLat", o.home_lng as "homeLng",
+           o.alert_radius_km as "alertRadiusKm", o.shares_location as "sharesLocation", o.push_token as "pushToken",
+           o.notification_switches as "notificationSwitches", o.pet_count as "petCount",
+           o.vouch_count as "vouchCount", iso(o.created_at) as "createdAt"
+    from owners o join accounts a on a.id = o.account_id
+    where o.id = ${viewer.id}`);
+}
+
+function explainTakenHandle(error: unknown): never {
+  if (violates(error, 'handle_taken'))
+    throw againstRule('handle_taken', 'That handle is taken. Try another.', 'handle');
+  throw error;
+}
+
+/** Sent again with the same handle, it answers with the same owner. */
+export async function setUpOwner(db: Db, accountId: string, now: Date, setup: OwnerSetup): Promise<PrivateOwner> {
+  const insert = sql`
+    insert into owners (account_id, handle, display_name, bio, home_lat, home_lng, created_at)
+    values (${accountId}, ${setup.handle}, ${setup.displayName}, ${setup.bio ?? ''},
+            ${setup.homeLat ?? null}, ${setup.homeLng ?? null}, ${now})
+    on conflict (account_id) do nothing`;
+  await db.run(insert).catch(explainTakenHandle);
+  const { id } = await db.one<{ id: string }>(sql`select id from owners where account_id = ${accountId}`);
+  const owner = await readMe(db, { id, now });
+  if (owner.handle !== setup.handle) throw againstRule('already_set_up', `You are already set up as @${owner.handle}.`);
+  return owner;
+}
+
+export function updateMe(db: Db, viewer: Viewer, patch: OwnerPatch): Promise<PrivateOwner> {
+  return db.transaction(async (tx) => {
+    await tx.run(sql`select from owners where id = ${viewer.id} for no key update`);
+    const owner = { ...(await readMe(tx, viewer)), ...patch };
+    const update = sql`
+      update owners set
+        handle = ${owner.handle}, display_name = ${owner.displayName}, bio = ${owner.bio},
+        home_lat = ${owner.homeLat}, home_lng = ${owner.homeLng}, alert_radius_km = ${owner.alertRadiusKm},
+        push_token = ${owner.pushToken}, shares_location = ${owner.sharesLocation},
+        last_lat = case when ${owner.sharesLocation} then last_lat end,
+        last_lng = case when ${owner.sharesLocation} then last_lng end,
+        notification_switches = notification_switches || ${JSON.stringify(owner.notificationSwitches)}::jsonb
+      where id = ${viewer.id}`;
+    await tx.run(update).catch(explainTakenHandle);
+    return readMe(tx, viewer);
+  });
+}
+
+export async function saveLastLocation(db: Db, viewer: Viewer, { lat, lng }: GeoPoint): Promise<void> {
+  const saved = await db.run(sql`
+    update owners set last_lat = ${lat}, last_lng = ${lng} where id = ${viewer.id} and shares_location`);
+  if (!saved) throw againstRule('location_sharing_off', 'Location sharing is switched off in Settings.');
+}
+
+export async function eraseLastLocation(db: Db, viewer: Viewer): Promise<void> {
+  await db.run(sql`update owners set last_lat = null, last_lng = null where id = ${viewer.id}`);
+}

@@ -1,0 +1,36 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { nested } from '../lib/database/db';
+import { signedPicture } from '../lib/signed-picture';
+import type { Viewer } from '../lib/visibility';
+import { REPORT_COLUMNS } from '../lost/columns';
+import { ownerSummaryColumns } from '../owners/columns';
+
+export const BASIC_COLUMNS = sql`
+  p.id, p.owner_id as "ownerId", p.name, p.species_name as "speciesName", p.breed, p.follower_count as "followerCount"`;
+
+export const DETAIL_COLUMNS = sql`
+  p.species_key as "speciesKey", p.sex, p.birth_date as "birthDate", p.bio, to_json(p.traits) as traits,
+  to_json(p.habits) as habits, to_json(p.tricks) as tricks, p.cover_media_id as "coverMediaId"`;
+
+export const COUNT_COLUMNS = sql`
+  p.photo_count as "photoCount", p.achievement_count as "achievementCount",
+  p.health_entry_count as "healthEntryCount"`;
+
+/** A `PetSummary`, from `pets p` and its owner `o`. */
+export function petSummaryColumns(viewer: Viewer): Sql {
+  return sql`
+    ${BASIC_COLUMNS}, o.handle as "ownerHandle", p.status, p.completeness, iso(p.updated_at) as "updatedAt",
+    ${signedPicture(viewer, sql`p.cover_media_id`)} as cover`;
+}
+
+/** A `PetProfile`, from `pets p` and its owner `o`. */
+export function petProfileColumns(viewer: Viewer): Sql {
+  const follow = sql`select from follows f where f.pet_id = p.id and f.owner_id = ${viewer.id}`;
+  return sql`
+    ${petSummaryColumns(viewer)}, ${DETAIL_COLUMNS},
+    ${nested(ownerSummaryColumns(viewer, 'o'))} as owner,
+    ${nested(REPORT_COLUMNS, sql`from lost_reports r where r.pet_id = p.id and r.state = 'active'`)} as "activeReport",
+    exists (${follow}) as following,
+    exists (${follow} and f.muted) as muted,
+    ${nested(COUNT_COLUMNS, sql`where p.owner_id = ${viewer.id}`)} as "ownerOnly"`;
+}

@@ -1,0 +1,32 @@
+import type { Page, PetProfile, PetSummary } from '@pet-social/domain';
+import sql from 'sql-template-tag';
+import type { Db } from '../lib/database/db';
+import { newestFirst, readPage } from '../lib/database/paging';
+import { found } from '../lib/http/refusal';
+import { joinVisibleOwner, type Viewer } from '../lib/visibility';
+import { petProfileColumns, petSummaryColumns } from './columns';
+
+export async function readPet(db: Db, viewer: Viewer, petId: string): Promise<PetProfile> {
+  const pet = await db.first<PetProfile>(sql`
+    select ${petProfileColumns(viewer)} from pets p ${joinVisibleOwner(viewer)} where p.id = ${petId}`);
+  return found(pet, 'pet');
+}
+
+/** Refuses with a 404 unless the viewer may see the pet. */
+export async function requireVisiblePet(db: Db, viewer: Viewer, petId: string): Promise<{ ownerId: string }> {
+  const pet = await db.first<{ ownerId: string }>(sql`
+    select p.owner_id as "ownerId" from pets p ${joinVisibleOwner(viewer)} where p.id = ${petId}`);
+  return found(pet, 'pet');
+}
+
+export function listRecentPets(db: Db, viewer: Viewer, cursor?: string): Promise<Page<PetSummary>> {
+  return readPage(
+    db,
+    newestFirst('p.updated_at', 'p.id'),
+    cursor,
+    (page) => sql`
+      select ${petSummaryColumns(viewer)}, ${page.position}
+      from pets p ${joinVisibleOwner(viewer)}
+      where ${page.afterCursor} ${page.orderAndLimit}`,
+  );
+}

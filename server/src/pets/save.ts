@@ -1,0 +1,63 @@
+import { completenessOf, foldText, type PetChange, type PetProfile } from '@pet-social/domain';
+import sql from 'sql-template-tag';
+import { changeTimes, logChanges } from '../follows/change-log';
+import { queueDelivery } from '../follows/delivery';
+import type { Db } from '../lib/database/db';
+import { inTransaction, type Services } from '../lib/services';
+import type { Viewer } from '../lib/visibility';
+import { petProfileColumns } from './columns';
+import { lockOwnPet, type PetFields, type StoredPet } from './stored-pet';
+
+/** Keeps a name built from stacked marks within what an index can hold. */
+const MOST_FOLDED_UNITS = 400;
+
+export interface PetEdit {
+  /** What other members can now see that they could not before. Deletions and private entries add nothing. */
+  changes: PetChange[];
+  /** New values for the pet's own fields. An edit that writes the pet's parts leaves this out. */
+  fields?: Partial<PetFields>;
+}
+
+const searchKey = (text: string | null): string | null => text && foldText(text).slice(0, MOST_FOLDED_UNITS);
+
+/** Reads the pet again after its parts were written. A pet with gallery photos always has a cover. */
+async function afterPartsChanged(tx: Db, viewer: Viewer, petId: string): Promise<StoredPet> {
+  const pet = await lockOwnPet(tx, viewer, petId);
+  if (pet.coverMediaId || pet.photoCount === 0) return pet;
+  const newest = await tx.one<{ id: string }>(sql`
+    select id from media where pet_id = ${petId} and purpose = 'gallery' and kind = 'photo'
+    order by created_at desc, id desc limit 1`);
+  return { ...pet, coverMediaId: newest.id };
+}
+
+/**
+ * The one way to write a pet or its parts. In one transaction it checks ownership, runs `edit`,
+ * recomputes completeness, logs the changes and queues their delivery.
+ */
+export function savePet(
+  outer: Services,
+  viewer: Viewer,
+  petId: string,
+  edit: (services: Services, pet: StoredPet) => Promise<PetEdit>,
+): Promise<PetProfile> {
+  return inTransaction(outer, async (services) => {
+    const { db: tx } = services;
+    const before = await lockOwnPet(tx, viewer, petId);
+    const { changes, fields } = await edit(services, before);
+    const pet = fields ? { ...before, ...fields } : await afterPartsChanged(tx, viewer, petId);
+
+    const times = changes.length > 0 ? changeTimes(pet, viewer.now) : undefined;
+    if (times) await queueDelivery(services, pet, times.changedAt);
+    return tx.one<PetProfile>(sql`
+      ${times ? sql`with ${logChanges(petId, times, changes)}` : sql``}
+      update pets p set
+        name = ${pet.name}, name_folded = ${searchKey(pet.name)},
+        breed = ${pet.breed}, breed_folded = ${searchKey(pet.breed)},
+        species_name = ${pet.speciesName}, species_key = ${pet.speciesKey}, sex = ${pet.sex},
+        birth_date = ${pet.birthDate}, bio = ${pet.bio}, traits = ${pet.traits}, habits = ${pet.habits},
+        tricks = ${pet.tricks}, cover_media_id = ${pet.coverMediaId}, completeness = ${completenessOf(pet)},
+        updated_at = ${times?.changedAt ?? pet.updatedAt}, card_opened_at = ${times?.cardOpenedAt ?? pet.cardOpenedAt}
+      from owners o where p.id = ${petId} and o.id = p.owner_id
+      returning ${petProfileColumns(viewer)}`);
+  });
+}

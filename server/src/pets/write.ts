@@ -1,0 +1,50 @@
+import { profileChanges, type NewPet, type PetPatch, type PetProfile } from '@pet-social/domain';
+import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
+import type { Db } from '../lib/database/db';
+import { idTaken, invalid } from '../lib/http/refusal';
+import { inTransaction, type Services } from '../lib/services';
+import type { Viewer } from '../lib/visibility';
+import { readPet } from './read';
+import { savePet } from './save';
+import { lockOwnPet } from './stored-pet';
+
+export function createPet(
+  outer: Services,
+  viewer: Viewer,
+  { id = randomUUID(), ...fields }: NewPet,
+): Promise<PetProfile> {
+  return inTransaction(outer, async (services) => {
+    const created = await services.db.run(sql`
+      insert into pets (id, owner_id, name, species_name, created_at, updated_at)
+      values (${id}, ${viewer.id}, ${fields.name}, ${fields.speciesName}, ${viewer.now}, ${viewer.now})
+      on conflict do nothing`);
+    if (created) return savePet(services, viewer, id, async () => ({ fields, changes: [{ kind: 'joined' }] }));
+    if (!(await services.db.run(sql`select from pets where id = ${id} and owner_id = ${viewer.id}`))) throw idTaken();
+    return readPet(services.db, viewer, id);
+  });
+}
+
+/** Refuses an id that is not a photo in this pet's gallery, naming the field that held it. */
+export async function requireGalleryPhoto(db: Db, petId: string, mediaId: string, field: string): Promise<void> {
+  const photos = await db.run(sql`
+    select from media where id = ${mediaId} and pet_id = ${petId} and purpose = 'gallery' and kind = 'photo'`);
+  if (!photos) throw invalid(field, "Choose a photo from this pet's gallery.");
+}
+
+export function updatePet(services: Services, viewer: Viewer, petId: string, patch: PetPatch): Promise<PetProfile> {
+  return savePet(services, viewer, petId, async ({ db }, pet) => {
+    if (patch.coverMediaId) await requireGalleryPhoto(db, petId, patch.coverMediaId, 'coverMediaId');
+    // A species typed as free text must not keep the key of the one before it.
+    const renamesSpecies = patch.speciesName !== undefined && patch.speciesName !== pet.speciesName;
+    const fields = renamesSpecies ? { speciesKey: null, ...patch } : patch;
+    return { fields, changes: profileChanges(pet, { ...pet, ...fields }) };
+  });
+}
+
+export function deletePet(outer: Services, viewer: Viewer, petId: string): Promise<void> {
+  return inTransaction(outer, async ({ db }) => {
+    await lockOwnPet(db, viewer, petId);
+    await db.run(sql`delete from pets where id = ${petId}`);
+  });
+}

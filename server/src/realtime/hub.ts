@@ -1,0 +1,96 @@
+import { SESSION_ENDED_CLOSE_CODE, socketEvent, type SocketEvent } from '@pet-social/domain';
+import type { WebSocket } from 'ws';
+import type { FindSession } from '../accounts/sessions';
+import type { ServerEvent } from '../lib/events';
+import type { Services } from '../lib/services';
+import { readForOwners } from '../notifications/read';
+
+/** A reader this far behind is dropped. It refetches when it reconnects. */
+const MOST_UNSENT_BYTES = 1024 * 1024;
+const TRY_AGAIN_CLOSE_CODE = 1013;
+
+interface Listener {
+  socket: WebSocket;
+  token: string;
+}
+
+/** The signed-in sockets of this server, and what each is sent. */
+export class Hub {
+  /** Each listener is filed under both its owner's id and its account's. */
+  private readonly listeners = new Map<string, Set<Listener>>();
+
+  constructor(
+    private readonly services: Services,
+    private readonly findSession: FindSession,
+  ) {
+    services.events.subscribe((event) => {
+      this.hear(event).catch((err) => {
+        services.log.error({ err }, 'An event could not be delivered');
+        this.askAllToReconnect();
+      });
+    });
+  }
+
+  async admit(socket: WebSocket, token: string): Promise<void> {
+    const session = await this.findSession(token);
+    if (socket.readyState !== socket.OPEN) return;
+    if (!session?.ownerId) return socket.close(SESSION_ENDED_CLOSE_CODE, 'Sign in and finish Owner Setup first.');
+
+    const listener = { socket, token };
+    for (const id of [session.ownerId, session.accountId]) {
+      const filed = this.listeners.get(id) ?? new Set();
+      this.listeners.set(id, filed.add(listener));
+      socket.once('close', () => {
+        filed.delete(listener);
+        if (filed.size === 0) this.listeners.delete(id);
+      });
+    }
+    socket.send(JSON.stringify({ type: 'ready' } satisfies SocketEvent));
+    // The session may have ended between the first look and being filed.
+    await this.closeIfEnded(listener);
+  }
+
+  private async hear(event: ServerEvent): Promise<void> {
+    switch (event.type) {
+      case 'send':
+        return this.send(event.ownerIds, event.event);
+      case 'push':
+        return this.push(event.pushes.filter(([ownerId]) => this.listeners.has(ownerId)).map(([, id]) => id));
+      case 'sessionsEnded':
+        await Promise.all([...(this.listeners.get(event.accountId) ?? [])].map((each) => this.closeIfEnded(each)));
+        return;
+      case 'eventsMissed':
+        return this.askAllToReconnect();
+    }
+  }
+
+  private async push(notificationIds: string[]): Promise<void> {
+    if (notificationIds.length === 0) return;
+    const { db, clock } = this.services;
+    for (const data of await readForOwners(db, clock(), notificationIds)) {
+      this.send([data.ownerId], { type: 'notification.created', data });
+    }
+  }
+
+  private send(ownerIds: string[], event: SocketEvent): void {
+    const message = JSON.stringify(socketEvent.parse(event));
+    for (const ownerId of ownerIds) {
+      for (const { socket } of this.listeners.get(ownerId) ?? []) {
+        if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
+        else socket.send(message);
+      }
+    }
+  }
+
+  private async closeIfEnded({ socket, token }: Listener): Promise<void> {
+    if (!(await this.findSession(token))) socket.close(SESSION_ENDED_CLOSE_CODE, 'This session has ended.');
+  }
+
+  private askAllToReconnect(): void {
+    for (const filed of this.listeners.values()) for (const { socket } of filed) askToReconnect(socket);
+  }
+}
+
+export function askToReconnect(socket: WebSocket): void {
+  socket.close(TRY_AGAIN_CLOSE_CODE, 'Reconnect and refetch.');
+}

@@ -1,0 +1,63 @@
+import websocket from '@fastify/websocket';
+import { SESSION_ENDED_CLOSE_CODE, socketGreeting } from '@pet-social/domain';
+import type { RawData, WebSocket } from 'ws';
+import type { Area } from '../lib/http/serve';
+import { askToReconnect, Hub } from './hub';
+
+export const MOST_MESSAGE_BYTES = 1024;
+const GREETING_TIMEOUT_MS = 5000;
+export const HEARTBEAT_MS = 30_000;
+const POLICY_CLOSE_CODE = 1008;
+
+function tokenOf(greeting: RawData): string | undefined {
+  try {
+    return socketGreeting.parse(JSON.parse(String(greeting))).token;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Drops a socket that has not answered one ping by the time of the next. */
+function keepAlive(socket: WebSocket): void {
+  let answered = true;
+  const heartbeat = setInterval(() => {
+    if (!answered) return socket.terminate();
+    answered = false;
+    socket.ping();
+  }, HEARTBEAT_MS);
+  socket.on('pong', () => (answered = true)).once('close', () => clearInterval(heartbeat));
+}
+
+export const realtime: Area = {
+  routes({ app, services, findSession }) {
+    const hub = new Hub(services, findSession);
+
+    function greet(socket: WebSocket): void {
+      const silence = setTimeout(() => socket.close(POLICY_CLOSE_CODE, 'No token was sent.'), GREETING_TIMEOUT_MS);
+      socket.once('close', () => clearTimeout(silence));
+      socket.once('message', (greeting) => {
+        clearTimeout(silence);
+        const token = tokenOf(greeting);
+        if (!token) return socket.close(SESSION_ENDED_CLOSE_CODE, 'The first message must be {"token": "…"}.');
+        hub.admit(socket, token).catch((err) => {
+          services.log.warn({ err }, 'A socket could not be checked');
+          askToReconnect(socket);
+        });
+      });
+      keepAlive(socket);
+    }
+
+    app.register(async (sockets) => {
+      await sockets.register(websocket, {
+        options: { maxPayload: MOST_MESSAGE_BYTES },
+        // ws has already begun to close the socket, with a code that names the client's fault.
+        errorHandler: (err) => services.log.debug({ err }, 'A socket broke the protocol'),
+        preClose(done) {
+          for (const socket of sockets.websocketServer.clients) socket.terminate();
+          sockets.websocketServer.close(() => done());
+        },
+      });
+      sockets.get('/ws', { websocket: true }, greet);
+    });
+  },
+};

@@ -1,0 +1,51 @@
+import type { FastifyInstance } from 'fastify';
+import pino, { type DestinationStream } from 'pino';
+import { createSessionFinder } from './accounts/sessions';
+import { AREAS } from './areas';
+import { createApp } from './lib/http/create-app';
+import { createServe } from './lib/http/serve';
+import { openServices, type Clock, type Services } from './lib/services';
+import type { Settings } from './lib/settings';
+import { StartupError } from './lib/startup-error';
+
+export interface RunningServer {
+  /** Where it listens. */
+  url: string;
+  app: FastifyInstance;
+  services: Services;
+  stop(): Promise<void>;
+}
+
+interface Surroundings {
+  clock?: Clock;
+  logTo?: DestinationStream;
+}
+
+export async function startServer(
+  settings: Settings,
+  { clock = () => new Date(), logTo = pino.destination({ sync: false }) }: Surroundings = {},
+): Promise<RunningServer> {
+  // A database error's detail quotes the row, and its client holds the connection's password.
+  const log = pino({ level: settings.LOG_LEVEL, base: null, redact: ['err.detail', 'err.client'] }, logTo);
+  const jobs = AREAS.flatMap((area) => area.jobs ?? []);
+  const services = await openServices(settings, log, clock, jobs);
+  const app = createApp(services);
+  const findSession = createSessionFinder(services);
+  const serve = createServe(app, services, findSession);
+  const publicUrl = (): string => settings.PUBLIC_URL ?? app.listeningOrigin;
+  for (const area of AREAS) area.routes?.({ app, serve, services, findSession, publicUrl });
+
+  async function stop(): Promise<void> {
+    await app.close();
+    await services.close();
+  }
+
+  try {
+    await app.listen({ host: settings.HOST, port: settings.PORT });
+  } catch (cause) {
+    await stop();
+    throw new StartupError(`Cannot listen on ${settings.HOST}:${settings.PORT}. ${String(cause)}`, { cause });
+  }
+  services.jobs.startWorking(services);
+  return { url: app.listeningOrigin, app, services, stop };
+}

@@ -1,0 +1,84 @@
+import {
+  api,
+  endpointPath,
+  type Endpoint,
+  type EndpointAnswer,
+  type NewPet,
+  type OwnerSetup,
+  type PetProfile,
+  type ProblemDetails,
+} from '@pet-social/domain';
+import { randomUUID } from 'node:crypto';
+
+export const TEST_PASSWORD = 'quill rolls up at dusk';
+
+/** Loosely typed, so that tests can send bad input too. */
+export interface TestInput {
+  params?: Record<string, string>;
+  query?: Record<string, string | number>;
+  /** JSON, or a multipart form. */
+  body?: unknown;
+}
+
+/** Calls a running server over HTTP, as a visitor or with a token. */
+export class Client {
+  constructor(
+    readonly url: string,
+    readonly token?: string,
+  ) {}
+
+  send(endpoint: Endpoint, { params, query = {}, body }: TestInput = {}): Promise<Response> {
+    const address = new URL(endpointPath(endpoint, params), this.url);
+    for (const [name, value] of Object.entries(query)) address.searchParams.set(name, String(value));
+    const isJson = body !== undefined && !(body instanceof FormData);
+    return fetch(address, {
+      method: endpoint.method,
+      headers: {
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+        ...(isJson && { 'content-type': 'application/json' }),
+      },
+      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+    });
+  }
+
+  /** The answer of a call that must succeed. */
+  async call<E extends Endpoint>(endpoint: E, input?: TestInput): Promise<EndpointAnswer<E>> {
+    const response = await this.send(endpoint, input);
+    const text = await response.text();
+    if (!response.ok) throw new Error(`${endpoint.method} ${endpoint.path} answered ${text}`);
+    return text ? JSON.parse(text) : (undefined as EndpointAnswer<E>);
+  }
+
+  /** The problem details of a call that must fail. */
+  async refusal(endpoint: Endpoint, input?: TestInput): Promise<ProblemDetails> {
+    const response = await this.send(endpoint, input);
+    if (response.ok) throw new Error(`${endpoint.method} ${endpoint.path} was not refused`);
+    return (await response.json()) as ProblemDetails;
+  }
+}
+
+export class Member extends Client {
+  constructor(
+    url: string,
+    override readonly token: string,
+    readonly id: string,
+    readonly handle: string,
+    readonly email: string,
+  ) {
+    super(url, token);
+  }
+
+  addPet(fields: Partial<NewPet> = {}): Promise<PetProfile> {
+    return this.call(api.createPet, { body: { name: 'Quill', speciesName: 'Hedgehog', ...fields } });
+  }
+}
+
+/** Signs up and finishes Owner Setup. */
+export async function signUpMember(url: string, setup: Partial<OwnerSetup> = {}): Promise<Member> {
+  const unique = `t${randomUUID().slice(-12)}`;
+  const email = `${unique}@example.test`;
+  const { token } = await new Client(url).call(api.signUp, { body: { email, password: TEST_PASSWORD } });
+  const body = { handle: unique, displayName: 'Test member', ...setup };
+  const { id, handle } = await new Client(url, token).call(api.setUpMe, { body });
+  return new Member(url, token, id, handle, email);
+}

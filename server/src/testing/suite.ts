@@ -1,0 +1,12 @@
+import { afterAll, beforeAll } from 'vitest';
+import { startTestServer, type TestServer } from './server';
+
+/** One server for the tests of this file. Its fields are there once the first test starts. */
+export function serverForSuite(env?: NodeJS.ProcessEnv): TestServer {
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    Object.assign(server, await startTestServer(env));
+  });
+  afterAll(() => server.stop());
+  return server;
+}
