@@ -9,7 +9,12 @@ const mayNotImport = (files, group) => ({
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', 'data', 'mobile/ios', 'mobile/android', 'test-results']),
-  { files: ['mobile/**', 'packages/kit/**'], extends: [expo] },
+  {
+    files: ['mobile/**', 'packages/kit/**'],
+    extends: [expo],
+    // TypeScript checks imports, and knows the `@/` alias.
+    rules: { 'import/no-unresolved': 'off' },
+  },
   {
     files: ['**/*.{ts,tsx,js,mjs}'],
     ignores: ['mobile/**', 'packages/kit/**'],

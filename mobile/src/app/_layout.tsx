@@ -1,12 +1,67 @@
 import '../app.css';
-import { AppFrame } from '@pet-social/kit';
-import { Stack } from 'expo-router';
+import '@/hooks/edit-table';
+import { AppFrame, palette } from '@pet-social/kit';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, Stack, ThemeProvider, useSitemap } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { ConnectionBanner } from '@/components/shell/connection-banner';
+import { CrashScreen } from '@/components/shell/crash-screen';
+import { launch } from '@/lib/launch';
+import { queryClient } from '@/lib/queries/cache';
+import { useSession } from '@/lib/session';
+import { useWantedLink } from '@/lib/use-wanted-link';
 
-export default function RootLayout(): ReactElement {
+export { CrashScreen as ErrorBoundary };
+
+launch();
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: palette.action, background: palette.page, card: palette.card },
+};
+
+/** Every route but the entry screens needs a member, so a new screen is guarded without being listed. */
+function useMemberRoutes(): string[] {
+  const files = useSitemap()?.children.map(({ contextKey }) => contextKey) ?? [];
+  const names = files.map((file) => file.replace(/^\.\/|(\/_layout)?\.tsx$/g, ''));
+  return names.filter((name) => !/^(\(entry\)|\(tabs\)|setup$|\+)/.test(name));
+}
+
+function Gates(): ReactElement {
+  const stage = useSession(({ session }) => (!session ? 'visitor' : session.needsSetup ? 'setup' : 'member'));
+  const memberRoutes = useMemberRoutes();
+  useWantedLink(stage === 'member');
   return (
-    <AppFrame>
-      <Stack screenOptions={{ headerShown: false }} />
-    </AppFrame>
+    <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen}>
+      <Stack.Protected guard={stage === 'member'}>
+        <Stack.Screen name="(tabs)" />
+        {memberRoutes.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'setup'}>
+        <Stack.Screen name="setup" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'visitor'}>
+        <Stack.Screen name="(entry)/sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function RootLayout(): ReactElement | null {
+  const restored = useSession((state) => state.restored);
+  if (!restored) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider value={THEME}>
+        <StatusBar style="light" />
+        <AppFrame>
+          <ConnectionBanner />
+          <Gates />
+        </AppFrame>
+      </ThemeProvider>
+    </QueryClientProvider>
   );
 }

@@ -3,6 +3,7 @@ import { defineEndpoints } from '../common/endpoint';
 import { characterCount } from '../common/text';
 
 export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
+export const MAGIC_LINK_MINUTES = 10;
 
 const NOT_AN_EMAIL = 'Enter an email address, such as name@example.com.';
 const PASSWORD_TOO_LONG = `A password can be at most ${PASSWORD_LENGTH.max} characters.`;

@@ -1,0 +1,25 @@
+const UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@bugsnag',
+  '@rnmapbox',
+  '@shopify',
+  'nativewind',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/../packages/kit/src'],
+  testMatch: ['**/*.jest.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '\\.css$': '<rootDir>/jest.setup.js' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

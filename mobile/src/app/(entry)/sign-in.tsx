@@ -1,0 +1,13 @@
+import { Screen } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { Brand } from '@/components/entry/brand';
+import { SignInForm } from '@/components/entry/sign-in-form';
+
+export default function SignInScreen(): ReactElement {
+  return (
+    <Screen>
+      <Brand caption="A profile for every animal, and neighbours who help when one is lost." />
+      <SignInForm />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { MenuGroup, MenuRow, Screen, type IconName } from '@pet-social/kit';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { logOut } from '@/hooks/leaving';
+import { useMe } from '@/hooks/me';
+import { useEdits } from '@/lib/edits/define-edit';
+
+type Row = [icon: IconName, label: string, caption: string, href: Href];
+
+function useGroups(): Record<string, Row[]> {
+  const me = useMe().data;
+  const unsent = useEdits(({ edits }) => edits.length);
+  return {
+    You: [
+      ['person-outline', 'Edit profile', 'Photo, name, handle and bio', '/settings/profile'],
+      ['location-outline', 'Home area and alerts', 'Where you hear about lost pets', '/settings/area'],
+      ['notifications-outline', 'Notifications', 'What you are told about', '/settings/notifications'],
+    ],
+    Community: [
+      ['ban-outline', 'Blocked members', 'People hidden from you, and you from them', '/settings/blocked'],
+      ['people-outline', 'Community rules', 'What belongs here, and whom to contact', '/settings/rules'],
+    ],
+    Account: [
+      [
+        'key-outline',
+        me?.hasPassword === false ? 'Set a password' : 'Change password',
+        'For logging in without a link',
+        '/settings/password',
+      ],
+      [
+        'cloud-upload-outline',
+        'Waiting changes',
+        unsent ? `${unsent} not saved yet` : 'Everything is saved',
+        '/settings/waiting',
+      ],
+    ],
+  };
+}
+
+export default function SettingsScreen(): ReactElement {
+  const groups = useGroups();
+  return (
+    <Screen back title="Settings" caption={useMe().data?.email}>
+      {Object.entries(groups).map(([name, rows]) => (
+        <MenuGroup key={name} label={name}>
+          {rows.map(([icon, label, caption, href]) => (
+            <MenuRow key={icon} icon={icon} label={label} caption={caption} onPress={() => router.push(href)} />
+          ))}
+        </MenuGroup>
+      ))}
+      <MenuGroup>
+        <MenuRow icon="log-out-outline" tone="soft" label="Log out" trailing={false} onPress={logOut} />
+        <MenuRow
+          icon="trash-outline"
+          tone="alarm"
+          label="Delete account"
+          onPress={() => router.push('/settings/delete')}
+        />
+      </MenuGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { Card, Screen, Skeleton, Text } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { ReadState } from '@/components/common/read-state';
+import { useRecord } from '@/lib/queries/reads';
+
+const RULES = {
+  'Be kind': 'No harassment, hate or spam, and nothing that shows or encourages cruelty to animals.',
+  'Share what is yours': 'Post your own animals and pictures. Keep other people’s addresses and details private.',
+  'Keep alerts true': 'Mark a pet lost or report a sighting only when it is real. People go out searching.',
+  'Vouch honestly': 'Vouch for owners whom you know and trust. Don’t trade vouches or use extra accounts.',
+  'Speak up': 'Report a profile, pet or photo that breaks these rules. The operator can suspend its owner.',
+};
+
+export default function RulesScreen(): ReactElement {
+  const about = useRecord('getAbout', {});
+  return (
+    <Screen back title="Community rules" onRefresh={about.refetch}>
+      {Object.entries(RULES).map(([rule, detail]) => (
+        <Card key={rule} label={rule}>
+          <Text>{detail}</Text>
+        </Card>
+      ))}
+      <Card label="Contact the operator" tint="action">
+        {about.data ? (
+          <Text selectable>
+            {about.data.operatorContact ?? 'Whoever runs this server has given no contact. Reports still reach them.'}
+          </Text>
+        ) : (
+          <ReadState read={about} skeleton={<Skeleton className="h-6" />} />
+        )}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { OWNER_LIMITS, ownerSetup } from '@pet-social/domain';
+import { Button, Screen } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { FormSubmit, FormText } from '@/components/common/form-parts';
+import { logOut } from '@/hooks/leaving';
+import { finishSetup } from '@/lib/account';
+import { useCheckedForm } from '@/lib/forms/use-checked-form';
+
+export default function OwnerSetupScreen(): ReactElement {
+  const form = useCheckedForm({
+    schema: ownerSetup,
+    defaultValues: { displayName: '', handle: '', bio: '', homeLat: null, homeLng: null },
+    guarded: false,
+    save: finishSetup,
+  });
+  return (
+    <Screen
+      title="Set up your profile"
+      caption="This is how other owners will know you."
+      actions={<Button variant="plain" compact label="Log out" onPress={logOut} />}
+      footer={<FormSubmit form={form} label="Continue" />}
+    >
+      <FormText
+        form={form}
+        name="displayName"
+        label="Display name"
+        autoComplete="name"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('handle')}
+      />
+      <FormText
+        form={form}
+        name="handle"
+        label="Handle"
+        icon="at"
+        hint="3 to 20 letters, digits or _. Others find you by it."
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('bio')}
+      />
+      <FormText form={form} name="bio" label="Bio" hint="Optional." multiline max={OWNER_LIMITS.bio} />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { Notice, Skeleton, spacing, useRefreshControl } from '@pet-social/kit';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+import type { PagedRead } from '@/lib/queries/reads';
+import { ReadState } from './read-state';
+
+interface PagedListProps<Each> extends Pick<FlashListProps<Each>, 'getItemType' | 'extraData' | 'onScroll'> {
+  list: PagedRead<Each, unknown>;
+  renderItem: (item: Each, index: number) => ReactElement | null;
+  /** Shown once the list has loaded with nothing in it. */
+  empty: ReactElement;
+  /** Scrolls with the list, and stays while it loads or fails. */
+  header?: ReactNode;
+  skeleton?: ReactElement;
+  columns?: number;
+  gap?: number;
+  /** For a pull that should refresh more than the list. */
+  onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlashListRef<Each>>;
+}
+
+/** A virtualised list that loads its next page as the end comes near. Put it in a `ScreenFrame`. */
+export function PagedList<Each extends { id: string }>(props: PagedListProps<Each>): ReactElement {
+  const { list, renderItem, empty, header, skeleton, columns = 1, gap = spacing.grid, onRefresh, ...rest } = props;
+  const refreshControl = useRefreshControl(() => Promise.all([list.refetch(), onRefresh?.()]));
+  // Each cell carries half the gap on either side, and the list's own padding makes up the gutter.
+  const cell = { paddingHorizontal: gap / 2, paddingBottom: gap };
+  const more = list.moreError ? (
+    <Notice tone="caution" message={list.moreError.message} action={{ label: 'Retry', onPress: list.loadMore }} />
+  ) : (
+    <Skeleton />
+  );
+  return (
+    <FlashList
+      data={list.items}
+      numColumns={columns}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={header ? <View style={[cell, { gap: spacing.stack }]}>{header}</View> : null}
+      ListEmptyComponent={<View style={cell}>{list.data ? empty : <ReadState read={list} skeleton={skeleton} />}</View>}
+      ListFooterComponent={list.hasMore ? <View style={cell}>{more}</View> : null}
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter - gap / 2, paddingBottom: spacing.gutter }}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      // Otherwise a new first item arrives out of sight, above the old one.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      tabIndex={0}
+      refreshControl={refreshControl}
+      {...rest}
+    />
+  );
+}

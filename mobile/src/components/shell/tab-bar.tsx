@@ -1,0 +1,84 @@
+import { Icon, Text, type IconName } from '@pet-social/kit';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { AddSheet } from './add-sheet';
+
+const ICONS: Record<string, IconName> = {
+  index: 'home-outline',
+  explore: 'compass-outline',
+  alerts: 'notifications-outline',
+  me: 'person-outline',
+};
+
+interface TabProps {
+  label: string;
+  icon: IconName;
+  selected: boolean;
+  badge?: string | number;
+  onPress: () => void;
+}
+
+function Tab({ label, icon, selected, badge, onPress }: TabProps): ReactElement {
+  const tone = selected ? 'action' : 'quiet';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={badge ? `${label}, ${badge} unread` : label}
+      aria-selected={selected}
+      onPress={onPress}
+      className="min-h-14 flex-1 items-center justify-center gap-0.5 active:bg-pressed"
+    >
+      <View>
+        <Icon name={icon} size={24} tone={tone} />
+        {Boolean(badge) && (
+          <View className="absolute -top-1.5 left-3.5 min-w-[18px] items-center rounded-full bg-action px-1">
+            <Text variant="note" tone="page" allowFontScaling={false} className="font-bold">
+              {badge}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text variant="note" tone={tone} maxFontSizeMultiplier={1.3} className={selected ? 'font-bold' : 'font-medium'}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  const [adding, setAdding] = useState(false);
+
+  const tabs = state.routes.map((route, index) => (
+    <Tab
+      key={route.key}
+      label={descriptors[route.key]?.options.title ?? route.name}
+      icon={ICONS[route.name] ?? 'ellipse-outline'}
+      badge={descriptors[route.key]?.options.tabBarBadge}
+      selected={index === state.index}
+      onPress={() => {
+        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        navigation.navigate(route.name);
+      }}
+    />
+  ));
+
+  return (
+    <View className="items-center border-t border-hairline bg-card" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" aria-label="Main" className="w-full max-w-column flex-row">
+        {tabs.slice(0, 2)}
+        <View className="flex-1" />
+        {tabs.slice(2)}
+      </View>
+      <Pressable
+        role="button"
+        aria-label="Add"
+        onPress={() => setAdding(true)}
+        className="absolute -top-3.5 h-14 w-14 items-center justify-center self-center rounded-full border-2 border-page bg-action active:opacity-80"
+      >
+        <Icon name="add" size={30} tone="page" />
+      </Pressable>
+      {adding && <AddSheet onClose={() => setAdding(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+// Every file that declares an edit. They load at launch, so that a restored queue shows before its screens open.
+import './me';

@@ -1,0 +1,33 @@
+import { askToConfirm, showToast } from '@pet-social/kit';
+import { forgetAccount } from '@/lib/account';
+import { callApi } from '@/lib/client';
+import { useEdits } from '@/lib/edits/define-edit';
+import { useSession } from '@/lib/session';
+
+/** Works offline too: the device forgets the token, and the server lets it lapse. */
+export async function logOut(): Promise<void> {
+  const { session } = useSession.getState();
+  const unsent = useEdits.getState().edits.length;
+  const agreed =
+    unsent === 0 ||
+    (await askToConfirm({
+      title: 'Log out and lose your changes?',
+      message: `${unsent === 1 ? '1 change hasn’t' : `${unsent} changes haven’t`} reached the server. Logging out erases what is waiting on this device.`,
+      confirmLabel: 'Log out anyway',
+      cancelLabel: 'Stay logged in',
+      destructive: true,
+    }));
+  if (!session || !agreed) return;
+  await forgetAccount(session);
+  await callApi('logOut', {}, session.token).catch((error: unknown) =>
+    console.warn('The server was not told of the log-out.', error),
+  );
+}
+
+export async function deleteAccount(): Promise<void> {
+  const { session } = useSession.getState();
+  if (!session) return;
+  await callApi('deleteMe', {});
+  await forgetAccount(session);
+  showToast('Your account has been deleted.');
+}

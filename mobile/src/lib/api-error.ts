@@ -1,0 +1,26 @@
+import type { ProblemDetails } from '@pet-social/domain';
+
+/** Why a call failed. Its `message` is fit to show. Status 0 means that no answer came. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: string;
+  /** A message for each field at fault. */
+  readonly errors: Record<string, string>;
+
+  constructor({ status, code, detail, errors = {} }: Omit<ProblemDetails, 'type' | 'title'>, options?: ErrorOptions) {
+    super(detail, options);
+    this.status = status;
+    this.code = code;
+    this.errors = errors;
+  }
+
+  static unanswered(cause?: unknown): ApiError {
+    const detail = 'Can’t reach the server. Check your connection and try again.';
+    return new ApiError({ status: 0, code: 'unanswered', detail }, { cause });
+  }
+
+  /** Whether the same call may work later. */
+  get isPassing(): boolean {
+    return this.status === 0 || this.status === 408 || this.status >= 500;
+  }
+}

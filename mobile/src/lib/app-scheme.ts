@@ -1,0 +1,2 @@
+/** Links that start with it open the phone app. */
+export const APP_SCHEME = 'petsocial';

@@ -1,0 +1,65 @@
+import { api, endpointPath, problemDetails, type Endpoint } from '@pet-social/domain';
+import { ApiError } from './api-error';
+import { checkConnection } from './connection';
+import type { Answer, AnyInput, EndpointName, Input } from './endpoints';
+import { serverUrl } from './server-address';
+import { currentToken, endSession, setNeedsSetup } from './session';
+
+const ANSWER_WITHIN_MS = 20_000;
+
+export function endpointUrl(name: EndpointName, { params, query = {} }: AnyInput = {}): string {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== null);
+  const search = new URLSearchParams(given.map(([key, value]) => [key, String(value)])).toString();
+  return serverUrl(endpointPath(api[name], params)) + (search && `?${search}`);
+}
+
+function parseBody(text: string): unknown {
+  try {
+    return text ? JSON.parse(text) : undefined;
+  } catch (error) {
+    // Our server sends only JSON, so a proxy or a Wi-Fi sign-in page spoke in its place.
+    throw ApiError.unanswered(error);
+  }
+}
+
+/** Turns what came back for `token` into the answer, or throws an `ApiError`. Uploads use it too. */
+export function readAnswer<Result>(status: number, text: string, token: string | undefined): Result {
+  const body = parseBody(text);
+  if (status >= 200 && status < 300) return body as Result;
+  const problem = problemDetails.safeParse(body);
+  if (!problem.success) throw ApiError.unanswered(problem.error);
+  if (token && status === 401) endSession(token);
+  if (problem.data.code === 'setup_required') setNeedsSetup(token, true);
+  throw new ApiError(problem.data);
+}
+
+/** Calls the server now. Screens read with `useRecord` and `usePaged`, and write with `defineEdit`. */
+export async function callApi<Name extends EndpointName>(
+  name: Name,
+  input: Input<Name>,
+  sessionToken = currentToken(),
+): Promise<Answer<Name>> {
+  const { method, access }: Endpoint = api[name];
+  const { body } = input as AnyInput;
+  const token = access === 'visitor' ? undefined : sessionToken;
+  const patience = new AbortController();
+  const timer = setTimeout(() => patience.abort(), ANSWER_WITHIN_MS);
+  try {
+    const response = await fetch(endpointUrl(name, input as AnyInput), {
+      method,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(body && { 'Content-Type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+      signal: patience.signal,
+    });
+    return readAnswer(response.status, await response.text(), token);
+  } catch (error) {
+    const failure = error instanceof ApiError ? error : ApiError.unanswered(error);
+    if (failure.isPassing) checkConnection();
+    throw failure;
+  } finally {
+    clearTimeout(timer);
+  }
+}

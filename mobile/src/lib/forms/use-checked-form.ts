@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import {
+  useForm,
+  useFormState,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+import { ApiError } from '../api-error';
+import type { Action } from './use-action';
+import { useLeaveGuard } from './use-leave-guard';
+
+interface CheckedFormOptions<Typed extends FieldValues, Checked extends FieldValues> {
+  /** The domain's schema, so that the form and the server agree. */
+  schema: z.ZodType<Checked, Typed>;
+  defaultValues: DefaultValues<Typed>;
+  /** Gets the tidied values. An `ApiError` that it throws shows beside its fields, or else as `refusal`. */
+  save: (values: Checked) => Promise<unknown> | void;
+  /** Whether to ask before unsaved changes are left behind. */
+  guarded?: boolean;
+}
+
+export interface CheckedForm<Typed extends FieldValues, Checked extends FieldValues = Typed>
+  extends
+    Action,
+    Pick<UseFormReturn<Typed, unknown, Checked>, 'control' | 'getValues' | 'setValue' | 'setFocus' | 'reset'> {
+  clearErrors: () => void;
+}
+
+export function useCheckedForm<Typed extends FieldValues, Checked extends FieldValues>(
+  options: CheckedFormOptions<Typed, Checked>,
+): CheckedForm<Typed, Checked> {
+  const { schema, defaultValues, save, guarded = true } = options;
+  const form = useForm<Typed, unknown, Checked>({ resolver: zodResolver(schema), defaultValues });
+  const { control, getValues, setValue, setFocus, reset } = form;
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const [refusal, setRefusal] = useState<string>();
+  const saving = useRef(false);
+  useLeaveGuard(guarded && isDirty, () => saving.current);
+
+  function showRefusal(error: unknown): void {
+    saving.current = false;
+    if (!(error instanceof ApiError)) throw error;
+    const ours = Object.entries(error.errors).filter(([name]) => name in getValues());
+    for (const [name, message] of ours) form.setError(name as Path<Typed>, { message }, { shouldFocus: true });
+    if (ours.length === 0) setRefusal(error.message);
+  }
+
+  async function saveAndSettle(values: Checked): Promise<void> {
+    await save(values);
+    reset(getValues());
+    // The router acts on a navigation a moment after `save` asks for it, by when the form is clean.
+    saving.current = false;
+  }
+
+  function submit(): void {
+    if (saving.current) return;
+    saving.current = true;
+    setRefusal(undefined);
+    void form.handleSubmit(
+      (values) => saveAndSettle(values).catch(showRefusal),
+      () => (saving.current = false),
+    )();
+  }
+
+  function clearErrors(): void {
+    form.clearErrors();
+    setRefusal(undefined);
+  }
+
+  return { control, getValues, setValue, setFocus, reset, submit, clearErrors, busy: isSubmitting, refusal };
+}

@@ -1,0 +1,28 @@
+import type { SignedIn } from '@pet-social/domain';
+import { create } from 'zustand';
+
+export interface Session extends SignedIn {
+  needsSetup: boolean;
+}
+
+interface SessionState {
+  /** False until the device's saved session has been read. */
+  restored: boolean;
+  session: Session | null;
+}
+
+export const useSession = create<SessionState>(() => ({ restored: false, session: null }));
+
+export function currentToken(): string | undefined {
+  return useSession.getState().session?.token;
+}
+
+/** Both of these name the token, so that a late answer to an old session cannot touch a newer one. */
+export function endSession(token: string | undefined): void {
+  if (token === currentToken()) useSession.setState({ session: null });
+}
+
+export function setNeedsSetup(token: string | undefined, needsSetup: boolean): void {
+  const { session } = useSession.getState();
+  if (session && session.token === token) useSession.setState({ session: { ...session, needsSetup } });
+}
