@@ -3,6 +3,7 @@ import { chromiumPath } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './scripts/build-server.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
