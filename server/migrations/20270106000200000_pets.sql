@@ -17,6 +17,8 @@ create table pets (
   cover_media_id uuid,
   status text not null default 'normal' check (status in ('normal', 'lost')),
   completeness integer not null default 0 check (completeness between 0 and 100),
+  -- Whether the owner has seen the one celebration of a complete profile.
+  celebrated boolean not null default false,
   follower_count integer not null default 0,
   photo_count integer not null default 0,
   achievement_count integer not null default 0,

@@ -5,6 +5,7 @@ import { notifications } from './notifications/routes';
 import { me } from './owners/me-routes';
 import { pets } from './pets/routes';
 import { realtime } from './realtime/routes';
+import { species } from './species/routes';
 import { status } from './status';
 import { webApp } from './web-app';
 
@@ -16,6 +17,7 @@ export const AREAS: Area[] = [
   notifications,
   pets,
   realtime,
+  species,
   status,
   webApp,
 ];

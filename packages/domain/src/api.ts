@@ -4,6 +4,7 @@ import { followEndpoints } from './followers/follows';
 import { notificationEndpoints } from './notifications/notification';
 import { meEndpoints } from './owners/me';
 import { petEndpoints } from './pets/pet';
+import { speciesEndpoints } from './species/species';
 
 /** Every route of the API, by name. */
 export const api = {
@@ -13,4 +14,5 @@ export const api = {
   ...notificationEndpoints,
   ...petEndpoints,
   ...serverEndpoints,
+  ...speciesEndpoints,
 };

@@ -14,7 +14,7 @@ export const DETAIL_COLUMNS = sql`
 
 export const COUNT_COLUMNS = sql`
   p.photo_count as "photoCount", p.achievement_count as "achievementCount",
-  p.health_entry_count as "healthEntryCount"`;
+  p.health_entry_count as "healthEntryCount", p.celebrated`;
 
 /** A `PetSummary`, from `pets p` and its owner `o`. */
 export function petSummaryColumns(viewer: Viewer): Sql {

@@ -30,3 +30,15 @@ export function listRecentPets(db: Db, viewer: Viewer, cursor?: string): Promise
       where ${page.afterCursor} ${page.orderAndLimit}`,
   );
 }
+
+export function listOwnPets(db: Db, viewer: Viewer, cursor?: string): Promise<Page<PetProfile>> {
+  return readPage(
+    db,
+    { direction: 'asc', keys: { 'p.completeness': 'integer', 'p.name_folded': 'text', 'p.id': 'uuid' } },
+    cursor,
+    (page) => sql`
+      select ${petProfileColumns(viewer)}, ${page.position}
+      from pets p join owners o on o.id = p.owner_id
+      where p.owner_id = ${viewer.id} and ${page.afterCursor} ${page.orderAndLimit}`,
+  );
+}

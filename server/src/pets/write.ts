@@ -5,6 +5,7 @@ import type { Db } from '../lib/database/db';
 import { idTaken, invalid } from '../lib/http/refusal';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/visibility';
+import { requireListedSpecies } from '../species/catalog';
 import { readPet } from './read';
 import { savePet } from './save';
 import { lockOwnPet } from './stored-pet';
@@ -14,6 +15,7 @@ export function createPet(
   viewer: Viewer,
   { id = randomUUID(), ...fields }: NewPet,
 ): Promise<PetProfile> {
+  requireListedSpecies(fields.speciesKey);
   return inTransaction(outer, async (services) => {
     const created = await services.db.run(sql`
       insert into pets (id, owner_id, name, species_name, created_at, updated_at)
@@ -34,11 +36,20 @@ export async function requireGalleryPhoto(db: Db, petId: string, mediaId: string
 
 export function updatePet(services: Services, viewer: Viewer, petId: string, patch: PetPatch): Promise<PetProfile> {
   return savePet(services, viewer, petId, async ({ db }, pet) => {
+    requireListedSpecies(patch.speciesKey);
     if (patch.coverMediaId) await requireGalleryPhoto(db, petId, patch.coverMediaId, 'coverMediaId');
     // A species typed as free text must not keep the key of the one before it.
     const renamesSpecies = patch.speciesName !== undefined && patch.speciesName !== pet.speciesName;
     const fields = renamesSpecies ? { speciesKey: null, ...patch } : patch;
     return { fields, changes: profileChanges(pet, { ...pet, ...fields }) };
+  });
+}
+
+/** The app celebrates from queued edits too, so the percent may have moved on by the time this arrives. */
+export function celebratePet(outer: Services, viewer: Viewer, petId: string): Promise<void> {
+  return inTransaction(outer, async ({ db }) => {
+    await lockOwnPet(db, viewer, petId);
+    await db.run(sql`update pets set celebrated = true where id = ${petId}`);
   });
 }
 

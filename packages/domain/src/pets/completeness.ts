@@ -1,4 +1,5 @@
 import { characterCount } from '../common/text';
+import type { PetProfile } from './pet';
 
 export interface CompletenessFacts {
   name: string;
@@ -12,12 +13,13 @@ export interface CompletenessFacts {
   healthEntryCount: number;
 }
 
-interface CompletenessPart {
+interface PartRule {
   points: number;
   needs: number;
   has: (pet: CompletenessFacts) => number;
 }
 
+/** A part earns all its points once the pet has as many as it needs, and none before. */
 export const COMPLETENESS_PARTS = {
   basics: { points: 15, needs: 2, has: (pet) => Number(pet.name !== '') + Number(pet.speciesName !== '') },
   cover: { points: 15, needs: 1, has: (pet) => Number(pet.coverMediaId !== null) },
@@ -27,11 +29,18 @@ export const COMPLETENESS_PARTS = {
   tricks: { points: 10, needs: 1, has: (pet) => pet.tricks.length },
   achievements: { points: 10, needs: 1, has: (pet) => pet.achievementCount },
   health: { points: 10, needs: 1, has: (pet) => pet.healthEntryCount },
-} satisfies Record<string, CompletenessPart>;
+} satisfies Record<string, PartRule>;
+
+export type CompletenessPart = keyof typeof COMPLETENESS_PARTS;
 
 export function completenessOf(pet: CompletenessFacts): number {
   return Object.values(COMPLETENESS_PARTS).reduce(
     (percent, { points, needs, has }) => (has(pet) >= needs ? percent + points : percent),
     0,
   );
+}
+
+/** Only a pet's owner is sent the counts, so for anyone else there are no facts, only the percent. */
+export function completenessFacts(pet: PetProfile): (CompletenessFacts & { photoCount: number }) | null {
+  return pet.ownerOnly && { ...pet, ...pet.ownerOnly };
 }

@@ -38,18 +38,36 @@ export const petProfile = petSummary.extend({
   muted: z.boolean(),
   /** What completeness needs beyond the public fields. Null for everyone but the owner. */
   ownerOnly: z
-    .object({ photoCount: z.number(), achievementCount: z.number(), healthEntryCount: z.number() })
+    .object({
+      photoCount: z.number(),
+      achievementCount: z.number(),
+      healthEntryCount: z.number(),
+      celebrated: z.boolean(),
+    })
     .nullable(),
 });
 export type PetProfile = z.infer<typeof petProfile>;
 
 export const petEndpoints = defineEndpoints({
+  listTraits: {
+    method: 'GET',
+    path: '/traits',
+    summary: 'All the personality traits',
+    answer: pageOf(z.object({ key: z.string(), name: z.string() })),
+  },
   listRecentPets: {
     method: 'GET',
     path: '/pets',
     summary: 'Recently updated pets',
     query: pageQuery,
     answer: pageOf(petSummary),
+  },
+  listMyPets: {
+    method: 'GET',
+    path: '/me/pets',
+    summary: 'Your own pets, least complete first',
+    query: pageQuery,
+    answer: pageOf(petProfile),
   },
   createPet: { method: 'POST', path: '/pets', summary: 'Add a pet', body: newPet, answer: petProfile, status: 201 },
   getPet: { method: 'GET', path: '/pets/:id', summary: "A pet's profile", params: byId, answer: petProfile },
@@ -60,6 +78,12 @@ export const petEndpoints = defineEndpoints({
     params: byId,
     body: petPatch,
     answer: petProfile,
+  },
+  celebratePet: {
+    method: 'PUT',
+    path: '/pets/:id/celebration',
+    summary: 'Record that a complete profile was celebrated, so that no device does it again',
+    params: byId,
   },
   deletePet: { method: 'DELETE', path: '/pets/:id', summary: 'Delete a pet and all its parts', params: byId },
 });

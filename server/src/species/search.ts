@@ -1,0 +1,36 @@
+import { foldText, PAGE_SIZE, type Page, type Species } from '@pet-social/domain';
+import { invalid } from '../lib/http/refusal';
+import { SPECIES } from './catalog';
+
+const words = (text: string): string => foldText(text).replaceAll('-', ' ').replaceAll("'", '');
+
+/** Each kind's block of keys starts with its most kept animals, so a low place in a block breaks ties. */
+const placeInBlock = ({ key }: Species): number => key % 1000;
+
+const ENTRIES = SPECIES.toSorted((one, other) => placeInBlock(one) - placeInBlock(other)).map((species) => ({
+  species,
+  name: words(species.name),
+  synonyms: species.synonyms.map(words),
+}));
+
+type Match = (entry: (typeof ENTRIES)[number], typed: string) => boolean;
+
+const BEST_MATCH_FIRST: Match[] = [
+  ({ name }, typed) => name === typed,
+  ({ synonyms }, typed) => synonyms.includes(typed),
+  ({ name }, typed) => name.startsWith(typed),
+  ({ synonyms }, typed) => synonyms.some((synonym) => synonym.startsWith(typed)),
+  ({ name, synonyms }, typed) => [name, ...synonyms].some((text) => text.includes(` ${typed}`)),
+];
+
+export function searchSpecies(query = '', cursor = '0'): Page<Species> {
+  if (!/^\d{1,4}$/.test(cursor)) throw invalid('cursor', 'That cursor does not belong to this list.');
+  const typed = words(query);
+  const matches = new Set(BEST_MATCH_FIRST.flatMap((match) => ENTRIES.filter((entry) => match(entry, typed))));
+  const start = Number(cursor);
+  const end = start + PAGE_SIZE;
+  return {
+    items: [...matches].slice(start, end).map(({ species }) => species),
+    nextCursor: end < matches.size ? String(end) : null,
+  };
+}
