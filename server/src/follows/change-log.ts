@@ -7,6 +7,8 @@ import type { StoredPet } from '../pets/stored-pet';
 
 export const WINDOW = raw(`interval '${CHANGE_WINDOW_HOURS} hours'`);
 const MOST_SHOWN = raw('4');
+/** More than the few lines of a bio that a card shows. */
+const EXCERPT_LENGTH = raw('300');
 
 interface ChangeTimes {
   changedAt: Date;
@@ -79,6 +81,8 @@ export function changeGroups(viewer: Audience, openedAt: Sql): Sql {
         select distinct on (ch.kind, ch.subject) ch.kind, ch.last_at,
           case when ch.achievement_id is not null then (select title from achievements where id = ch.achievement_id)
                when ch.health_entry_id is not null then (select title from health_entries where id = ch.health_entry_id)
+               when ch.media_id is not null then (select caption from media where id = ch.media_id)
+               when ch.kind = 'bio' then left(p.bio, ${EXCERPT_LENGTH})
                else ch.label end as label,
           case when ch.kind in ('photo', 'cover') then ch.media_id
                when ch.achievement_id is not null then (select media_id from achievements where id = ch.achievement_id)

@@ -16,7 +16,7 @@ export type ChangeKind = z.infer<typeof changeKind>;
 export const changeGroup = z.object({
   kind: changeKind,
   count: z.number(),
-  /** The newest few tricks, habits, trait keys or titles. */
+  /** The newest few tricks, habits, trait keys, titles or captions, or the start of the bio. */
   labels: z.array(z.string()),
   /** The newest few photos. */
   pictures: z.array(signedPicture),
