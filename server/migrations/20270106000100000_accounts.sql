@@ -73,7 +73,17 @@ create table owners (
   notification_switches jsonb not null default '{}',
   pet_count integer not null default 0,
   vouch_count integer not null default 0 check (vouch_count >= 0),
-  badges text[] not null default '{}',
+  new_account_vouch_count integer not null default 0,
+  helped_pet_count integer not null default 0,
+  helped_owner_count integer not null default 0,
+  -- Null while the badge is not held.
+  vouched_since timestamptz(3),
+  trusted_since timestamptz(3),
+  helper_since timestamptz(3),
+  badges text[] not null generated always as (array_remove(array[
+    case when vouched_since is not null then 'vouched' end,
+    case when trusted_since is not null then 'trusted' end,
+    case when helper_since is not null then 'helper' end], null)) stored,
   suspended_at timestamptz(3),
   deletion_requested_at timestamptz(3),
   hidden boolean not null generated always as (suspended_at is not null or deletion_requested_at is not null) stored,

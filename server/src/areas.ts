@@ -3,10 +3,12 @@ import { follows } from './follows/routes';
 import type { Area } from './lib/http/serve';
 import { notifications } from './notifications/routes';
 import { me } from './owners/me-routes';
+import { owners } from './owners/routes';
 import { pets } from './pets/routes';
 import { realtime } from './realtime/routes';
 import { species } from './species/routes';
 import { status } from './status';
+import { trust } from './trust/routes';
 import { webApp } from './web-app';
 
 // prettier-ignore
@@ -15,9 +17,11 @@ export const AREAS: Area[] = [
   follows,
   me,
   notifications,
+  owners,
   pets,
   realtime,
   species,
   status,
+  trust,
   webApp,
 ];

@@ -3,7 +3,10 @@ import { serverEndpoints } from './common/server-info';
 import { followEndpoints } from './followers/follows';
 import { notificationEndpoints } from './notifications/notification';
 import { meEndpoints } from './owners/me';
+import { ownerEndpoints } from './owners/profile';
 import { petEndpoints } from './pets/pet';
+import { safetyEndpoints } from './trust/safety';
+import { vouchEndpoints } from './trust/vouches';
 import { speciesEndpoints } from './species/species';
 
 /** Every route of the API, by name. */
@@ -12,7 +15,10 @@ export const api = {
   ...followEndpoints,
   ...meEndpoints,
   ...notificationEndpoints,
+  ...ownerEndpoints,
   ...petEndpoints,
+  ...safetyEndpoints,
   ...serverEndpoints,
+  ...vouchEndpoints,
   ...speciesEndpoints,
 };

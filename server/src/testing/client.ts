@@ -5,6 +5,7 @@ import {
   type EndpointAnswer,
   type NewPet,
   type OwnerSetup,
+  type Page,
   type PetProfile,
   type ProblemDetails,
 } from '@pet-social/domain';
@@ -47,6 +48,13 @@ export class Client {
     const text = await response.text();
     if (!response.ok) throw new Error(`${endpoint.method} ${endpoint.path} answered ${text}`);
     return text ? JSON.parse(text) : (undefined as EndpointAnswer<E>);
+  }
+
+  /** Every item of a list, page after page. */
+  async readAll<Item = unknown>(endpoint: Endpoint, input: TestInput = {}): Promise<Item[]> {
+    const { items, nextCursor } = (await this.call(endpoint, input)) as unknown as Page<Item>;
+    if (!nextCursor) return items;
+    return items.concat(await this.readAll(endpoint, { ...input, query: { ...input.query, cursor: nextCursor } }));
   }
 
   /** The problem details of a call that must fail. */

@@ -1,0 +1,70 @@
+import sql, { raw, type Sql } from 'sql-template-tag';
+import { endSessions } from '../accounts/sessions';
+import type { Db } from '../lib/database/db';
+import { inTransaction, type Services } from '../lib/services';
+import { countVouches } from './badges';
+import { lockFollowedPets, lockOwners } from './locks';
+
+const HIDDEN_SINCE = { suspension: raw('suspended_at'), deletion: raw('deletion_requested_at') };
+
+interface Standing {
+  hidden: boolean;
+  accountId: string | null;
+}
+
+const vouchesBy = (ownerId: string): Sql => sql`select * from vouches where voucher_id = ${ownerId}`;
+
+/** Locks the member and all whom they vouched for. */
+async function lockMember(tx: Db, ownerId: string): Promise<Standing> {
+  await lockOwners(tx, sql`array(select owner_id from (${vouchesBy(ownerId)}) given) || ${ownerId}::uuid`);
+  return tx.one(sql`select hidden, account_id as "accountId" from owners where id = ${ownerId}`);
+}
+
+async function pauseFollows(tx: Db, ownerId: string): Promise<void> {
+  await lockFollowedPets(tx, sql`f.owner_id = ${ownerId}`);
+  await tx.run(sql`
+    with paused as (delete from follows where owner_id = ${ownerId} returning owner_id, pet_id, muted, created_at)
+    insert into paused_follows (owner_id, pet_id, muted, created_at) select * from paused`);
+}
+
+/** As after any new follow, the pet's next change must be delivered. */
+async function resumeFollows(tx: Db, ownerId: string, now: Date): Promise<void> {
+  await tx.run(sql`
+    update pets set quiet_until = null,
+                    last_followed_at = greatest(${now}, last_followed_at, updated_at + interval '1 ms')
+    where id in (select pet_id from paused_follows where owner_id = ${ownerId})`);
+  await tx.run(sql`
+    with resumed as (
+      delete from paused_follows where owner_id = ${ownerId} returning owner_id, pet_id, muted, created_at)
+    insert into follows (owner_id, pet_id, muted, created_at) select * from resumed`);
+}
+
+/**
+ * Hides a member from everyone, ends their sessions, and takes their vouches and follows out of other members' counts
+ * and badges. It joins an open transaction and is safe to repeat. Deleting the `owners` row later moves no count.
+ */
+export function hideMember(outer: Services, ownerId: string, cause: keyof typeof HIDDEN_SINCE): Promise<void> {
+  return inTransaction(outer, async (services) => {
+    const { db: tx, clock } = services;
+    const { hidden, accountId } = await lockMember(tx, ownerId);
+    const since = HIDDEN_SINCE[cause];
+    await tx.run(sql`update owners set ${since} = coalesce(${since}, ${clock()}) where id = ${ownerId}`);
+    if (accountId) await endSessions(services, accountId);
+    if (hidden) return;
+    await countVouches(services, vouchesBy(ownerId), -1, clock());
+    await pauseFollows(tx, ownerId);
+  });
+}
+
+/** Undoes a suspension. A member who has also asked for deletion stays hidden. */
+export function liftSuspension(outer: Services, ownerId: string): Promise<void> {
+  return inTransaction(outer, async (services) => {
+    const { db: tx, clock } = services;
+    const before = await lockMember(tx, ownerId);
+    const after = await tx.one<Pick<Standing, 'hidden'>>(sql`
+      update owners set suspended_at = null where id = ${ownerId} returning hidden`);
+    if (before.hidden === after.hidden) return;
+    await countVouches(services, vouchesBy(ownerId), 1, clock());
+    await resumeFollows(tx, ownerId, clock());
+  });
+}

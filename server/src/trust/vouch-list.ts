@@ -1,0 +1,43 @@
+import type { ListedVouch, Page } from '@pet-social/domain';
+import sql from 'sql-template-tag';
+import { nested, type Db } from '../lib/database/db';
+import { newestFirst, readPage } from '../lib/database/paging';
+import { seesOwner, type Viewer } from '../lib/visibility';
+import { ownerSummaryColumns } from '../owners/columns';
+import { visibleOwnerId } from '../owners/profile';
+import { knownVouches } from './known-vouches';
+
+/** People whom the viewer has vouched for come first, then everyone else. Each group is newest first. */
+export async function listVouches(
+  db: Db,
+  viewer: Viewer,
+  idOrHandle: string,
+  cursor?: string,
+): Promise<Page<ListedVouch>> {
+  const ownerId = await visibleOwnerId(db, viewer, idOrHandle);
+  // Ranking known vouchers far in the future lets one cursor serve both groups, and the rest be read by index.
+  const known = sql`
+    select v.*, true as known, v.created_at + interval '1000 years' as rank from (${knownVouches(viewer, ownerId)}) v`;
+  const rest = sql`
+    select v.*, false as known, v.created_at as rank from vouches v
+    where v.owner_id = ${ownerId}
+      and v.voucher_id <> all (array(select owner_id from vouches where voucher_id = ${viewer.id}))
+      and not (select hidden from owners where id = v.voucher_id)`;
+  const voucher = sql`${ownerSummaryColumns(viewer, 'o')}, iso(o.created_at) as "createdAt"`;
+
+  return readPage(
+    db,
+    newestFirst('v.rank', 'v.id'),
+    cursor,
+    (page) => sql`
+      select v.id, v.owner_id as "ownerId", o.id as "voucherId", v.known, v.by_new_account as "byNewAccount",
+             iso(v.created_at) as "createdAt", ${nested(voucher, sql`where o.id is not null`)} as voucher,
+             case when o.id is not null then v.how_known end as "howKnown", ${page.position}
+      from (
+        (select * from (${known}) v where ${page.afterCursor} ${page.orderAndLimit})
+        union all
+        (select * from (${rest}) v where ${page.afterCursor} ${page.orderAndLimit})) v
+      left join lateral (select * from owners o where o.id = v.voucher_id and ${seesOwner(viewer, 'o')} offset 0) o on true
+      ${page.orderAndLimit}`,
+  );
+}
