@@ -1,2 +1,3 @@
 // Every file that declares an edit. They load at launch, so that a restored queue shows before its screens open.
 import './me';
+import './follows';

@@ -1,0 +1,29 @@
+import { CHANGE_WINDOW_HOURS, type PetSummary } from '@pet-social/domain';
+import { Icon, Text } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { followerCount } from './follower-count';
+
+interface AudienceNoteProps {
+  pet: Pick<PetSummary, 'name' | 'followerCount'>;
+  /** The save is private, or only removes something. */
+  silent?: boolean;
+}
+
+function wording({ pet, silent }: AudienceNoteProps): string {
+  if (silent) return 'Followers won’t be told about this.';
+  if (pet.followerCount === 0) return `No followers yet. Anyone who follows ${pet.name} later will see this on Home.`;
+  return `${followerCount(pet.followerCount)} will see this, with at most one alert every ${CHANGE_WINDOW_HOURS} hours.`;
+}
+
+/** Tells an owner whether followers will see a save. It goes just above an editor's Save button. */
+export function AudienceNote(props: AudienceNoteProps): ReactElement {
+  return (
+    <View role="status" className="flex-row items-center gap-2">
+      <Icon name={props.silent ? 'notifications-off-outline' : 'people-outline'} size={16} tone="quiet" />
+      <Text variant="note" className="flex-1">
+        {wording(props)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { PetProfile } from '@pet-social/domain';
+import { Button, Text } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { follow, unfollow } from '@/hooks/follows';
+import { followerCount } from './follower-count';
+import { MuteButton } from './mute-button';
+
+/** A full-width row: Follow, the mute bell and the follower count. The pet's owner gets the count alone. */
+export function FollowButton({ pet }: { pet: PetProfile }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      {!pet.ownerOnly && (
+        <Button
+          label={pet.following ? 'Following' : 'Follow'}
+          variant={pet.following ? 'outlined' : 'filled'}
+          icon={pet.following ? 'checkmark' : 'heart-outline'}
+          className="grow"
+          onPress={() => (pet.following ? unfollow(pet) : follow(pet))}
+        />
+      )}
+      {pet.following && <MuteButton pet={pet} />}
+      <Text tone="soft" aria-live="polite" className={pet.ownerOnly ? undefined : 'min-w-24 text-right'}>
+        {followerCount(pet.followerCount)}
+      </Text>
+    </View>
+  );
+}
