@@ -1,3 +1,4 @@
 // Every file that declares an edit. They load at launch, so that a restored queue shows before its screens open.
 import './me';
 import './follows';
+import './safety';

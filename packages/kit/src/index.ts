@@ -9,6 +9,7 @@ export { Avatar } from './parts/avatar';
 export { Button, IconButton } from './parts/button';
 export { Card } from './parts/card';
 export { Chip, ChipRow } from './parts/chip';
+export { Choices } from './parts/choices';
 export { DateField } from './parts/date-field';
 export type { DateFieldProps } from './parts/date-value';
 export { Field } from './parts/field';

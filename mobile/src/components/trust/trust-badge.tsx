@@ -1,0 +1,26 @@
+import { BADGE_TITLES, type BadgeName } from '@pet-social/domain';
+import { Icon, Text } from '@pet-social/kit';
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+export const BADGE_LOOKS = {
+  vouched: { icon: 'thumbs-up', tone: 'action', frame: 'border-action bg-action/tint', seal: 'bg-action' },
+  trusted: { icon: 'shield-checkmark', tone: 'leaf', frame: 'border-leaf bg-leaf/tint', seal: 'bg-leaf' },
+  helper: { icon: 'home', tone: 'clay', frame: 'border-clay bg-clay/tint', seal: 'bg-clay' },
+} as const;
+
+/** A solid seal joined to a framed word. Nothing else has this shape, so no typed text can pass for one. */
+export function TrustBadge({ badge, large }: { badge: BadgeName; large?: boolean }): ReactElement {
+  const { icon, tone, frame, seal } = BADGE_LOOKS[badge];
+  return (
+    <View className={clsx('flex-row overflow-hidden border', large ? 'rounded-control' : 'rounded-md', frame)}>
+      <View className={clsx('justify-center', large ? 'px-1.5' : 'px-1', seal)}>
+        <Icon name={icon} size={large ? 18 : 12} tone="page" />
+      </View>
+      <Text variant="note" tone={tone} className={clsx('font-semibold', large ? 'px-2 py-2' : 'px-1.5')}>
+        {BADGE_TITLES[badge]}
+      </Text>
+    </View>
+  );
+}
