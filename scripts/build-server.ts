@@ -9,6 +9,8 @@ export default async function buildServer(): Promise<void> {
     entryPoints: { main: 'src/main.ts', 'embedded-thread': 'src/lib/database/embedded-thread.ts' },
     outdir: 'dist',
     bundle: true,
+    // What is imported on first use stays out of memory until then.
+    splitting: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',

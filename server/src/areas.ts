@@ -25,3 +25,5 @@ export const AREAS: Area[] = [
   trust,
   webApp,
 ];
+
+export const JOBS = AREAS.flatMap((area) => area.jobs ?? []);

@@ -1,17 +1,21 @@
-import closeWithGrace from 'close-with-grace';
+#!/usr/bin/env node
+import { program } from 'commander';
+import { description, name, version } from '../../package.json';
+import { adminProgram } from './cli/admin';
+import { serve } from './cli/serve';
 import { readSettings } from './lib/settings';
 import { StartupError } from './lib/startup-error';
-import { startServer } from './server';
+
+program.name(name).description(description).version(version);
+program
+  .command('serve', { isDefault: true })
+  .description('serve the API and the web app, with settings from the environment')
+  .action(() => serve(readSettings(process.env)));
+program.addCommand(adminProgram());
 
 try {
-  const server = await startServer(readSettings(process.env));
-  closeWithGrace({ delay: 10_000 }, async ({ err }) => {
-    if (err) server.services.log.fatal({ err }, 'Stopping after an error');
-    await server.stop();
-  });
-  console.log(`Pet Social Profile is running at ${server.url}/app/`);
+  await program.parseAsync();
 } catch (error) {
   if (!(error instanceof StartupError)) throw error;
-  console.error(error.message);
-  process.exit(1);
+  program.error(error.message);
 }

@@ -1,9 +1,10 @@
 import type { FastifyInstance } from 'fastify';
-import pino, { type DestinationStream } from 'pino';
+import type { DestinationStream } from 'pino';
 import { createSessionFinder } from './accounts/sessions';
-import { AREAS } from './areas';
+import { AREAS, JOBS } from './areas';
 import { createApp } from './lib/http/create-app';
 import { createServe } from './lib/http/serve';
+import { createLog } from './lib/log';
 import { openServices, type Clock, type Services } from './lib/services';
 import type { Settings } from './lib/settings';
 import { StartupError } from './lib/startup-error';
@@ -23,12 +24,9 @@ interface Surroundings {
 
 export async function startServer(
   settings: Settings,
-  { clock = () => new Date(), logTo = pino.destination({ sync: false }) }: Surroundings = {},
+  { clock = () => new Date(), logTo }: Surroundings = {},
 ): Promise<RunningServer> {
-  // A database error's detail quotes the row, and its client holds the connection's password.
-  const log = pino({ level: settings.LOG_LEVEL, base: null, redact: ['err.detail', 'err.client'] }, logTo);
-  const jobs = AREAS.flatMap((area) => area.jobs ?? []);
-  const services = await openServices(settings, log, clock, jobs);
+  const services = await openServices(settings, createLog(settings, logTo), clock, JOBS);
   const app = createApp(services);
   const findSession = createSessionFinder(services);
   const serve = createServe(app, services, findSession);

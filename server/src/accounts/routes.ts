@@ -1,32 +1,43 @@
-import { hash, verify } from '@node-rs/argon2';
 import { api } from '@pet-social/domain';
-import sql from 'sql-template-tag';
-import { againstRule, Refusal } from '../lib/http/refusal';
 import type { Area } from '../lib/http/serve';
-import { endSessions, openSession } from './sessions';
+import { deleteAccount, purgeOwner } from './deletion';
+import { removeStaleSignIns } from './expiry';
+import { LINK_REQUESTS, LINKS_TO_ONE_ADDRESS, LOG_INS, networkOf, PASSWORD_TRIES, SIGN_UPS } from './limits';
+import { redeemMagicLink, sendMagicLink } from './magic-links';
+import { logIn, setPassword, signUp } from './passwords';
+import { endSessions } from './sessions';
 
 export const accounts: Area = {
-  routes({ serve, services }) {
-    const { db, clock } = services;
+  jobs: [purgeOwner, removeStaleSignIns],
+  routes({ serve, services, publicUrl }) {
+    const { rateLimiter, mailer } = services;
 
-    serve(api.signUp, async ({ body }) => {
-      const account = await db.first<{ id: string }>(sql`
-        insert into accounts (email, password_hash, created_at)
-        values (${body.email}, ${await hash(body.password)}, ${clock()})
-        on conflict do nothing returning id`);
-      if (!account) throw againstRule('email_taken', 'That email already has an account. Log in instead.', 'email');
-      return openSession(services, account.id);
+    serve(api.signUp, async ({ request, body }) => {
+      await rateLimiter.spend(SIGN_UPS, networkOf(request));
+      return signUp(services, body);
     });
 
-    serve(api.logIn, async ({ body }) => {
-      const account = await db.first<{ id: string; passwordHash: string | null }>(sql`
-        select id, password_hash as "passwordHash" from accounts where email = ${body.email}`);
-      if (!account?.passwordHash || !(await verify(account.passwordHash, body.password))) {
-        throw new Refusal(401, 'wrong_credentials', 'That email and password do not match.');
-      }
-      return openSession(services, account.id);
+    serve(api.logIn, async ({ request, body }) => {
+      const network = networkOf(request);
+      await rateLimiter.spend(LOG_INS, network);
+      await rateLimiter.spend(PASSWORD_TRIES, `${network} ${body.email}`);
+      return logIn(services, body);
     });
 
+    serve(api.sendMagicLink, async ({ request, body }) => {
+      await rateLimiter.spend(LINK_REQUESTS, networkOf(request));
+      await rateLimiter.spend(LINKS_TO_ONE_ADDRESS, body.email);
+      await sendMagicLink(services, publicUrl(), body.email);
+      return { sendsMail: mailer.delivers };
+    });
+
+    serve(api.setPassword, async ({ session, body }) => {
+      await rateLimiter.spend(PASSWORD_TRIES, session.tokenHash.toString('hex'));
+      await setPassword(services, session, body);
+    });
+
+    serve(api.redeemMagicLink, ({ body }) => redeemMagicLink(services, body.token));
     serve(api.logOut, ({ session }) => endSessions(services, session.accountId, { only: session }));
+    serve(api.deleteMe, ({ session }) => deleteAccount(services, session.accountId));
   },
 };

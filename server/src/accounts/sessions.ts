@@ -4,9 +4,10 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { subDays } from 'date-fns/subDays';
 import { hash, randomBytes } from 'node:crypto';
 import sql from 'sql-template-tag';
+import { Refusal } from '../lib/http/refusal';
 import type { Services } from '../lib/services';
 
-const UNUSED_DAYS = 90;
+export const UNUSED_DAYS = 90;
 
 export interface Session {
   tokenHash: Buffer;
@@ -21,7 +22,15 @@ export type FindSession = (token: string) => Promise<Session | undefined>;
 export const newToken = (): string => randomBytes(32).toString('base64url');
 export const hashToken = (token: string): Buffer => hash('sha256', token, 'buffer');
 
-export async function openSession({ db, clock }: Services, accountId: string, byMagicLink = false): Promise<SignedIn> {
+export async function openSession(
+  { db, clock, settings }: Services,
+  accountId: string,
+  byMagicLink = false,
+): Promise<SignedIn> {
+  if (await db.run(sql`select from owners where account_id = ${accountId} and suspended_at is not null`)) {
+    const contact = settings.OPERATOR_CONTACT ?? 'the people who run this server';
+    throw new Refusal(403, 'suspended', `This account is suspended. To appeal, contact ${contact}.`);
+  }
   const token = newToken();
   const now = clock();
   await db.run(sql`

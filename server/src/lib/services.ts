@@ -3,6 +3,7 @@ import type { Db } from './database/db';
 import { openDatabase } from './database/open';
 import { inProcessEventBus, postgresEventBus, type EventBus } from './events';
 import { openJobQueue, type Job, type JobQueue } from './jobs';
+import { createMailer, type Mailer } from './mail';
 import { localPushChannel, type PushChannel } from './push';
 import { noRateLimits, sharedRateLimiter, type RateLimiter } from './rate-limits';
 import type { Settings } from './settings';
@@ -17,6 +18,7 @@ export interface Services {
   db: Db;
   jobs: JobQueue;
   events: EventBus;
+  mailer: Mailer;
   push: PushChannel;
   rateLimiter: RateLimiter;
 }
@@ -42,6 +44,7 @@ export async function openServices(
     db,
     jobs,
     events,
+    mailer: createMailer(settings),
     push: localPushChannel(events),
     rateLimiter: settings.RATE_LIMITS ? sharedRateLimiter(db) : noRateLimits,
     async close() {

@@ -1,6 +1,9 @@
+import ipaddr from 'ipaddr.js';
 import { resolve } from 'node:path';
 import * as z from 'zod';
 import { StartupError } from './startup-error';
+
+const isAddressOrRange = (text: string): boolean => ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
 
 const environment = z.object({
   PORT: z.coerce.number('must be a port number, from 0 to 65535').int().min(0).max(65_535).default(4000),
@@ -17,6 +20,16 @@ const environment = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(/^.+@.+$/, 'must be a mail address')
+    .optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((each) => each.trim()))
+    .refine((list) => list.every(isAddressOrRange), 'must be IP addresses or CIDR ranges, with commas between')
     .optional(),
   RATE_LIMITS: z.stringbool('must be on or off').default(true),
   OPERATOR_CONTACT: z.string().optional(),

@@ -5,11 +5,12 @@ import { notFound } from './refusal';
 
 const MOST_JSON_BYTES = 256 * 1024;
 
-export function createApp({ log }: Services): FastifyInstance {
+export function createApp({ log, settings }: Services): FastifyInstance {
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
     childLoggerFactory: (logger) => logger,
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUST_PROXY,
     bodyLimit: MOST_JSON_BYTES,
     frameworkErrors: sendProblem,
   });

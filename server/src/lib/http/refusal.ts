@@ -14,6 +14,10 @@ export function invalid(field: string, detail: string, code = 'invalid'): Refusa
   return new Refusal(400, code, detail, { errors: { [field]: detail } });
 }
 
+export function signedOut(): Refusal {
+  return new Refusal(401, 'unauthenticated', 'Sign in to continue.');
+}
+
 export function notYours(thing: string): Refusal {
   return new Refusal(403, 'not_yours', `Only its owner can change this ${thing}.`);
 }

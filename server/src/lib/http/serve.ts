@@ -1,11 +1,12 @@
 import type { CheckedInput, Endpoint, EndpointAnswer } from '@pet-social/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { FindSession, Session } from '../../accounts/sessions';
+import type { AdminCommand } from '../admin-command';
 import type { Job } from '../jobs';
 import type { Services } from '../services';
 import type { Viewer } from '../visibility';
 import { checked } from './problems';
-import { Refusal } from './refusal';
+import { Refusal, signedOut } from './refusal';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -36,6 +37,7 @@ export interface RouteContext {
 export interface Area {
   routes?(context: RouteContext): void;
   jobs?: Job[];
+  commands?: AdminCommand[];
 }
 
 /** Binds handlers to endpoints: the caller and the request are checked first, and the answer is shaped last. */
@@ -45,7 +47,7 @@ export function createServe(app: FastifyInstance, { clock }: Services, findSessi
   async function requireSession(request: FastifyRequest, { access }: Endpoint): Promise<void> {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const session = token && (await findSession(token));
-    if (!session) throw new Refusal(401, 'unauthenticated', 'Sign in to continue.');
+    if (!session) throw signedOut();
     if (!access && !session.ownerId) throw new Refusal(403, 'setup_required', 'Finish setting up your profile first.');
     request.session = session;
   }

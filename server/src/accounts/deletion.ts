@@ -1,0 +1,54 @@
+import sql, { raw } from 'sql-template-tag';
+import type { Job } from '../lib/jobs';
+import { discardMailTo } from '../lib/outbox';
+import { inTransaction, type Services } from '../lib/services';
+import { endSessions } from './sessions';
+
+export const ROWS_PER_BATCH = 1000;
+
+const OF_THEIR_PETS = 'join pets p on p.id = doomed.pet_id where p.owner_id';
+
+/** Cascades would remove all of this with the owner, but these can be too many rows for one short transaction. */
+const LONG_LISTS = [
+  ['notifications', OF_THEIR_PETS],
+  ['notifications', 'where doomed.owner_id'],
+  ['follows', OF_THEIR_PETS],
+  ['media', 'where doomed.owner_id'],
+  ['pets', 'where doomed.owner_id'],
+] as const;
+
+export const purgeOwner: Job<{ ownerId: string }> = {
+  name: 'purge-owner',
+  timeLimitSeconds: 60,
+  run: (outer, { ownerId }) =>
+    inTransaction(outer, async ({ db: tx, jobs }) => {
+      for (const [table, owned] of LONG_LISTS) {
+        const removed = await tx.run(sql`
+          delete from ${raw(table)} where ctid = any (array(
+            select doomed.ctid from ${raw(table)} doomed ${raw(owned)} = ${ownerId} limit ${ROWS_PER_BATCH}))`);
+        if (removed === ROWS_PER_BATCH) return jobs.enqueue(tx, purgeOwner, { ownerId });
+      }
+      await tx.run(sql`delete from owners where id = ${ownerId}`);
+    }),
+};
+
+/** Ends the account and hides its owner at once. The rows and files follow by a job. */
+export function deleteAccount(outer: Services, accountId: string): Promise<void> {
+  return inTransaction(outer, async (services) => {
+    const { db: tx, jobs, settings } = services;
+    // The lock holds off an Owner Setup, which would leave an owner that nothing purges.
+    const account = await tx.first<{ email: string }>(
+      sql`select email from accounts where id = ${accountId} for update`,
+    );
+    if (!account) return;
+    const owner = await tx.first<{ id: string }>(sql`select id from owners where account_id = ${accountId}`);
+    if (owner) {
+      await tx.run(sql`update owners set deletion_requested_at = ${services.clock()} where id = ${owner.id}`);
+      await jobs.enqueue(tx, purgeOwner, { ownerId: owner.id });
+    }
+    await endSessions(services, accountId);
+    await tx.run(sql`delete from magic_links where email = ${account.email}`);
+    await tx.run(sql`delete from accounts where id = ${accountId}`);
+    await discardMailTo(settings, account.email);
+  });
+}

@@ -1,0 +1,47 @@
+import type { SignedIn } from '@pet-social/domain';
+import { addMinutes } from 'date-fns/addMinutes';
+import sql from 'sql-template-tag';
+import { Refusal } from '../lib/http/refusal';
+import { inTransaction, type Services } from '../lib/services';
+import { LINK_MINUTES } from './limits';
+import { endSessions, hashToken, newToken, openSession } from './sessions';
+
+export async function sendMagicLink({ db, clock, mailer }: Services, publicUrl: string, email: string): Promise<void> {
+  const token = newToken();
+  await db.run(sql`
+    insert into magic_links (token_hash, email, expires_at)
+    values (${hashToken(token)}, ${email}, ${addMinutes(clock(), LINK_MINUTES)})`);
+  await mailer.send({
+    to: email,
+    subject: 'Sign in to Pet Social Profile',
+    // Browsers send no fragment, so the token reaches no log. The page that it opens can hand it to the phone app.
+    text: [
+      'Open this link to sign in to Pet Social Profile:',
+      `${publicUrl}/app/magic#token=${token}`,
+      `It works once, for ${LINK_MINUTES} minutes. If you did not ask for it, ignore this mail.\n`,
+    ].join('\n\n'),
+  });
+}
+
+export function redeemMagicLink(outer: Services, token: string): Promise<SignedIn & { passwordRevoked: boolean }> {
+  return inTransaction(outer, async (services) => {
+    const { db: tx } = services;
+    const now = services.clock();
+    const link = await tx.first<{ email: string }>(sql`
+      delete from magic_links where token_hash = ${hashToken(token)} and expires_at > ${now} returning email`);
+    if (!link) throw new Refusal(400, 'link_spent', 'This link has expired or was already used. Ask for a new one.');
+
+    // The update changes nothing, but locks and returns an account that already exists.
+    const account = await tx.one<{ id: string; proven: boolean; hasPassword: boolean }>(sql`
+      insert into accounts (email, created_at) values (${link.email}, ${now})
+      on conflict (email) do update set created_at = accounts.created_at
+      returning id, email_proven_at is not null as proven, password_hash is not null as "hasPassword"`);
+    if (!account.proven) {
+      // Anyone could have signed up with this address before its owner proved it.
+      await tx.run(sql`update accounts set email_proven_at = ${now}, password_hash = null where id = ${account.id}`);
+      await endSessions(services, account.id);
+    }
+    const signedIn = await openSession(services, account.id, true);
+    return { ...signedIn, passwordRevoked: !account.proven && account.hasPassword };
+  });
+}
