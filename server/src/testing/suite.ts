@@ -1,4 +1,4 @@
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { startTestServer, type TestServer } from './server';
 
 /** One server for the tests of this file. Its fields are there once the first test starts. */
@@ -8,5 +8,12 @@ export function serverForSuite(env?: NodeJS.ProcessEnv): TestServer {
     Object.assign(server, await startTestServer(env));
   });
   afterAll(() => server.stop());
+  return server;
+}
+
+/** A server for the running test alone. */
+export async function serverForTest(env?: NodeJS.ProcessEnv): Promise<TestServer> {
+  const server = await startTestServer(env);
+  onTestFinished(server.stop);
   return server;
 }

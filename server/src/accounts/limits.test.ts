@@ -1,0 +1,66 @@
+import { api } from '@pet-social/domain';
+import { afterAll, expect, test } from 'vitest';
+import { TEST_PASSWORD } from '../testing/client';
+import { startMailServer } from '../testing/mail-server';
+import { serverForSuite, serverForTest } from '../testing/suite';
+import { LINKS_TO_ONE_ADDRESS, LOG_INS, PASSWORD_TRIES, SIGN_UPS } from './limits';
+
+const mail = await startMailServer();
+afterAll(mail.stop);
+const server = serverForSuite({ RATE_LIMITS: 'on', TRUST_PROXY: '127.0.0.0/8', SMTP_URL: mail.url });
+
+/** A request as the proxy would pass it on from `forwardedFor`. */
+function post({ app }, { path }, forwardedFor, payload) {
+  return app.inject({ method: 'POST', url: path, payload, headers: { 'x-forwarded-for': forwardedFor } });
+}
+
+async function statusesUpToOneTooMany({ allowed }, attempt) {
+  const statuses = [];
+  for (let count = 0; count <= allowed; count++) statuses.push((await attempt(count)).statusCode);
+  return statuses;
+}
+
+const allowedThenRefused = ({ allowed }, status) => [...Array(allowed).fill(status), 429];
+
+test("a stranger's guesses are stopped, and the member still logs in", async () => {
+  const { email } = await server.member();
+  const guess = () => post(server, api.logIn, '203.0.113.7', { email, password: 'a wrong guess' });
+  expect(await statusesUpToOneTooMany(PASSWORD_TRIES, guess)).toEqual(allowedThenRefused(PASSWORD_TRIES, 401));
+  expect(Number((await guess()).headers['retry-after'])).toBeGreaterThan(0);
+  expect((await post(server, api.logIn, '198.51.100.1', { email, password: TEST_PASSWORD })).statusCode).toBe(200);
+});
+
+test.each([
+  ['its own forwarded header', (count) => `198.51.100.${count}, 203.0.113.8`],
+  ['another address of its IPv6 network', (count) => `2001:db8:0:1::${count + 1}`],
+  ['the IPv6 form of its address', (count) => (count % 2 ? '::ffff:203.0.113.9' : '203.0.113.9')],
+])('a caller gets no more tries by using %s', async (_, address) => {
+  const guess = (count) => post(server, api.logIn, address(count), { email: 'a@example.test', password: 'wrong' });
+  expect((await statusesUpToOneTooMany(PASSWORD_TRIES, guess)).at(-1)).toBe(429);
+});
+
+test('without a configured proxy the forwarded header is ignored', async () => {
+  const direct = await serverForTest({ RATE_LIMITS: 'on' });
+  const guess = (count) => post(direct, api.logIn, `203.0.113.${count}`, { email: 'a@example.test', password: 'no' });
+  expect((await statusesUpToOneTooMany(PASSWORD_TRIES, guess)).at(-1)).toBe(429);
+});
+
+test('one network cannot try account after account', async () => {
+  const guess = (count) => post(server, api.logIn, '203.0.113.10', { email: `${count}@example.test`, password: 'no' });
+  expect(await statusesUpToOneTooMany(LOG_INS, guess)).toEqual(allowedThenRefused(LOG_INS, 401));
+});
+
+test('one network cannot sign up without end', async () => {
+  const signUp = (count) =>
+    post(server, api.signUp, '203.0.113.11', { email: `${count}@example.test`, password: TEST_PASSWORD });
+  expect(await statusesUpToOneTooMany(SIGN_UPS, signUp)).toEqual(allowedThenRefused(SIGN_UPS, 201));
+});
+
+test('strangers cannot flood an inbox, and what they sent still signs the member in', async () => {
+  const { email } = await server.member();
+  const ask = (count) => post(server, api.sendMagicLink, `192.0.2.${count}`, { email });
+  const statuses = await statusesUpToOneTooMany(LINKS_TO_ONE_ADDRESS, ask);
+  expect(statuses).toEqual(allowedThenRefused(LINKS_TO_ONE_ADDRESS, 200));
+  const token = mail.linkFor(email).split('#token=')[1];
+  expect((await post(server, api.redeemMagicLink, '198.51.100.1', { token })).statusCode).toBe(200);
+});
