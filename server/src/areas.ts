@@ -1,6 +1,8 @@
 import { accounts } from './accounts/routes';
+import { family } from './family/routes';
 import { follows } from './follows/routes';
 import type { Area } from './lib/http/serve';
+import { lost } from './lost/routes';
 import { notifications } from './notifications/routes';
 import { me } from './owners/me-routes';
 import { owners } from './owners/routes';
@@ -14,7 +16,9 @@ import { webApp } from './web-app';
 // prettier-ignore
 export const AREAS: Area[] = [
   accounts,
+  family,
   follows,
+  lost,
   me,
   notifications,
   owners,

@@ -1,0 +1,92 @@
+import * as z from 'zod';
+import { defineEndpoints } from '../common/endpoint';
+import { byId } from '../common/fields';
+import { pageOf, pageQuery } from '../common/paging';
+import { ownerSummary } from '../owners/owner';
+import { petSummary } from '../pets/pet';
+import { lostReportPatch, nearbyQuery, newLostReport, newSighting } from './lost-input';
+import { lostReport } from './report';
+
+const reportWithPet = lostReport.extend({ pet: petSummary, owner: ownerSummary });
+export type ReportWithPet = z.infer<typeof reportWithPet>;
+
+/** The distance is from the nearest of the caller's own places, and null if they have none. */
+const nearbyReport = reportWithPet.extend({ distanceKm: z.number().nullable() });
+export type NearbyReport = z.infer<typeof nearbyReport>;
+
+const sighting = z.object({
+  id: z.string(),
+  reportId: z.string(),
+  reporterId: z.string(),
+  reporter: ownerSummary,
+  lat: z.number(),
+  lng: z.number(),
+  note: z.string(),
+  createdAt: z.string(),
+});
+export type Sighting = z.infer<typeof sighting>;
+
+export const lostEndpoints = defineEndpoints({
+  markLost: {
+    method: 'POST',
+    path: '/pets/:id/lost',
+    summary: 'Mark your pet lost, and alert members nearby',
+    params: byId,
+    body: newLostReport,
+    answer: lostReport,
+    status: 201,
+  },
+  listLostReports: {
+    method: 'GET',
+    path: '/lost-reports',
+    summary: 'Your active reports, and those in range of a point, your home area or your last location',
+    query: nearbyQuery,
+    answer: pageOf(nearbyReport),
+  },
+  getLostReport: {
+    method: 'GET',
+    path: '/lost-reports/:id',
+    summary: 'A lost report',
+    params: byId,
+    answer: reportWithPet,
+  },
+  updateLostReport: {
+    method: 'PATCH',
+    path: '/lost-reports/:id',
+    summary: 'Correct a report. Moving its pin alerts those newly in range',
+    params: byId,
+    body: lostReportPatch,
+    answer: lostReport,
+  },
+  markFound: {
+    method: 'POST',
+    path: '/lost-reports/:id/found',
+    summary: 'Mark the pet found',
+    params: byId,
+    answer: lostReport,
+  },
+  renewLostReport: {
+    method: 'POST',
+    path: '/lost-reports/:id/renew',
+    summary: 'Keep a report active for 30 days from now',
+    params: byId,
+    answer: lostReport,
+  },
+  listSightings: {
+    method: 'GET',
+    path: '/lost-reports/:id/sightings',
+    summary: "All sightings for the pet's owner, and your own for anyone else",
+    params: byId,
+    query: pageQuery,
+    answer: pageOf(sighting),
+  },
+  reportSighting: {
+    method: 'POST',
+    path: '/lost-reports/:id/sightings',
+    summary: 'Tell the owner where you saw their pet',
+    params: byId,
+    body: newSighting,
+    answer: sighting,
+    status: 201,
+  },
+});

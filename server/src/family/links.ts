@@ -1,0 +1,117 @@
+import type { FamilyLink, LinkRequest, NewLink, Page } from '@pet-social/domain';
+import { randomUUID } from 'node:crypto';
+import sql, { type Sql } from 'sql-template-tag';
+import { nested, type Db } from '../lib/database/db';
+import { newestFirst, readPage } from '../lib/database/paging';
+import { againstRule, found, idTaken, notYours, Refusal } from '../lib/http/refusal';
+import { inTransaction, type Services } from '../lib/services';
+import { joinVisibleOwner, type Viewer } from '../lib/visibility';
+import { notify, toOwners } from '../notifications/notify';
+import { ownerSummaryColumns } from '../owners/columns';
+import { petSummaryColumns } from '../pets/columns';
+import { requireVisiblePet } from '../pets/read';
+import { LINK_COLUMNS } from './columns';
+import { lockFamilies, refuseDuplicate, refuseImpossibleParent, type LinkEnds } from './rules';
+
+function endsOf(petId: string, { petId: relativeId, relation }: NewLink): LinkEnds {
+  if (relation === 'parent') return { fromPetId: relativeId, toPetId: petId, relation: 'parent_of' };
+  return { fromPetId: petId, toPetId: relativeId, relation: relation === 'sibling' ? 'sibling_of' : 'parent_of' };
+}
+
+/** The pets `p` at the ends of the link `l` that the viewer may see. */
+function visibleEnds(viewer: Viewer): Sql {
+  return sql`from pets p ${joinVisibleOwner(viewer)} where p.id in (l.from_pet_id, l.to_pet_id)`;
+}
+
+function seesBothEnds(viewer: Viewer): Sql {
+  return sql`(select count(*) = 2 ${visibleEnds(viewer)})`;
+}
+
+export function addLink(outer: Services, viewer: Viewer, petId: string, input: NewLink): Promise<FamilyLink> {
+  const { id = randomUUID(), petId: relativeId } = input;
+  const ends = endsOf(petId, input);
+  return inTransaction(outer, async (services) => {
+    const { db: tx } = services;
+    // Holds off the deletion of either pet.
+    await tx.run(sql`select from pets where id in (${petId}, ${relativeId}) for key share`);
+    if ((await requireVisiblePet(tx, viewer, petId)).ownerId !== viewer.id) throw notYours('pet');
+    if (relativeId === petId) throw againstRule('self_link', 'A pet cannot be linked to itself.');
+    const { ownerId } = await requireVisiblePet(tx, viewer, relativeId);
+
+    await lockFamilies(tx);
+    const earlier = await tx.first<FamilyLink>(sql`select ${LINK_COLUMNS} from family_links l where l.id = ${id}`);
+    if (earlier?.requestedBy === viewer.id) return earlier;
+    if (earlier) throw idTaken();
+    await refuseDuplicate(tx, viewer.id, ends);
+    await refuseImpossibleParent(tx, ends);
+
+    const link = await tx.one<FamilyLink>(sql`
+      insert into family_links as l (id, from_pet_id, to_pet_id, relation, state, requested_by, created_at)
+      values (${id}, ${ends.fromPetId}, ${ends.toPetId}, ${ends.relation},
+              ${ownerId === viewer.id ? 'accepted' : 'pending'}, ${viewer.id}, ${viewer.now})
+      returning ${LINK_COLUMNS}`);
+    if (link.state === 'pending') {
+      await notify(
+        services,
+        { kind: 'link_request', refId: id, linkId: id, petId: relativeId, actorId: viewer.id, at: viewer.now },
+        toOwners([ownerId]),
+      );
+    }
+    return link;
+  });
+}
+
+/** Locks a link of one of the viewer's pets. Until it is accepted, nobody else learns that it exists. */
+async function lockOwnLink(tx: Db, viewer: Viewer, linkId: string): Promise<FamilyLink> {
+  const ownsAnEnd = sql`exists (select ${visibleEnds(viewer)} and p.owner_id = ${viewer.id})`;
+  const row = await tx.first<FamilyLink & { isOwn: boolean }>(sql`
+    select ${LINK_COLUMNS}, ${ownsAnEnd} as "isOwn" from family_links l
+    where l.id = ${linkId} and ${seesBothEnds(viewer)} and (l.state = 'accepted' or ${ownsAnEnd})
+    for no key update`);
+  const { isOwn, ...link } = found(row, 'link');
+  if (!isOwn) throw new Refusal(403, 'not_yours', 'Only the owners of these two pets can change their link.');
+  return link;
+}
+
+export function answerRequest(
+  db: Db,
+  viewer: Viewer,
+  linkId: string,
+  state: 'accepted' | 'declined',
+): Promise<FamilyLink> {
+  return db.transaction(async (tx) => {
+    await lockFamilies(tx);
+    const link = await lockOwnLink(tx, viewer, linkId);
+    if (link.requestedBy === viewer.id) throw new Refusal(403, 'not_yours', 'Only the other owner can answer this.');
+    if (link.state === state) return link;
+    if (link.state !== 'pending') throw againstRule('already_answered', `This request was already ${link.state}.`);
+    if (state === 'accepted') await refuseImpossibleParent(tx, link);
+    await tx.run(sql`update family_links set state = ${state} where id = ${linkId}`);
+    return { ...link, state };
+  });
+}
+
+export function removeLink(db: Db, viewer: Viewer, linkId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    await lockOwnLink(tx, viewer, linkId);
+    await tx.run(sql`delete from family_links where id = ${linkId}`);
+  });
+}
+
+export function listLinkRequests(db: Db, viewer: Viewer, cursor?: string): Promise<Page<LinkRequest>> {
+  const ownPets = sql`array(select id from pets where owner_id = ${viewer.id})`;
+  const petAt = (end: Sql): Sql =>
+    nested(petSummaryColumns(viewer), sql`from pets p join owners o on o.id = p.owner_id where p.id = ${end}`);
+  return readPage(
+    db,
+    newestFirst('l.created_at', 'l.id'),
+    cursor,
+    (page) => sql`
+      select ${LINK_COLUMNS}, ${petAt(sql`l.from_pet_id`)} as "fromPet", ${petAt(sql`l.to_pet_id`)} as "toPet",
+             ${nested(ownerSummaryColumns(viewer, 'a'), sql`from owners a where a.id = l.requested_by`)} as requester,
+             ${page.position}
+      from family_links l
+      where (l.from_pet_id = any (${ownPets}) or l.to_pet_id = any (${ownPets})) and l.state = 'pending'
+        and ${seesBothEnds(viewer)} and ${page.afterCursor} ${page.orderAndLimit}`,
+  );
+}

@@ -1,0 +1,16 @@
+import { api } from '@pet-social/domain';
+import type { Area } from '../lib/http/serve';
+import { addLink, answerRequest, listLinkRequests, removeLink } from './links';
+import { readFamily } from './tree';
+
+export const family: Area = {
+  routes({ serve, services }) {
+    const { db } = services;
+    serve(api.getFamily, ({ viewer, params }) => readFamily(db, viewer, params.id));
+    serve(api.addLink, ({ viewer, params, body }) => addLink(services, viewer, params.id, body));
+    serve(api.listLinkRequests, ({ viewer, query }) => listLinkRequests(db, viewer, query.cursor));
+    serve(api.acceptLink, ({ viewer, params }) => answerRequest(db, viewer, params.id, 'accepted'));
+    serve(api.declineLink, ({ viewer, params }) => answerRequest(db, viewer, params.id, 'declined'));
+    serve(api.removeLink, ({ viewer, params }) => removeLink(db, viewer, params.id));
+  },
+};

@@ -1,0 +1,62 @@
+import type { LostReport } from '@pet-social/domain';
+import sql from 'sql-template-tag';
+import { sendToOwners } from '../lib/events';
+import type { Job } from '../lib/jobs';
+import type { Services } from '../lib/services';
+import type { Viewer } from '../lib/visibility';
+import { notify, toOwners } from '../notifications/notify';
+import { savePet } from '../pets/save';
+import { requireActive, saveReport, storedReport } from './stored-report';
+
+/** Closes the report, sets its pet back to normal, and tells the sockets of everyone who knows of it. */
+async function close(
+  { db: tx, events }: Services,
+  owner: Viewer,
+  { id, petId }: LostReport,
+  state: 'found' | 'expired',
+): Promise<void> {
+  await tx.run(sql`
+    with closed as (update lost_reports set state = ${state}, closed_at = ${owner.now} where id = ${id})
+    update pets set status = 'normal' where id = ${petId}`);
+  const { ids } = await tx.one<{ ids: string[] }>(sql`
+    select json_agg(id) as ids from (
+      select owner_id as id from notifications where report_id = ${id}
+      union select reporter_id from sightings where report_id = ${id}
+      union select ${owner.id}::uuid) concerned`);
+  await sendToOwners(events, tx, ids, { type: 'lost.closed', data: { id, petId, state } });
+}
+
+export function markFound(outer: Services, viewer: Viewer, reportId: string): Promise<LostReport> {
+  return saveReport(outer, viewer, reportId, async (services, report) => {
+    if (report.state === 'found') return [];
+    requireActive(report);
+    await close(services, viewer, report, 'found');
+    const reporters = await services.db.all<{ id: string }>(sql`
+      select distinct reporter_id as id from sightings where report_id = ${reportId}`);
+    const reporterIds = reporters.map(({ id }) => id);
+    const news = { kind: 'pet_found', refId: reportId, reportId, petId: report.petId, at: viewer.now } as const;
+    await notify(services, news, toOwners(reporterIds));
+    return [{ kind: 'found' }];
+  });
+}
+
+export const expireReports: Job = {
+  name: 'expire-reports',
+  cron: '* * * * *',
+  async run(outer) {
+    const now = outer.clock();
+    const due = await outer.db.all<{ id: string; petId: string; ownerId: string }>(sql`
+      select r.id, r.pet_id as "petId", p.owner_id as "ownerId" from lost_reports r join pets p on p.id = r.pet_id
+      where r.state = 'active' and r.expires_at <= ${now}`);
+    for (const { id, petId, ownerId } of due) {
+      const owner = { id: ownerId, now };
+      await savePet(outer, owner, petId, async (services) => {
+        // It may have been renewed or closed since the list was read.
+        const report = await storedReport(services.db, id);
+        if (report.state === 'active' && new Date(report.expiresAt) <= now)
+          await close(services, owner, report, 'expired');
+        return { changes: [] };
+      });
+    }
+  },
+};

@@ -1,0 +1,49 @@
+import type { NearbyQuery, NearbyReport, Page, ReportWithPet } from '@pet-social/domain';
+import sql, { type Sql } from 'sql-template-tag';
+import { nested, type Db } from '../lib/database/db';
+import { newestFirst, readPage } from '../lib/database/paging';
+import { found } from '../lib/http/refusal';
+import { joinVisibleOwner, type Viewer } from '../lib/visibility';
+import { ownerSummaryColumns } from '../owners/columns';
+import { petSummaryColumns } from '../pets/columns';
+import { REPORT_COLUMNS } from './columns';
+import { inBox } from './range';
+
+function selectVisibleReports(viewer: Viewer, moreColumns: Sql = sql``): Sql {
+  return sql`
+    select ${REPORT_COLUMNS}, ${nested(petSummaryColumns(viewer))} as pet,
+           ${nested(ownerSummaryColumns(viewer, 'o'))} as owner ${moreColumns}
+    from lost_reports r join pets p on p.id = r.pet_id ${joinVisibleOwner(viewer)}`;
+}
+
+export async function readReport(db: Db, viewer: Viewer, reportId: string): Promise<ReportWithPet> {
+  return found(await db.first<ReportWithPet>(sql`${selectVisibleReports(viewer)} where r.id = ${reportId}`), 'report');
+}
+
+export function listNearbyReports(
+  db: Db,
+  viewer: Viewer,
+  { lat, lng, cursor }: NearbyQuery,
+): Promise<Page<NearbyReport>> {
+  const distance = sql`great_circle_km(place.lat, place.lng, r.lat, r.lng)`;
+  return readPage(
+    db,
+    newestFirst('r.created_at', 'r.id'),
+    cursor,
+    (page) => sql`
+      with place as (
+        select point.*, me.alert_radius_km
+        from owners me, lateral (values
+          (${lat ?? null}::double precision, ${lng ?? null}::double precision),
+          (me.home_lat, me.home_lng), (me.last_lat, me.last_lng)) point (lat, lng)
+        where me.id = ${viewer.id} and point.lat is not null)
+      ${selectVisibleReports(viewer, sql`, (select min(${distance}) from place) as "distanceKm", ${page.position}`)}
+      where r.id = any (array(
+          select r.id from place, boxes_around(place.lat, place.lng, place.alert_radius_km) box, lost_reports r
+          where r.state = 'active' and ${inBox(sql`r.lat`, sql`r.lng`)} and ${distance} <= place.alert_radius_km
+          union all
+          select id from lost_reports
+          where state = 'active' and pet_id = any (array(select id from pets where owner_id = ${viewer.id}))))
+        and ${page.afterCursor} ${page.orderAndLimit}`,
+  );
+}
