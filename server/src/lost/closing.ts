@@ -6,6 +6,7 @@ import type { Services } from '../lib/services';
 import type { Viewer } from '../lib/visibility';
 import { notify, toOwners } from '../notifications/notify';
 import { savePet } from '../pets/save';
+import { awardHelpers } from '../trust/badges';
 import { requireActive, saveReport, storedReport } from './stored-report';
 
 /** Closes the report, sets its pet back to normal, and tells the sockets of everyone who knows of it. */
@@ -36,6 +37,7 @@ export function markFound(outer: Services, viewer: Viewer, reportId: string): Pr
     const reporterIds = reporters.map(({ id }) => id);
     const news = { kind: 'pet_found', refId: reportId, reportId, petId: report.petId, at: viewer.now } as const;
     await notify(services, news, toOwners(reporterIds));
+    await awardHelpers(services, reportId, viewer.now);
     return [{ kind: 'found' }];
   });
 }
