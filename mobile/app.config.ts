@@ -10,14 +10,47 @@ const config: ExpoConfig = {
   slug: 'pet-social-profile',
   version: '1.0.0',
   scheme: APP_SCHEME,
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: palette.page,
   ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID },
-  web: { output: 'single', themeColor: palette.page },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/android-foreground.png',
+      monochromeImage: './assets/android-monochrome.png',
+      backgroundColor: palette.page,
+    },
+    // The cache holds private health entries, which should not be copied to a cloud backup.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECEIVE_BOOT_COMPLETED'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: palette.page },
   experiments: { baseUrl: '/app', typedRoutes: true, reactCompiler: true },
-  plugins: [['expo-router', { sitemap: false }]],
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: palette.page }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose photos and videos for your pets’ profiles.',
+        cameraPermission: 'Take photos and videos for your pets’ profiles.',
+        microphonePermission: 'Record sound with videos of your pets.',
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Show lost pets near you, and place a pin where you are.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    '@rnmapbox/maps',
+  ],
 };
 
 export default config;

@@ -2,7 +2,6 @@ import type { OwnerSetup, SignedIn } from '@pet-social/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiError } from './api-error';
 import { callApi } from './client';
-import { setCrashUser } from './device/crashes';
 import { tokenStore } from './device/token';
 import { openEdits } from './edits/define-edit';
 import { queryClient } from './queries/cache';
@@ -37,9 +36,9 @@ async function openAccount({ token, authUserId }: SignedIn): Promise<void> {
 }
 
 export async function restoreSession(): Promise<void> {
-  useSession.subscribe(({ session }) => {
+  useSession.subscribe(({ session }, before) => {
+    if (session === before.session) return;
     if (!session) closeAccount?.();
-    setCrashUser(session?.authUserId);
     void (session ? tokenStore.write(JSON.stringify(session)) : tokenStore.erase());
   });
   try {

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { restoreSession } from './account';
 import { isOnline, useConnection, watchConnection } from './connection';
 import { startCrashReports } from './device/crashes';
+import { keepOfflineCopy } from './device/offline-copy';
 import { useSession } from './session';
 import { openSocket } from './socket';
 
@@ -17,8 +18,10 @@ function keepSocketOpenForMembers(): void {
 
 /** Starts what lives as long as the app does. */
 export function launch(): void {
-  startCrashReports();
+  // Bugsnag listens to the network too, so the connection is configured first.
   watchConnection();
+  startCrashReports();
+  keepOfflineCopy();
   onlineManager.setEventListener((setOnline) => useConnection.subscribe(() => setOnline(isOnline())));
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   keepSocketOpenForMembers();

@@ -1,32 +1,20 @@
-import Bugsnag from '@bugsnag/expo';
-import type { Event } from '@bugsnag/expo';
+import Bugsnag, { type Event } from '@bugsnag/expo';
+import { useSession } from '../session';
 
-const apiKey = process.env.EXPO_PUBLIC_BUGSNAG_KEY;
-
+/** Bugsnag describes the device, and would name a visitor by a device id. */
 function keepOnlyUserId(event: Event): void {
   event.device = {};
-  event.breadcrumbs = [];
   event.clearMetadata('device');
-  event.setUser(userId);
+  event.setUser(useSession.getState().session?.authUserId);
 }
-
-let userId: string | undefined;
 
 export function startCrashReports(): void {
+  const apiKey = process.env.EXPO_PUBLIC_BUGSNAG_KEY;
   if (!apiKey) return;
-  Bugsnag.start({
-    apiKey,
-    autoTrackSessions: false,
-    enabledBreadcrumbTypes: [],
-    onError: keepOnlyUserId,
-  });
-}
-
-export function setCrashUser(id: string | undefined): void {
-  userId = id;
+  Bugsnag.start({ apiKey, autoTrackSessions: false, enabledBreadcrumbTypes: [], maxBreadcrumbs: 0, onError: keepOnlyUserId });
 }
 
 export function reportCrash(error: Error): void {
-  console.error(error);
-  if (apiKey) Bugsnag.notify(error);
+  if (Bugsnag.isStarted()) Bugsnag.notify(error);
+  else console.error(error);
 }

@@ -1,5 +1,6 @@
 import { api, type Page } from '@pet-social/domain';
 import type { InfiniteData } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import type { StateStorage } from 'zustand/middleware';
 import { ApiError } from '../api-error';
@@ -109,6 +110,9 @@ export async function openEdits(storage: StateStorage, key: string, token: strin
     useEdits.setState({ edits, patches: edits.filter((edit) => !edit.refusal).flatMap(patchesOf) });
   const stopShowing = queue.store.subscribe(({ edits }) => show(edits));
   const stopWatching = useConnection.subscribe(() => void queue.flush());
+  // Browser tabs share one stored queue, and one must not write over what another is holding.
+  const followOtherTabs = (): unknown => isOnline() || queue.restore();
+  if (Platform.OS === 'web') window.addEventListener('storage', followOtherTabs);
   await queue.restore();
   openQueue = queue;
   void queue.flush();
@@ -116,6 +120,7 @@ export async function openEdits(storage: StateStorage, key: string, token: strin
     queue.close();
     stopShowing();
     stopWatching();
+    if (Platform.OS === 'web') window.removeEventListener('storage', followOtherTabs);
     openQueue = undefined;
     show([]);
   };
