@@ -23,7 +23,7 @@ export async function signedInStorage(member: Member): Promise<BrowserContextOpt
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     async ({}, use) => {
-      const server = await startTestServer();
+      const server = await startTestServer({ OPERATOR_CONTACT: 'operator@example.test' });
       await use(server);
       await server.stop();
     },

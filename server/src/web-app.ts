@@ -27,8 +27,11 @@ export const webApp: Area = {
           root: WEB_BUILD_DIR,
           preCompressed: true,
           cacheControl: false,
-          setHeaders: (response, path) =>
-            response.setHeader('cache-control', HASHED_FILE.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
+          setHeaders: (response, path) => {
+            response.setHeader('cache-control', HASHED_FILE.test(path) ? 'max-age=31536000, immutable' : 'no-cache');
+            // Without a closing slash, /app is outside a service worker's default reach.
+            response.setHeader('service-worker-allowed', '/app');
+          },
         });
         screens.setNotFoundHandler((request, reply) =>
           HASHED_FILE.test(request.url) ? reply.code(404).send() : reply.code(200).sendFile('index.html'),

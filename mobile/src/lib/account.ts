@@ -66,7 +66,12 @@ export async function signIn({ token, authUserId }: SignedIn): Promise<void> {
 
 export async function finishSetup(body: OwnerSetup): Promise<void> {
   const token = currentToken();
-  queryClient.setQueryData(ME, await callApi('setUpMe', { body }));
+  const me = await callApi('setUpMe', { body }).catch((error: ApiError) => {
+    // Another device got there first.
+    if (error.code === 'already_set_up') return callApi('getMe', {});
+    throw error;
+  });
+  queryClient.setQueryData(ME, me);
   setNeedsSetup(token, false);
 }
 

@@ -17,8 +17,8 @@ function useGroups(): Record<string, Row[]> {
       ['notifications-outline', 'Notifications', 'What you are told about', '/settings/notifications'],
     ],
     Community: [
-      ['ban-outline', 'Blocked members', 'People hidden from you, and you from them', '/settings/blocked'],
-      ['people-outline', 'Community rules', 'What belongs here, and whom to contact', '/settings/rules'],
+      ['ban-outline', 'Blocked members', 'Who is hidden from you', '/settings/blocked'],
+      ['people-outline', 'Community rules', 'And how to reach the operator', '/settings/rules'],
     ],
     Account: [
       [

@@ -11,7 +11,13 @@ function keepOnlyUserId(event: Event): void {
 export function startCrashReports(): void {
   const apiKey = process.env.EXPO_PUBLIC_BUGSNAG_KEY;
   if (!apiKey) return;
-  Bugsnag.start({ apiKey, autoTrackSessions: false, enabledBreadcrumbTypes: [], maxBreadcrumbs: 0, onError: keepOnlyUserId });
+  Bugsnag.start({
+    apiKey,
+    autoTrackSessions: false,
+    enabledBreadcrumbTypes: [],
+    maxBreadcrumbs: 0,
+    onError: keepOnlyUserId,
+  });
 }
 
 export function reportCrash(error: Error): void {

@@ -15,7 +15,11 @@ it('lets the last write win, on the matching record only', () => {
 it('supplies a record that the server lacks, and yields to the real one', () => {
   expect(applyPatches([draft, rename('Two')], petKey('a'), undefined)).toEqual({ name: 'Two' });
   expect(applyPatches([draft], petKey('a'), { name: 'Real' })).toEqual({ name: 'Real' });
-  expect([{ params: { id: 'a' } }, { params: { id: 'b' } }, {}].map((input) => isUnsent([draft], input))).toEqual([true, false, false]);
+  expect([{ params: { id: 'a' } }, { params: { id: 'b' } }, {}].map((input) => isUnsent([draft], input))).toEqual([
+    true,
+    false,
+    false,
+  ]);
 });
 
 it('changes items across pages without repeats, and keeps the cursors', () => {

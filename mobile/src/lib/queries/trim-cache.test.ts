@@ -1,7 +1,10 @@
 import { expect, it } from 'vitest';
 import { MOST_CACHE_CHARACTERS, trimCache } from './trim-cache';
 
-const query = (name, dataUpdatedAt, data, shape = 'record') => ({ queryKey: [name, {}, shape], state: { data, dataUpdatedAt } });
+const query = (name, dataUpdatedAt, data, shape = 'record') => ({
+  queryKey: [name, {}, shape],
+  state: { data, dataUpdatedAt },
+});
 const trim = (...queries) => trimCache({ clientState: { queries } }).clientState.queries;
 
 it('drops what was seen longest ago, but never the member’s own record', () => {

@@ -1,0 +1,45 @@
+import { api } from '@pet-social/domain';
+import { TEST_PASSWORD } from '../server/src/testing/client';
+import { expect, expectAccessible, shown, test } from './support';
+import { expectTabs, logIn } from './support/entry';
+
+test('a password is changed only with the current one, and works at the next log-in', async ({ server, openAs }) => {
+  const member = await server.member();
+  const page = await openAs(member, '/settings');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /Change password/ }).click();
+  await page.getByLabel('Current password').fill('not my password');
+  await page.getByLabel('New password').fill('a hedge full of beetles');
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await expect(page.getByLabel('Current password')).toHaveAttribute('aria-invalid', 'true');
+
+  await page.getByLabel('Current password').fill(TEST_PASSWORD);
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await page.getByRole('button', { name: 'Log out' }).click();
+  await logIn(page, member.email, 'a hedge full of beetles');
+  await expectTabs(page);
+  expect(await member.refusal(api.getMe)).toMatchObject({ status: 401 });
+});
+
+test('the community rules say whom to contact', async ({ server, openAs }) => {
+  const page = await openAs(await server.member(), '/settings/rules');
+  await expect(shown(page, 'operator@example.test')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('deleting an account asks first, then hides it and empties the device', async ({ server, openAs }) => {
+  const [member, neighbour] = await Promise.all([server.member(), server.member()]);
+  const params = { id: (await member.addPet()).id };
+  const page = await openAs(member, '/settings/delete');
+  await expect(shown(page, /Your pets, with their photos/)).toBeVisible();
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await neighbour.call(api.getPet, { params });
+
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByRole('button', { name: 'Delete everything' }).click();
+  await expect(page.getByRole('button', { name: 'Log in' })).toBeVisible();
+  expect(await neighbour.refusal(api.getPet, { params })).toMatchObject({ status: 404 });
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
