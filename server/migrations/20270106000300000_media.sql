@@ -19,6 +19,23 @@ create index on media (owner_id);
 create index on media (pet_id, created_at, id) where purpose = 'gallery';
 call keep_count('pets', 'photo_count', 'media', 'pet_id', $$purpose = 'gallery' and kind = 'photo'$$);
 
+create index on media (created_at) where purpose = 'health';
+
+-- Files that the media store must lose: those of deleted rows at once, and those of unfinished uploads when due.
+create table discarded_files (
+  storage_key text primary key,
+  due_at timestamptz(3) not null default '-infinity'
+);
+
+create function discard_files() returns trigger language plpgsql as $$
+begin
+  insert into discarded_files (storage_key) select storage_key from deleted_rows;
+  return null;
+end $$;
+
+create trigger discard_files after delete on media referencing old table as deleted_rows
+  for each statement execute function discard_files();
+
 alter table pets add foreign key (id, cover_media_id) references media (pet_id, id) on delete set null (cover_media_id);
 alter table owners add foreign key (avatar_media_id) references media on delete set null;
 create index on owners (avatar_media_id) where avatar_media_id is not null;

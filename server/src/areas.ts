@@ -1,13 +1,17 @@
 import { accounts } from './accounts/routes';
+import { achievements } from './achievements/routes';
 import { family } from './family/routes';
 import { follows } from './follows/routes';
+import { health } from './health/routes';
 import type { Area } from './lib/http/serve';
 import { lost } from './lost/routes';
+import { media } from './media/routes';
 import { notifications } from './notifications/routes';
 import { me } from './owners/me-routes';
 import { owners } from './owners/routes';
 import { pets } from './pets/routes';
 import { realtime } from './realtime/routes';
+import { search } from './search/routes';
 import { species } from './species/routes';
 import { status } from './status';
 import { trust } from './trust/routes';
@@ -16,14 +20,18 @@ import { webApp } from './web-app';
 // prettier-ignore
 export const AREAS: Area[] = [
   accounts,
+  achievements,
   family,
   follows,
+  health,
   lost,
   me,
+  media,
   notifications,
   owners,
   pets,
   realtime,
+  search,
   species,
   status,
   trust,

@@ -1,12 +1,16 @@
 import { accountEndpoints } from './accounts/accounts';
+import { achievementEndpoints } from './achievements/achievement';
 import { serverEndpoints } from './common/server-info';
 import { familyEndpoints } from './family/family';
 import { followEndpoints } from './followers/follows';
 import { lostEndpoints } from './lost/lost';
+import { healthEndpoints } from './health/health-entry';
+import { mediaEndpoints } from './media/media';
 import { notificationEndpoints } from './notifications/notification';
 import { meEndpoints } from './owners/me';
 import { ownerEndpoints } from './owners/profile';
 import { petEndpoints } from './pets/pet';
+import { searchEndpoints } from './search/search';
 import { safetyEndpoints } from './trust/safety';
 import { vouchEndpoints } from './trust/vouches';
 import { speciesEndpoints } from './species/species';
@@ -17,11 +21,16 @@ export const api = {
   ...familyEndpoints,
   ...followEndpoints,
   ...lostEndpoints,
+  ...achievementEndpoints,
+  ...followEndpoints,
+  ...healthEndpoints,
   ...meEndpoints,
+  ...mediaEndpoints,
   ...notificationEndpoints,
   ...ownerEndpoints,
   ...petEndpoints,
   ...safetyEndpoints,
+  ...searchEndpoints,
   ...serverEndpoints,
   ...vouchEndpoints,
   ...speciesEndpoints,

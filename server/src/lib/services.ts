@@ -4,6 +4,8 @@ import { openDatabase } from './database/open';
 import { inProcessEventBus, postgresEventBus, type EventBus } from './events';
 import { openJobQueue, type Job, type JobQueue } from './jobs';
 import { createMailer, type Mailer } from './mail';
+import { openMediaStore } from './media-store/open';
+import type { MediaStore } from './media-store/store';
 import { localPushChannel, type PushChannel } from './push';
 import { noRateLimits, sharedRateLimiter, type RateLimiter } from './rate-limits';
 import type { Settings } from './settings';
@@ -19,6 +21,7 @@ export interface Services {
   jobs: JobQueue;
   events: EventBus;
   mailer: Mailer;
+  media: MediaStore;
   push: PushChannel;
   rateLimiter: RateLimiter;
 }
@@ -45,6 +48,7 @@ export async function openServices(
     jobs,
     events,
     mailer: createMailer(settings),
+    media: await openMediaStore(settings),
     push: localPushChannel(events),
     rateLimiter: settings.RATE_LIMITS ? sharedRateLimiter(db) : noRateLimits,
     async close() {

@@ -31,15 +31,27 @@ const environment = z.object({
     .transform((list) => list.split(',').map((each) => each.trim()))
     .refine((list) => list.every(isAddressOrRange), 'must be IP addresses or CIDR ranges, with commas between')
     .optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
   RATE_LIMITS: z.stringbool('must be on or off').default(true),
   OPERATOR_CONTACT: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-const consistentEnvironment = environment.refine((settings) => !(settings.IN_MEMORY && settings.DATABASE_URL), {
-  path: ['IN_MEMORY'],
-  error: 'cannot be combined with DATABASE_URL',
-});
+const BUCKET_SETTINGS = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
+
+const consistentEnvironment = environment
+  .refine((settings) => new Set(BUCKET_SETTINGS.map((name) => !settings[name])).size === 1, {
+    path: ['S3_ENDPOINT'],
+    error: `set all or none of ${BUCKET_SETTINGS.join(', ')}`,
+  })
+  .refine((settings) => !(settings.IN_MEMORY && settings.DATABASE_URL), {
+    path: ['IN_MEMORY'],
+    error: 'cannot be combined with DATABASE_URL',
+  });
 
 export type Settings = z.infer<typeof environment>;
 

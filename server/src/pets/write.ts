@@ -6,6 +6,7 @@ import { idTaken, invalid } from '../lib/http/refusal';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/visibility';
 import { requireListedSpecies } from '../species/catalog';
+import { queueFileSweep } from '../media/sweep';
 import { readPet } from './read';
 import { savePet } from './save';
 import { lockOwnPet } from './stored-pet';
@@ -54,8 +55,9 @@ export function celebratePet(outer: Services, viewer: Viewer, petId: string): Pr
 }
 
 export function deletePet(outer: Services, viewer: Viewer, petId: string): Promise<void> {
-  return inTransaction(outer, async ({ db }) => {
-    await lockOwnPet(db, viewer, petId);
-    await db.run(sql`delete from pets where id = ${petId}`);
+  return inTransaction(outer, async (services) => {
+    await lockOwnPet(services.db, viewer, petId);
+    await services.db.run(sql`delete from pets where id = ${petId}`);
+    await queueFileSweep(services);
   });
 }

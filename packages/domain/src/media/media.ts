@@ -1,0 +1,95 @@
+import * as z from 'zod';
+import { defineEndpoints } from '../common/endpoint';
+import { byId, recordId } from '../common/fields';
+import { pageOf, pageQuery } from '../common/paging';
+import { clearableText } from '../common/text';
+import { privateOwner } from '../owners/me';
+import { MEDIA_LIMITS } from './limits';
+
+/** A stored photo or video. Its addresses are relative to the server, and signed for the viewer. */
+export const media = z.object({
+  id: z.string(),
+  petId: z.string(),
+  kind: z.enum(['photo', 'video']),
+  purpose: z.enum(['gallery', 'health']),
+  storageKey: z.string(),
+  durationSec: z.number().nullable(),
+  sizeBytes: z.number(),
+  caption: z.string().nullable(),
+  /** Pending and failed uploads exist only on the device that makes them. */
+  uploadState: z.literal('uploaded'),
+  createdAt: z.string(),
+  url: z.string(),
+  /** For a video this is a plain poster, not one of its frames. */
+  thumbnailUrl: z.string(),
+});
+export type Media = z.infer<typeof media>;
+
+export const mediaPatch = z.object({ caption: clearableText({ label: 'Caption', max: MEDIA_LIMITS.caption }) });
+export type MediaPatch = z.infer<typeof mediaPatch>;
+
+export const mediaForm = mediaPatch.extend({
+  id: recordId.optional(),
+  purpose: z.enum(media.shape.purpose.options, 'Purpose is gallery or health.').default('gallery'),
+});
+
+const mediaPass = z.object({
+  viewer: recordId,
+  expires: z.coerce.number().int().positive(),
+  signature: z.string().regex(/^[0-9a-f]+$/, 'That is not a signature.'),
+});
+export type MediaPass = z.infer<typeof mediaPass>;
+
+export const mediaEndpoints = defineEndpoints({
+  listGallery: {
+    method: 'GET',
+    path: '/pets/:id/media',
+    summary: "A pet's gallery, newest first",
+    params: byId,
+    query: pageQuery,
+    answer: pageOf(media),
+  },
+  uploadMedia: {
+    method: 'POST',
+    path: '/pets/:id/media',
+    summary: 'Upload a photo or a video',
+    params: byId,
+    form: mediaForm,
+    answer: media,
+    status: 201,
+  },
+  getMedia: { method: 'GET', path: '/media/:id', summary: 'One photo or video', params: byId, answer: media },
+  updateMedia: {
+    method: 'PATCH',
+    path: '/media/:id',
+    summary: 'Change a caption',
+    params: byId,
+    body: mediaPatch,
+    answer: media,
+  },
+  deleteMedia: { method: 'DELETE', path: '/media/:id', summary: 'Delete a photo or a video', params: byId },
+  getMediaFile: {
+    method: 'GET',
+    path: '/media/:id/file',
+    summary: 'The bytes behind a signed `url`. Answers Range requests',
+    access: 'visitor',
+    params: byId,
+    query: mediaPass,
+  },
+  getMediaThumbnail: {
+    method: 'GET',
+    path: '/media/:id/thumbnail',
+    summary: 'The bytes behind a signed `thumbnailUrl`',
+    access: 'visitor',
+    params: byId,
+    query: mediaPass,
+  },
+  setAvatar: {
+    method: 'PUT',
+    path: '/me/avatar',
+    summary: 'Upload your avatar, which is cropped square',
+    form: z.object({}),
+    answer: privateOwner,
+  },
+  removeAvatar: { method: 'DELETE', path: '/me/avatar', summary: 'Remove your avatar' },
+});

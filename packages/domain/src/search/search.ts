@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { defineEndpoints } from '../common/endpoint';
+import { pageOf, pageQuery } from '../common/paging';
+import { characterCount, foldText, typedText } from '../common/text';
+import { ownerSummary } from '../owners/owner';
+import { petSummary } from '../pets/pet';
+
+export const SEARCH_LENGTH = { min: 2, max: 100 } as const;
+
+export const searchScope = z.enum(['name', 'breed', 'owner'], 'Scope is name, breed or owner.');
+export type SearchScope = z.infer<typeof searchScope>;
+
+export function isLongEnoughToSearch(typed: string): boolean {
+  return characterCount(foldText(typed)) >= SEARCH_LENGTH.min;
+}
+
+const foundOwner = ownerSummary.extend({ petCount: z.number() });
+export type FoundOwner = z.infer<typeof foundOwner>;
+
+export const searchEndpoints = defineEndpoints({
+  search: {
+    method: 'GET',
+    path: '/search',
+    summary: 'Pets by the start of their name or breed, or owners by the start of their handle',
+    query: pageQuery.extend({
+      q: typedText({ label: 'A search', max: SEARCH_LENGTH.max }).refine(
+        isLongEnoughToSearch,
+        `Type at least ${SEARCH_LENGTH.min} characters to search.`,
+      ),
+      scope: searchScope.default('name'),
+    }),
+    answer: pageOf(z.union([petSummary, foundOwner])),
+  },
+});

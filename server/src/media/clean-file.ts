@@ -1,0 +1,33 @@
+import type { Media } from '@pet-social/domain';
+import { fileTypeFromFile } from 'file-type';
+import { invalid } from '../lib/http/refusal';
+import { cleanPhoto } from './clean-photo';
+import { cleanVideo } from './clean-video';
+import { unsupportedFile } from './refusals';
+
+const PHOTO_TYPES = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
+const VIDEO_TYPES = ['mp4', 'm4v', '3gp', 'mov', 'webm'];
+
+export type MediaPurpose = Media['purpose'] | 'avatar';
+
+export interface CleanPaths {
+  path: string;
+  thumbnailPath: string;
+}
+
+/** An upload as it will be stored: checked, upright, and without a location. */
+export interface CleanFile extends CleanPaths {
+  kind: Media['kind'];
+  contentType: string;
+  durationSec: number | null;
+}
+
+/** Tells what a file is from its bytes, and writes its clean copy and its thumbnail beside it. */
+export async function cleanFile(source: string, purpose: MediaPurpose): Promise<CleanFile> {
+  const { ext = '' } = (await fileTypeFromFile(source)) ?? {};
+  const target = { path: `${source}.clean`, thumbnailPath: `${source}.thumbnail` };
+  if (PHOTO_TYPES.includes(ext)) return cleanPhoto(source, target, purpose);
+  if (!VIDEO_TYPES.includes(ext)) throw unsupportedFile();
+  if (purpose !== 'gallery') throw invalid('file', 'Choose a photo. A video can go only in a gallery.', 'photo_needed');
+  return cleanVideo(source, target);
+}

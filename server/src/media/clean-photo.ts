@@ -1,0 +1,47 @@
+import { writeFile } from 'node:fs/promises';
+import type { ResizeOptions } from 'sharp';
+import { invalid } from '../lib/http/refusal';
+import type { CleanFile, CleanPaths, MediaPurpose } from './clean-file';
+import { damagedFile, storageFailed } from './refusals';
+
+/** All the frames of an animation count together. */
+const MOST_PIXELS = 64_000_000;
+const LONGEST_SIDE = 20_000;
+
+const within = (side: number): ResizeOptions => ({
+  width: side,
+  height: side,
+  fit: 'inside',
+  withoutEnlargement: true,
+});
+const square = (side: number): ResizeOptions => ({ width: side, height: side, fit: 'cover' });
+const PHOTO_SIZES = { full: within(4096), thumbnail: within(720) };
+const AVATAR_SIZES = { full: square(512), thumbnail: square(256) };
+
+function refuseAsDamaged(): never {
+  throw damagedFile();
+}
+
+/** Encoding the pixels afresh leaves every kind of metadata behind. */
+export async function cleanPhoto(source: string, target: CleanPaths, purpose: MediaPurpose): Promise<CleanFile> {
+  // Loaded on first use, to keep an idle server small.
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  const animated = purpose !== 'avatar';
+  const photo = sharp(source, { animated, autoOrient: true, failOn: 'error', limitInputPixels: false });
+
+  const { width, height, pageHeight = height, format } = await photo.metadata().catch(refuseAsDamaged);
+  if (width * height > MOST_PIXELS || Math.max(width, pageHeight) > LONGEST_SIDE) {
+    const limits = `${MOST_PIXELS / 1_000_000} megapixels, and ${LONGEST_SIDE.toLocaleString('en')} pixels a side`;
+    throw invalid('file', `This picture is too large to open. It can be at most ${limits}.`, 'too_many_pixels');
+  }
+
+  const sizes = purpose === 'avatar' ? AVATAR_SIZES : PHOTO_SIZES;
+  // AVIF takes many seconds to encode, and WebP can hold all that it can.
+  const storedFormat = format === 'heif' ? 'webp' : format;
+  const full = await photo.resize(sizes.full).toFormat(storedFormat).toBuffer().catch(refuseAsDamaged);
+  const thumbnail = await sharp(full).resize(sizes.thumbnail).webp().toBuffer().catch(refuseAsDamaged);
+  await writeFile(target.path, full).catch(storageFailed);
+  await writeFile(target.thumbnailPath, thumbnail).catch(storageFailed);
+  return { ...target, kind: 'photo', contentType: `image/${storedFormat}`, durationSec: null };
+}

@@ -1,0 +1,58 @@
+import { addHours } from 'date-fns/addHours';
+import { randomUUID } from 'node:crypto';
+import { stat } from 'node:fs/promises';
+import sql from 'sql-template-tag';
+import type { Db } from '../lib/database/db';
+import type { Services } from '../lib/services';
+import type { CleanFile, MediaPurpose } from './clean-file';
+import { thumbnailKey } from './keys';
+import { storageFailed } from './refusals';
+import { LONGEST_UPLOAD_HOURS, queueFileSweep } from './sweep';
+
+interface MediaRow {
+  id: string;
+  ownerId: string;
+  petId: string | null;
+  purpose: MediaPurpose;
+  caption?: string | null;
+}
+
+/** Answers false if the id is taken. */
+type InsertRow = (tx: Db, row: MediaRow) => Promise<boolean>;
+
+/**
+ * Stores a file, then lets `record` insert its row. The file is listed as discarded until that row commits,
+ * so neither a refusal nor a crash can leave it behind.
+ */
+export async function keepFile<Result>(
+  services: Services,
+  file: CleanFile,
+  record: (insertRow: InsertRow) => Promise<Result>,
+): Promise<Result> {
+  const { db, media, clock } = services;
+  const key = randomUUID();
+  const { size } = await stat(file.path);
+
+  const insertRow: InsertRow = async (tx, row) => {
+    const inserted = await tx.run(sql`
+      insert into media
+        (id, owner_id, pet_id, purpose, kind, storage_key, content_type, size_bytes, duration_sec, caption, created_at)
+      values (${row.id}, ${row.ownerId}, ${row.petId}, ${row.purpose}, ${file.kind}, ${key}, ${file.contentType},
+              ${size}, ${file.durationSec}, ${row.caption ?? null}, ${clock()})
+      on conflict (id) do nothing`);
+    if (!inserted) return false;
+    const claimed = await tx.run(sql`delete from discarded_files where storage_key = ${key} and due_at > ${clock()}`);
+    if (!claimed) storageFailed(new Error('The store took so long that the file may have been swept'));
+    return true;
+  };
+
+  await db.run(sql`insert into discarded_files values (${key}, ${addHours(clock(), LONGEST_UPLOAD_HOURS)})`);
+  try {
+    await media.put(key, file.path).catch(storageFailed);
+    await media.put(thumbnailKey(key), file.thumbnailPath).catch(storageFailed);
+    return await record(insertRow);
+  } finally {
+    const unclaimed = await db.run(sql`update discarded_files set due_at = default where storage_key = ${key}`);
+    if (unclaimed) await queueFileSweep(services);
+  }
+}

@@ -1,0 +1,48 @@
+import type { Media, Page } from '@pet-social/domain';
+import sql, { type Sql } from 'sql-template-tag';
+import { nested, type Db } from '../lib/database/db';
+import { newestFirst } from '../lib/database/paging';
+import { found } from '../lib/http/refusal';
+import { signedPicture } from '../lib/signed-picture';
+import { seesOwner, type Viewer } from '../lib/visibility';
+import { readPartsPage } from '../pets/parts';
+
+const MEDIA_COLUMNS = sql`
+  m.id, m.pet_id as "petId", m.kind, m.purpose, m.storage_key as "storageKey", m.duration_sec as "durationSec",
+  m.size_bytes as "sizeBytes", m.caption, 'uploaded' as "uploadState", iso(m.created_at) as "createdAt",
+  signed ->> 'url' as url, signed ->> 'thumbnailUrl' as "thumbnailUrl"`;
+
+const signedMedia = (viewer: Viewer): Sql => sql`media m cross join ${signedPicture(viewer, sql`m.id`)} signed`;
+
+/** A media id as a `Media`, or null for null. */
+export function nestedMedia(viewer: Viewer, mediaId: Sql): Sql {
+  return nested(MEDIA_COLUMNS, sql`from ${signedMedia(viewer)} where m.id = ${mediaId}`);
+}
+
+/** Whether the media aliased `m` is visible. Others see a health photo only while a public entry uses it. */
+export function seesMedia(viewer: Viewer): Sql {
+  return sql`
+    exists (select from owners o where o.id = m.owner_id and ${seesOwner(viewer, 'o')})
+    and (m.purpose <> 'health' or m.owner_id = ${viewer.id} or exists (
+      select from health_entries h
+      where h.pet_id = m.pet_id and h.is_public and m.id in (h.before_media_id, h.after_media_id)))`;
+}
+
+export function findMedia(db: Db, viewer: Viewer, mediaId: string): Promise<Media | undefined> {
+  return db.first(sql`
+    select ${MEDIA_COLUMNS} from ${signedMedia(viewer)}
+    where m.id = ${mediaId} and m.purpose <> 'avatar' and ${seesMedia(viewer)}`);
+}
+
+export async function readMedia(db: Db, viewer: Viewer, mediaId: string): Promise<Media> {
+  return found(await findMedia(db, viewer, mediaId), 'photo or video');
+}
+
+export function listGallery(db: Db, viewer: Viewer, petId: string, cursor?: string): Promise<Page<Media>> {
+  return readPartsPage(db, viewer, petId, cursor, {
+    columns: MEDIA_COLUMNS,
+    from: signedMedia(viewer),
+    where: sql`m.pet_id = ${petId} and m.purpose = 'gallery'`,
+    order: newestFirst('m.created_at', 'm.id'),
+  });
+}

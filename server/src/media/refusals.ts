@@ -1,0 +1,24 @@
+import { invalid, Refusal } from '../lib/http/refusal';
+
+export function damagedFile(): Refusal {
+  return invalid('file', 'This file is damaged or was cut off. Choose it again, or try another.', 'damaged_file');
+}
+
+export function unsupportedFile(): Refusal {
+  const detail = 'Choose a JPEG, PNG, WebP, GIF or AVIF photo, or an MP4, MOV or WebM video.';
+  return invalid('file', detail, 'unsupported_file');
+}
+
+/** Node's own errors name a system call, which tells a failing disk from a bad file. */
+export function isSystemError(error: unknown): error is NodeJS.ErrnoException {
+  return error instanceof Error && 'syscall' in error;
+}
+
+/** Rethrows a failure of the disk or the media store as an answer that says what to do. */
+export function storageFailed(cause: unknown): never {
+  const isFull = isSystemError(cause) && (cause.code === 'ENOSPC' || cause.code === 'EDQUOT');
+  const refusal = isFull
+    ? new Refusal(507, 'storage_full', 'The server has no room for this file, so it was not saved. Try again later.')
+    : new Refusal(503, 'storage_unavailable', 'The server cannot reach its photos and videos. Try again later.');
+  throw Object.assign(refusal, { cause });
+}

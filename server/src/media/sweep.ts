@@ -1,0 +1,51 @@
+import { subHours } from 'date-fns/subHours';
+import sql from 'sql-template-tag';
+import type { Job } from '../lib/jobs';
+import type { Services } from '../lib/services';
+import { fileKeys } from './keys';
+import { clearStaleScratch } from './scratch';
+
+const FILES_PER_SWEEP = 100;
+/** An upload that has not ended after this long has crashed. */
+export const LONGEST_UPLOAD_HOURS = 1;
+/** Time for a device that went offline between a health photo and its entry to come back. */
+const UNUSED_PHOTO_HOURS = 7 * 24;
+
+/** Whether an entry uses the health photo aliased `m`. */
+export const IS_IN_AN_ENTRY = sql`exists (
+  select from health_entries h where h.pet_id = m.pet_id and m.id in (h.before_media_id, h.after_media_id))`;
+
+/** Removes the files whose rows are gone. A trigger lists them, so no cascade can miss one. */
+export const sweepFiles: Job = {
+  name: 'sweep-files',
+  timeLimitSeconds: 300,
+  async run(services) {
+    const { db, media, clock } = services;
+    const due = await db.all<{ key: string }>(sql`
+      select storage_key as key from discarded_files where due_at <= ${clock()} limit ${FILES_PER_SWEEP}`);
+    const keys = due.map(({ key }) => key);
+    await Promise.all(keys.flatMap(fileKeys).map((key) => media.remove(key)));
+    await db.run(sql`delete from discarded_files where storage_key = any (${keys})`);
+    if (keys.length === FILES_PER_SWEEP) await queueFileSweep(services);
+  },
+};
+
+/** Call it in the transaction that deletes media rows, directly or by a cascade. */
+export function queueFileSweep({ db, jobs }: Services): Promise<void> {
+  return jobs.enqueue(db, sweepFiles, {});
+}
+
+/** Clears what crashed uploads left, and health photos that never reached an entry. */
+export const sweepLeftovers: Job = {
+  name: 'sweep-leftovers',
+  cron: '17 * * * *',
+  timeLimitSeconds: 600,
+  async run(services) {
+    const { db, settings, clock } = services;
+    await clearStaleScratch(settings, subHours(clock(), LONGEST_UPLOAD_HOURS));
+    await db.run(sql`
+      delete from media m
+      where m.purpose = 'health' and m.created_at < ${subHours(clock(), UNUSED_PHOTO_HOURS)} and not ${IS_IN_AN_ENTRY}`);
+    await queueFileSweep(services);
+  },
+};
