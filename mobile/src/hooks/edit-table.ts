@@ -2,3 +2,4 @@
 import './me';
 import './follows';
 import './safety';
+import './pets';

@@ -26,4 +26,5 @@ export { Tag } from './parts/tag';
 export { Text } from './parts/text';
 export { TextField, type TextFieldProps } from './parts/text-field';
 export { palette, spacing, type Accent, type Tone } from './tokens';
+export { useGlide } from './use-glide';
 export { useReducedMotion } from './use-reduced-motion';

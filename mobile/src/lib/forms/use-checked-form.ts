@@ -19,8 +19,12 @@ interface CheckedFormOptions<Typed extends FieldValues, Checked extends FieldVal
   defaultValues: DefaultValues<Typed>;
   /** Gets the tidied values. An `ApiError` that it throws shows beside its fields, or else as `refusal`. */
   save: (values: Checked) => Promise<unknown> | void;
+  /** Asked before `save`. On a no, the form stays as it was typed. */
+  confirm?: (values: Checked) => Promise<boolean>;
   /** Whether to ask before unsaved changes are left behind. */
   guarded?: boolean;
+  /** `onChange` checks each field as it is typed in, which suits a form too long to see at once. */
+  mode?: 'onChange';
 }
 
 export interface CheckedForm<Typed extends FieldValues, Checked extends FieldValues = Typed>
@@ -33,8 +37,8 @@ export interface CheckedForm<Typed extends FieldValues, Checked extends FieldVal
 export function useCheckedForm<Typed extends FieldValues, Checked extends FieldValues>(
   options: CheckedFormOptions<Typed, Checked>,
 ): CheckedForm<Typed, Checked> {
-  const { schema, defaultValues, save, guarded = true } = options;
-  const form = useForm<Typed, unknown, Checked>({ resolver: zodResolver(schema), defaultValues });
+  const { schema, defaultValues, save, confirm, guarded = true, mode = 'onSubmit' } = options;
+  const form = useForm<Typed, unknown, Checked>({ resolver: zodResolver(schema), defaultValues, mode });
   const { control, getValues, setValue, setFocus, reset } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
   const [refusal, setRefusal] = useState<string>();
@@ -50,8 +54,10 @@ export function useCheckedForm<Typed extends FieldValues, Checked extends FieldV
   }
 
   async function saveAndSettle(values: Checked): Promise<void> {
-    await save(values);
-    reset(getValues());
+    if (!confirm || (await confirm(values))) {
+      await save(values);
+      reset(getValues());
+    }
     // The router acts on a navigation a moment after `save` asks for it, by when the form is clean.
     saving.current = false;
   }

@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Animated, View } from 'react-native';
 import { palette, type Accent } from '../tokens';
-import { useReducedMotion } from '../use-reduced-motion';
+import { useGlide } from '../use-glide';
 
 interface ProgressBarProps {
   /** From 0 to 100. */
@@ -13,20 +13,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ percent, label, tone = 'action', height = 10 }: ProgressBarProps): ReactElement {
-  const [shown] = useState(() => new Animated.Value(percent));
-  const duration = useReducedMotion() ? 0 : 450;
-
-  useEffect(() => {
-    const glide = Animated.timing(shown, {
-      toValue: percent,
-      duration,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: false,
-    });
-    glide.start();
-    return glide.stop;
-  }, [shown, percent, duration]);
-
+  const shown = useGlide(percent);
   const width = shown.interpolate({ inputRange: [0, 100], outputRange: ['0%', '100%'], extrapolate: 'clamp' });
   return (
     <View

@@ -1,0 +1,37 @@
+import { petFields, type OwnerSummary } from '@pet-social/domain';
+import { Screen } from '@pet-social/kit';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ReadState } from '@/components/common/read-state';
+import { PetEditor } from '@/components/pet-editor/pet-editor';
+import { typedFields } from '@/components/pet-editor/pet-form';
+import { useMe } from '@/hooks/me';
+import { blankPet, createPet } from '@/hooks/pets';
+import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { newId } from '@/lib/new-id';
+
+const TITLE = 'New pet';
+
+function NewPet({ owner }: { owner: OwnerSummary }): ReactElement {
+  const [blank] = useState(() => blankPet(newId(), owner));
+  const form = useCheckedForm({
+    schema: petFields,
+    defaultValues: typedFields(blank),
+    mode: 'onChange',
+    async save(fields) {
+      await createPet.submit({ body: { id: blank.id, ...fields } }, blank);
+      router.replace(`/pet/${blank.id}`);
+    },
+  });
+  return <PetEditor title={TITLE} form={form} pet={blank} focus="name" />;
+}
+
+export default function NewPetScreen(): ReactElement {
+  const me = useMe();
+  if (me.data) return <NewPet owner={me.data} />;
+  return (
+    <Screen back title={TITLE}>
+      <ReadState read={me} />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { PetProfile } from '@pet-social/domain';
+import { EmptyState, goBack, Screen } from '@pet-social/kit';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ReadState } from '@/components/common/read-state';
+import { usePet } from '@/hooks/pets';
+
+interface OwnPetProps {
+  /** Shown while there is no pet to edit. */
+  title: string;
+  children: (pet: PetProfile) => ReactElement;
+}
+
+/** Opens an editor once the pet in the route's `id` has loaded and is the member's own. */
+export function OwnPet({ title, children }: OwnPetProps): ReactElement {
+  const read = usePet(useLocalSearchParams<{ id: string }>().id);
+  if (read.data?.ownerOnly) return children(read.data);
+  return (
+    <Screen back title={title}>
+      {read.data ? (
+        <EmptyState
+          icon="lock-closed-outline"
+          tone="soft"
+          title="Not your pet"
+          message={`Only ${read.data.name}’s owner can do this.`}
+          action={{ label: 'Go back', onPress: goBack }}
+        />
+      ) : (
+        <ReadState read={read} />
+      )}
+    </Screen>
+  );
+}

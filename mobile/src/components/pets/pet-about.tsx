@@ -1,0 +1,44 @@
+import { traitName, type PetProfile } from '@pet-social/domain';
+import { Card, Chip, ChipRow, Icon, Text, type IconName } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+function Phrases({ label, icon, items }: { label: string; icon: IconName; items: string[] }): ReactElement | null {
+  if (items.length === 0) return null;
+  return (
+    <View className="gap-1.5">
+      <Text variant="label" role="heading" aria-level={2}>
+        {label}
+      </Text>
+      {items.map((item) => (
+        <View key={item} className="flex-row gap-2">
+          <View className="pt-1">
+            <Icon name={icon} size={16} tone="action" />
+          </View>
+          <Text className="flex-1">{item}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Bio, traits, habits and tricks. What the owner has not filled in is left out. */
+export function PetAbout({ pet: { bio, traits, habits, tricks } }: { pet: PetProfile }): ReactElement | null {
+  if (!bio && traits.length + habits.length + tricks.length === 0) return null;
+  return (
+    <Card>
+      <View className="gap-4">
+        {bio !== '' && <Text selectable>{bio}</Text>}
+        {traits.length > 0 && (
+          <ChipRow>
+            {traits.map((trait) => (
+              <Chip key={trait} label={traitName(trait)} />
+            ))}
+          </ChipRow>
+        )}
+        <Phrases label="Habits" icon="repeat-outline" items={habits} />
+        <Phrases label="Tricks" icon="star-outline" items={tricks} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,104 @@
+import {
+  afterRemoval,
+  completenessFacts,
+  dropWarning,
+  type OwnerSummary,
+  type PetProfile,
+  type Removal,
+} from '@pet-social/domain';
+import { defineEdit, useEdits } from '@/lib/edits/define-edit';
+import { addRecord, changeItems } from '@/lib/edits/patches';
+import { changePet, removePet, withPercent } from '@/lib/pet-patches';
+import { usePaged, useRecord, type PagedRead, type Read } from '@/lib/queries/reads';
+
+export function usePet(id: string): Read<PetProfile> {
+  return useRecord('getPet', { params: { id } });
+}
+
+/** Least complete first. Waiting edits move the percents, so the server's order is not enough. */
+export function useMyPets(): PagedRead<PetProfile> {
+  const list = usePaged('listMyPets', {});
+  return { ...list, items: [...list.items].sort((one, other) => one.completeness - other.completeness) };
+}
+
+/** Whether what is shown of this pet includes edits that the server does not have yet. */
+export function usePetIsWaiting(id: string): boolean {
+  return useEdits(
+    ({ edits, patches }) =>
+      edits.some(({ name, refusal }) => !refusal && name !== 'celebratePet') &&
+      patches.some(({ name, where }) => name === 'getPet' && where.params?.id === id),
+  );
+}
+
+/** A sentence for a delete confirmation, or null if the percent stays as it is. */
+export function removalWarning(pet: PetProfile, item: Removal): string | null {
+  const facts = completenessFacts(pet);
+  return facts && dropWarning(facts, afterRemoval(facts, item));
+}
+
+/** A pet before anything is entered, which stands for it until the server has it. */
+export function blankPet(
+  id: string,
+  { id: ownerId, handle, displayName, avatarUrl, badges }: OwnerSummary,
+): PetProfile {
+  return {
+    id,
+    ownerId,
+    ownerHandle: handle,
+    owner: { id: ownerId, handle, displayName, avatarUrl, badges },
+    name: '',
+    speciesName: '',
+    speciesKey: null,
+    breed: null,
+    sex: 'unknown',
+    birthDate: null,
+    bio: '',
+    traits: [],
+    habits: [],
+    tricks: [],
+    cover: null,
+    coverMediaId: null,
+    status: 'normal',
+    activeReport: null,
+    completeness: 0,
+    followerCount: 0,
+    following: false,
+    muted: false,
+    updatedAt: new Date().toISOString(),
+    ownerOnly: { photoCount: 0, achievementCount: 0, healthEntryCount: 0, celebrated: false },
+  };
+}
+
+export const createPet = defineEdit('createPet', {
+  label: ({ body }, _blank: PetProfile) => `Add ${body.name}`,
+  show: ({ body }, blank) => {
+    const pet = withPercent({ ...blank, ...body });
+    return [
+      addRecord('getPet', { params: { id: pet.id } }, pet),
+      changeItems('listMyPets', {}, (pets) => [...pets, pet]),
+    ];
+  },
+  refetch: ['listRecentPets', 'getMe'],
+});
+
+/** To show a new cover at once, pass the pet with that `cover` already in place. */
+export const updatePet = defineEdit('updatePet', {
+  label: (_input, pet: PetProfile) => `Edit ${pet.name}’s profile`,
+  show: ({ body }, pet) =>
+    changePet(pet, (current) => ({ ...current, ...body, cover: body.coverMediaId ? pet.cover : current.cover })),
+});
+
+export const celebratePet = defineEdit('celebratePet', {
+  label: (_input, pet: PetProfile) => `Mark ${pet.name}’s profile as celebrated`,
+  show: (_input, pet) =>
+    changePet(pet, (current) => ({
+      ...current,
+      ownerOnly: current.ownerOnly && { ...current.ownerOnly, celebrated: true },
+    })),
+});
+
+export const deletePet = defineEdit('deletePet', {
+  label: (_input, name: string) => `Delete ${name}`,
+  show: ({ params }) => removePet(params.id),
+  refetch: ['getPet', 'getMe'],
+});
