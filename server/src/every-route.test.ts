@@ -1,0 +1,79 @@
+import { api } from '@pet-social/domain';
+import { describe, expect, test } from 'vitest';
+import { Client, TEST_PASSWORD } from './testing/client';
+import { CALLED_BY_FRIEND, ENDPOINTS, populate, validRequest } from './testing/every-route';
+import { serverForSuite } from './testing/suite';
+
+const server = serverForSuite();
+
+// Named here and not read from the table, so that opening a route takes two deliberate edits.
+const OPEN_TO_VISITORS = [
+  'signUp',
+  'logIn',
+  'sendMagicLink',
+  'redeemMagicLink',
+  'getHealth',
+  'getMediaFile',
+  'getMediaThumbnail',
+];
+const guarded = ENDPOINTS.filter(([name]) => !OPEN_TO_VISITORS.includes(name));
+
+test('the server has no route outside the table but the socket and the web build', () => {
+  const served = server.app.printRoutes({ commonPrefix: false }).match(/(?<=[(,] ?)(GET|POST|PUT|PATCH|DELETE)\b/g);
+  const outside = ['/', '/ws', '/app/*'];
+  for (const url of outside) expect(server.app.hasRoute({ method: 'GET', url }), url).toBe(true);
+  for (const [name, { method, path }] of ENDPOINTS) expect(server.app.hasRoute({ method, url: path }), name).toBe(true);
+  expect(served).toHaveLength(ENDPOINTS.length + outside.length);
+});
+
+describe('the sample requests are sound: each route accepts its own', () => {
+  test.each(ENDPOINTS.filter(([name]) => name !== 'redeemMagicLink'))('%s', async (name, endpoint) => {
+    const { caller, ...input } = validRequest(await populate(server.url), name);
+    const response = await caller.send(endpoint, input);
+    expect(response.ok, await response.text()).toBe(true);
+  });
+});
+
+test('a visitor gets 401 everywhere, with or without a made-up token', async () => {
+  const world = await populate(server.url);
+  for (const visitor of [server.visitor, new Client(server.url, 'made-up')]) {
+    for (const [name, endpoint] of guarded) {
+      expect(await visitor.refusal(endpoint, validRequest(world, name)), name).toMatchObject({ status: 401 });
+    }
+  }
+});
+
+test('until Owner Setup, routes that need an owner say so', async () => {
+  const world = await populate(server.url);
+  const body = { email: 'unfinished@example.test', password: TEST_PASSWORD };
+  const newcomer = new Client(server.url, (await server.visitor.call(api.signUp, { body })).token);
+  for (const [name, endpoint] of guarded.filter(([, { access }]) => !access)) {
+    const refusal = await newcomer.refusal(endpoint, validRequest(world, name));
+    expect(refusal, name).toMatchObject({ status: 403, code: 'setup_required' });
+  }
+});
+
+test("nobody can change another's records", async () => {
+  const world = await populate(server.url);
+  const stranger = await server.member();
+  await server.jobsDone();
+  const reads = guarded.filter(([, { method }]) => method === 'GET');
+  const withoutSignatures = (answers) => JSON.stringify(answers).replace(/(file|thumbnail)\?[^"]*/g, '');
+  const readEverything = () =>
+    Promise.all(reads.map(([name, endpoint]) => world.owner.call(endpoint, validRequest(world, name)))).then(
+      withoutSignatures,
+    );
+  const before = await readEverything();
+
+  // A follow, sighting, vouch or block is the caller's own record.
+  const writes = guarded.filter(
+    ([name, { method, path }]) =>
+      method !== 'GET' && path.includes(':id') && !path.startsWith('/owners') && !CALLED_BY_FRIEND.includes(name),
+  );
+  expect(writes.length).toBeGreaterThan(15);
+  for (const [name, endpoint] of writes) {
+    const { status } = await stranger.refusal(endpoint, validRequest(world, name));
+    expect([403, 404], name).toContain(status);
+  }
+  expect(await readEverything()).toBe(before);
+});
