@@ -1,18 +1,19 @@
 import { defineConfig } from 'vitest/config';
 
+const MINUTE = 60_000;
+
+function serverProject(name: string, include: string, timeout: number) {
+  const globalSetup = 'scripts/build-server.ts';
+  return { test: { name, include: [include], globalSetup, testTimeout: timeout, hookTimeout: timeout } };
+}
+
 export default defineConfig({
   test: {
     projects: [
       { test: { name: 'rules', include: ['packages/*/src/**/*.test.ts', 'mobile/src/**/*.test.ts'] } },
-      {
-        test: {
-          name: 'server',
-          include: ['server/**/*.test.ts'],
-          globalSetup: 'scripts/build-server.ts',
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-        },
-      },
+      serverProject('server', 'server/src/**/*.test.ts', 2 * MINUTE),
+      serverProject('processes', 'server/processes/**/*.test.ts', 5 * MINUTE),
+      serverProject('packaging', 'server/packaging.test.ts', 20 * MINUTE),
     ],
   },
 });

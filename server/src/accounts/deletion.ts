@@ -2,6 +2,8 @@ import sql, { raw } from 'sql-template-tag';
 import type { Job } from '../lib/jobs';
 import { discardMailTo } from '../lib/outbox';
 import { inTransaction, type Services } from '../lib/services';
+import { queueFileSweep } from '../media/sweep';
+import { hideMember } from '../trust/hiding';
 import { endSessions } from './sessions';
 
 export const ROWS_PER_BATCH = 1000;
@@ -21,7 +23,8 @@ export const purgeOwner: Job<{ ownerId: string }> = {
   name: 'purge-owner',
   timeLimitSeconds: 60,
   run: (outer, { ownerId }) =>
-    inTransaction(outer, async ({ db: tx, jobs }) => {
+    inTransaction(outer, async (services) => {
+      const { db: tx, jobs } = services;
       for (const [table, owned] of LONG_LISTS) {
         const removed = await tx.run(sql`
           delete from ${raw(table)} where ctid = any (array(
@@ -29,6 +32,7 @@ export const purgeOwner: Job<{ ownerId: string }> = {
         if (removed === ROWS_PER_BATCH) return jobs.enqueue(tx, purgeOwner, { ownerId });
       }
       await tx.run(sql`delete from owners where id = ${ownerId}`);
+      await queueFileSweep(services);
     }),
 };
 
@@ -43,7 +47,7 @@ export function deleteAccount(outer: Services, accountId: string): Promise<void>
     if (!account) return;
     const owner = await tx.first<{ id: string }>(sql`select id from owners where account_id = ${accountId}`);
     if (owner) {
-      await tx.run(sql`update owners set deletion_requested_at = ${services.clock()} where id = ${owner.id}`);
+      await hideMember(services, owner.id, 'deletion');
       await jobs.enqueue(tx, purgeOwner, { ownerId: owner.id });
     }
     await endSessions(services, accountId);

@@ -1,5 +1,6 @@
 import getPort from 'get-port';
-import { execFile } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -15,9 +16,13 @@ export interface PostgresCluster {
   remove(): Promise<void>;
 }
 
+const programsFolder = (): string => spawnSync('pg_config', ['--bindir'], { encoding: 'utf8' }).stdout?.trim() ?? '';
+
+export const hasPostgres = (): boolean => existsSync(join(programsFolder(), 'initdb'));
+
 /** A throw-away PostgreSQL server on loopback, from the installation that `pg_config` names. */
 export async function startPostgres(settings: Record<string, string> = {}): Promise<PostgresCluster> {
-  const programs = (await run('pg_config', ['--bindir'])).stdout.trim();
+  const programs = programsFolder();
   const folder = await mkdtemp(join(tmpdir(), 'pet-social-postgres-'));
   const port = await getPort({ host: '127.0.0.1' });
 

@@ -1,0 +1,32 @@
+import { Argument, program } from 'commander';
+import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
+import { readSettings } from '../server/src/lib/settings';
+import { run } from './lib/run.js';
+
+program
+  .name('npm run phone --')
+  .description('Starts the server on your local network, and shows a QR code that opens the app on a phone.')
+  .addArgument(new Argument('[server]', 'your own data, or made-up data').choices(['serve', 'demo']).default('serve'))
+  .parse();
+
+function localAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  const address = addresses.find((each) => each?.family === 'IPv4' && !each.internal)?.address;
+  return address ?? program.error('This computer is on no network that a phone could reach.');
+}
+
+/** Answers with its address. */
+function startServer(): string {
+  const env = { ...process.env, HOST: process.env.HOST ?? localAddress(), LOG_LEVEL: 'warn' };
+  const { HOST, PORT, PUBLIC_URL } = readSettings(env);
+  const command = ['server/dist/main.js', ...program.processedArgs];
+  const server = spawn(process.execPath, command, { env, stdio: ['ignore', 'inherit', 'inherit'] });
+  process.once('exit', () => server.kill());
+  // Expo stops with this process, since it is of no use without the server.
+  server.once('exit', () => process.kill(process.pid)).unref();
+  return PUBLIC_URL ?? `http://${HOST}:${PORT}`;
+}
+
+const EXPO_PUBLIC_SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL ?? startServer();
+await run(['npm', 'exec', '--workspace', 'mobile', '--', 'expo', 'start'], { env: { EXPO_PUBLIC_SERVER_URL } });
