@@ -24,7 +24,9 @@ const config: ExpoConfig = {
     },
     // The cache holds private health entries, which should not be copied to a cloud backup.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'RECEIVE_BOOT_COMPLETED', 'VIBRATE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: palette.page },
   experiments: { baseUrl: '/app', typedRoutes: true, reactCompiler: true },

@@ -16,23 +16,26 @@ const INCOMPLETE = 'This link is incomplete. Ask for a new one.';
 function moveOn(): void {
   const { session } = useSession.getState();
   if (router.canDismiss()) router.dismissAll();
-  router.replace(!session ? '/sign-in' : session.needsSetup ? '/setup' : '/');
+  router.replace(!session ? '/sign-in?by=link' : session.needsSetup ? '/setup' : '/');
 }
 
 /** Mail scanners open links, so only a tap spends the token. */
 function Redeem({ token, onPasswordRevoked }: { token: string; onPasswordRevoked: () => void }): ReactElement {
   const redeem = useAction(async () => {
-    const { passwordRevoked, ...signedIn } = await callApi('redeemMagicLink', { body: { token } });
-    await signIn(signedIn);
+    const { passwordRevoked, ...session } = await callApi('redeemMagicLink', { body: { token } });
+    await signIn(session);
     if (passwordRevoked) onPasswordRevoked();
     else moveOn();
   });
+  const signedIn = useSession(({ session }) => session !== null);
   const refusal = token ? redeem.refusal : INCOMPLETE;
   return (
     <>
       {refusal !== undefined && <Notice tone="alarm" message={refusal} />}
       <Button label="Sign in" busy={redeem.busy} disabled={!token} onPress={redeem.submit} />
-      {refusal !== undefined && <Button variant="outlined" label="Ask for a new link" onPress={moveOn} />}
+      {refusal !== undefined && (
+        <Button variant="outlined" label={signedIn ? 'Stay signed in' : 'Ask for a new link'} onPress={moveOn} />
+      )}
       {refusal === undefined && Platform.OS === 'web' && (
         <Button
           variant="outlined"

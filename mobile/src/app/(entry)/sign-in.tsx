@@ -1,13 +1,15 @@
 import { Screen } from '@pet-social/kit';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Brand } from '@/components/entry/brand';
 import { SignInForm } from '@/components/entry/sign-in-form';
 
 export default function SignInScreen(): ReactElement {
+  const { by } = useLocalSearchParams<{ by?: 'link' }>();
   return (
     <Screen>
       <Brand caption="A profile for every animal, and neighbours who help when one is lost." />
-      <SignInForm />
+      <SignInForm startsWithLink={by === 'link'} />
     </Screen>
   );
 }

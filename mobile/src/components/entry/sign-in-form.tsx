@@ -36,8 +36,8 @@ function LinkSent({ email, sendsMail }: { email: string; sendsMail: boolean }): 
   );
 }
 
-export function SignInForm(): ReactElement {
-  const [way, setWay] = useState<keyof typeof WAYS>('logIn');
+export function SignInForm({ startsWithLink }: { startsWithLink: boolean }): ReactElement {
+  const [way, setWay] = useState<keyof typeof WAYS>(startsWithLink ? 'sendMagicLink' : 'logIn');
   const [sent, setSent] = useState<{ email: string; sendsMail: boolean }>();
   const byLink = way === 'sendMagicLink';
   const form = useCheckedForm({
