@@ -39,11 +39,12 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   openAs: async ({ browser, pageErrors }, use) => {
     const pages: Page[] = [];
     await use(async (member, path = '/', device = {}) => {
-      const page = await browser.newPage({
+      const context = await browser.newContext({
         baseURL: member.url,
         storageState: await signedInStorage(member),
         ...device,
       });
+      const page = await context.newPage();
       pages.push(page.on('pageerror', (error) => pageErrors.push(error)));
       await page.goto(`/app${path}`);
       return page;
