@@ -1,4 +1,4 @@
-import { sizeRule } from '@pet-social/domain';
+import { inMegabytes } from '@pet-social/domain';
 import type { FastifyRequest } from 'fastify';
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
@@ -18,7 +18,7 @@ interface ReceivedForm {
 const notOneFile = (): Refusal => invalid('file', 'Send one photo or video as the "file" part of a multipart form.');
 
 function tooLarge(limit: number): Refusal {
-  const detail = `This file is too large. ${sizeRule(limit)}`;
+  const detail = `This file is too large. It can be at most ${inMegabytes(limit)}.`;
   return new Refusal(413, 'too_large', detail, { errors: { file: detail } });
 }
 

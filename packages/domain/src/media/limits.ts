@@ -9,14 +9,13 @@ export function lengthComplaint(seconds: number): string | undefined {
   return `This video is ${rounded} seconds long. A video can be at most ${MEDIA_LIMITS.seconds} seconds.`;
 }
 
-/** Why a file of this size is refused, or nothing if it fits. */
-export function sizeComplaint(bytes: number, limit: number = MEDIA_LIMITS.bytes): string | undefined {
-  if (bytes <= limit) return undefined;
-  // Rounded up, so that a file just over the limit does not seem to be at it.
-  const megabytes = Math.ceil(bytes / (MEGABYTE / 10)) / 10;
-  return `This file is ${megabytes} MB. ${sizeRule(limit)}`;
+/** Rounded up, so that a file just over a limit does not seem to be at it. */
+export function inMegabytes(bytes: number): string {
+  return `${Math.ceil(bytes / (MEGABYTE / 10)) / 10} MB`;
 }
 
-export function sizeRule(limit: number): string {
-  return `It can be at most ${limit / MEGABYTE} MB.`;
+/** Why a file of this size is refused, or nothing if it fits. */
+export function sizeComplaint(bytes: number): string | undefined {
+  if (bytes <= MEDIA_LIMITS.bytes) return undefined;
+  return `This file is ${inMegabytes(bytes)}. It can be at most ${inMegabytes(MEDIA_LIMITS.bytes)}.`;
 }

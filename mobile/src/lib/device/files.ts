@@ -1,0 +1,39 @@
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
+import type { DeviceFiles } from './device-files';
+
+const folderOf = (account: string): Directory => new Directory(Paths.document, 'uploads', account);
+
+function remove(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const deviceFiles: DeviceFiles = {
+  outlastRestart: true,
+  size: async (uri) => new File(uri).size,
+  async hold(account, id, uri) {
+    const picked = new File(uri);
+    const held = new File(folderOf(account), id + picked.extension);
+    folderOf(account).create({ intermediates: true, idempotent: true });
+    await picked.copy(held);
+    return held.uri;
+  },
+  locate: (account, uri) => new File(folderOf(account), new File(uri).name).uri,
+  release: (uri) => remove(new File(uri)),
+  async forget(account) {
+    remove(folderOf(account));
+    await Image.clearDiskCache();
+  },
+  send: ({ uri, url, method, headers, fields, signal, onProgress }) =>
+    new File(uri)
+      .createUploadTask(url, {
+        httpMethod: method,
+        uploadType: UploadType.MULTIPART,
+        fieldName: 'file',
+        parameters: fields,
+        headers,
+        signal,
+        onProgress: ({ bytesSent, totalBytes }) => onProgress?.((100 * bytesSent) / totalBytes),
+      })
+      .uploadAsync(),
+};

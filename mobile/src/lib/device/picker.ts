@@ -1,0 +1,88 @@
+import { lengthComplaint, MEDIA_LIMITS, sizeComplaint, type Media } from '@pet-social/domain';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { newId } from '../new-id';
+import { deviceFiles } from './files';
+
+/** A file on the device that is fit to upload. Its id will be its media id. */
+export interface PickedFile {
+  id: string;
+  kind: Media['kind'];
+  uri: string;
+}
+
+export interface PickRequest {
+  from: 'library' | 'camera';
+  kinds: Media['kind'][];
+  several?: boolean;
+}
+
+export interface PickOutcome {
+  files: PickedFile[];
+  /** Why each of the other files was turned away. */
+  complaints: string[];
+  denied?: PickRequest['from'];
+}
+
+const LONGEST_SIDE = 2048;
+const JPEG_QUALITY = 0.85;
+/** The picker gives a length in seconds in a browser, and in milliseconds on a phone. */
+const DURATION_UNITS_PER_SECOND = Platform.OS === 'web' ? 1 : 1000;
+
+const SOURCES = {
+  library: { ask: ImagePicker.requestMediaLibraryPermissionsAsync, launch: ImagePicker.launchImageLibraryAsync },
+  camera: { ask: ImagePicker.requestCameraPermissionsAsync, launch: ImagePicker.launchCameraAsync },
+};
+
+/** Also turns any format that the device can open, HEIC included, into one that the server takes. */
+async function resize({ uri, mimeType }: ImagePicker.ImagePickerAsset): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  // Measured once upright, because the picker's own figures can be those of a photo on its side.
+  const upright = await context.renderAsync();
+  const { width, height } = upright;
+  const isLarge = Math.max(width, height) > LONGEST_SIDE;
+  const side = width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
+  const image = isLarge ? await context.resize(side).renderAsync() : upright;
+  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  // Decoded photos are large, and a whole batch would not fit in memory.
+  for (const held of new Set([context, upright, image])) held.release();
+  return saved.uri;
+}
+
+/** A length that the device cannot tell is left for the server to judge. */
+async function limitComplaint({ duration, fileSize, uri }: ImagePicker.ImagePickerAsset): Promise<string | undefined> {
+  const seconds = Number.isFinite(duration) ? Number(duration) / DURATION_UNITS_PER_SECOND : 0;
+  return lengthComplaint(seconds) ?? sizeComplaint(fileSize ?? (await deviceFiles.size(uri)));
+}
+
+/** Resolves to the file, or to the reason why it cannot be used. */
+async function prepare(asset: ImagePicker.ImagePickerAsset, { kinds }: PickRequest): Promise<PickedFile | string> {
+  const file: PickedFile = { id: newId(), kind: asset.type === 'video' ? 'video' : 'photo', uri: asset.uri };
+  if (!kinds.includes(file.kind)) return `Choose a ${kinds.join(' or ')} here.`;
+  // A GIF goes as it is, because resizing would keep only its first frame.
+  if (file.kind === 'video' || asset.mimeType === 'image/gif') return (await limitComplaint(asset)) ?? file;
+  return resize(asset).then(
+    (uri) => ({ ...file, uri }),
+    () => 'This photo can’t be opened. Try another.',
+  );
+}
+
+export async function pickFiles(request: PickRequest): Promise<PickOutcome> {
+  const { ask, launch } = SOURCES[request.from];
+  if (!(await ask()).granted) return { files: [], complaints: [], denied: request.from };
+  const { assets } = await launch({
+    mediaTypes: request.kinds.map((kind) => (kind === 'photo' ? 'images' : 'videos')),
+    allowsMultipleSelection: request.several,
+    videoMaxDuration: MEDIA_LIMITS.seconds,
+  });
+
+  const outcome: PickOutcome = { files: [], complaints: [] };
+  for (const asset of assets ?? []) {
+    const prepared = await prepare(asset, request);
+    if (typeof prepared !== 'string') outcome.files.push(prepared);
+    else outcome.complaints.push(asset.fileName ? `${asset.fileName}: ${prepared}` : prepared);
+  }
+  return outcome;
+}
