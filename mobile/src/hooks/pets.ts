@@ -78,7 +78,7 @@ export const createPet = defineEdit('createPet', {
       changeItems('listMyPets', {}, (pets) => [...pets, pet]),
     ];
   },
-  refetch: ['listRecentPets', 'getMe'],
+  refetch: ['listRecentPets', 'listOwnerPets', 'getOwner', 'getMe'],
 });
 
 /** To show a new cover at once, pass the pet with that `cover` already in place. */
@@ -100,5 +100,5 @@ export const celebratePet = defineEdit('celebratePet', {
 export const deletePet = defineEdit('deletePet', {
   label: (_input, name: string) => `Delete ${name}`,
   show: ({ params }) => removePet(params.id),
-  refetch: ['getPet', 'getMe'],
+  refetch: ['getPet', 'getOwner', 'getMe'],
 });

@@ -9,7 +9,7 @@ import {
 import { changeItems, changeRecord, type Patch } from './edits/patches';
 
 /** The lists that show a pet as a tile or a row. */
-const SUMMARY_LISTS = ['listRecentPets'] as const;
+const SUMMARY_LISTS = ['listRecentPets', 'listOwnerPets', 'search'] as const;
 
 /** Works the percent out by the server's own rule. */
 export function withPercent(pet: PetProfile): PetProfile {

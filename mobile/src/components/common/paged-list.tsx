@@ -1,11 +1,12 @@
 import { Notice, Skeleton, spacing, useRefreshControl } from '@pet-social/kit';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import type { PagedRead } from '@/lib/queries/reads';
+import { useKeptScroll } from './kept-scroll';
 import { ReadState } from './read-state';
 
-interface PagedListProps<Each> extends Pick<FlashListProps<Each>, 'getItemType' | 'extraData' | 'onScroll'> {
+interface PagedListProps<Each> extends Pick<FlashListProps<Each>, 'getItemType' | 'extraData'> {
   list: PagedRead<Each, unknown>;
   renderItem: (item: Each, index: number) => ReactElement | null;
   /** Shown once the list has loaded with nothing in it. */
@@ -22,7 +23,12 @@ interface PagedListProps<Each> extends Pick<FlashListProps<Each>, 'getItemType' 
 
 /** A virtualised list that loads its next page as the end comes near. Put it in a `ScreenFrame`. */
 export function PagedList<Each extends { id: string }>(props: PagedListProps<Each>): ReactElement {
-  const { list, renderItem, empty, header, skeleton, columns = 1, gap = spacing.grid, onRefresh, ...rest } = props;
+  const { list, renderItem, empty, header, skeleton, columns = 1, gap = spacing.grid, onRefresh, ref, ...rest } = props;
+  const scroller = useRef<FlashListRef<Each>>(null);
+  useImperativeHandle(ref, () => scroller.current as FlashListRef<Each>);
+  const { minHeight, ...kept } = useKeptScroll((offset) =>
+    scroller.current?.scrollToOffset({ offset, animated: false }),
+  );
   const refreshControl = useRefreshControl(() => Promise.all([list.refetch(), onRefresh?.()]));
   // Each cell carries half the gap on either side, and the list's own padding makes up the gutter.
   const cell = { paddingHorizontal: gap / 2, paddingBottom: gap };
@@ -33,6 +39,7 @@ export function PagedList<Each extends { id: string }>(props: PagedListProps<Eac
   );
   return (
     <FlashList
+      ref={scroller}
       data={list.items}
       numColumns={columns}
       keyExtractor={(item) => item.id}
@@ -40,7 +47,7 @@ export function PagedList<Each extends { id: string }>(props: PagedListProps<Eac
       ListHeaderComponent={header ? <View style={[cell, { gap: spacing.stack }]}>{header}</View> : null}
       ListEmptyComponent={<View style={cell}>{list.data ? empty : <ReadState read={list} skeleton={skeleton} />}</View>}
       ListFooterComponent={list.hasMore ? <View style={cell}>{more}</View> : null}
-      contentContainerStyle={{ paddingHorizontal: spacing.gutter - gap / 2, paddingBottom: spacing.gutter }}
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter - gap / 2, paddingBottom: spacing.gutter, minHeight }}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       // Otherwise a new first item arrives out of sight, above the old one.
@@ -49,6 +56,7 @@ export function PagedList<Each extends { id: string }>(props: PagedListProps<Eac
       keyboardDismissMode="interactive"
       tabIndex={0}
       refreshControl={refreshControl}
+      {...kept}
       {...rest}
     />
   );

@@ -1,30 +1,45 @@
-import { Button, Screen } from '@pet-social/kit';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Screen, ScreenFrame, Skeleton } from '@pet-social/kit';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ReadState } from '@/components/common/read-state';
 import { Celebration } from '@/components/completeness/celebration';
 import { CompletenessCard } from '@/components/completeness/completeness-card';
+import { FollowButton } from '@/components/follows/follow-button';
+import { OwnerChip } from '@/components/owners/owner-chip';
 import { PetAbout } from '@/components/pets/pet-about';
+import { PetActions } from '@/components/pets/pet-actions';
 import { PetHeading } from '@/components/pets/pet-heading';
+import { PetSections } from '@/components/pets/pet-sections';
 import { usePet } from '@/hooks/pets';
 
+const SKELETON = (
+  <>
+    <Skeleton className="aspect-[4/3]" />
+    <Skeleton count={2} className="h-28" />
+  </>
+);
+
 export default function PetProfileScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, section } = useLocalSearchParams<{ id: string; section?: string }>();
   const read = usePet(id);
   const pet = read.data;
-  const edit = <Button variant="outlined" compact label="Edit" onPress={() => router.push(`/pet/${id}/edit`)} />;
+  if (!pet) {
+    return (
+      <Screen back>
+        <ReadState read={read} skeleton={SKELETON} />
+      </Screen>
+    );
+  }
   return (
-    <Screen back actions={pet?.ownerOnly && edit} onRefresh={read.refetch}>
-      {pet ? (
-        <>
-          <PetHeading pet={pet} />
-          <CompletenessCard pet={pet} />
-          <PetAbout pet={pet} />
-          <Celebration pets={[pet]} />
-        </>
-      ) : (
-        <ReadState read={read} />
-      )}
-    </Screen>
+    <ScreenFrame back title={pet.name} actions={<PetActions pet={pet} />}>
+      <PetSections pet={pet} section={section}>
+        <PetHeading pet={pet} />
+        <FollowButton pet={pet} />
+        <CompletenessCard pet={pet} />
+        <PetAbout pet={pet} />
+        <OwnerChip owner={pet.owner} framed />
+      </PetSections>
+      <Celebration pets={[pet]} />
+    </ScreenFrame>
   );
 }

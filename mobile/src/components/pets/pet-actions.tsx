@@ -1,0 +1,26 @@
+import type { PetProfile } from '@pet-social/domain';
+import { Button, IconButton } from '@pet-social/kit';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ReportSheet } from '@/components/trust/report-sheet';
+
+/** Opposite the title: Edit for the owner, Report for everyone else. */
+export function PetActions({ pet }: { pet: PetProfile }): ReactElement {
+  const [reporting, setReporting] = useState(false);
+  if (pet.ownerOnly) {
+    const edit = (): void => router.push(`/pet/${pet.id}/edit`);
+    return <Button variant="outlined" compact icon="create-outline" label="Edit" className="mr-2" onPress={edit} />;
+  }
+  return (
+    <>
+      <IconButton icon="flag-outline" tone="soft" label={`Report ${pet.name}`} onPress={() => setReporting(true)} />
+      <ReportSheet
+        open={reporting}
+        subject="pet"
+        subjectId={pet.id}
+        name={pet.name}
+        onClose={() => setReporting(false)}
+      />
+    </>
+  );
+}

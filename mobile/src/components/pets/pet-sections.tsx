@@ -1,0 +1,51 @@
+import type { PetProfile } from '@pet-social/domain';
+import { Segments } from '@pet-social/kit';
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { createScrollMemory, KeptScroll } from '@/components/common/kept-scroll';
+
+function HeaderOnly({ header }: { pet: PetProfile; header: ReactNode }): ReactElement {
+  return (
+    <ScrollView tabIndex={0}>
+      <View className="gap-4 px-gutter pb-8">{header}</View>
+    </ScrollView>
+  );
+}
+
+const SECTIONS = [
+  { value: 'gallery', label: 'Gallery', List: HeaderOnly },
+  { value: 'milestones', label: 'Milestones', List: HeaderOnly },
+  { value: 'health', label: 'Health', List: HeaderOnly },
+  { value: 'family', label: 'Family', List: HeaderOnly },
+] as const;
+
+interface PetSectionsProps {
+  pet: PetProfile;
+  /** From the address, so it can be anything. */
+  section: string | undefined;
+  /** The profile above the segments. */
+  children: ReactNode;
+}
+
+/** The screen is one virtualised list: the chosen section's, with the profile as its header. */
+export function PetSections({ pet, section, children }: PetSectionsProps): ReactElement {
+  const [scrollMemory] = useState(createScrollMemory);
+  const { value, List } = SECTIONS.find((each) => each.value === section) ?? SECTIONS[0];
+  const header = (
+    <>
+      {children}
+      <Segments
+        label="Sections"
+        options={SECTIONS}
+        value={value}
+        onChange={(next) => router.setParams({ section: next })}
+      />
+    </>
+  );
+  return (
+    <KeptScroll value={scrollMemory}>
+      <List pet={pet} header={header} />
+    </KeptScroll>
+  );
+}
