@@ -37,3 +37,4 @@ export * from './species/species';
 export * from './trust/rules';
 export * from './trust/safety';
 export * from './trust/vouches';
+export * from './places/coordinates';

@@ -1,0 +1,66 @@
+import { formatCoordinates, geoPoint, readCoordinates, type GeoPoint } from '@pet-social/domain';
+import { IconButton, TextField } from '@pet-social/kit';
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
+import { View } from 'react-native';
+import type { CheckedForm } from '@/lib/forms/use-checked-form';
+import { LocateButton } from './locate-button';
+import { PinMap } from './pin-map';
+
+interface PlaceFieldProps<Typed extends FieldValues, Checked extends FieldValues> {
+  form: CheckedForm<Typed, Checked>;
+  /** The two fields of the form that hold the place. Both are null while it is empty. */
+  names: Record<keyof GeoPoint, Path<Typed>>;
+  label: string;
+  hint: string;
+}
+
+/** Every schema refuses this, so text that cannot be read is never saved as "no place". */
+const UNREADABLE = { lat: NaN, lng: NaN };
+const NO_PIN = 'Set the place: use your location, or type its coordinates.';
+
+/** A place in a form: from the device's location, a pin on the map, or typed coordinates. */
+export function PlaceField<Typed extends FieldValues, Checked extends FieldValues>(
+  props: PlaceFieldProps<Typed, Checked>,
+): ReactElement {
+  const { form, names, label, hint } = props;
+  const { field, fieldState } = useController({ control: form.control, name: names.lat });
+  const { ref, value: lat, onChange: setLat } = field;
+  const { value: lng, onChange: setLng } = useController({ control: form.control, name: names.lng }).field;
+  const [typed, setTyped] = useState<string>();
+  const [isTyping, setIsTyping] = useState(false);
+  const point = geoPoint.safeParse({ lat, lng }).data;
+  const text = typed ?? (point ? formatCoordinates(point) : '');
+  const problem = text.trim() ? readCoordinates(text).problem : undefined;
+
+  function store(place: GeoPoint | null, asTyped?: string): void {
+    setTyped(asTyped);
+    setLng(place?.lng ?? null);
+    setLat(place?.lat ?? null);
+  }
+
+  return (
+    <View className="gap-3">
+      <TextField
+        ref={ref}
+        label={label}
+        hint={hint}
+        error={fieldState.invalid && !point ? (problem ?? NO_PIN) : isTyping ? undefined : problem}
+        icon="location-outline"
+        placeholder="Latitude, longitude"
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={text}
+        onChangeText={(next) => store(next.trim() ? (readCoordinates(next).point ?? UNREADABLE) : null, next)}
+        onFocus={() => setIsTyping(true)}
+        onBlur={() => setIsTyping(false)}
+        trailing={
+          text !== '' && <IconButton icon="close" tone="soft" label="Clear the pin" onPress={() => store(null)} />
+        }
+      />
+      <LocateButton onLocated={store} otherwise="You can still set the place by hand." />
+      <PinMap pins={point ? [{ ...point, id: 'place', label: 'Pin', tone: 'action' }] : []} onPlace={store} />
+    </View>
+  );
+}
