@@ -1,6 +1,6 @@
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
-import type { Db } from './database/db';
+import { prepared, type Db } from './database/db';
 import type { Services } from './services';
 
 /** Durable work. Each job has a queue of its own, and may run more than once, so it must be safe to repeat. */
@@ -25,7 +25,10 @@ const DEFAULT_TIME_LIMIT_SECONDS = 15;
 /** About a week, to outlast an outage of the media store. */
 const RETRIES = { retryDelay: 5, retryLimit: 120_000 };
 
-const forBoss = (db: Db): PgBoss.Db => ({ executeSql: (text, values) => db.query({ text, values }) });
+function forBoss(db: Db): PgBoss.Db {
+  // Its statements without values are scripts, which cannot be prepared.
+  return { executeSql: (text, values) => db.query(values?.length ? prepared({ text, values }) : { text }) };
+}
 
 export async function openJobQueue(db: Db, jobs: Job[], log: Logger): Promise<JobQueue> {
   const boss = new PgBoss({ db: forBoss(db), maintenanceIntervalSeconds: 5 });

@@ -24,7 +24,7 @@ const DEADLOCK = '40P01';
 const statementNames = new Map<string, string>();
 
 /** Named statements are planned once per connection, which is most of the cost of a short query. */
-function prepared({ text, values }: Sql): pg.QueryConfig {
+export function prepared({ text, values }: Pick<Sql, 'text' | 'values'>): pg.QueryConfig {
   let name = statementNames.get(text);
   if (!name) statementNames.set(text, (name = `s${statementNames.size}`));
   return { name, text, values };
