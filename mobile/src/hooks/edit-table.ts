@@ -3,3 +3,4 @@ import './me';
 import './follows';
 import './safety';
 import './pets';
+import './vouches';

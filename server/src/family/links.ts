@@ -32,6 +32,8 @@ export function addLink(outer: Services, viewer: Viewer, petId: string, input: N
   const ends = endsOf(petId, input);
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
+    // A block locks the member, so it either sees this request or is seen by the checks below.
+    await tx.run(sql`select from owners where id = ${viewer.id} for share`);
     // Holds off the deletion of either pet.
     await tx.run(sql`select from pets where id in (${petId}, ${relativeId}) for key share`);
     if ((await requireVisiblePet(tx, viewer, petId)).ownerId !== viewer.id) throw notYours('pet');

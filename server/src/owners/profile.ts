@@ -34,7 +34,7 @@ export async function readOwner(db: Db, viewer: Viewer, idOrHandle: string): Pro
     select ${ownerSummaryColumns(viewer, 'o')}, o.bio, iso(o.created_at) as "createdAt", o.pet_count as "petCount",
            o.vouch_count as "vouchCount", o.new_account_vouch_count as "newAccountVouchCount",
            o.helped_pet_count as "helpedPetCount", o.helped_owner_count as "helpedOwnerCount",
-           ${nested(since)} as "badgesSince", ${yourVouch} as "yourVouch",
+           ${nested(since)} as "badgesSince", ${yourVouch} as "yourVouch", o.id = ${viewer.id} as "isYou",
            (select count(*) from (${knownVouches(viewer, sql`o.id`)}) known) as "knownVoucherCount"
     from owners o where ${isOwner(idOrHandle)} and ${seesOwner(viewer, 'o')}`);
   return found(owner, 'owner');

@@ -1,5 +1,5 @@
-import { api } from '@pet-social/domain';
-import type { Member, TestInput } from './client';
+import { api, type LostReport } from '@pet-social/domain';
+import { Client, Member, TEST_PASSWORD, type TestInput } from './client';
 import type { TestServer } from './server';
 
 /** The input of a route that names one record. */
@@ -12,4 +12,21 @@ export function crowd(server: TestServer, size: number): Promise<Member[]> {
 /** All at the same time. */
 export async function vouchFor(owner: Member, vouchers: Member[]): Promise<void> {
   await Promise.all(vouchers.map((voucher) => voucher.call(api.giveVouch, about(owner))));
+}
+
+/** The same member, with a new session. */
+export async function loggedInAgain({ url, id, handle, email }: Member): Promise<Member> {
+  const { token } = await new Client(url).call(api.logIn, { body: { email, password: TEST_PASSWORD } });
+  return new Member(url, token, id, handle, email);
+}
+
+/** The pet goes missing, and each of these members reports a sighting. */
+export async function lostAndSeen(owner: Member, pet: { id: string }, reporters: Member[]): Promise<LostReport> {
+  const pin = { lat: -54.8, lng: -68.3 };
+  const body = { ...pin, lastSeenAt: new Date().toISOString(), description: 'Shy', contactNote: 'Ring twice' };
+  const report = await owner.call(api.markLost, { ...about(pet), body });
+  for (const reporter of reporters) {
+    await reporter.call(api.reportSighting, { ...about(report), body: { ...pin, note: 'By the bins' } });
+  }
+  return report;
 }

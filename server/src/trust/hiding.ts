@@ -14,10 +14,10 @@ interface Standing {
 
 const vouchesBy = (ownerId: string): Sql => sql`select * from vouches where voucher_id = ${ownerId}`;
 
-/** Locks the member and all whom they vouched for. */
-async function lockMember(tx: Db, ownerId: string): Promise<Standing> {
+/** Locks the member and all whom they vouched for. There is no answer for one who has been purged. */
+async function lockMember(tx: Db, ownerId: string): Promise<Standing | undefined> {
   await lockOwners(tx, sql`array(select owner_id from (${vouchesBy(ownerId)}) given) || ${ownerId}::uuid`);
-  return tx.one(sql`select hidden, account_id as "accountId" from owners where id = ${ownerId}`);
+  return tx.first(sql`select hidden, account_id as "accountId" from owners where id = ${ownerId}`);
 }
 
 async function pauseFollows(tx: Db, ownerId: string): Promise<void> {
@@ -46,11 +46,12 @@ async function resumeFollows(tx: Db, ownerId: string, now: Date): Promise<void> 
 export function hideMember(outer: Services, ownerId: string, cause: keyof typeof HIDDEN_SINCE): Promise<void> {
   return inTransaction(outer, async (services) => {
     const { db: tx, clock } = services;
-    const { hidden, accountId } = await lockMember(tx, ownerId);
+    const before = await lockMember(tx, ownerId);
+    if (!before) return;
     const since = HIDDEN_SINCE[cause];
     await tx.run(sql`update owners set ${since} = coalesce(${since}, ${clock()}) where id = ${ownerId}`);
-    if (accountId) await endSessions(services, accountId);
-    if (hidden) return;
+    if (before.accountId) await endSessions(services, before.accountId);
+    if (before.hidden) return;
     await countVouches(services, vouchesBy(ownerId), -1, clock());
     await pauseFollows(tx, ownerId);
   });
@@ -61,6 +62,7 @@ export function liftSuspension(outer: Services, ownerId: string): Promise<void> 
   return inTransaction(outer, async (services) => {
     const { db: tx, clock } = services;
     const before = await lockMember(tx, ownerId);
+    if (!before) return;
     const after = await tx.one<Pick<Standing, 'hidden'>>(sql`
       update owners set suspended_at = null where id = ${ownerId} returning hidden`);
     if (before.hidden === after.hidden) return;

@@ -2,10 +2,12 @@ import { api } from '@pet-social/domain';
 import type { Area } from '../lib/http/serve';
 import { reportAbuse } from './abuse-reports';
 import { block, listBlocked, unblock } from './blocks';
+import { trustCommands } from './commands';
 import { listVouches } from './vouch-list';
 import { giveVouch, withdrawVouch } from './vouches';
 
 export const trust: Area = {
+  commands: trustCommands,
   routes({ serve, services }) {
     const { db } = services;
     serve(api.giveVouch, ({ viewer, params, body }) => giveVouch(services, viewer, params.id, body.howKnown));

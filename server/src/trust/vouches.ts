@@ -1,6 +1,5 @@
-import { NEW_ACCOUNT_DAYS, VOUCHES_PER_DAY, type HowKnown, type OwnerProfile } from '@pet-social/domain';
+import { newAccountsBegin, VOUCHES_PER_DAY, type HowKnown, type OwnerProfile } from '@pet-social/domain';
 import { secondsInDay } from 'date-fns/constants';
-import { subDays } from 'date-fns/subDays';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { againstRule } from '../lib/http/refusal';
@@ -26,7 +25,7 @@ async function addVouch(services: Services, viewer: Viewer, ownerId: string, how
   await notify(services, { kind: 'vouch_received', refId: id, actorId: id, at: now }, toOwners([ownerId]));
   const added = sql`
     insert into vouches (voucher_id, owner_id, how_known, by_new_account, created_at)
-    select id, ${ownerId}, ${howKnown}, created_at > ${subDays(now, NEW_ACCOUNT_DAYS)}, ${now}
+    select id, ${ownerId}, ${howKnown}, created_at > ${newAccountsBegin(now)}, ${now}
     from owners where id = ${id}
     returning *`;
   await countVouches(services, added, 1, now);

@@ -9,7 +9,7 @@ import { badgeName, ownerSummary } from './owner';
 /** `id` is an owner's id or handle. */
 export const byOwner = z.object({ id: z.string() });
 
-/** All that one member can learn of another. An owner who asks for their own gets the same. */
+/** All that one member can learn of another. An owner who asks for their own gets no more. */
 export const ownerProfile = ownerSummary.extend({
   bio: z.string(),
   createdAt: z.string(),
@@ -23,6 +23,7 @@ export const ownerProfile = ownerSummary.extend({
   /** What stands behind Helper: the pets that came home after a sighting, and how many owners they have. */
   helpedPetCount: z.number(),
   helpedOwnerCount: z.number(),
+  isYou: z.boolean(),
   yourVouch: z.object({ howKnown: howKnown.nullable(), createdAt: z.string() }).nullable(),
 });
 export type OwnerProfile = z.infer<typeof ownerProfile>;

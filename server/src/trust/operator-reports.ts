@@ -8,10 +8,7 @@ import {
 import { subDays } from 'date-fns/subDays';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { found } from '../lib/http/refusal';
 import type { Services } from '../lib/services';
-import { isOwner } from '../owners/profile';
-import { hideMember, liftSuspension } from './hiding';
 
 /** Enough to earn a badge in a day. */
 const BURST_SIZE = VOUCHES_NEEDED.vouched;
@@ -111,24 +108,4 @@ export async function describeReports({ db, clock }: Services, days: number): Pr
     `Bursts of vouches from accounts under ${NEW_ACCOUNT_DAYS} days old: ${bursts.length}`,
     ...bursts.flatMap(describeBurst),
   ].join('\n');
-}
-
-async function findAccused(db: Db, idOrHandle: string): Promise<Accused & { id: string }> {
-  const owner = await db.first<Accused & { id: string }>(sql`
-    select o.id, ${ACCUSED_COLUMNS} from owners o where ${isOwner(idOrHandle)} and o.deletion_requested_at is null`);
-  return found(owner, 'owner');
-}
-
-export async function suspend(services: Services, idOrHandle: string): Promise<string> {
-  const { id, handle, suspended } = await findAccused(services.db, idOrHandle);
-  if (suspended) return `@${handle} is already suspended.`;
-  await hideMember(services, id, 'suspension');
-  return `Suspended @${handle}. They are signed out and hidden, and their vouches and follows no longer count.`;
-}
-
-export async function unsuspend(services: Services, idOrHandle: string): Promise<string> {
-  const { id, handle, suspended } = await findAccused(services.db, idOrHandle);
-  if (!suspended) return `@${handle} is not suspended.`;
-  await liftSuspension(services, id);
-  return `Restored @${handle}. They can sign in again, and their vouches and follows count again.`;
 }

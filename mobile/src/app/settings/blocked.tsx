@@ -1,0 +1,47 @@
+import type { BlockedMember } from '@pet-social/domain';
+import { Avatar, Button, Card, EmptyState, ScreenFrame, Text } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { PagedList } from '@/components/common/paged-list';
+import { askToUnblock } from '@/components/trust/block-questions';
+import { unblockOwner } from '@/hooks/safety';
+import { usePaged } from '@/lib/queries/reads';
+
+function BlockedRow({ member: { id, handle, displayName } }: { member: BlockedMember }): ReactElement {
+  async function unblock(): Promise<void> {
+    if (await askToUnblock(handle)) unblockOwner.queue({ params: { id } }, handle);
+  }
+  return (
+    <Card className="flex-row items-center">
+      <Avatar name={displayName} />
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={1}>
+          {displayName}
+        </Text>
+        <Text variant="note" numberOfLines={1}>
+          @{handle}
+        </Text>
+      </View>
+      <Button variant="outlined" compact label="Unblock" aria-label={`Unblock @${handle}`} onPress={unblock} />
+    </Card>
+  );
+}
+
+export default function BlockedMembersScreen(): ReactElement {
+  const blocked = usePaged('listBlocked', {});
+  return (
+    <ScreenFrame back title="Blocked members" caption="You and they can’t see each other.">
+      <PagedList
+        list={blocked}
+        renderItem={(member) => <BlockedRow member={member} />}
+        empty={
+          <EmptyState
+            icon="hand-left-outline"
+            title="You haven’t blocked anyone"
+            message="To block a member, open their profile and tap More."
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,58 @@
+import { newAccountsBegin, type OwnerProfile } from '@pet-social/domain';
+import { Tag, Text } from '@pet-social/kit';
+import { format } from 'date-fns/format';
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { OwnerAvatar } from './owner-avatar';
+
+/** A longer bio is folded, so that the badges stay on the first screen. */
+const FOLDED = { lines: 4, characters: 200 };
+
+function Bio({ text }: { text: string }): ReactElement {
+  const [unfolded, setUnfolded] = useState(false);
+  const long = text.length > FOLDED.characters || text.split('\n').length > FOLDED.lines;
+  return (
+    <View>
+      <Text numberOfLines={long && !unfolded ? FOLDED.lines : undefined}>{text}</Text>
+      {long && (
+        <Pressable
+          role="button"
+          aria-expanded={unfolded}
+          className="-mb-2.5 min-h-11 justify-center self-start active:opacity-70"
+          onPress={() => setUnfolded(!unfolded)}
+        >
+          <Text variant="strong" tone="action">
+            {unfolded ? 'Show less' : 'Read more'}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+/** All that an owner types about themselves. It is kept apart from what the community says of them. */
+export function OwnerIdentity({ owner }: { owner: OwnerProfile }): ReactElement {
+  const { displayName, handle, bio, createdAt } = owner;
+  const [openedAt] = useState(() => new Date());
+  const isNew = new Date(createdAt) > newAccountsBegin(openedAt);
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center gap-4">
+        <OwnerAvatar owner={owner} size={72} />
+        <View className="flex-1">
+          <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
+            {displayName}
+          </Text>
+          <Text tone="soft">@{handle}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text variant="note" tone="quiet">
+              Member since {format(createdAt, 'MMM yyyy')}
+            </Text>
+            {isNew && <Tag label="New" />}
+          </View>
+        </View>
+      </View>
+      {bio !== '' && <Bio text={bio} />}
+    </View>
+  );
+}

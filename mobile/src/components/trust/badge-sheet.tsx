@@ -1,0 +1,60 @@
+import { BADGE_TITLES, badgeName, type BadgeName, type OwnerProfile } from '@pet-social/domain';
+import { Button, Notice, Sheet, Text } from '@pet-social/kit';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { BADGE_LOOKS, TrustBadge } from './trust-badge';
+import { Fact, VouchFacts } from './trust-facts';
+import { counted, homecomingsSentence, HOW_EARNED } from './trust-wording';
+
+export type BadgeTopic = BadgeName | 'all';
+
+function BadgeStory({ badge, owner }: { badge: BadgeName; owner: OwnerProfile }): ReactElement {
+  const since = owner.badgesSince[badge];
+  // A badge that a waiting vouch brings has no date yet.
+  const earned = since ? `Earned on ${format(since, 'd MMMM yyyy')}` : 'Just earned';
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <TrustBadge badge={badge} large />
+        <Text variant="note">{owner.badges.includes(badge) ? earned : 'Not earned yet'}</Text>
+      </View>
+      <Text tone="soft">{HOW_EARNED[badge]}</Text>
+    </View>
+  );
+}
+
+function Evidence({ badge, owner }: { badge: BadgeName; owner: OwnerProfile }): ReactElement {
+  const { icon, tone } = BADGE_LOOKS[badge];
+  const vouchers = `${counted(owner.vouchCount, 'member vouches', 'members vouch')} for @${owner.handle}`;
+  return (
+    <View className="gap-2 rounded-inset bg-raised p-3">
+      <Fact icon={icon} tone={tone} text={badge === 'helper' ? homecomingsSentence(owner) : vouchers} />
+      {badge !== 'helper' && <VouchFacts owner={owner} />}
+    </View>
+  );
+}
+
+interface BadgeSheetProps {
+  topic: BadgeTopic;
+  owner: OwnerProfile;
+  onSeeVouches: () => void;
+  onClose: () => void;
+}
+
+/** What stands behind one badge, or how all three are earned. */
+export function BadgeSheet({ topic, owner, onSeeVouches, onClose }: BadgeSheetProps): ReactElement {
+  const badges = topic === 'all' ? badgeName.options : [topic];
+  return (
+    <Sheet open title={topic === 'all' ? 'How badges work' : `The ${BADGE_TITLES[topic]} badge`} onClose={onClose}>
+      {badges.map((badge) => (
+        <BadgeStory key={badge} badge={badge} owner={owner} />
+      ))}
+      {topic !== 'all' && <Evidence badge={topic} owner={owner} />}
+      <Notice message="A badge is not an identity check. It comes from other members, so still meet in a public place, and never send money to get a pet back." />
+      {topic !== 'helper' && owner.vouchCount > 0 && (
+        <Button variant="outlined" label="See who vouched" onPress={onSeeVouches} />
+      )}
+    </Sheet>
+  );
+}
