@@ -4,7 +4,7 @@ interface PartWording {
   title: string;
   /** What to do, given how many the pet has and how many it needs. */
   step: (has: number, needs: number) => string;
-  shortfall: (has: number, needs: number) => string;
+  shortfall: (has: number, needs: number, pet: CompletenessFacts) => string;
 }
 
 const more = (count: number, noun: string): string => `${count} more ${noun}${count === 1 ? '' : 's'}`;
@@ -14,7 +14,7 @@ const WORDING: Record<CompletenessPart, PartWording> = {
   basics: {
     title: 'Name and species',
     step: () => 'Add a name and species',
-    shortfall: (has) => (has === 0 ? 'Both are missing' : 'One is missing'),
+    shortfall: (has, _needs, { name }) => (has === 0 ? 'Name and species' : `${name ? 'Species' : 'Name'} is missing`),
   },
   cover: { title: 'Cover photo', step: () => 'Add a cover photo', shortfall: () => 'No photo yet' },
   traits: {
@@ -49,7 +49,7 @@ export function checklistRow(pet: CompletenessFacts, part: CompletenessPart): Ch
   const { title, step, shortfall } = WORDING[part];
   const has = count(pet);
   const earned = has >= needs;
-  return { part, title, points, earned, step: step(has, needs), shortfall: earned ? null : shortfall(has, needs) };
+  return { part, title, points, earned, step: step(has, needs), shortfall: earned ? null : shortfall(has, needs, pet) };
 }
 
 export function checklistOf(pet: CompletenessFacts): ChecklistRow[] {
@@ -57,8 +57,8 @@ export function checklistOf(pet: CompletenessFacts): ChecklistRow[] {
 }
 
 /** The missing part with the most points for the least effort. A complete profile has none. */
-export function nextStepOf(pet: CompletenessFacts, skipping?: CompletenessPart): ChecklistRow | undefined {
-  const missing = checklistOf(pet).filter(({ earned, part }) => !earned && part !== skipping);
+export function nextStepOf(pet: CompletenessFacts): ChecklistRow | undefined {
+  const missing = checklistOf(pet).filter(({ earned }) => !earned);
   return missing.sort((one, other) => other.points - one.points)[0];
 }
 
