@@ -1,7 +1,8 @@
 import { api } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { afterEach, expect, test, vi } from 'vitest';
-import { addCrowd, countPushes, followedPet, notificationTexts } from '../testing/followers';
+import { addCrowd, followedPet, notificationTexts } from '../testing/followers';
+import { countPushes } from '../testing/pushes';
 import { HOUR } from '../testing/server';
 import { serverForSuite } from '../testing/suite';
 import { deliverChange, FOLLOWERS_PER_BATCH } from './delivery';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import type { Member } from '../testing/client';
 import { FollowerModel, type FollowerView } from '../testing/follower-model';
-import { countPushes } from '../testing/followers';
+import { countPushes } from '../testing/pushes';
 import { serverForSuite } from '../testing/suite';
 
 const server = serverForSuite();

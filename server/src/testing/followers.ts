@@ -1,6 +1,5 @@
 import { api, type NewPet, type PetPatch, type PetProfile } from '@pet-social/domain';
 import sql from 'sql-template-tag';
-import { vi } from 'vitest';
 import type { Member } from './client';
 import type { TestServer } from './server';
 
@@ -24,12 +23,6 @@ export async function followedPet(server: TestServer, fields?: Partial<NewPet>):
     await server.jobsDone();
   }
   return { owner, follower, pet, params, edit };
-}
-
-/** Watches the server's `PushChannel`, and answers how many pushes an owner has been sent since. */
-export function countPushes(server: TestServer): (owner: { id: string }) => number {
-  const send = vi.spyOn(server.services.push, 'send');
-  return ({ id }) => send.mock.calls.flatMap(([, pushes]) => pushes).filter(({ ownerId }) => ownerId === id).length;
 }
 
 export async function notificationTexts(member: Member): Promise<string[]> {
