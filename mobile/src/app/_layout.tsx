@@ -5,6 +5,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, Stack, ThemeProvider, useSitemap } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { PushBanner } from '@/components/notifications/push-banner';
 import { ConnectionBanner } from '@/components/shell/connection-banner';
 import { CrashScreen } from '@/components/shell/crash-screen';
 import { launch } from '@/lib/launch';
@@ -33,20 +34,23 @@ function Gates(): ReactElement {
   const memberRoutes = useMemberRoutes();
   useWantedLink(stage === 'member');
   return (
-    <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen}>
-      <Stack.Protected guard={stage === 'member'}>
-        <Stack.Screen name="(tabs)" />
-        {memberRoutes.map((name) => (
-          <Stack.Screen key={name} name={name} />
-        ))}
-      </Stack.Protected>
-      <Stack.Protected guard={stage === 'setup'}>
-        <Stack.Screen name="setup" />
-      </Stack.Protected>
-      <Stack.Protected guard={stage === 'visitor'}>
-        <Stack.Screen name="(entry)/sign-in" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen}>
+        <Stack.Protected guard={stage === 'member'}>
+          <Stack.Screen name="(tabs)" />
+          {memberRoutes.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={stage === 'setup'}>
+          <Stack.Screen name="setup" />
+        </Stack.Protected>
+        <Stack.Protected guard={stage === 'visitor'}>
+          <Stack.Screen name="(entry)/sign-in" />
+        </Stack.Protected>
+      </Stack>
+      {stage === 'member' && <PushBanner />}
+    </>
   );
 }
 

@@ -4,3 +4,4 @@ import './follows';
 import './safety';
 import './pets';
 import './vouches';
+import './notifications';

@@ -1,6 +1,50 @@
-import { Screen } from '@pet-social/kit';
-import type { ReactElement } from 'react';
+import type { FeedCard } from '@pet-social/domain';
+import { Button, EmptyState, IconButton, ScreenFrame, Skeleton, spacing } from '@pet-social/kit';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { PagedList } from '@/components/common/paged-list';
+import { UpdateCard } from '@/components/feed/update-card';
+import { useFeed } from '@/hooks/feed';
+import { useNow } from '@/hooks/now';
 
 export default function HomeScreen(): ReactElement {
-  return <Screen title="Home">{null}</Screen>;
+  const feed = useFeed();
+  const now = useNow();
+  const listRef = useRef<FlashListRef<FeedCard>>(null);
+  useScrollToTop(listRef);
+
+  function showNews(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    feed.showNews();
+  }
+
+  return (
+    <ScreenFrame
+      title="Home"
+      caption="News of the pets you follow"
+      actions={<IconButton icon="heart-outline" label="Pets you follow" onPress={() => router.push('/following')} />}
+    >
+      <View role="status" pointerEvents="box-none" className="absolute inset-x-0 top-2 z-10 items-center">
+        {feed.hasNews && <Button compact icon="arrow-up" label="New updates" onPress={showNews} />}
+      </View>
+      <PagedList
+        ref={listRef}
+        list={feed.list}
+        gap={spacing.stack}
+        onScroll={({ nativeEvent }) => feed.onScrolled(nativeEvent.contentOffset.y)}
+        renderItem={(card) => <UpdateCard card={card} now={now} updatedSinceSeen={feed.isUpdatedSinceSeen(card)} />}
+        skeleton={<Skeleton count={2} className="h-80" />}
+        empty={
+          <EmptyState
+            icon="paw-outline"
+            title="Follow pets to see updates"
+            message="Their new photos, tricks and milestones will show here."
+            action={{ label: 'Explore pets', onPress: () => router.navigate('/explore') }}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
 }

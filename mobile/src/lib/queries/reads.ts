@@ -17,6 +17,8 @@ interface ReadOptions {
   staleTime?: number;
   /** Keeps showing the last input's answer while the next loads, as a search does. */
   keepPrevious?: boolean;
+  /** Asks again this often while the app is in front. */
+  pollMs?: number;
 }
 
 export interface Read<Data> {
@@ -42,11 +44,14 @@ const NOT_SAVED_HERE = new ApiError({
   detail: 'This isn’t saved on your device yet. It will load when you’re connected.',
 });
 
-function useQueryOptions(queryKey: CacheKey, { enabled = true, staleTime, keepPrevious }: ReadOptions) {
+function useQueryOptions(queryKey: CacheKey, { enabled = true, staleTime, keepPrevious, pollMs }: ReadOptions) {
   const signedIn = useSession(({ session }) => session !== null);
   const unsent = useEdits(({ patches }) => isUnsent(patches, queryKey[1]));
   const placeholderData = keepPrevious ? keepPreviousData : undefined;
-  return { unsent, options: { queryKey, staleTime, placeholderData, enabled: enabled && signedIn && !unsent } };
+  return {
+    unsent,
+    options: { queryKey, staleTime, placeholderData, refetchInterval: pollMs, enabled: enabled && signedIn && !unsent },
+  };
 }
 
 function useRead<Data>(key: CacheKey, query: Pick<UseQueryResult, 'error' | 'isEnabled'>, answer?: Data): Read<Data> {

@@ -1,0 +1,26 @@
+import { EmptyState, ScreenFrame } from '@pet-social/kit';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { PagedList } from '@/components/common/paged-list';
+import { FollowedPetRow } from '@/components/follows/followed-pet-row';
+import { usePaged } from '@/lib/queries/reads';
+
+export default function FollowingScreen(): ReactElement {
+  const list = usePaged('listFollowing', {});
+  return (
+    <ScreenFrame back title="Following" caption="A muted pet stays on Home, without alerts">
+      <PagedList
+        list={list}
+        renderItem={(pet) => <FollowedPetRow pet={pet} />}
+        empty={
+          <EmptyState
+            icon="heart-outline"
+            title="You don’t follow any pets"
+            message="Follow one from its profile, and its news comes to you."
+            action={{ label: 'Explore pets', onPress: () => router.navigate('/explore') }}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}

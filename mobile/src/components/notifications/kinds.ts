@@ -1,0 +1,25 @@
+import type { NotificationKind, OwnerNotification } from '@pet-social/domain';
+import type { Accent, IconName } from '@pet-social/kit';
+
+interface KindLook {
+  icon: IconName;
+  tone: Accent;
+  /** What a banner and a row call it. */
+  title: string;
+}
+
+const KIND_LOOKS: Record<NotificationKind, KindLook> = {
+  pet_updated: { icon: 'paw', tone: 'action', title: 'Pet update' },
+  lost_nearby: { icon: 'warning', tone: 'alarm', title: 'Lost pet' },
+  sighting: { icon: 'eye', tone: 'caution', title: 'Sighting' },
+  pet_found: { icon: 'home', tone: 'good', title: 'Found' },
+  link_request: { icon: 'git-network', tone: 'action', title: 'Family request' },
+  vouch_received: { icon: 'thumbs-up', tone: 'action', title: 'Vouch' },
+  badge_earned: { icon: 'ribbon', tone: 'leaf', title: 'New badge' },
+};
+
+/** An alert stops being red once its report has closed. */
+export function lookOf({ kind, report }: OwnerNotification): KindLook {
+  if (kind !== 'lost_nearby' || report?.state === 'active') return KIND_LOOKS[kind];
+  return report?.state === 'found' ? KIND_LOOKS.pet_found : { ...KIND_LOOKS.lost_nearby, tone: 'soft' };
+}

@@ -1,0 +1,28 @@
+import type { OwnerNotification } from '@pet-social/domain';
+import { Icon, IconDisc, palette } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { OwnerAvatar } from '@/components/owners/owner-avatar';
+import { PetAvatar } from '@/components/pets/pet-avatar';
+import { lookOf } from './kinds';
+
+const SIZE = 44;
+
+/** Whom a notification is about, with a small mark for its kind. */
+export function NotificationFace({ notification }: { notification: OwnerNotification }): ReactElement {
+  const { pet, actor } = notification;
+  const { icon, tone } = lookOf(notification);
+  const face = pet ? <PetAvatar pet={pet} size={SIZE} /> : actor && <OwnerAvatar owner={actor} size={SIZE} />;
+  if (!face) return <IconDisc name={icon} tone={tone} size={SIZE} />;
+  return (
+    <View>
+      {face}
+      <View
+        className="absolute -bottom-1 -right-1 rounded-full border-2 border-card p-[3px]"
+        style={{ backgroundColor: palette[tone] }}
+      >
+        <Icon name={icon} size={12} tone="page" />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type { FeedCard } from '@pet-social/domain';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { queryClient, readsOf } from '@/lib/queries/cache';
+import { usePaged, type PagedRead } from '@/lib/queries/reads';
+import { steadyFeed } from '@/lib/steady-feed';
+import { seenCards } from './seen-cards';
+
+/** Changes that fold into a card send no push, so Home looks for them while it is in front. */
+const POLL_MS = 60_000;
+
+interface Feed {
+  list: PagedRead<FeedCard>;
+  hasNews: boolean;
+  showNews: () => void;
+  isUpdatedSinceSeen: (card: FeedCard) => boolean;
+  onScrolled: (offset: number) => void;
+}
+
+/** Home's cards. They catch up when the member arrives at the top or asks, and hold still the rest of the time. */
+export function useFeed(): Feed {
+  const read = usePaged('listFeed', {}, { pollMs: useIsFocused() ? POLL_MS : undefined });
+  const [catchingUp, setCatchingUp] = useState(true);
+  const [held, setHeld] = useState<FeedCard[]>([]);
+  const [seenBefore, setSeenBefore] = useState(seenCards);
+  const atTop = useRef(true);
+
+  const { cards, hasNews } = steadyFeed(held, read.items);
+  const hasUnheldCards = cards.length > 0 && !held.some(({ id }) => id === cards.at(-1)?.id);
+  if (!catchingUp && hasUnheldCards) setHeld(cards);
+
+  const letGo = useCallback(() => {
+    setHeld([]);
+    setSeenBefore(seenCards());
+  }, []);
+
+  const catchUp = useCallback(
+    async (fetching: Promise<void>) => {
+      letGo();
+      setCatchingUp(true);
+      await fetching;
+      setCatchingUp(false);
+    },
+    [letGo],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (atTop.current) void catchUp(queryClient.refetchQueries(readsOf(['listFeed']), { cancelRefetch: false }));
+    }, [catchUp]),
+  );
+
+  return {
+    list: { ...read, items: cards, refetch: () => catchUp(read.refetch()) },
+    hasNews,
+    showNews: letGo,
+    isUpdatedSinceSeen: ({ id, updatedAt }) => (seenBefore[id] ?? updatedAt) < updatedAt,
+    onScrolled(offset) {
+      atTop.current = offset <= 0;
+      if (!atTop.current) setCatchingUp(false);
+    },
+  };
+}

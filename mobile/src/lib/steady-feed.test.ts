@@ -1,0 +1,33 @@
+import type { FeedCard } from '@pet-social/domain';
+import { expect, test } from 'vitest';
+import { steadyFeed } from './steady-feed';
+
+function card(id: string, hour: number, ...tricks: string[]) {
+  const changes = [{ kind: 'trick', count: tricks.length, labels: tricks, pictures: [] }];
+  return { id, updatedAt: `2027-01-06T0${hour}:00:00.000Z`, changes, pet: { name: id } } as unknown as FeedCard;
+}
+
+const [quill, moss, fern] = [card('quill', 5, 'Sit'), card('moss', 4, 'Spin'), card('fern', 3, 'Wave')];
+
+test('a new card waits', () => {
+  expect(steadyFeed([moss, fern], [quill, moss, fern])).toEqual({ cards: [moss, fern], hasNews: true });
+});
+
+test('a lifted card keeps its place and its content', () => {
+  const lifted = card('moss', 6, 'Bow', 'Spin');
+  expect(steadyFeed([quill, moss], [lifted, quill])).toEqual({ cards: [quill, moss], hasNews: true });
+});
+
+test('what was withdrawn goes at once, also from a card that was lifted', () => {
+  const swapped = card('fern', 6, 'Bow');
+  expect(steadyFeed([quill, moss, fern], [swapped, quill])).toEqual({ cards: [quill, swapped], hasNews: true });
+});
+
+test('older pages join at the end and are no news', () => {
+  expect(steadyFeed([quill], [quill, moss, fern])).toEqual({ cards: [quill, moss, fern], hasNews: false });
+});
+
+test('with nothing left to read, news shows at once', () => {
+  expect(steadyFeed([], [quill])).toEqual({ cards: [quill], hasNews: false });
+  expect(steadyFeed([moss], [quill])).toEqual({ cards: [quill], hasNews: false });
+});

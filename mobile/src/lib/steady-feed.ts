@@ -1,0 +1,41 @@
+import type { ChangeGroup, FeedCard } from '@pet-social/domain';
+
+interface SteadyFeed {
+  cards: FeedCard[];
+  /** Whether the newest answer has cards, or changes to cards, that are being kept back. */
+  hasNews: boolean;
+}
+
+function isStillThere(old: ChangeGroup, now: ChangeGroup | undefined): boolean {
+  return (
+    now !== undefined &&
+    now.count >= old.count &&
+    old.labels.every((label) => now.labels.includes(label)) &&
+    old.pictures.every((picture) => now.pictures.some(({ id }) => id === picture.id))
+  );
+}
+
+/** A card that has only gained something stays as it was read. What its owner took back goes at once. */
+function steadyCard(held: FeedCard, fresh: FeedCard): FeedCard {
+  const groupNow = ({ kind }: ChangeGroup) => fresh.changes.find((group) => group.kind === kind);
+  const onlyGained = held.changes.every((group) => isStillThere(group, groupNow(group)));
+  return fresh.updatedAt !== held.updatedAt && onlyGained ? { ...held, pet: fresh.pet } : fresh;
+}
+
+/** The newest answer, `fresh`, in the order of the cards that are being read. Older pages join at the end. */
+export function steadyFeed(held: FeedCard[], fresh: FeedCard[]): SteadyFeed {
+  const heldById = new Map(held.map((card) => [card.id, card]));
+  const freshById = new Map(fresh.map((card) => [card.id, card]));
+  const kept = held.flatMap((card) => {
+    const now = freshById.get(card.id);
+    return now ? [steadyCard(card, now)] : [];
+  });
+  const end = held.at(-1);
+  if (!end || kept.length === 0) return { cards: fresh, hasNews: false };
+
+  const isOlder = (card: FeedCard): boolean => !heldById.has(card.id) && card.updatedAt <= end.updatedAt;
+  return {
+    cards: [...kept, ...fresh.filter(isOlder)],
+    hasNews: fresh.some((card) => !isOlder(card) && card.updatedAt !== heldById.get(card.id)?.updatedAt),
+  };
+}
