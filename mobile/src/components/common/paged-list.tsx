@@ -6,7 +6,7 @@ import type { PagedRead } from '@/lib/queries/reads';
 import { useKeptScroll } from './kept-scroll';
 import { ReadState } from './read-state';
 
-interface PagedListProps<Each> extends Pick<FlashListProps<Each>, 'getItemType' | 'extraData'> {
+interface PagedListProps<Each> extends Pick<FlashListProps<Each>, 'getItemType' | 'extraData' | 'onScroll'> {
   list: PagedRead<Each, unknown>;
   renderItem: (item: Each, index: number) => ReactElement | null;
   /** Shown once the list has loaded with nothing in it. */
