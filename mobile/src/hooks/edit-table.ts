@@ -5,3 +5,7 @@ import './safety';
 import './pets';
 import './vouches';
 import './notifications';
+import './achievements';
+import './gallery';
+import './health';
+import './uploads';

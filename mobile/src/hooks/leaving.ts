@@ -3,11 +3,12 @@ import { forgetAccount } from '@/lib/account';
 import { callApi } from '@/lib/client';
 import { useEdits } from '@/lib/edits/define-edit';
 import { useSession } from '@/lib/session';
+import { useUploads } from '@/lib/uploads/upload-queue';
 
 /** Works offline too: the device forgets the token, and the server lets it lapse. */
 export async function logOut(): Promise<void> {
   const { session } = useSession.getState();
-  const unsent = useEdits.getState().edits.length;
+  const unsent = useEdits.getState().edits.length + useUploads.getState().uploads.length;
   const agreed =
     unsent === 0 ||
     (await askToConfirm({

@@ -2,6 +2,7 @@ import type { OwnerSetup, SignedIn } from '@pet-social/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiError } from './api-error';
 import { callApi } from './client';
+import { deviceFiles } from './device/files';
 import { tokenStore } from './device/token';
 import { openEdits } from './edits/define-edit';
 import { queryClient } from './queries/cache';
@@ -80,4 +81,5 @@ export async function forgetAccount({ authUserId }: SignedIn): Promise<void> {
   useSession.setState({ session: null });
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(`${authUserId}/`)));
+  await deviceFiles.forget(authUserId);
 }

@@ -1,6 +1,57 @@
-import { Screen } from '@pet-social/kit';
-import type { ReactElement } from 'react';
+import { SEARCH_LENGTH, type SearchScope } from '@pet-social/domain';
+import { IconButton, Notice, ScreenFrame, Segments, TextField } from '@pet-social/kit';
+import { useState, type ReactElement } from 'react';
+import { RecentPets } from '@/components/explore/recent-pets';
+import { SearchResults } from '@/components/explore/search-results';
+import { useSearch } from '@/hooks/explore';
+import { useConnection } from '@/lib/connection';
+import { usePaged } from '@/lib/queries/reads';
+
+const SCOPES = [
+  { value: 'name', label: 'Name' },
+  { value: 'breed', label: 'Breed' },
+  { value: 'owner', label: 'Owner' },
+] as const;
+
+const SEARCHED: Record<SearchScope, string> = { name: 'pet’s name', breed: 'breed', owner: 'handle' };
 
 export default function ExploreScreen(): ReactElement {
-  return <Screen title="Explore">{null}</Screen>;
+  const [typed, setTyped] = useState('');
+  const [scope, setScope] = useState<SearchScope>('name');
+  const recent = usePaged('listRecentPets', {});
+  const results = useSearch(typed, scope);
+  const online = useConnection() === 'online';
+  const showsResults = results && (online || results.data);
+  return (
+    <ScreenFrame
+      title="Explore"
+      header={
+        <>
+          <TextField
+            label="Search"
+            hideLabel
+            icon="search"
+            placeholder={`Start of a ${SEARCHED[scope]}, ${SEARCH_LENGTH.min} letters or more`}
+            value={typed}
+            onChangeText={setTyped}
+            maxLength={SEARCH_LENGTH.max}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            trailing={
+              typed !== '' && <IconButton icon="close" tone="soft" label="Clear search" onPress={() => setTyped('')} />
+            }
+          />
+          <Segments label="Search by" options={SCOPES} value={scope} onChange={setScope} />
+          {!online && <Notice tone="caution" message="Showing the last results. A new search needs a connection." />}
+        </>
+      }
+    >
+      {showsResults ? (
+        <SearchResults list={results} searched={SEARCHED[scope]} onClear={() => setTyped('')} />
+      ) : (
+        <RecentPets list={recent} />
+      )}
+    </ScreenFrame>
+  );
 }

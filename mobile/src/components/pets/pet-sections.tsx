@@ -4,6 +4,10 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { createScrollMemory, KeptScroll } from '@/components/common/kept-scroll';
+import { GallerySection } from '@/components/gallery/gallery-section';
+import { HealthSection } from '@/components/health/health-section';
+import { MilestonesSection } from '@/components/milestones/milestones-section';
+import { refetchReads } from '@/lib/queries/cache';
 
 function HeaderOnly({ header }: { pet: PetProfile; header: ReactNode }): ReactElement {
   return (
@@ -14,9 +18,9 @@ function HeaderOnly({ header }: { pet: PetProfile; header: ReactNode }): ReactEl
 }
 
 const SECTIONS = [
-  { value: 'gallery', label: 'Gallery', List: HeaderOnly },
-  { value: 'milestones', label: 'Milestones', List: HeaderOnly },
-  { value: 'health', label: 'Health', List: HeaderOnly },
+  { value: 'gallery', label: 'Gallery', List: GallerySection },
+  { value: 'milestones', label: 'Milestones', List: MilestonesSection },
+  { value: 'health', label: 'Health', List: HealthSection },
   { value: 'family', label: 'Family', List: HeaderOnly },
 ] as const;
 
@@ -45,7 +49,7 @@ export function PetSections({ pet, section, children }: PetSectionsProps): React
   );
   return (
     <KeptScroll value={scrollMemory}>
-      <List pet={pet} header={header} />
+      <List pet={pet} header={header} onRefresh={() => refetchReads('getPet')} />
     </KeptScroll>
   );
 }

@@ -29,6 +29,8 @@ export const deviceFiles: DeviceFiles = {
       .createUploadTask(url, {
         httpMethod: method,
         uploadType: UploadType.MULTIPART,
+        // A background session on iOS waits silently for days, where this one fails and offers Retry.
+        sessionType: 'foreground',
         fieldName: 'file',
         parameters: fields,
         headers,

@@ -78,9 +78,9 @@ export function patchCache(...patches: Patch[]): void {
   }
 }
 
-function keepSaved(edit: QueuedEdit): void {
-  const patches = patchesOf(edit);
-  const touched = [...patches.map(({ name }) => name), ...(declared.get(edit.name)?.refetch ?? [])];
+/** For what the server has just saved: shows it at once, then refetches what it touched. */
+export function keepPatches(patches: Patch[], refetch: ReadName[] = []): void {
+  const touched = [...patches.map(({ name }) => name), ...refetch];
   // A read that began before the save would bring the old values back.
   void queryClient.cancelQueries(readsOf(touched));
   patchCache(...patches);
@@ -104,7 +104,7 @@ export async function openEdits(storage: StateStorage, key: string, token: strin
     key,
     canSend: isOnline,
     send: (edit) => sendEdit(edit, token),
-    onSaved: keepSaved,
+    onSaved: (edit) => keepPatches(patchesOf(edit), declared.get(edit.name)?.refetch),
   });
   const show = (edits: QueuedEdit[]): void =>
     useEdits.setState({ edits, patches: edits.filter((edit) => !edit.refusal).flatMap(patchesOf) });

@@ -1,0 +1,64 @@
+import { PAGE_SIZE, type Media, type PetProfile } from '@pet-social/domain';
+import { Button, EmptyState, goBack, ScreenFrame } from '@pet-social/kit';
+import { useState, type ReactElement } from 'react';
+import { PagedList } from '@/components/common/paged-list';
+import { AudienceNote } from '@/components/follows/audience-note';
+import { PickerSheet } from '@/components/media/picker-sheet';
+import { UploadTile } from '@/components/media/upload-tile';
+import { useGallery } from '@/hooks/gallery';
+import { chooseCover, fillSlot, useGalleryUploads } from '@/hooks/uploads';
+import type { PickedFile } from '@/lib/device/picker';
+import { useLoadWhile } from '@/lib/queries/use-load-while';
+import type { Upload } from '@/lib/uploads/upload-queue';
+import { MEDIA_GRID, MediaTile } from './media-tile';
+
+export function CoverChooser({ pet }: { pet: PetProfile }): ReactElement {
+  const gallery = useGallery(pet.id);
+  const uploads = useGalleryUploads(pet.id);
+  const photos: (Upload | Media)[] = [...uploads, ...gallery.items].filter(({ kind }) => kind === 'photo');
+  useLoadWhile(gallery, photos.length < PAGE_SIZE);
+  const [picking, setPicking] = useState(false);
+
+  function choose(photo: Media): void {
+    chooseCover(pet, photo);
+    goBack();
+  }
+
+  async function upload(file: PickedFile): Promise<void> {
+    await fillSlot(pet.id, { field: 'coverMediaId', recordId: pet.id, name: pet.name }, file);
+    goBack();
+  }
+
+  return (
+    <ScreenFrame
+      back
+      title="Cover photo"
+      caption={pet.name}
+      footer={
+        <>
+          <AudienceNote pet={pet} />
+          <Button icon="camera-outline" label="Add a new photo" onPress={() => setPicking(true)} />
+        </>
+      }
+    >
+      <PagedList
+        {...MEDIA_GRID}
+        list={{ ...gallery, items: photos }}
+        renderItem={(photo, index) =>
+          'state' in photo ? (
+            <UploadTile upload={photo} />
+          ) : (
+            <MediaTile
+              media={photo}
+              position={index + 1}
+              isCover={photo.id === pet.coverMediaId}
+              onPress={() => choose(photo)}
+            />
+          )
+        }
+        empty={<EmptyState icon="image-outline" title="No photos yet" message="Add one, and it becomes the cover." />}
+      />
+      {picking && <PickerSheet title="New cover photo" onPicked={upload} onClose={() => setPicking(false)} />}
+    </ScreenFrame>
+  );
+}

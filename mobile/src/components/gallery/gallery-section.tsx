@@ -1,0 +1,87 @@
+import type { Media } from '@pet-social/domain';
+import { Button, EmptyState, Notice } from '@pet-social/kit';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { PagedList } from '@/components/common/paged-list';
+import { UploadTile } from '@/components/media/upload-tile';
+import type { SectionProps } from '@/components/pets/section-props';
+import { useGallery } from '@/hooks/gallery';
+import { useGalleryUploads } from '@/hooks/uploads';
+import { discardUploads, retryUpload, type Upload } from '@/lib/uploads/upload-queue';
+import { GalleryPicker } from './gallery-picker';
+import { MEDIA_GRID, MediaTile } from './media-tile';
+
+/** A tile is too small to say why it failed, and a refused file gets no tile. */
+function UploadNotices({ uploads }: { uploads: Upload[] }): ReactElement {
+  const failed = uploads.filter(({ state }) => state === 'failed');
+  const retryAll = { label: 'Retry all', onPress: () => failed.forEach(({ id }) => retryUpload(id)) };
+  return (
+    <>
+      {failed[0]?.reason && (
+        <Notice tone="caution" message={failed[0].reason} action={failed.length > 1 ? retryAll : undefined} />
+      )}
+      {uploads.map(
+        ({ id, state, reason = '' }) =>
+          state === 'refused' && (
+            <Notice
+              key={id}
+              tone="alarm"
+              title="Not added"
+              message={reason}
+              action={{ label: 'Dismiss', onPress: () => discardUploads((upload) => upload.id === id) }}
+            />
+          ),
+      )}
+    </>
+  );
+}
+
+export function GallerySection({ pet, header, onRefresh }: SectionProps): ReactElement {
+  const gallery = useGallery(pet.id);
+  // An upload whose answer was lost may be in the gallery already.
+  const uploads = useGalleryUploads(pet.id).filter(({ id }) => !gallery.items.some((media) => media.id === id));
+  const [picking, setPicking] = useState(false);
+  const isOwner = pet.ownerOnly !== null;
+  const items: (Upload | Media)[] = [...uploads.filter(({ state }) => state !== 'refused'), ...gallery.items];
+  return (
+    <>
+      <PagedList
+        {...MEDIA_GRID}
+        list={{ ...gallery, items }}
+        onRefresh={onRefresh}
+        header={
+          <>
+            {header}
+            {isOwner && (
+              <Button variant="outlined" icon="add" label="Add photos or videos" onPress={() => setPicking(true)} />
+            )}
+            <UploadNotices uploads={uploads} />
+          </>
+        }
+        getItemType={(item) => ('state' in item ? 'upload' : 'media')}
+        renderItem={(item, index) =>
+          'state' in item ? (
+            <UploadTile upload={item} />
+          ) : (
+            <MediaTile
+              media={item}
+              position={index + 1}
+              isCover={isOwner && item.id === pet.coverMediaId}
+              onPress={() => router.push(`/pet/${pet.id}/media/${item.id}`)}
+            />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="images-outline"
+            title="No photos yet"
+            message={
+              isOwner ? 'The first photo you add becomes the cover.' : `Follow ${pet.name} to see the first one.`
+            }
+          />
+        }
+      />
+      {picking && <GalleryPicker petId={pet.id} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Media } from '@pet-social/domain';
+import { Tag } from '@pet-social/kit';
+import type { ComponentProps, ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Picture } from '@/components/media/picture';
+
+/** Three across, with narrow gaps. */
+export const MEDIA_GRID = { columns: 3, gap: 6 };
+
+interface MediaTileProps {
+  media: Media;
+  /** Tells apart the tiles that have no caption. */
+  position: number;
+  isCover: boolean;
+  onPress: () => void;
+}
+
+function Corner(tag: ComponentProps<typeof Tag>): ReactElement {
+  return (
+    <View className="absolute bottom-1.5 left-1.5 rounded-full bg-page">
+      <Tag {...tag} />
+    </View>
+  );
+}
+
+export function MediaTile({ media, position, isCover, onPress }: MediaTileProps): ReactElement {
+  const isVideo = media.kind === 'video';
+  const name = isVideo ? `Video ${position}, ${media.durationSec} seconds` : `Photo ${position}`;
+  return (
+    <Pressable
+      role="button"
+      aria-label={[name, isCover && 'cover', media.caption].filter(Boolean).join(', ')}
+      onPress={onPress}
+      className="active:opacity-80"
+    >
+      <Picture
+        picture={isVideo ? null : media}
+        icon={isVideo ? 'play-circle' : 'image-outline'}
+        className="aspect-square rounded-inset"
+      />
+      {isVideo && <Corner label={`${media.durationSec} s`} icon="videocam" />}
+      {isCover && <Corner label="Cover" tone="action" />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,66 @@
+import { PAGE_SIZE, type HealthEntryType } from '@pet-social/domain';
+import { Button, Chip, ChipRow, EmptyState } from '@pet-social/kit';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { PagedList } from '@/components/common/paged-list';
+import type { SectionProps } from '@/components/pets/section-props';
+import { useHealthEntries } from '@/hooks/health';
+import { useLoadWhile } from '@/lib/queries/use-load-while';
+import { EntryCard } from './entry-card';
+import { ENTRY_TYPE_OPTIONS } from './entry-types';
+
+export function HealthSection({ pet, header, onRefresh }: SectionProps): ReactElement {
+  const list = useHealthEntries(pet.id);
+  const [type, setType] = useState<HealthEntryType>();
+  const items = type ? list.items.filter((entry) => entry.type === type) : list.items;
+  useLoadWhile(list, items.length < PAGE_SIZE);
+  const isOwner = pet.ownerOnly !== null;
+  const openEditor = (params: { entryId?: string } = {}): void =>
+    router.push({ pathname: '/pet/[id]/health-entry', params: { id: pet.id, ...params } });
+
+  const empty = type ? (
+    <EmptyState
+      icon="funnel-outline"
+      title="No entries of this type"
+      action={{ label: 'Show all', onPress: () => setType(undefined) }}
+    />
+  ) : (
+    <EmptyState
+      icon="medkit-outline"
+      title={isOwner ? 'No health entries yet' : 'No public health entries'}
+      message={
+        isOwner
+          ? 'Keep vet visits and vaccinations here. They stay private unless you make them public.'
+          : 'Health entries are private unless the owner makes them public.'
+      }
+    />
+  );
+  return (
+    <PagedList
+      list={{ ...list, items }}
+      onRefresh={onRefresh}
+      header={
+        <>
+          {header}
+          {isOwner && <Button variant="outlined" icon="add" label="Add a health entry" onPress={() => openEditor()} />}
+          {list.items.length > 0 && (
+            <ChipRow>
+              {ENTRY_TYPE_OPTIONS.map(({ value, label }) => (
+                <Chip
+                  key={value}
+                  label={label}
+                  selected={value === type}
+                  onPress={() => setType(value === type ? undefined : value)}
+                />
+              ))}
+            </ChipRow>
+          )}
+        </>
+      }
+      renderItem={(entry) => (
+        <EntryCard entry={entry} onEdit={isOwner ? () => openEditor({ entryId: entry.id }) : undefined} />
+      )}
+      empty={empty}
+    />
+  );
+}

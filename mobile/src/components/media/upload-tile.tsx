@@ -1,0 +1,50 @@
+import { Button, IconButton, ProgressBar, Text } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { discardUploads, retryUpload, useUploadProgress, type Upload } from '@/lib/uploads/upload-queue';
+import { Picture } from './picture';
+
+function Progress({ upload }: { upload: Upload }): ReactElement {
+  const percent = useUploadProgress((progress) => (progress.id === upload.id ? Math.round(progress.percent) : null));
+  return (
+    <View className="gap-1 p-2">
+      <Text variant="note" tone="bright" numberOfLines={1}>
+        {percent === null ? 'Waiting' : `${percent}% sent`}
+      </Text>
+      <ProgressBar label={`Uploading a ${upload.kind}`} percent={percent ?? 0} height={8} />
+    </View>
+  );
+}
+
+/** A square for a file that is not stored yet, with its progress or with Retry. */
+export function UploadTile({ upload }: { upload: Upload }): ReactElement {
+  const { id, kind, state } = upload;
+  return (
+    <View className="aspect-square overflow-hidden rounded-inset">
+      <Picture
+        picture={kind === 'photo' ? upload : null}
+        icon={kind === 'photo' ? 'image-outline' : 'videocam-outline'}
+        className="flex-1"
+      />
+      <View className="absolute inset-0 justify-between bg-page/85">
+        <View className="flex-row items-center pl-2">
+          <Text variant="note" tone="alarm" numberOfLines={1} className="flex-1 font-semibold">
+            {state === 'pending' ? '' : 'Failed'}
+          </Text>
+          <IconButton
+            icon="close"
+            label={state === 'pending' ? 'Cancel upload' : 'Remove failed upload'}
+            onPress={() => discardUploads((each) => each.id === id)}
+          />
+        </View>
+        {state === 'pending' && <Progress upload={upload} />}
+        {state === 'failed' && <Button compact label="Retry" className="m-1 mt-0" onPress={() => retryUpload(id)} />}
+        {state === 'refused' && (
+          <Text variant="note" tone="bright" className="shrink px-2 pb-2">
+            {upload.reason}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

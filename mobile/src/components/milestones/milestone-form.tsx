@@ -1,0 +1,92 @@
+import { ACHIEVEMENT_TITLE_LIMIT, achievementFields, type Achievement, type PetProfile } from '@pet-social/domain';
+import { goBack, IconButton, Screen, Text } from '@pet-social/kit';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { FormDate, FormSubmit, FormText } from '@/components/common/form-parts';
+import { AudienceNote } from '@/components/follows/audience-note';
+import { PhotoField, photoValue } from '@/components/media/photo-field';
+import { confirmRemoval } from '@/components/pets/confirm-removal';
+import { createAchievement, deleteAchievement, updateAchievement, useAchievements } from '@/hooks/achievements';
+import { fillSlot, useSlotUpload, wasDropped } from '@/hooks/uploads';
+import { changedFields } from '@/lib/forms/changed-fields';
+import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { newId } from '@/lib/new-id';
+import { today } from '@/lib/timeline';
+import { discardUploads } from '@/lib/uploads/upload-queue';
+import { Suggestions } from './suggestions';
+
+const schema = achievementFields.omit({ mediaId: true }).extend({ photo: photoValue });
+
+interface MilestoneFormProps {
+  pet: PetProfile;
+  /** Left out for a new one. */
+  saved?: Achievement;
+  suggestedTitle?: string;
+}
+
+export function MilestoneForm({ pet, saved, suggestedTitle = '' }: MilestoneFormProps): ReactElement {
+  const [id] = useState(() => saved?.id ?? newId());
+  const upload = useSlotUpload(id, 'mediaId');
+  const [firstPhoto] = useState(upload ?? saved?.media ?? null);
+  const { items: earned } = useAchievements(pet.id);
+  const form = useCheckedForm({
+    schema,
+    defaultValues: {
+      title: saved?.title ?? suggestedTitle,
+      date: saved?.date ?? today(),
+      photo: firstPhoto,
+    },
+    async save({ photo, ...fields }) {
+      if (saved) {
+        const body = { ...changedFields(saved, fields), ...(wasDropped(firstPhoto, photo) && { mediaId: null }) };
+        const context = { petId: pet.id, title: fields.title };
+        if (Object.keys(body).length > 0) await updateAchievement.submit({ params: { id }, body }, context);
+      } else {
+        const context = { pet, id, createdAt: new Date().toISOString() };
+        await createAchievement.submit({ params: { id: pet.id }, body: { id, ...fields } }, context);
+      }
+      await fillSlot(pet.id, { field: 'mediaId', recordId: id, name: fields.title }, photo);
+      goBack();
+    },
+  });
+
+  async function remove({ title }: Achievement): Promise<void> {
+    if (!(await confirmRemoval(pet, 'milestone', 'achievement'))) return;
+    discardUploads(({ slot }) => slot?.recordId === id);
+    deleteAchievement.queue({ params: { id } }, { pet, title });
+    form.reset();
+    goBack();
+  }
+
+  return (
+    <Screen
+      back
+      title={saved ? 'Edit milestone' : 'New milestone'}
+      caption={pet.name}
+      actions={
+        saved && <IconButton icon="trash-outline" label="Delete milestone" tone="alarm" onPress={() => remove(saved)} />
+      }
+      footer={
+        <>
+          <AudienceNote pet={pet} />
+          <FormSubmit form={form} label="Save" />
+        </>
+      }
+    >
+      <FormText form={form} name="title" label="Title" max={ACHIEVEMENT_TITLE_LIMIT} />
+      {!saved && (
+        <Suggestions
+          earned={earned}
+          onChoose={(title) => form.setValue('title', title, { shouldDirty: true, shouldValidate: true })}
+        />
+      )}
+      <FormDate form={form} name="date" label="Date" latest={new Date()} />
+      <View className="flex-row items-center gap-3">
+        <PhotoField control={form.control} name="photo" label="Photo" />
+        <Text variant="note" className="flex-1">
+          Optional. It is added to the gallery too.
+        </Text>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Achievement } from '@pet-social/domain';
+import { Button, Card, EmptyState, IconButton, IconDisc, Text } from '@pet-social/kit';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { PagedList } from '@/components/common/paged-list';
+import { SlotPhoto } from '@/components/media/slot-photo';
+import type { SectionProps } from '@/components/pets/section-props';
+import { useAchievements } from '@/hooks/achievements';
+import { useSlotUpload } from '@/hooks/uploads';
+import { dayInWords } from '@/lib/timeline';
+import { Suggestions } from './suggestions';
+
+function openEditor(id: string, params: { achievementId?: string; title?: string } = {}): void {
+  router.push({ pathname: '/pet/[id]/achievement', params: { id, ...params } });
+}
+
+function MilestoneCard({ milestone, editable }: { milestone: Achievement; editable: boolean }): ReactElement {
+  const { id, petId, title, date, media } = milestone;
+  const upload = useSlotUpload(id, 'mediaId');
+  return (
+    <Card className="flex-row items-center">
+      {upload || media ? (
+        <View className="w-28">
+          <SlotPhoto petId={petId} label={`Photo of ${title}`} stored={media} upload={upload} />
+        </View>
+      ) : (
+        <IconDisc name="trophy-outline" />
+      )}
+      <View className="flex-1">
+        <Text variant="strong">{title}</Text>
+        <Text variant="note">{dayInWords(date)}</Text>
+      </View>
+      {editable && (
+        <IconButton
+          icon="create-outline"
+          tone="soft"
+          label={`Edit ${title}`}
+          className="-mr-2"
+          onPress={() => openEditor(petId, { achievementId: id })}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function MilestonesSection({ pet, header, onRefresh }: SectionProps): ReactElement {
+  const list = useAchievements(pet.id);
+  const isOwner = pet.ownerOnly !== null;
+  return (
+    <PagedList
+      list={list}
+      onRefresh={onRefresh}
+      header={
+        <>
+          {header}
+          {isOwner && (
+            <>
+              <Button variant="outlined" icon="add" label="Add a milestone" onPress={() => openEditor(pet.id)} />
+              <Suggestions earned={list.items} onChoose={(title) => openEditor(pet.id, { title })} />
+            </>
+          )}
+        </>
+      }
+      renderItem={(milestone) => <MilestoneCard milestone={milestone} editable={isOwner} />}
+      empty={
+        <EmptyState
+          icon="trophy-outline"
+          title="No milestones yet"
+          message={isOwner ? 'Pick a suggestion, or add your own.' : `${pet.name}’s firsts will show here.`}
+        />
+      }
+    />
+  );
+}
