@@ -11,6 +11,10 @@ program
   .command('serve', { isDefault: true })
   .description('serve the API and the web app, with settings from the environment')
   .action(() => serve(readSettings(process.env)));
+program
+  .command('demo')
+  .description('serve made-up owners and pets from memory')
+  .action(async () => (await import('./demo/serve-demo')).serveDemo(process.env));
 program.addCommand(adminProgram());
 
 try {

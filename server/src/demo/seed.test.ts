@@ -1,0 +1,44 @@
+import { api } from '@pet-social/domain';
+import { beforeAll, expect, test } from 'vitest';
+import { Client } from '../testing/client';
+import { serverForSuite } from '../testing/suite';
+import { DEMO_LOGIN } from './members';
+import { seedDemo } from './seed';
+
+const server = serverForSuite();
+let visitor;
+beforeAll(async () => {
+  let behind = 0;
+  await seedDemo(server, (ms) => {
+    server.skip(behind - ms);
+    behind = ms;
+  });
+  visitor = new Client(server.url, (await server.visitor.call(api.logIn, { body: DEMO_LOGIN })).token);
+});
+
+test('the printed account opens on something in every list', async () => {
+  const { items: own } = await visitor.call(api.listMyPets);
+  expect(own.map(({ completeness }) => completeness)).toEqual([30, 70, 100]);
+  const params = { id: own.at(-1).id };
+  for (const list of [
+    api.listFeed,
+    api.listLostReports,
+    api.listGallery,
+    api.listAchievements,
+    api.listHealthEntries,
+  ]) {
+    expect((await visitor.call(list, { params })).items, list.path).not.toEqual([]);
+  }
+  expect((await visitor.call(api.listNotifications)).unreadCount).toBeGreaterThan(1);
+  expect((await visitor.call(api.getFamily, { params })).pets).toHaveLength(5);
+});
+
+test('pets of many species have pictures, and owners at every badge are marked as made up', async () => {
+  const { items: pets } = await visitor.call(api.listRecentPets);
+  expect(new Set(pets.map(({ speciesName }) => speciesName)).size).toBeGreaterThan(12);
+  expect(pets.filter(({ cover }) => !cover)).toEqual([]);
+  const owners = await Promise.all(pets.map(({ ownerId: id }) => visitor.call(api.getOwner, { params: { id } })));
+  const held = new Set(owners.map(({ badges }) => badges.join()));
+  expect(held).toEqual(new Set(['', 'vouched', 'vouched,trusted', 'vouched,helper']));
+  expect(owners.filter(({ bio }) => !bio.includes('made-up'))).toEqual([]);
+});
