@@ -5,6 +5,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, Stack, ThemeProvider, useSitemap } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { NearbyWatch } from '@/components/lost/nearby-watch';
 import { PushBanner } from '@/components/notifications/push-banner';
 import { ConnectionBanner } from '@/components/shell/connection-banner';
 import { CrashScreen } from '@/components/shell/crash-screen';
@@ -49,6 +50,7 @@ function Gates(): ReactElement {
           <Stack.Screen name="(entry)/sign-in" />
         </Stack.Protected>
       </Stack>
+      {stage === 'member' && <NearbyWatch />}
       {stage === 'member' && <PushBanner />}
     </>
   );

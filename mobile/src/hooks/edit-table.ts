@@ -9,3 +9,5 @@ import './achievements';
 import './gallery';
 import './health';
 import './uploads';
+import './family';
+import './lost';

@@ -8,6 +8,7 @@ export * from './common/problem';
 export * from './common/server-info';
 export * from './common/text';
 export * from './family/family';
+export * from './family/link-ends';
 export * from './followers/change-sentence';
 export * from './followers/changes';
 export * from './followers/follows';

@@ -1,4 +1,4 @@
-import type { FamilyLink, LinkRequest, NewLink, Page } from '@pet-social/domain';
+import { linkEnds, type FamilyLink, type LinkRequest, type NewLink, type Page } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
@@ -11,12 +11,7 @@ import { ownerSummaryColumns } from '../owners/columns';
 import { petSummaryColumns } from '../pets/columns';
 import { requireVisiblePet } from '../pets/read';
 import { LINK_COLUMNS } from './columns';
-import { lockFamilies, refuseDuplicate, refuseImpossibleParent, type LinkEnds } from './rules';
-
-function endsOf(petId: string, { petId: relativeId, relation }: NewLink): LinkEnds {
-  if (relation === 'parent') return { fromPetId: relativeId, toPetId: petId, relation: 'parent_of' };
-  return { fromPetId: petId, toPetId: relativeId, relation: relation === 'sibling' ? 'sibling_of' : 'parent_of' };
-}
+import { lockFamilies, refuseDuplicate, refuseImpossibleParent } from './rules';
 
 /** The pets `p` at the ends of the link `l` that the viewer may see. */
 function visibleEnds(viewer: Viewer): Sql {
@@ -29,7 +24,7 @@ function seesBothEnds(viewer: Viewer): Sql {
 
 export function addLink(outer: Services, viewer: Viewer, petId: string, input: NewLink): Promise<FamilyLink> {
   const { id = randomUUID(), petId: relativeId } = input;
-  const ends = endsOf(petId, input);
+  const ends = linkEnds(petId, input);
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
     // A block locks the member, so it either sees this request or is seen by the checks below.

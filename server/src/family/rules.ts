@@ -1,10 +1,8 @@
-import { FAMILY_LIMITS, type FamilyLink } from '@pet-social/domain';
+import { FAMILY_LIMITS, type FamilyLink, type LinkEnds } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { againstRule } from '../lib/http/refusal';
 import { IS_PARENTAGE } from './columns';
-
-export type LinkEnds = Pick<FamilyLink, 'fromPetId' | 'toPetId' | 'relation'>;
 
 /** A deleted member's pets count for nothing. Blocked and suspended ones still do, because they can come back. */
 function parentsOf(petId: Sql): Sql {

@@ -4,9 +4,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
+import { LinkRequests } from '@/components/family/link-requests';
+import { NearbyLost } from '@/components/lost/nearby-lost';
 import { NotificationRow } from '@/components/notifications/notification-row';
 import { markAllRead, useNotifications } from '@/hooks/notifications';
 import { useNow } from '@/hooks/now';
+import { refetchReads } from '@/lib/queries/cache';
 import { dayName } from '@/lib/time-ago';
 
 export default function AlertsScreen(): ReactElement {
@@ -45,9 +48,12 @@ export default function AlertsScreen(): ReactElement {
       <PagedList
         list={list}
         gap={0}
+        onRefresh={() => refetchReads('listLostReports', 'listLinkRequests')}
         renderItem={renderRow}
         header={
           <>
+            <NearbyLost />
+            <LinkRequests />
             <View className="min-h-11 flex-row flex-wrap items-center justify-between">
               <Text variant="subhead" role="heading" aria-level={2}>
                 Notifications

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { createScrollMemory, KeptScroll } from '@/components/common/kept-scroll';
+import { FamilySection } from '@/components/family/family-section';
 import { GallerySection } from '@/components/gallery/gallery-section';
 import { HealthSection } from '@/components/health/health-section';
 import { MilestonesSection } from '@/components/milestones/milestones-section';
@@ -21,7 +22,7 @@ const SECTIONS = [
   { value: 'gallery', label: 'Gallery', List: GallerySection },
   { value: 'milestones', label: 'Milestones', List: MilestonesSection },
   { value: 'health', label: 'Health', List: HealthSection },
-  { value: 'family', label: 'Family', List: HeaderOnly },
+  { value: 'family', label: 'Family', List: FamilySection },
 ] as const;
 
 interface PetSectionsProps {

@@ -9,14 +9,14 @@ import { PinMap } from './pin-map';
 
 interface PlaceFieldProps<Typed extends FieldValues, Checked extends FieldValues> {
   form: CheckedForm<Typed, Checked>;
-  /** The two fields of the form that hold the place. Both are null while it is empty. */
+  /** The two fields of the form that hold the place. Clearing it sets both to null. */
   names: Record<keyof GeoPoint, Path<Typed>>;
   label: string;
   hint: string;
 }
 
-/** Every schema refuses this, so text that cannot be read is never saved as "no place". */
-const UNREADABLE = { lat: NaN, lng: NaN };
+/** Every schema refuses this. It starts a required place, and keeps unreadable text from being saved as none. */
+export const NO_PLACE = { lat: NaN, lng: NaN };
 const NO_PIN = 'Set the place: use your location, or type its coordinates.';
 
 /** A place in a form: from the device's location, a pin on the map, or typed coordinates. */
@@ -52,7 +52,7 @@ export function PlaceField<Typed extends FieldValues, Checked extends FieldValue
         autoCapitalize="characters"
         autoCorrect={false}
         value={text}
-        onChangeText={(next) => store(next.trim() ? (readCoordinates(next).point ?? UNREADABLE) : null, next)}
+        onChangeText={(next) => store(next.trim() ? (readCoordinates(next).point ?? NO_PLACE) : null, next)}
         onFocus={() => setIsTyping(true)}
         onBlur={() => setIsTyping(false)}
         trailing={

@@ -21,7 +21,7 @@ export const newLink = z.object({
   id: recordId.optional(),
   petId: recordId,
   /** What `petId` is to the pet in the path. */
-  relation: z.enum(['parent', 'sibling', 'offspring'], 'The relation is parent, sibling or offspring.'),
+  relation: z.enum(['parent', 'sibling', 'offspring'], 'Choose parent, sibling or offspring.'),
 });
 export type NewLink = z.infer<typeof newLink>;
 

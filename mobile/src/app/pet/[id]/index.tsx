@@ -5,6 +5,8 @@ import { ReadState } from '@/components/common/read-state';
 import { Celebration } from '@/components/completeness/celebration';
 import { CompletenessCard } from '@/components/completeness/completeness-card';
 import { FollowButton } from '@/components/follows/follow-button';
+import { LostBanner } from '@/components/lost/lost-banner';
+import { LostToggle } from '@/components/lost/lost-toggle';
 import { OwnerChip } from '@/components/owners/owner-chip';
 import { PetAbout } from '@/components/pets/pet-about';
 import { PetActions } from '@/components/pets/pet-actions';
@@ -33,8 +35,10 @@ export default function PetProfileScreen(): ReactElement {
   return (
     <ScreenFrame back title={pet.name} actions={<PetActions pet={pet} />}>
       <PetSections pet={pet} section={section}>
+        <LostBanner pet={pet} />
         <PetHeading pet={pet} />
         <FollowButton pet={pet} />
+        <LostToggle pet={pet} />
         <CompletenessCard pet={pet} />
         <PetAbout pet={pet} />
         <OwnerChip owner={pet.owner} framed />

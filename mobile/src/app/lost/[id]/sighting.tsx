@@ -1,0 +1,59 @@
+import { LOST_LIMITS, newSighting, type OwnerSummary, type ReportWithPet } from '@pet-social/domain';
+import { goBack, Notice, Screen, showToast } from '@pet-social/kit';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { FormSubmit, FormText } from '@/components/common/form-parts';
+import { ReadState } from '@/components/common/read-state';
+import { NO_PLACE, PlaceField } from '@/components/places/place-field';
+import { reportSighting, useReport } from '@/hooks/lost';
+import { useMe } from '@/hooks/me';
+import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { newId } from '@/lib/new-id';
+
+const TITLE = 'Report a sighting';
+
+function SightingForm({ report, reporter }: { report: ReportWithPet; reporter: OwnerSummary }): ReactElement {
+  const { pet, owner } = report;
+  const [id] = useState(newId);
+  const form = useCheckedForm({
+    schema: newSighting,
+    defaultValues: { ...NO_PLACE, note: '' },
+    async save(fields) {
+      const context = { petName: pet.name, reporter, createdAt: new Date().toISOString() };
+      const sent = await reportSighting.submit({ params: { id: report.id }, body: { ...fields, id } }, context);
+      if (sent) showToast(`Thank you. @${owner.handle} has been told.`);
+      else showToast('Not sent yet. It will go as soon as you’re connected.', { tone: 'caution' });
+      goBack();
+    },
+  });
+  return (
+    <Screen back title={TITLE} caption={pet.name} footer={<FormSubmit form={form} label="Send sighting" />}>
+      <Notice icon="lock-closed-outline" message={`Only @${owner.handle} will see this pin and note.`} />
+      <PlaceField
+        form={form}
+        names={{ lat: 'lat', lng: 'lng' }}
+        label="Where you saw them"
+        hint="Type or paste coordinates, or use your location."
+      />
+      <FormText
+        form={form}
+        name="note"
+        label="Note"
+        hint="When it was, and which way they went."
+        multiline
+        max={LOST_LIMITS.sightingNote}
+      />
+    </Screen>
+  );
+}
+
+export default function SightingScreen(): ReactElement {
+  const read = useReport(useLocalSearchParams<{ id: string }>().id);
+  const me = useMe().data;
+  if (read.data && me) return <SightingForm report={read.data} reporter={me} />;
+  return (
+    <Screen back title={TITLE}>
+      <ReadState read={read} />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { isLongEnoughToSearch, ownerHandle, SEARCH_LENGTH, type PetProfile, type PetSummary } from '@pet-social/domain';
+import { EmptyState, MenuGroup, ScreenFrame, Text, TextField } from '@pet-social/kit';
+import { useState, type ReactElement } from 'react';
+import { PagedList } from '@/components/common/paged-list';
+import { RelationSheet } from '@/components/family/relation-sheet';
+import { OwnPet } from '@/components/pets/own-pet';
+import { PetRow } from '@/components/pets/pet-row';
+import { speciesAndBreed } from '@/components/pets/pet-words';
+import { isGone } from '@/lib/queries/cache';
+import { usePaged, type PagedRead } from '@/lib/queries/reads';
+
+interface Candidates {
+  title: string;
+  list: PagedRead<PetSummary, unknown>;
+}
+
+/** Pets by name, or one owner's pets by their handle. Until something is typed, the member's own. */
+function useCandidates(pet: PetProfile, typed: string): Candidates {
+  const namesOwner = typed.startsWith('@');
+  const handle = namesOwner ? ownerHandle.safeParse(typed).data : undefined;
+  const byName = !namesOwner && isLongEnoughToSearch(typed);
+  const named = usePaged('search', { query: { q: typed, scope: 'name' } }, { enabled: byName, keepPrevious: true });
+  const owned = usePaged('listOwnerPets', { params: { id: handle ?? pet.ownerId } }, { enabled: !byName });
+  const list = byName ? named : owned;
+  const items = list.items.filter((each): each is PetSummary => 'ownerId' in each && each.id !== pet.id);
+  return {
+    title: byName ? 'Matches' : handle ? `@${handle}’s pets` : 'Your other pets',
+    // A handle that nobody has is a search with no results, not a missing screen.
+    list: { ...list, items, data: isGone(list.error ?? null) ? items : list.data },
+  };
+}
+
+function AddLink({ pet }: { pet: PetProfile }): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [chosen, setChosen] = useState<PetSummary>();
+  const { title, list } = useCandidates(pet, typed.trim());
+  const search = (
+    <TextField
+      label="Search for a pet"
+      hideLabel
+      icon="search"
+      placeholder="A pet’s name, or an owner’s @handle"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={SEARCH_LENGTH.max}
+      value={typed}
+      onChangeText={setTyped}
+    />
+  );
+  return (
+    <ScreenFrame back title="Add link" caption={`Find a relative of ${pet.name}`} header={search}>
+      <PagedList
+        list={list}
+        header={
+          <Text variant="label" role="heading" aria-level={2}>
+            {title}
+          </Text>
+        }
+        renderItem={(each) => (
+          <MenuGroup>
+            <PetRow
+              pet={each}
+              caption={`${speciesAndBreed(each)} · @${each.ownerHandle}`}
+              onPress={() => setChosen(each)}
+            />
+          </MenuGroup>
+        )}
+        empty={
+          <EmptyState
+            icon="search"
+            title="No pets here"
+            message="Type the start of a pet’s name, or an owner’s whole @handle."
+          />
+        }
+      />
+      {chosen && <RelationSheet pet={pet} relative={chosen} onClose={() => setChosen(undefined)} />}
+    </ScreenFrame>
+  );
+}
+
+export default function AddLinkScreen(): ReactElement {
+  return <OwnPet title="Add link">{(pet) => <AddLink pet={pet} />}</OwnPet>;
+}

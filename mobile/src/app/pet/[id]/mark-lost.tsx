@@ -1,0 +1,82 @@
+import { LOST_LIMITS, newLostReport, type NewLostReport, type PetProfile } from '@pet-social/domain';
+import { goBack, Notice, Screen, showToast } from '@pet-social/kit';
+import { useState, type ReactElement } from 'react';
+import { FormDate, FormSubmit, FormText } from '@/components/common/form-parts';
+import { OwnPet } from '@/components/pets/own-pet';
+import { NO_PLACE, PlaceField } from '@/components/places/place-field';
+import { correctReport, markLost } from '@/hooks/lost';
+import { useConnection } from '@/lib/connection';
+import { changedFields } from '@/lib/forms/changed-fields';
+import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { newId } from '@/lib/new-id';
+
+const reportFields = newLostReport.omit({ id: true });
+
+/** Marks the pet lost, or corrects its report if it already is. */
+function ReportForm({ pet }: { pet: PetProfile }): ReactElement {
+  const [{ id, openedAt, report }] = useState(() => ({ id: newId(), openedAt: new Date(), report: pet.activeReport }));
+  const isOffline = useConnection() !== 'online';
+
+  async function send(fields: NewLostReport): Promise<void> {
+    if (report) {
+      await correctReport.submit({ params: { id: report.id }, body: corrections(report, fields) }, pet);
+    } else {
+      await markLost(pet.id, { ...fields, id });
+      showToast('Members nearby are being alerted.');
+    }
+    goBack();
+  }
+
+  const form = useCheckedForm({
+    schema: reportFields,
+    defaultValues: report ?? { ...NO_PLACE, lastSeenAt: openedAt.toISOString(), description: '', contactNote: '' },
+    save: send,
+  });
+  const footer = (
+    <>
+      {isOffline && !report && <Notice tone="caution" message="Marking a pet lost needs a connection." />}
+      <FormSubmit form={form} variant={report ? 'filled' : 'alarm'} label={report ? 'Save' : 'Send alerts'} />
+    </>
+  );
+  return (
+    <Screen back title={report ? 'Correct the report' : `Mark ${pet.name} lost`} footer={footer}>
+      <Notice
+        icon="eye-outline"
+        message="This report is public: every member can see the exact pin, the description and the contact note."
+      />
+      <PlaceField
+        form={form}
+        names={{ lat: 'lat', lng: 'lng' }}
+        label="Where last seen"
+        hint={report ? 'Moving the pin alerts members who are newly in range.' : 'Members near this pin are alerted.'}
+      />
+      <FormDate form={form} name="lastSeenAt" label="When last seen" mode="datetime" />
+      <FormText
+        form={form}
+        name="description"
+        label="Description"
+        hint="Markings, collar, and how to approach them."
+        multiline
+        max={LOST_LIMITS.description}
+      />
+      <FormText
+        form={form}
+        name="contactNote"
+        label="Contact note"
+        hint="How to reach you. Sightings also reach you in the app."
+        multiline
+        max={LOST_LIMITS.contactNote}
+      />
+    </Screen>
+  );
+}
+
+/** A pin moves as a whole. */
+function corrections(before: NewLostReport, after: NewLostReport): Partial<NewLostReport> {
+  const changed = changedFields(before, after);
+  return 'lat' in changed || 'lng' in changed ? { ...changed, lat: after.lat, lng: after.lng } : changed;
+}
+
+export default function MarkLostScreen(): ReactElement {
+  return <OwnPet title="Mark lost">{(pet) => <ReportForm pet={pet} />}</OwnPet>;
+}

@@ -1,0 +1,33 @@
+import type { PetProfile } from '@pet-social/domain';
+import { Button } from '@pet-social/kit';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFamily } from '@/hooks/family';
+import { AddLinkButton } from './add-link-button';
+import { LinkRequests } from './link-requests';
+import { RelativeList } from './relative-list';
+
+export function FamilySection({ pet, header }: { pet: PetProfile; header: ReactNode }): ReactElement {
+  const read = useFamily(pet.id);
+  const hasRelatives = (read.data?.pets.length ?? 0) > 1;
+  const top = (
+    <>
+      {header}
+      {pet.ownerOnly && <LinkRequests petId={pet.id} />}
+      {hasRelatives && (
+        <View className="flex-row gap-3">
+          <Button
+            compact
+            icon="git-network-outline"
+            label="Family tree"
+            className="flex-1"
+            onPress={() => router.push(`/pet/${pet.id}/family`)}
+          />
+          <AddLinkButton pet={pet} className="flex-1" />
+        </View>
+      )}
+    </>
+  );
+  return <RelativeList pet={pet} read={read} header={top} />;
+}

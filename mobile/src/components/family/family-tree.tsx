@@ -1,0 +1,88 @@
+import type { Family } from '@pet-social/domain';
+import { IconButton, palette, Text } from '@pet-social/kit';
+import { clsx } from 'clsx';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { PetAvatar } from '@/components/pets/pet-avatar';
+import { kinshipOf } from './kinship';
+import { layOutTree, NODE, type TreeLayout } from './tree-layout';
+import { usePanZoom } from './use-pan-zoom';
+
+const ZOOM_STEP = 1.5;
+/** Android draws an SVG into one bitmap and crashes on a huge one, so a wide tree's lines are drawn small and enlarged. */
+const LONGEST_DRAWN_SIDE = 1200;
+
+function TreeLines({ width, height, lines }: TreeLayout): ReactElement {
+  const scale = Math.max(1, Math.max(width, height) / LONGEST_DRAWN_SIDE);
+  const stroke = { fill: 'none', stroke: palette.outline, strokeWidth: 2 };
+  return (
+    <View aria-hidden className="absolute" style={{ transformOrigin: 'top left', transform: [{ scale }] }}>
+      <Svg width={width / scale} height={height / scale} viewBox={`0 0 ${width} ${height}`}>
+        <Path d={lines.solid} {...stroke} />
+        <Path d={lines.dashed} {...stroke} strokeDasharray="5 5" />
+      </Svg>
+    </View>
+  );
+}
+
+export default function FamilyTree({ family }: { family: Family }): ReactElement {
+  const tree = layOutTree(family);
+  const { width, height, nodes } = tree;
+  const [x, y] = [Math.round(nodes[0]?.x ?? 0), Math.round(nodes[0]?.y ?? 0)];
+  const { gesture, onLayout, style, zoomBy, recentre, wasJustDragged } = usePanZoom({ width, height, x, y });
+  const centred = { width, height, marginLeft: -x, marginTop: -y, transformOrigin: `${x}px ${y}px` };
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <GestureDetector gesture={gesture}>
+        <View
+          role="group"
+          aria-label="Family tree"
+          collapsable={false}
+          onLayout={onLayout}
+          className="flex-1 overflow-hidden"
+        >
+          <Animated.View style={[{ position: 'absolute', left: '50%', top: '50%' }, centred, style]}>
+            <TreeLines {...tree} />
+            {nodes.map(({ pet, ...spot }, index) => (
+              <Pressable
+                key={pet.id}
+                role="button"
+                aria-label={index === 0 ? pet.name : `${pet.name}, ${kinshipOf(family, pet)}`}
+                // Keyboards get the list: focusing a pet that is out of view would scroll the canvas.
+                tabIndex={-1}
+                onPress={() => wasJustDragged() || router.push(`/pet/${pet.id}`)}
+                className={clsx(
+                  'absolute items-center justify-center gap-1 rounded-inset px-1 active:bg-pressed',
+                  index === 0 ? 'border-2 border-action bg-chosen' : 'border border-hairline bg-card',
+                )}
+                style={{ ...NODE, left: spot.x - NODE.width / 2, top: spot.y - NODE.height / 2 }}
+              >
+                <View pointerEvents="none">
+                  <PetAvatar pet={pet} size={48} />
+                </View>
+                <Text
+                  variant="note"
+                  tone="bright"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.2}
+                  className="text-center font-semibold"
+                >
+                  {pet.name}
+                </Text>
+              </Pressable>
+            ))}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View className="absolute bottom-3 right-gutter flex-row rounded-full border border-hairline bg-raised">
+        <IconButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <IconButton icon="locate" label="Centre the tree" onPress={recentre} />
+        <IconButton icon="add" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
+      </View>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,78 @@
+import type { LayoutChangeEvent, ViewStyle } from 'react-native';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
+
+const SCALE = { least: 0.25, most: 2 };
+/** A browser ends a drag with a click on whatever was under the pointer. */
+const CLICK_AFTER_DRAG_MS = 200;
+
+interface Canvas {
+  width: number;
+  height: number;
+  /** The point that starts in the middle of the view. */
+  x: number;
+  y: number;
+}
+
+interface PanZoom {
+  gesture: ComposedGesture;
+  onLayout: (event: LayoutChangeEvent) => void;
+  style: AnimatedStyle<ViewStyle>;
+  zoomBy: (factor: number) => void;
+  recentre: () => void;
+  wasJustDragged: () => boolean;
+}
+
+type Camera = Record<'x' | 'y' | 'scale', number>;
+const AT_REST: Camera = { x: 0, y: 0, scale: 1 };
+
+function clamp(value: number, least: number, most: number): number {
+  'worklet';
+  return Math.min(most, Math.max(least, value));
+}
+
+/** Some part of the canvas always stays under the middle of the view. */
+function moved({ x, y, scale }: Camera, canvas: Canvas, dx: number, dy: number): Camera {
+  'worklet';
+  return {
+    scale,
+    x: clamp(x + dx, (canvas.x - canvas.width) * scale, canvas.x * scale),
+    y: clamp(y + dy, (canvas.y - canvas.height) * scale, canvas.y * scale),
+  };
+}
+
+/** Keeps still what lies at the focus, which is measured from the middle of the view. */
+function zoomed(camera: Camera, factor: number, focusX: number, focusY: number): Camera {
+  'worklet';
+  const scale = clamp(camera.scale * factor, SCALE.least, SCALE.most);
+  const growth = scale / camera.scale;
+  return { scale, x: focusX + (camera.x - focusX) * growth, y: focusY + (camera.y - focusY) * growth };
+}
+
+export function usePanZoom(canvas: Canvas): PanZoom {
+  const camera = useSharedValue(AT_REST);
+  const view = useSharedValue({ width: 0, height: 0 });
+  const draggedAt = useSharedValue(0);
+
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => camera.set(moved(camera.get(), canvas, changeX, changeY)))
+    .onEnd(() => draggedAt.set(Date.now()));
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    const { width, height } = view.get();
+    camera.set(moved(zoomed(camera.get(), scaleChange, focalX - width / 2, focalY - height / 2), canvas, 0, 0));
+  });
+  const style = useAnimatedStyle(() => {
+    const { x, y, scale } = camera.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return {
+    gesture: Gesture.Simultaneous(pan, pinch),
+    onLayout: ({ nativeEvent }) => view.set(nativeEvent.layout),
+    style,
+    zoomBy: (factor) => camera.set(withTiming(zoomed(camera.get(), factor, 0, 0))),
+    recentre: () => camera.set(withTiming(AT_REST)),
+    wasJustDragged: () => Date.now() - draggedAt.get() < CLICK_AFTER_DRAG_MS,
+  };
+}

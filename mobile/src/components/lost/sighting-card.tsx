@@ -1,0 +1,21 @@
+import { formatCoordinates, type Sighting } from '@pet-social/domain';
+import { Card, Text } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { OwnerChip } from '@/components/owners/owner-chip';
+import { dayAndTime } from './lost-words';
+
+export function SightingCard({ sighting }: { sighting: Sighting }): ReactElement {
+  return (
+    <Card>
+      <OwnerChip owner={sighting.reporter} />
+      {sighting.note !== '' && <Text selectable>{sighting.note}</Text>}
+      <View>
+        <Text variant="note" tone="bright" selectable>
+          {formatCoordinates(sighting)}
+        </Text>
+        <Text variant="note">Reported {dayAndTime(sighting.createdAt)}</Text>
+      </View>
+    </Card>
+  );
+}
