@@ -12,7 +12,7 @@ export default defineConfig({
     projects: [
       { test: { name: 'rules', include: ['packages/*/src/**/*.test.ts', 'mobile/src/**/*.test.ts'] } },
       serverProject('server', 'server/src/**/*.test.ts', 2 * MINUTE),
-      serverProject('processes', 'server/processes/**/*.test.ts', 5 * MINUTE),
+      serverProject('system', 'server/system/*.test.ts', 15 * MINUTE),
       serverProject('packaging', 'server/packaging.test.ts', 20 * MINUTE),
     ],
   },

@@ -25,13 +25,14 @@ const CHECKS: Record<string, () => Promise<void>> = {
     const postgres = await startPostgres({ fsync: 'off', max_connections: '500' });
     await npx('vitest run --project server', { TEST_DATABASE_URL: postgres.url }).finally(postgres.remove);
   },
-  processes: () => npx('vitest run --project processes'),
+  system: () => npx('vitest run --project system', { TEST_DATABASE_URL: undefined }),
   native: () => run(['npm', 'test', '--workspace', 'mobile']),
   browser: () => installBrowser().then(() => npx('playwright test')),
 };
 
-/** This downloads every library twice more, so it runs only when it is named. */
+/** These take minutes each, so they run only when they are named. */
 const ON_REQUEST: typeof CHECKS = {
+  faults: () => npx('vitest run --project system --no-file-parallelism faults sockets', { FAULT_RUN: 'full' }),
   packaging: () => npx('vitest run --project packaging'),
 };
 

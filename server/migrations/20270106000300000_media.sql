@@ -27,6 +27,12 @@ create table discarded_files (
   due_at timestamptz(3) not null default '-infinity'
 );
 
+-- While a backup runs, files outlive their rows.
+create table sweep_pauses (
+  id uuid primary key default gen_random_uuid(),
+  until timestamptz(3) not null
+);
+
 create function discard_files() returns trigger language plpgsql as $$
 begin
   insert into discarded_files (storage_key) select storage_key from deleted_rows;

@@ -1,5 +1,6 @@
 import { accounts } from './accounts/routes';
 import { achievements } from './achievements/routes';
+import { backups } from './backups/backup';
 import { family } from './family/routes';
 import { follows } from './follows/routes';
 import { health } from './health/routes';
@@ -7,6 +8,7 @@ import type { Area } from './lib/http/serve';
 import { lost } from './lost/routes';
 import { media } from './media/routes';
 import { notifications } from './notifications/routes';
+import { openApi } from './openapi';
 import { me } from './owners/me-routes';
 import { owners } from './owners/routes';
 import { pets } from './pets/routes';
@@ -21,6 +23,7 @@ import { webApp } from './web-app';
 export const AREAS: Area[] = [
   accounts,
   achievements,
+  backups,
   family,
   follows,
   health,
@@ -28,6 +31,7 @@ export const AREAS: Area[] = [
   me,
   media,
   notifications,
+  openApi,
   owners,
   pets,
   realtime,

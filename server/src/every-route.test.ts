@@ -18,9 +18,9 @@ const OPEN_TO_VISITORS = [
 ];
 const guarded = ENDPOINTS.filter(([name]) => !OPEN_TO_VISITORS.includes(name));
 
-test('the server has no route outside the table but the socket and the web build', () => {
+test('the server has no route outside the table but the socket, the web build and its own description', () => {
   const served = server.app.printRoutes({ commonPrefix: false }).match(/(?<=[(,] ?)(GET|POST|PUT|PATCH|DELETE)\b/g);
-  const outside = ['/', '/ws', '/app/*'];
+  const outside = ['/', '/ws', '/app/*', '/openapi.json'];
   for (const url of outside) expect(server.app.hasRoute({ method: 'GET', url }), url).toBe(true);
   for (const [name, { method, path }] of ENDPOINTS) expect(server.app.hasRoute({ method, url: path }), name).toBe(true);
   expect(served).toHaveLength(ENDPOINTS.length + outside.length);

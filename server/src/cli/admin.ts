@@ -2,8 +2,9 @@ import { Command } from 'commander';
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { JOBS } from '../areas';
+import { restore } from '../backups/restore';
 import type { AdminCommand } from '../lib/admin-command';
-import { FolderInUse } from '../lib/database/embedded';
+import { embeddedFolder, FolderInUse } from '../lib/database/embedded';
 import { createLog } from '../lib/log';
 import { openServices } from '../lib/services';
 import { readSettings, type Settings } from '../lib/settings';
@@ -21,15 +22,21 @@ async function runWhereTheDataIs(settings: Settings, call: CommandCall): Promise
   }
 }
 
-async function perform({ name, arguments: declared, startsEmpty }: AdminCommand, typed: string[]): Promise<void> {
+function settingsOfStoredData(): Settings {
   const settings = readSettings(process.env);
   if (settings.IN_MEMORY) throw new StartupError('Admin commands need stored data, and IN_MEMORY keeps none.');
-  if (!startsEmpty && !settings.DATABASE_URL && !existsSync(settings.DATA_DIR)) {
+  return settings;
+}
+
+/** npm runs scripts in the project's root, and names the folder that it was called from. */
+const typedPath = (path: string): string => resolve(process.env.INIT_CWD ?? '.', path);
+
+async function perform({ name, arguments: declared }: AdminCommand, typed: string[]): Promise<void> {
+  const settings = settingsOfStoredData();
+  if (!settings.DATABASE_URL && !existsSync(embeddedFolder(settings.DATA_DIR))) {
     throw new StartupError(`There is no data in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL as for the server.`);
   }
-  // npm runs scripts in the project's root, and names the folder that it was called from.
-  const from = process.env.INIT_CWD ?? '.';
-  const values = typed.map((value, index) => (declared?.[index]?.isPath ? resolve(from, value) : value));
+  const values = typed.map((value, index) => (declared?.[index]?.isPath ? typedPath(value) : value));
   const { succeeded, text } = await runWhereTheDataIs(settings, { name, values });
   if (!succeeded) throw new StartupError(text);
   console.log(text);
@@ -42,5 +49,13 @@ export function adminProgram(): Command {
     for (const { usage, summary } of definition.arguments ?? []) command.argument(usage, summary);
     command.action(() => perform(definition, command.args));
   }
+  admin
+    .command('restore')
+    .description('load a backup into a new DATA_DIR or an empty database, before the server is started on it')
+    .argument('<folder>', 'the backup', typedPath)
+    .action(async (folder) => {
+      const settings = settingsOfStoredData();
+      console.log(await restore(settings, createLog(settings, process.stderr), folder));
+    });
   return admin;
 }

@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
 import sql from 'sql-template-tag';
 import type { Job } from '../lib/jobs';
@@ -11,6 +12,9 @@ export const LONGEST_UPLOAD_HOURS = 1;
 /** Time for a device that went offline between a health photo and its entry to come back. */
 const UNUSED_PHOTO_HOURS = 7 * 24;
 
+/** A pause that a crash left behind ends after this long. */
+const LONGEST_PAUSE_HOURS = 24;
+
 /** Whether an entry uses the health photo aliased `m`. */
 export const IS_IN_AN_ENTRY = sql`exists (
   select from health_entries h where h.pet_id = m.pet_id and m.id in (h.before_media_id, h.after_media_id))`;
@@ -22,7 +26,9 @@ export const sweepFiles: Job = {
   async run(services) {
     const { db, media, clock } = services;
     const due = await db.all<{ key: string }>(sql`
-      select storage_key as key from discarded_files where due_at <= ${clock()} limit ${FILES_PER_SWEEP}`);
+      select storage_key as key from discarded_files
+      where due_at <= ${clock()} and not exists (select from sweep_pauses where until > ${clock()})
+      limit ${FILES_PER_SWEEP}`);
     const keys = due.map(({ key }) => key);
     await Promise.all(keys.flatMap(fileKeys).map((key) => media.remove(key)));
     await db.run(sql`delete from discarded_files where storage_key = any (${keys})`);
@@ -33,6 +39,19 @@ export const sweepFiles: Job = {
 /** Call it in the transaction that deletes media rows, directly or by a cascade. */
 export function queueFileSweep({ db, jobs }: Services): Promise<void> {
   return jobs.enqueue(db, sweepFiles, {});
+}
+
+/** While `work` runs, every media row that it reads keeps its files, even if that row is then deleted. */
+export async function withoutSweeping<Result>(services: Services, work: () => Promise<Result>): Promise<Result> {
+  const { db, clock } = services;
+  const pause = await db.one<{ id: string }>(sql`
+    insert into sweep_pauses (until) values (${addHours(clock(), LONGEST_PAUSE_HOURS)}) returning id`);
+  try {
+    return await work();
+  } finally {
+    await db.run(sql`delete from sweep_pauses where id = ${pause.id} or until <= ${clock()}`);
+    await queueFileSweep(services);
+  }
 }
 
 /** Clears what crashed uploads left, and health photos that never reached an entry. */

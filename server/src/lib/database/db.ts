@@ -1,6 +1,7 @@
 import pRetry from 'p-retry';
 import pg from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
+import { markOutage } from './outage';
 
 /** The database, or one transaction in it. */
 export interface Db {
@@ -46,19 +47,20 @@ function readers(query: Db['query']): Omit<Db, 'transaction' | 'afterCommit'> {
 
 async function runTransaction<Result>(client: pg.PoolClient, work: (tx: Db) => Promise<Result>): Promise<Result> {
   const afterCommit: (() => void)[] = [];
+  const query: Db['query'] = (config) => client.query(config).catch(markOutage);
   const tx: Db = {
-    ...readers((config) => client.query(config)),
+    ...readers(query),
     transaction: (inner) => inner(tx),
     afterCommit: (action) => afterCommit.push(action),
   };
-  await client.query('begin');
+  await query({ text: 'begin' });
   try {
     const result = await work(tx);
-    await client.query('commit');
+    await query({ text: 'commit' });
     for (const action of afterCommit) action();
     return result;
   } catch (error) {
-    await client.query('rollback');
+    await query({ text: 'rollback' });
     throw error;
   }
 }
@@ -68,7 +70,7 @@ export async function withClient<Result>(
   pool: pg.Pool,
   use: (client: pg.PoolClient) => Promise<Result>,
 ): Promise<Result> {
-  const client = await pool.connect();
+  const client = await pool.connect().catch(markOutage);
   try {
     return await use(client);
   } finally {
@@ -78,7 +80,7 @@ export async function withClient<Result>(
 
 export function createDb(pool: pg.Pool): Db {
   return {
-    ...readers((config) => withClient(pool, (client) => client.query(config))),
+    ...readers((config) => withClient(pool, (client) => client.query(config).catch(markOutage))),
     transaction: (work) =>
       pRetry(() => withClient(pool, (client) => runTransaction(client, work)), {
         retries: 5,

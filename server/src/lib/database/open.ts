@@ -23,8 +23,8 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (day) => day);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-/** Connects to PostgreSQL, or starts the embedded one, and brings its schema up to date. */
-export async function openDatabase(settings: Settings, log: Logger): Promise<OpenDatabase> {
+/** Connects to PostgreSQL, or starts the embedded one, and applies all its migrations, or `only` these. */
+export async function openDatabase(settings: Settings, log: Logger, only?: string[]): Promise<OpenDatabase> {
   const embedded = settings.DATABASE_URL
     ? undefined
     : await startEmbeddedPostgres(settings.IN_MEMORY ? undefined : settings.DATA_DIR, SESSION_OPTIONS);
@@ -36,6 +36,7 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Ope
       connectionString: settings.DATABASE_URL,
       options: SESSION_OPTIONS.join(' '),
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
     }),
   });
   // A lost connection fails its own query and leaves the pool. Unheard, it would end the process.
@@ -52,6 +53,7 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Ope
       runner({
         dbClient,
         dir: MIGRATIONS_DIR,
+        ignorePattern: only && `(?!(${only.join('|')})\\.sql$).*`,
         direction: 'up',
         migrationsTable: 'migrations',
         advisoryLockMode: 'wait',

@@ -2,6 +2,7 @@ import type { ProblemDetails } from '@pet-social/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type * as z from 'zod';
+import { DatabaseAway } from '../database/outage';
 import { Refusal } from './refusal';
 
 /** Checks and tidies one part of a request. */
@@ -15,6 +16,10 @@ export function checked<Schema extends z.ZodType>(schema: Schema, input: unknown
 
 function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
+  if (error instanceof DatabaseAway) {
+    const detail = 'The server cannot reach its database. Try again in a moment.';
+    return new Refusal(503, 'database_unavailable', detail, { retryAfterSeconds: 2 });
+  }
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new Refusal(413, 'too_large', 'That request is too large.');
   if (statusCode < 500) return new Refusal(statusCode, 'invalid', error.message);

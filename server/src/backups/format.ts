@@ -1,0 +1,41 @@
+import { open } from 'node:fs/promises';
+import { join } from 'node:path';
+import * as z from 'zod';
+
+// A backup is a folder: each table as lines of JSON, the media files, and a manifest that is written last.
+// Plain JSON moves between PostgreSQL versions, which neither a dump nor the embedded database's own files do.
+
+const plainName = z.string().regex(/^\w[\w.-]*$/);
+
+export const manifestSchema = z.object({
+  createdAt: z.iso.datetime(),
+  /** The schema that the rows belong to. */
+  migrations: z.array(plainName),
+  rowCounts: z.record(plainName, z.int()),
+  fileCount: z.int(),
+});
+export type Manifest = z.infer<typeof manifestSchema>;
+
+/** Unfinished jobs are kept like a table of this name. */
+export const JOBS_TABLE = 'pgboss.job';
+
+export const manifestFile = (folder: string): string => join(folder, 'manifest.json');
+export const recordsFolder = (folder: string): string => join(folder, 'records');
+export const tableFile = (folder: string, table: string): string => join(recordsFolder(folder), `${table}.jsonl`);
+export const mediaFolder = (folder: string): string => join(folder, 'media');
+
+export const ROWS_AT_ONCE = 2000;
+export const FILES_AT_ONCE = 8;
+
+export function describeContents({ rowCounts, fileCount }: Manifest): string {
+  return `${rowCounts.owners} owners, ${rowCounts.pets} pets and ${fileCount} media files`;
+}
+
+export async function* linesOf(file: string): AsyncGenerator<string> {
+  const handle = await open(file);
+  try {
+    yield* handle.readLines();
+  } finally {
+    await handle.close();
+  }
+}
