@@ -1,4 +1,4 @@
-import { createContext, use, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { createContext, use, useEffectEvent, useLayoutEffect, useMemo } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 interface ScrollPlace {
@@ -12,8 +12,8 @@ interface ScrollMemory {
   remember: (place: ScrollPlace) => void;
 }
 
-export function createScrollMemory(): ScrollMemory {
-  let last: ScrollPlace | undefined;
+export function createScrollMemory(first?: ScrollPlace): ScrollMemory {
+  let last = first;
   return { recall: () => last, remember: (place) => (last = place) };
 }
 
@@ -29,9 +29,9 @@ interface KeptScrollProps {
 /** Phones start at `contentOffset`. Browsers ignore it, and are moved by `scrollTo` before the first paint. */
 export function useKeptScroll(scrollTo: (offset: number) => void): KeptScrollProps {
   const memory = use(KeptScroll);
-  const [start] = useState(() => memory?.recall());
+  const start = useMemo(() => memory?.recall(), [memory]);
   const restore = useEffectEvent(() => start && scrollTo(start.offset));
-  useLayoutEffect(() => void restore(), []);
+  useLayoutEffect(() => void restore(), [start]);
   return {
     minHeight: start?.bottom,
     contentOffset: start && { x: 0, y: start.offset },

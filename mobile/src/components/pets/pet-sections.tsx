@@ -2,7 +2,7 @@ import type { PetProfile } from '@pet-social/domain';
 import { Segments } from '@pet-social/kit';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { createScrollMemory, KeptScroll } from '@/components/common/kept-scroll';
 import { FamilySection } from '@/components/family/family-section';
 import { GallerySection } from '@/components/gallery/gallery-section';
@@ -35,17 +35,29 @@ interface PetSectionsProps {
 
 /** The screen is one virtualised list: the chosen section's, with the profile as its header. */
 export function PetSections({ pet, section, children }: PetSectionsProps): ReactElement {
-  const [scrollMemory] = useState(createScrollMemory);
+  const [scrollMemory, setScrollMemory] = useState(createScrollMemory);
+  const [arriving, setArriving] = useState(section !== undefined);
+  const { height } = useWindowDimensions();
+
+  // A link to a section, such as a feed card's, opens at that section and not at the top of the profile.
+  function arriveAt({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!arriving) return;
+    setArriving(false);
+    setScrollMemory(createScrollMemory({ offset: layout.y, bottom: layout.y + height }));
+  }
+
   const { value, List } = SECTIONS.find((each) => each.value === section) ?? SECTIONS[0];
   const header = (
     <>
       {children}
-      <Segments
-        label="Sections"
-        options={SECTIONS}
-        value={value}
-        onChange={(next) => router.setParams({ section: next })}
-      />
+      <View onLayout={arriveAt}>
+        <Segments
+          label="Sections"
+          options={SECTIONS}
+          value={value}
+          onChange={(next) => router.setParams({ section: next })}
+        />
+      </View>
     </>
   );
   return (
