@@ -55,15 +55,10 @@ insert into signing_key values (uuid_send(gen_random_uuid()) || uuid_send(gen_ra
 create function media_signature(key bytea, media uuid, viewer uuid, expires bigint) returns text language sql immutable
   return left(encode(sha256(key || uuid_send(media) || uuid_send(viewer) || int8send(expires)), 'hex'), 32);
 
-create function signed_picture(key bytea, media uuid, viewer uuid, expires bigint) returns json
-language plpgsql stable strict as $$
-declare
-  pass text := '?viewer=' || viewer || '&expires=' || expires
+create function media_address(key bytea, media uuid, size text, viewer uuid, expires bigint) returns text
+language sql immutable
+  return '/media/' || media::text || '/' || size || '?viewer=' || viewer::text || '&expires=' || expires::text
     || '&signature=' || media_signature(key, media, viewer, expires);
-begin
-  return json_build_object(
-    'id', media, 'url', '/media/' || media || '/file' || pass, 'thumbnailUrl', '/media/' || media || '/thumbnail' || pass);
-end $$;
 
 create table achievements (
   id uuid primary key,

@@ -8,7 +8,7 @@ import type { StoredPet } from '../pets/stored-pet';
 export const WINDOW = raw(`interval '${CHANGE_WINDOW_HOURS} hours'`);
 const MOST_SHOWN = raw('4');
 /** More than the few lines of a bio that a card shows. */
-const EXCERPT_LENGTH = raw('300');
+const EXCERPT_LENGTH = raw('160');
 
 interface ChangeTimes {
   changedAt: Date;

@@ -4,7 +4,7 @@ import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { joinVisibleOwner, type Viewer } from '../lib/visibility';
 import { petSummaryColumns } from '../pets/columns';
-import { changeGroups, hasVisibleChanges, inTellingOrder } from './change-log';
+import { changeGroups, inTellingOrder } from './change-log';
 
 export async function listFeed(db: Db, viewer: Viewer, cursor?: string): Promise<Page<FeedCard>> {
   // The bare cards are sorted first, so that only those on the page are filled in. `offset 0` keeps that order of work.
@@ -20,8 +20,8 @@ export async function listFeed(db: Db, viewer: Viewer, cursor?: string): Promise
       lateral (
         select ${nested(petSummaryColumns(viewer))} as pet, ${changeGroups(viewer, sql`c.opened_at`)} as changes
         from pets p ${joinVisibleOwner(viewer)}
-        where p.id = c.pet_id and ${hasVisibleChanges(sql`c.opened_at`)} offset 0) shown
-      ${page.orderAndLimit}`,
+        where p.id = c.pet_id offset 0) shown
+      where shown.changes is not null ${page.orderAndLimit}`,
   );
   const cards = items.map((card) => {
     const changes = inTellingOrder(card.changes);

@@ -3,20 +3,19 @@ import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst } from '../lib/database/paging';
 import { found } from '../lib/http/refusal';
-import { signedPicture } from '../lib/signed-picture';
+import { signedAddress } from '../lib/signed-picture';
 import { seesOwner, type Viewer } from '../lib/visibility';
 import { readPartsPage } from '../pets/parts';
 
-const MEDIA_COLUMNS = sql`
+const mediaColumns = (viewer: Viewer): Sql => sql`
   m.id, m.pet_id as "petId", m.kind, m.purpose, m.storage_key as "storageKey", m.duration_sec as "durationSec",
   m.size_bytes as "sizeBytes", m.caption, 'uploaded' as "uploadState", iso(m.created_at) as "createdAt",
-  signed ->> 'url' as url, signed ->> 'thumbnailUrl' as "thumbnailUrl"`;
-
-const signedMedia = (viewer: Viewer): Sql => sql`media m cross join ${signedPicture(viewer, sql`m.id`)} signed`;
+  ${signedAddress(viewer, sql`m.id`, 'file')} as url,
+  ${signedAddress(viewer, sql`m.id`, 'thumbnail')} as "thumbnailUrl"`;
 
 /** A media id as a `Media`, or null for null. */
 export function nestedMedia(viewer: Viewer, mediaId: Sql): Sql {
-  return nested(MEDIA_COLUMNS, sql`from ${signedMedia(viewer)} where m.id = ${mediaId}`);
+  return nested(mediaColumns(viewer), sql`from media m where m.id = ${mediaId}`);
 }
 
 /** Whether the media aliased `m` is visible. Others see a health photo only while a public entry uses it. */
@@ -30,7 +29,7 @@ export function seesMedia(viewer: Viewer): Sql {
 
 export function findMedia(db: Db, viewer: Viewer, mediaId: string): Promise<Media | undefined> {
   return db.first(sql`
-    select ${MEDIA_COLUMNS} from ${signedMedia(viewer)}
+    select ${mediaColumns(viewer)} from media m
     where m.id = ${mediaId} and m.purpose <> 'avatar' and ${seesMedia(viewer)}`);
 }
 
@@ -40,8 +39,8 @@ export async function readMedia(db: Db, viewer: Viewer, mediaId: string): Promis
 
 export function listGallery(db: Db, viewer: Viewer, petId: string, cursor?: string): Promise<Page<Media>> {
   return readPartsPage(db, viewer, petId, cursor, {
-    columns: MEDIA_COLUMNS,
-    from: signedMedia(viewer),
+    columns: mediaColumns(viewer),
+    from: sql`media m`,
     where: sql`m.pet_id = ${petId} and m.purpose = 'gallery'`,
     order: newestFirst('m.created_at', 'm.id'),
   });

@@ -1,5 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { signedPicture } from '../lib/signed-picture';
+import { signedAddress } from '../lib/signed-picture';
 import type { Audience } from '../lib/visibility';
 
 /** An `OwnerSummary`, from the `owners` row with this alias. */
@@ -7,5 +7,5 @@ export function ownerSummaryColumns(viewer: Audience, alias: string): Sql {
   const owner = raw(alias);
   return sql`
     ${owner}.id, ${owner}.handle, ${owner}.display_name as "displayName", ${owner}.badges,
-    ${signedPicture(viewer, sql`${owner}.avatar_media_id`)} ->> 'thumbnailUrl' as "avatarUrl"`;
+    ${signedAddress(viewer, sql`${owner}.avatar_media_id`, 'thumbnail')} as "avatarUrl"`;
 }
