@@ -2,6 +2,7 @@ import { OWNER_LIMITS, ownerSetup } from '@pet-social/domain';
 import { Button, Screen } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { FormSubmit, FormText } from '@/components/common/form-parts';
+import { HomeAreaField } from '@/components/settings/home-area-field';
 import { logOut } from '@/hooks/leaving';
 import { finishSetup } from '@/lib/account';
 import { useCheckedForm } from '@/lib/forms/use-checked-form';
@@ -40,6 +41,7 @@ export default function OwnerSetupScreen(): ReactElement {
         onSubmitEditing={() => form.setFocus('bio')}
       />
       <FormText form={form} name="bio" label="Bio" hint="Optional." multiline max={OWNER_LIMITS.bio} />
+      <HomeAreaField form={form} />
     </Screen>
   );
 }

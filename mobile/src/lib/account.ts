@@ -1,5 +1,6 @@
 import type { OwnerSetup, SignedIn } from '@pet-social/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
 import { ApiError } from './api-error';
 import { callApi } from './client';
 import { deviceFiles } from './device/files';
@@ -13,8 +14,6 @@ const ME = ['getMe', {}, 'record'];
 
 let closeAccount: (() => void) | undefined;
 
-const storageKeys = (authUserId: string) => ({ cache: `${authUserId}/cache`, edits: `${authUserId}/edits` });
-
 /** Swaps what is in memory for this account's cache and queue. Other accounts' copies stay on the device. */
 async function openAccount({ token, authUserId }: SignedIn): Promise<void> {
   closeAccount?.();
@@ -25,9 +24,8 @@ async function openAccount({ token, authUserId }: SignedIn): Promise<void> {
     // A throttled write can come due after log-out, and must not bring the data back.
     setItem: (key: string, value: string) => (open ? AsyncStorage.setItem(key, value) : undefined),
   };
-  const keys = storageKeys(authUserId);
-  const closeCache = await openCache(storage, keys.cache);
-  const closeEdits = await openEdits(storage, keys.edits, token);
+  const closeCache = await openCache(storage, `${authUserId}/cache`);
+  const closeEdits = await openEdits(storage, `${authUserId}/edits`, token);
   closeAccount = () => {
     open = false;
     closeEdits();
@@ -81,5 +79,5 @@ export async function forgetAccount({ authUserId }: SignedIn): Promise<void> {
   useSession.setState({ session: null });
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(`${authUserId}/`)));
-  await deviceFiles.forget(authUserId);
+  await Promise.all([deviceFiles.forget(authUserId), Image.clearDiskCache()]);
 }
