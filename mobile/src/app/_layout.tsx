@@ -9,6 +9,7 @@ import { NearbyWatch } from '@/components/lost/nearby-watch';
 import { PushBanner } from '@/components/notifications/push-banner';
 import { ConnectionBanner } from '@/components/shell/connection-banner';
 import { CrashScreen } from '@/components/shell/crash-screen';
+import { useLiveBadges } from '@/hooks/vouches';
 import { launch } from '@/lib/launch';
 import { queryClient } from '@/lib/queries/cache';
 import { useSession } from '@/lib/session';
@@ -34,6 +35,7 @@ function Gates(): ReactElement {
   const stage = useSession(({ session }) => (!session ? 'visitor' : session.needsSetup ? 'setup' : 'member'));
   const memberRoutes = useMemberRoutes();
   useWantedLink(stage === 'member');
+  useLiveBadges();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen}>

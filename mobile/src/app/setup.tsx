@@ -3,6 +3,7 @@ import { Button, Screen } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { FormSubmit, FormText } from '@/components/common/form-parts';
 import { HomeAreaField } from '@/components/settings/home-area-field';
+import { HandleField } from '@/components/owners/handle-field';
 import { logOut } from '@/hooks/leaving';
 import { finishSetup } from '@/lib/account';
 import { useCheckedForm } from '@/lib/forms/use-checked-form';
@@ -29,17 +30,7 @@ export default function OwnerSetupScreen(): ReactElement {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('handle')}
       />
-      <FormText
-        form={form}
-        name="handle"
-        label="Handle"
-        icon="at"
-        hint="3 to 20 letters, digits or _. Others find you by it."
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('bio')}
-      />
+      <HandleField form={form} onSubmitEditing={() => form.setFocus('bio')} />
       <FormText form={form} name="bio" label="Bio" hint="Optional." multiline max={OWNER_LIMITS.bio} />
       <HomeAreaField form={form} />
     </Screen>

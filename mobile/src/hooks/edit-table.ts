@@ -11,3 +11,4 @@ import './health';
 import './uploads';
 import './family';
 import './lost';
+import './avatar';

@@ -19,5 +19,9 @@ export const updateMe = defineEdit('updateMe', {
       ...body,
       notificationSwitches: { ...me.notificationSwitches, ...body.notificationSwitches },
     })),
+    changeRecord('getOwner', {}, (owner) => {
+      const { handle = owner.handle, displayName = owner.displayName, bio = owner.bio } = body;
+      return owner.isYou ? { ...owner, handle, displayName, bio } : owner;
+    }),
   ],
 });

@@ -1,4 +1,4 @@
-import type { GeoPoint, OwnerPatch, OwnerSetup, PrivateOwner } from '@pet-social/domain';
+import { HANDLE_TAKEN, type GeoPoint, type OwnerPatch, type OwnerSetup, type PrivateOwner } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { violates, type Db } from '../lib/database/db';
 import { againstRule } from '../lib/http/refusal';
@@ -17,8 +17,7 @@ export function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
 }
 
 function explainTakenHandle(error: unknown): never {
-  if (violates(error, 'handle_taken'))
-    throw againstRule('handle_taken', 'That handle is taken. Try another.', 'handle');
+  if (violates(error, 'handle_taken')) throw againstRule('handle_taken', HANDLE_TAKEN, 'handle');
   throw error;
 }
 

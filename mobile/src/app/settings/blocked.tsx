@@ -36,9 +36,9 @@ export default function BlockedMembersScreen(): ReactElement {
         renderItem={(member) => <BlockedRow member={member} />}
         empty={
           <EmptyState
-            icon="hand-left-outline"
+            icon="ban-outline"
             title="You haven’t blocked anyone"
-            message="To block a member, open their profile and tap More."
+            message="To block a member, open their profile and tap Block, at the top."
           />
         }
       />

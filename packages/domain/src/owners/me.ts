@@ -8,6 +8,8 @@ import { ownerSummary } from './owner';
 export const OWNER_LIMITS = { displayName: 50, bio: 500 } as const;
 export const ALERT_RADIUS_KM = { min: 1, max: 50 } as const;
 
+export const HANDLE_TAKEN = 'That handle is taken. Try another.';
+
 export const ownerHandle = z
   .string('A handle is 3 to 20 characters: letters a–z, digits or _.')
   .trim()
@@ -33,13 +35,14 @@ export const privateOwner = ownerSummary.extend({
 });
 export type PrivateOwner = z.infer<typeof privateOwner>;
 
-const setupFields = z.object({
+/** What an owner types into their public profile. */
+export const profileFields = z.object({
   handle: ownerHandle,
   displayName: typedText({ label: 'Display name', max: OWNER_LIMITS.displayName, required: true }),
   bio: typedText({ label: 'Bio', max: OWNER_LIMITS.bio, multiline: true }).optional(),
-  homeLat: latitude.nullish(),
-  homeLng: longitude.nullish(),
 });
+
+const setupFields = profileFields.extend({ homeLat: latitude.nullish(), homeLng: longitude.nullish() });
 
 const wholeHomeArea = z.refine<{ homeLat?: number | null; homeLng?: number | null }>(
   ({ homeLat, homeLng }) => typeof homeLat === typeof homeLng,

@@ -1,0 +1,80 @@
+import { askToConfirm, Button, goBack, ScreenFrame, spacing, Text } from '@pet-social/kit';
+import { useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { FormSubmit } from '@/components/common/form-parts';
+import { ReadState } from '@/components/common/read-state';
+import { PickerSheet } from '@/components/media/picker-sheet';
+import { OwnerAvatar } from '@/components/owners/owner-avatar';
+import { SquareCropper } from '@/components/owners/square-cropper';
+import { draftAvatar, removeAvatar, saveAvatar, type AvatarDraft } from '@/hooks/avatar';
+import { useMe } from '@/hooks/me';
+import { moveWindow, type CropMove } from '@/lib/crop-window';
+import { useAction } from '@/lib/forms/use-action';
+import { useLeaveGuard } from '@/lib/forms/use-leave-guard';
+
+const LARGEST_CROPPER = 400;
+const SHARE_OF_HEIGHT = 0.42;
+
+async function askAndRemove(): Promise<void> {
+  const agreed = await askToConfirm({
+    title: 'Remove your photo?',
+    message: 'Your initial will show in its place.',
+    confirmLabel: 'Remove',
+    destructive: true,
+  });
+  if (agreed) removeAvatar.queue({});
+}
+
+// This screen doesn't scroll, so that a drag always moves the photo.
+export default function ProfilePhotoScreen(): ReactElement {
+  const read = useMe();
+  const me = read.data;
+  const [picking, setPicking] = useState(me?.avatarUrl === null);
+  const [draft, setDraft] = useState<AvatarDraft>();
+  const { width, height } = useWindowDimensions();
+  const size = Math.floor(Math.min(width - 2 * spacing.gutter, height * SHARE_OF_HEIGHT, LARGEST_CROPPER));
+
+  const saved = useRef(false);
+  useLeaveGuard(draft !== undefined, () => saved.current);
+  const save = useAction(async () => {
+    if (draft) await saveAvatar(draft);
+    saved.current = true;
+    goBack();
+  });
+
+  const move = (by: CropMove): void =>
+    setDraft((before) => before && { ...before, window: moveWindow(before.window, before.photo, by) });
+
+  const buttons = draft ? (
+    <>
+      <FormSubmit form={save} label="Save photo" />
+      <Button variant="plain" label="Choose another" disabled={save.busy} onPress={() => setPicking(true)} />
+    </>
+  ) : (
+    <>
+      <Button icon="camera-outline" label="Choose a photo" onPress={() => setPicking(true)} />
+      {me?.avatarUrl && <Button variant="plain" label="Remove photo" onPress={askAndRemove} />}
+    </>
+  );
+
+  return (
+    <ScreenFrame back title="Profile photo" footer={buttons}>
+      <View className="flex-1 items-center justify-center gap-4 px-gutter">
+        {draft && <SquareCropper {...draft} size={size} onMove={move} />}
+        {!draft && (me ? <OwnerAvatar owner={me} size={size / 2} /> : <ReadState read={read} />)}
+        <Text variant="note" className="max-w-sm text-center">
+          {draft
+            ? 'Drag and pinch to fit the circle. Only this square is sent.'
+            : 'Every member can see your photo. Where it was taken is removed from it.'}
+        </Text>
+      </View>
+      {picking && (
+        <PickerSheet
+          title="Choose a photo"
+          onPicked={async ({ uri }) => setDraft(await draftAvatar(uri))}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,61 @@
+import { OWNER_LIMITS, profileFields, type PrivateOwner } from '@pet-social/domain';
+import { goBack, MenuGroup, MenuRow, Screen } from '@pet-social/kit';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { FormSubmit, FormText } from '@/components/common/form-parts';
+import { ReadState } from '@/components/common/read-state';
+import { HandleField } from '@/components/owners/handle-field';
+import { OwnerAvatar } from '@/components/owners/owner-avatar';
+import { updateMe, useMe } from '@/hooks/me';
+import { changedFields } from '@/lib/forms/changed-fields';
+import { useCheckedForm } from '@/lib/forms/use-checked-form';
+
+function ProfileForm({ me }: { me: PrivateOwner }): ReactElement {
+  const [before] = useState({ displayName: me.displayName, handle: me.handle, bio: me.bio });
+  const form = useCheckedForm({
+    schema: profileFields,
+    defaultValues: before,
+    async save(values) {
+      const body = changedFields(before, values);
+      if (Object.keys(body).length > 0) await updateMe.submit({ body }, 'Edit your profile');
+      goBack();
+    },
+  });
+  return (
+    <Screen
+      back
+      title="Edit profile"
+      caption="Every member can see this."
+      footer={<FormSubmit form={form} label="Save" />}
+    >
+      <MenuGroup>
+        <MenuRow
+          leading={<OwnerAvatar owner={me} size={56} />}
+          label={me.avatarUrl ? 'Change photo' : 'Add a photo'}
+          caption="It helps neighbours to know you"
+          onPress={() => router.push('/settings/photo')}
+        />
+      </MenuGroup>
+      <FormText
+        form={form}
+        name="displayName"
+        label="Display name"
+        autoComplete="name"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('handle')}
+      />
+      <HandleField form={form} current={before.handle} onSubmitEditing={() => form.setFocus('bio')} />
+      <FormText form={form} name="bio" label="Bio" hint="Leave out your address." multiline max={OWNER_LIMITS.bio} />
+    </Screen>
+  );
+}
+
+export default function EditProfileScreen(): ReactElement {
+  const read = useMe();
+  if (read.data) return <ProfileForm me={read.data} />;
+  return (
+    <Screen back title="Edit profile">
+      <ReadState read={read} />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { HANDLE_TAKEN, ownerHandle } from '@pet-social/domain';
+import { Icon, TextField, type TextFieldProps } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
+import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import type { CheckedForm } from '@/lib/forms/use-checked-form';
+import { useRecord } from '@/lib/queries/reads';
+
+const TYPING_PAUSE_MS = 300;
+
+interface HandleFieldProps<Typed extends FieldValues, Checked extends FieldValues> extends Pick<
+  TextFieldProps,
+  'onSubmitEditing'
+> {
+  form: CheckedForm<Typed, Checked>;
+  /** The handle that the member has now, if any. */
+  current?: string;
+}
+
+/** Says whether a handle is free as it is typed. Saving still decides, so a failed check shows nothing. */
+export function HandleField<Typed extends FieldValues & { handle: string }, Checked extends FieldValues>(
+  props: HandleFieldProps<Typed, Checked>,
+): ReactElement {
+  const { form, current, onSubmitEditing } = props;
+  const { field, fieldState } = useController({ control: form.control, name: 'handle' as Path<Typed> });
+  const { ref, value, onChange, onBlur } = field;
+  const [settled] = useDebounce<string>(value, TYPING_PAUSE_MS);
+
+  const handle = ownerHandle.safeParse(settled).data;
+  const enabled = handle !== undefined && handle !== current;
+  const check = useRecord('checkHandle', { params: { handle: handle ?? '' } }, { enabled });
+  const available = enabled && settled === value ? check.data?.available : undefined;
+  const oldLinks = current ? ` Links to @${current} will stop working.` : '';
+
+  return (
+    <TextField
+      ref={ref}
+      label="Handle"
+      icon="at"
+      value={value}
+      hint={available ? `@${handle} is available.${oldLinks}` : '3 to 20 letters, digits or _. Others find you by it.'}
+      error={fieldState.error?.message ?? (available === false ? HANDLE_TAKEN : undefined)}
+      trailing={<View className="w-8">{available && <Icon name="checkmark-circle" tone="good" />}</View>}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="next"
+      onChangeText={onChange}
+      onBlur={onBlur}
+      onSubmitEditing={onSubmitEditing}
+    />
+  );
+}
