@@ -59,7 +59,13 @@ export default function AlertsScreen(): ReactElement {
                 Notifications
               </Text>
               {data && data.unreadCount > 0 && (
-                <Button variant="plain" compact label="Mark all read" onPress={() => markAllRead(data)} />
+                <Button
+                  variant="plain"
+                  compact
+                  className="-mr-3"
+                  label="Mark all read"
+                  onPress={() => markAllRead(data)}
+                />
               )}
             </View>
           </>

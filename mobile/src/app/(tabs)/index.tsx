@@ -1,10 +1,10 @@
 import type { FeedCard } from '@pet-social/domain';
-import { Button, EmptyState, IconButton, ScreenFrame, Skeleton, spacing } from '@pet-social/kit';
+import { EmptyState, IconButton, ScreenFrame, Skeleton, spacing } from '@pet-social/kit';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
+import { NewUpdates } from '@/components/feed/new-updates';
 import { UpdateCard } from '@/components/feed/update-card';
 import { useFeed } from '@/hooks/feed';
 import { useNow } from '@/hooks/now';
@@ -26,9 +26,7 @@ export default function HomeScreen(): ReactElement {
       caption="News of the pets you follow"
       actions={<IconButton icon="heart-outline" label="Pets you follow" onPress={() => router.push('/following')} />}
     >
-      <View role="status" pointerEvents="box-none" className="absolute inset-x-0 top-2 z-10 items-center">
-        {feed.hasNews && <Button compact icon="arrow-up" label="New updates" onPress={showNews} />}
-      </View>
+      <NewUpdates offered={feed.hasNews} onPress={showNews} />
       <PagedList
         ref={listRef}
         list={feed.list}

@@ -33,6 +33,7 @@ export default function NotificationSettingsScreen(): ReactElement {
   const switches = read.data?.notificationSwitches;
   return (
     <Screen back title="Notifications">
+      <SystemPermission />
       <Text tone="soft">What you switch off is still listed in Alerts, with no banner and no unread dot.</Text>
       {switches ? (
         Object.entries(GROUPS).map(([name, group]) => (
@@ -62,7 +63,6 @@ export default function NotificationSettingsScreen(): ReactElement {
           onPress={() => router.push('/following')}
         />
       </MenuGroup>
-      <SystemPermission />
     </Screen>
   );
 }

@@ -14,6 +14,8 @@ interface CardContents {
   lead: ChangeKind | undefined;
   pictures: SignedPicture[];
   pictureCount: number;
+  /** The newest caption among the new photos. */
+  caption: string | undefined;
   details: CardDetail[];
 }
 
@@ -21,14 +23,13 @@ const MOST_DETAILS = 3;
 const SHOWN_WITH_COVER: ChangeKind[] = ['joined', 'lost', 'found'];
 
 const DETAILS: Partial<Record<ChangeKind, [icon: IconName, one: string, many: string]>> = {
-  photo: ['image-outline', 'Caption', 'Captions'],
   video: ['videocam-outline', 'Video', 'Videos'],
   caption: ['image-outline', 'Caption', 'Captions'],
   achievement: ['trophy-outline', 'Milestone', 'Milestones'],
   achievementEdit: ['trophy-outline', 'Milestone', 'Milestones'],
   health: ['medkit-outline', 'Health', 'Health'],
   healthEdit: ['medkit-outline', 'Health', 'Health'],
-  trick: ['sparkles-outline', 'Trick', 'Tricks'],
+  trick: ['star-outline', 'Trick', 'Tricks'],
   habit: ['repeat-outline', 'Habit', 'Habits'],
   trait: ['happy-outline', 'Trait', 'Traits'],
   bio: ['reader-outline', 'Bio', 'Bio'],
@@ -52,11 +53,12 @@ export function cardContents({ pet, changes, text: sentence }: FeedCard): CardCo
   const byId = new Map(changes.flatMap(({ pictures }) => pictures).map((picture) => [picture.id, picture]));
   const cover = pet.cover && lead && SHOWN_WITH_COVER.includes(lead) ? [pet.cover] : [];
   const pictures = byId.size > 0 ? [...byId.values()] : cover;
-  const photoCount = changes.find(({ kind }) => kind === 'photo')?.count ?? 0;
+  const photos = changes.find(({ kind }) => kind === 'photo');
   return {
     lead,
     pictures,
-    pictureCount: Math.max(photoCount, pictures.length),
+    pictureCount: Math.max(photos?.count ?? 0, pictures.length),
+    caption: photos?.labels[0],
     details: details.slice(0, MOST_DETAILS),
   };
 }

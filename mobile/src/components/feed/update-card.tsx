@@ -40,7 +40,7 @@ interface UpdateCardProps {
 
 export function UpdateCard({ card, updatedSinceSeen, now }: UpdateCardProps): ReactElement {
   const { pet, text, updatedAt } = card;
-  const { lead, pictures, pictureCount, details } = cardContents(card);
+  const { lead, pictures, pictureCount, caption, details } = cardContents(card);
   const open = (kind: ChangeKind | undefined): void => router.push(changeDestination(pet.id, kind));
 
   const inFront = useIsFocused();
@@ -65,7 +65,14 @@ export function UpdateCard({ card, updatedSinceSeen, now }: UpdateCardProps): Re
       <PetByline pet={pet} note={timeAgo(updatedAt, now)} />
       <Pressable role="link" onPress={() => open(lead)} className="active:bg-pressed">
         <Mosaic pictures={pictures} total={pictureCount} />
-        <Text className={clsx('px-4 pb-3.5', pictures.length > 0 ? 'pt-3.5' : 'pt-2')}>{text}</Text>
+        <View className={clsx('gap-1 px-4 pb-3.5', pictures.length > 0 ? 'pt-3.5' : 'pt-2')}>
+          <Text>{text}</Text>
+          {caption !== undefined && (
+            <Text tone="soft" numberOfLines={3} className="italic">
+              “{caption}”
+            </Text>
+          )}
+        </View>
       </Pressable>
       {details.length > 0 && (
         <View className="gap-2 px-4 pb-4">

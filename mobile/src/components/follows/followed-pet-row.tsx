@@ -1,5 +1,5 @@
 import type { FollowedPet } from '@pet-social/domain';
-import { IconButton } from '@pet-social/kit';
+import { Button } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { unfollow } from '@/hooks/follows';
@@ -8,15 +8,16 @@ import { PetByline } from './pet-byline';
 
 export function FollowedPetRow({ pet }: { pet: FollowedPet }): ReactElement {
   return (
-    <View className="flex-row items-center overflow-hidden rounded-card border border-hairline bg-card pr-2">
+    <View className="flex-row items-center overflow-hidden rounded-card border border-hairline bg-card pr-1">
       <View className="flex-1">
         <PetByline pet={pet} note={pet.muted ? 'Muted' : undefined} />
       </View>
       <MuteButton pet={pet} />
-      <IconButton
-        icon="heart-dislike-outline"
-        tone="soft"
-        label={`Unfollow ${pet.name}`}
+      <Button
+        variant="plain"
+        compact
+        label="Unfollow"
+        aria-label={`Unfollow ${pet.name}`}
         onPress={() => unfollow(pet)}
       />
     </View>

@@ -18,8 +18,9 @@ const KIND_LOOKS: Record<NotificationKind, KindLook> = {
   badge_earned: { icon: 'ribbon', tone: 'leaf', title: 'New badge' },
 };
 
-/** An alert stops being red once its report has closed. */
-export function lookOf({ kind, report }: OwnerNotification): KindLook {
+/** Red is for a pet that is still lost, whichever kind of notification tells of it. */
+export function lookOf({ kind, report, pet, changes }: OwnerNotification): KindLook {
+  if (changes[0]?.kind === 'lost' && pet?.status === 'lost') return KIND_LOOKS.lost_nearby;
   if (kind !== 'lost_nearby' || report?.state === 'active') return KIND_LOOKS[kind];
   return report?.state === 'found' ? KIND_LOOKS.pet_found : { ...KIND_LOOKS.lost_nearby, tone: 'soft' };
 }
