@@ -1,39 +1,21 @@
-import {
-  afterRemoval,
-  completenessFacts,
-  dropWarning,
-  type OwnerSummary,
-  type PetProfile,
-  type Removal,
-} from '@pet-social/domain';
-import { defineEdit, useEdits } from '@/lib/edits/define-edit';
+import type { OwnerSummary, PetProfile } from '@pet-social/domain';
+import { defineEdit } from '@/lib/edits/define-edit';
 import { addRecord, changeItems } from '@/lib/edits/patches';
 import { changePet, removePet, withPercent } from '@/lib/pet-patches';
+import { isGone } from '@/lib/queries/cache';
 import { usePaged, useRecord, type PagedRead, type Read } from '@/lib/queries/reads';
 
+/** The member's own list holds whole profiles, so one of their pets opens at once, and offline, before it is fetched. */
 export function usePet(id: string): Read<PetProfile> {
-  return useRecord('getPet', { params: { id } });
+  const read = useRecord('getPet', { params: { id } });
+  const listed = usePaged('listMyPets', {}, { enabled: false }).items.find((pet) => pet.id === id);
+  return read.data || !listed || isGone(read.error ?? null) ? read : { ...read, data: listed, error: undefined };
 }
 
 /** Least complete first. Waiting edits move the percents, so the server's order is not enough. */
 export function useMyPets(): PagedRead<PetProfile> {
   const list = usePaged('listMyPets', {});
   return { ...list, items: [...list.items].sort((one, other) => one.completeness - other.completeness) };
-}
-
-/** Whether what is shown of this pet includes edits that the server does not have yet. */
-export function usePetIsWaiting(id: string): boolean {
-  return useEdits(
-    ({ edits, patches }) =>
-      edits.some(({ name, refusal }) => !refusal && name !== 'celebratePet') &&
-      patches.some(({ name, where }) => name === 'getPet' && where.params?.id === id),
-  );
-}
-
-/** A sentence for a delete confirmation, or null if the percent stays as it is. */
-export function removalWarning(pet: PetProfile, item: Removal): string | null {
-  const facts = completenessFacts(pet);
-  return facts && dropWarning(facts, afterRemoval(facts, item));
 }
 
 /** A pet before anything is entered, which stands for it until the server has it. */

@@ -12,9 +12,15 @@ interface ScrollMemory {
   remember: (place: ScrollPlace) => void;
 }
 
-export function createScrollMemory(first?: ScrollPlace): ScrollMemory {
+export function createScrollMemory(onMove: (offset: number) => void, first?: ScrollPlace): ScrollMemory {
   let last = first;
-  return { recall: () => last, remember: (place) => (last = place) };
+  return {
+    recall: () => last,
+    remember(place) {
+      last = place;
+      onMove(place.offset);
+    },
+  };
 }
 
 /** Provided where one list takes another's place under the same header, so that the header stays where it was. */

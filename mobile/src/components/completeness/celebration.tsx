@@ -1,8 +1,9 @@
 import type { PetProfile } from '@pet-social/domain';
-import { Avatar, Button, Sheet, Text, useReducedMotion } from '@pet-social/kit';
+import { Button, Sheet, Text, useReducedMotion } from '@pet-social/kit';
 import { useIsFocused } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { PetAvatar } from '@/components/pets/pet-avatar';
 import { celebratePet } from '@/hooks/pets';
 import { Confetti } from './confetti';
 
@@ -26,7 +27,7 @@ export function Celebration({ pets }: { pets: PetProfile[] }): ReactElement | nu
       <View className="items-center overflow-hidden py-8">
         {!quiet && <Confetti key={pet.id} />}
         <View className="rounded-full border-4 border-good bg-card p-1">
-          <Avatar name={pet.name} size={132} />
+          <PetAvatar pet={pet} size={132} />
         </View>
       </View>
       <View className="gap-1">

@@ -1,11 +1,18 @@
-import { checklistOf, type ChecklistRow, type CompletenessFacts } from '@pet-social/domain';
+import type { ChecklistRow, CompletenessPart } from '@pet-social/domain';
 import { Icon, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { create } from 'zustand';
 import { openStep } from './steps';
 
-function Row({ petId, row, note }: { petId: string; row: ChecklistRow; note?: string }): ReactElement {
+/** By pet. The list is mounted anew with each section of the profile, so it cannot hold this itself. */
+const useFolded = create<Record<string, boolean>>(() => ({}));
+
+const NOTES: Partial<Record<CompletenessPart, string>> = { health: 'A private entry counts, and stays private.' };
+
+function Row({ petId, row }: { petId: string; row: ChecklistRow }): ReactElement {
   const { part, title, points, earned, shortfall } = row;
+  const note = NOTES[part];
   const status = earned ? `${points}% earned` : `${shortfall}, ${points}% to earn`;
   return (
     <Pressable
@@ -29,17 +36,23 @@ function Row({ petId, row, note }: { petId: string; row: ChecklistRow; note?: st
   );
 }
 
-export function Checklist({ petId, facts }: { petId: string; facts: CompletenessFacts }): ReactElement {
+export function Checklist({ petId, rows }: { petId: string; rows: ChecklistRow[] }): ReactElement {
+  const folded = useFolded((pets) => pets[petId] ?? false);
   return (
-    <View role="group" aria-label="Checklist">
-      {checklistOf(facts).map((row) => (
-        <Row
-          key={row.part}
-          petId={petId}
-          row={row}
-          note={row.part === 'health' ? 'A private entry counts, and stays private.' : undefined}
-        />
-      ))}
+    <View role="group" aria-label="Checklist" className="rounded-b-card border border-t-0 border-hairline">
+      <Pressable
+        role="button"
+        aria-expanded={!folded}
+        onPress={() => useFolded.setState({ [petId]: !folded })}
+        className="min-h-11 flex-row items-center gap-2 px-4 py-2 active:bg-pressed"
+      >
+        <Text variant="label">Checklist</Text>
+        <Text variant="note" tone="quiet" className="flex-1 text-right">
+          Only you see this
+        </Text>
+        <Icon name={folded ? 'chevron-down' : 'chevron-up'} size={18} tone="quiet" />
+      </Pressable>
+      {!folded && rows.map((row) => <Row key={row.part} petId={petId} row={row} />)}
     </View>
   );
 }

@@ -1,18 +1,19 @@
-import { completenessFacts, nextStepOf, type PetProfile } from '@pet-social/domain';
-import { Avatar, Button, EmptyState, Icon, Tag, Text } from '@pet-social/kit';
+import type { PetProfile } from '@pet-social/domain';
+import { Button, EmptyState, Icon, Tag, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
-import { useMyPets, usePetIsWaiting } from '@/hooks/pets';
+import { PetAvatar } from '@/components/pets/pet-avatar';
+import { useGuide } from '@/hooks/completeness';
+import { useMyPets } from '@/hooks/pets';
 import { Celebration } from './celebration';
+import { CoverUploadNotice } from './cover-upload-notice';
 import { SmallBar } from './small-bar';
 import { openStep, stepIcon, stepLabel } from './steps';
 
 function MyPet({ pet }: { pet: PetProfile }): ReactElement {
-  const waiting = usePetIsWaiting(pet.id);
-  const facts = completenessFacts(pet);
-  const next = facts && nextStepOf(facts);
+  const { next, waiting, coverUpload } = useGuide(pet);
   return (
     <View role="group" aria-label={pet.name} className="overflow-hidden rounded-card border border-hairline bg-card">
       <Pressable
@@ -20,7 +21,7 @@ function MyPet({ pet }: { pet: PetProfile }): ReactElement {
         onPress={() => router.push(`/pet/${pet.id}`)}
         className="flex-row items-center gap-3 px-4 py-3 active:bg-pressed"
       >
-        <Avatar name={pet.name} size={48} />
+        <PetAvatar pet={pet} size={48} />
         <View className="flex-1 gap-1">
           <View className="flex-row items-center gap-2">
             <Text variant="strong" numberOfLines={1} className="shrink">
@@ -35,6 +36,7 @@ function MyPet({ pet }: { pet: PetProfile }): ReactElement {
           <SmallBar pet={pet} />
         </View>
       </Pressable>
+      {coverUpload && <CoverUploadNotice upload={coverUpload} className="mx-4 mb-3" />}
       {next && (
         <Pressable
           role="button"

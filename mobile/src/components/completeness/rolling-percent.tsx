@@ -1,8 +1,14 @@
 import { Text, useGlide, type Accent } from '@pet-social/kit';
 import { useEffect, useState, type ReactElement } from 'react';
 
+interface RollingPercentProps {
+  percent: number;
+  tone: Accent;
+  variant: 'hero' | 'heading';
+}
+
 /** The big number, which counts along with the bar. A screen reader gets the value from the bar instead. */
-export function RollingPercent({ percent, tone }: { percent: number; tone: Accent }): ReactElement {
+export function RollingPercent({ percent, ...look }: RollingPercentProps): ReactElement {
   const glide = useGlide(percent);
   const [shown, setShown] = useState(percent);
   useEffect(() => {
@@ -10,7 +16,7 @@ export function RollingPercent({ percent, tone }: { percent: number; tone: Accen
     return () => glide.removeListener(listener);
   }, [glide]);
   return (
-    <Text aria-hidden variant="hero" tone={tone} className="tabular-nums">
+    <Text aria-hidden className="tabular-nums" {...look}>
       {shown}%
     </Text>
   );

@@ -17,7 +17,8 @@ export function CoverChooser({ pet }: { pet: PetProfile }): ReactElement {
   const uploads = useGalleryUploads(pet.id);
   const photos: (Upload | Media)[] = [...uploads, ...gallery.items].filter(({ kind }) => kind === 'photo');
   useLoadWhile(gallery, photos.length < PAGE_SIZE);
-  const [picking, setPicking] = useState(false);
+  // With nothing to choose from, the only way on is a new photo.
+  const [picking, setPicking] = useState(!pet.coverMediaId && uploads.length === 0);
 
   function choose(photo: Media): void {
     chooseCover(pet, photo);

@@ -2,17 +2,25 @@ import type { PetProfile } from '@pet-social/domain';
 import { Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { FollowButton } from '@/components/follows/follow-button';
 import { ageInWords, speciesAndBreed } from './pet-words';
 
 const SEXES = { male: 'Male', female: 'Female', unknown: null };
 
 export function PetHeading({ pet }: { pet: PetProfile }): ReactElement {
   const details = [SEXES[pet.sex], pet.birthDate && ageInWords(pet.birthDate, new Date())].filter(Boolean).join(' · ');
+  // An owner gets only the follower count, which fits beside the name.
+  const layout = pet.ownerOnly ? 'flex-row flex-wrap items-baseline justify-between gap-x-3' : 'gap-4';
   return (
-    <View className="gap-0.5">
-      <Text variant="heading">{pet.name}</Text>
-      <Text tone="soft">{speciesAndBreed(pet)}</Text>
-      {details !== '' && <Text variant="note">{details}</Text>}
+    <View className={layout}>
+      <View className="max-w-full gap-0.5">
+        <Text variant="heading" role="heading" aria-level={1}>
+          {pet.name}
+        </Text>
+        <Text tone="soft">{speciesAndBreed(pet)}</Text>
+        {details !== '' && <Text variant="note">{details}</Text>}
+      </View>
+      <FollowButton pet={pet} />
     </View>
   );
 }

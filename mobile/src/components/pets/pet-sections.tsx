@@ -2,21 +2,13 @@ import type { PetProfile } from '@pet-social/domain';
 import { Segments } from '@pet-social/kit';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { createScrollMemory, KeptScroll } from '@/components/common/kept-scroll';
 import { FamilySection } from '@/components/family/family-section';
 import { GallerySection } from '@/components/gallery/gallery-section';
 import { HealthSection } from '@/components/health/health-section';
 import { MilestonesSection } from '@/components/milestones/milestones-section';
 import { refetchReads } from '@/lib/queries/cache';
-
-function HeaderOnly({ header }: { pet: PetProfile; header: ReactNode }): ReactElement {
-  return (
-    <ScrollView tabIndex={0}>
-      <View className="gap-4 px-gutter pb-8">{header}</View>
-    </ScrollView>
-  );
-}
 
 const SECTIONS = [
   { value: 'gallery', label: 'Gallery', List: GallerySection },
@@ -29,13 +21,14 @@ interface PetSectionsProps {
   pet: PetProfile;
   /** From the address, so it can be anything. */
   section: string | undefined;
+  onScroll: (offset: number) => void;
   /** The profile above the segments. */
   children: ReactNode;
 }
 
 /** The screen is one virtualised list: the chosen section's, with the profile as its header. */
-export function PetSections({ pet, section, children }: PetSectionsProps): ReactElement {
-  const [scrollMemory, setScrollMemory] = useState(createScrollMemory);
+export function PetSections({ pet, section, onScroll, children }: PetSectionsProps): ReactElement {
+  const [scrollMemory, setScrollMemory] = useState(() => createScrollMemory(onScroll));
   const [arriving, setArriving] = useState(section !== undefined);
   const { height } = useWindowDimensions();
 
@@ -43,7 +36,7 @@ export function PetSections({ pet, section, children }: PetSectionsProps): React
   function arriveAt({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (!arriving) return;
     setArriving(false);
-    setScrollMemory(createScrollMemory({ offset: layout.y, bottom: layout.y + height }));
+    setScrollMemory(createScrollMemory(onScroll, { offset: layout.y, bottom: layout.y + height }));
   }
 
   const { value, List } = SECTIONS.find((each) => each.value === section) ?? SECTIONS[0];

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { SmallBar } from '@/components/completeness/small-bar';
+import { Picture } from '@/components/media/picture';
 import { speciesAndBreed } from './pet-words';
 
 export function PetTile({ pet }: { pet: PetSummary }): ReactElement {
@@ -16,7 +17,7 @@ export function PetTile({ pet }: { pet: PetSummary }): ReactElement {
       onPress={() => router.push(`/pet/${pet.id}`)}
       className="overflow-hidden rounded-card border border-hairline bg-card active:opacity-80"
     >
-      <View className="aspect-square bg-raised" />
+      <Picture picture={pet.cover} className="aspect-square" />
       {lost && (
         <View className="absolute left-2 top-2 rounded-full bg-page">
           <Tag label="Lost" tone="alarm" icon="alert-circle" />

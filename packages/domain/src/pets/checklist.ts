@@ -56,9 +56,9 @@ export function checklistOf(pet: CompletenessFacts): ChecklistRow[] {
   return (Object.keys(WORDING) as CompletenessPart[]).map((part) => checklistRow(pet, part));
 }
 
-/** The missing part with the most points for the least effort. A complete profile has none. */
-export function nextStepOf(pet: CompletenessFacts): ChecklistRow | undefined {
-  const missing = checklistOf(pet).filter(({ earned }) => !earned);
+/** The missing part with the most points for the least effort, other than one already under way. */
+export function nextStepOf(pet: CompletenessFacts, underWay?: CompletenessPart): ChecklistRow | undefined {
+  const missing = checklistOf(pet).filter(({ earned, part }) => !earned && part !== underWay);
   return missing.sort((one, other) => other.points - one.points)[0];
 }
 
@@ -75,5 +75,5 @@ export type Removal = 'photo' | 'achievement' | 'healthEntry';
 export function afterRemoval<Pet extends CompletenessFacts & { photoCount: number }>(pet: Pet, removal: Removal): Pet {
   const count = `${removal}Count` as const;
   const after = { ...pet, [count]: Math.max(0, pet[count] - 1) };
-  return after.photoCount === 0 ? { ...after, coverMediaId: null } : after;
+  return removal === 'photo' && after.photoCount === 0 ? { ...after, coverMediaId: null } : after;
 }

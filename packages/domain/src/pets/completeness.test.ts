@@ -73,6 +73,10 @@ describe('the next step', () => {
     }
   });
 
+  test('passes over a part that is under way', () => {
+    expect(nextStepOf(petWith(['basics']), 'cover').part).toBe('traits');
+  });
+
   test('leads from a name and species to 100%, least effort first', () => {
     const parts = ['basics'];
     for (let next; (next = nextStepOf(petWith(parts)));) parts.push(next.part);

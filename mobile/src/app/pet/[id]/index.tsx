@@ -1,18 +1,21 @@
 import { Screen, ScreenFrame, Skeleton } from '@pet-social/kit';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ReadState } from '@/components/common/read-state';
 import { Celebration } from '@/components/completeness/celebration';
 import { CompletenessCard } from '@/components/completeness/completeness-card';
-import { FollowButton } from '@/components/follows/follow-button';
 import { LostBanner } from '@/components/lost/lost-banner';
 import { LostToggle } from '@/components/lost/lost-toggle';
 import { OwnerChip } from '@/components/owners/owner-chip';
 import { PetAbout } from '@/components/pets/pet-about';
 import { PetActions } from '@/components/pets/pet-actions';
+import { PetCover } from '@/components/pets/pet-cover';
 import { PetHeading } from '@/components/pets/pet-heading';
 import { PetSections } from '@/components/pets/pet-sections';
 import { usePet } from '@/hooks/pets';
+
+/** By about here the name has left the screen, and the title bar takes it over. */
+const NAME_OFFSET = 280;
 
 const SKELETON = (
   <>
@@ -24,6 +27,7 @@ const SKELETON = (
 export default function PetProfileScreen(): ReactElement {
   const { id, section } = useLocalSearchParams<{ id: string; section?: string }>();
   const read = usePet(id);
+  const [scrolled, setScrolled] = useState(false);
   const pet = read.data;
   if (!pet) {
     return (
@@ -33,15 +37,14 @@ export default function PetProfileScreen(): ReactElement {
     );
   }
   return (
-    <ScreenFrame back title={pet.name} actions={<PetActions pet={pet} />}>
-      <PetSections pet={pet} section={section}>
+    <ScreenFrame back title={scrolled ? pet.name : undefined} actions={<PetActions pet={pet} />}>
+      <PetSections pet={pet} section={section} onScroll={(offset) => setScrolled(offset > NAME_OFFSET)}>
         <LostBanner pet={pet} />
+        <PetCover pet={pet} />
         <PetHeading pet={pet} />
-        <FollowButton pet={pet} />
-        <LostToggle pet={pet} />
         <CompletenessCard pet={pet} />
         <PetAbout pet={pet} />
-        <OwnerChip owner={pet.owner} framed />
+        {pet.ownerOnly ? <LostToggle pet={pet} /> : <OwnerChip owner={pet.owner} framed />}
       </PetSections>
       <Celebration pets={[pet]} />
     </ScreenFrame>
