@@ -15,7 +15,7 @@ export function inMegabytes(bytes: number): string {
 }
 
 /** Why a file of this size is refused, or nothing if it fits. */
-export function sizeComplaint(bytes: number): string | undefined {
-  if (bytes <= MEDIA_LIMITS.bytes) return undefined;
-  return `This file is ${inMegabytes(bytes)}. It can be at most ${inMegabytes(MEDIA_LIMITS.bytes)}.`;
+export function sizeComplaint(bytes: number, limit: number = MEDIA_LIMITS.bytes): string | undefined {
+  if (bytes <= limit) return undefined;
+  return `This file is ${inMegabytes(bytes)}. It can be at most ${inMegabytes(limit)}.`;
 }
