@@ -1,6 +1,6 @@
 import { api, problemDetails, type Endpoint } from '@pet-social/domain';
 import * as z from 'zod';
-import { description, version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import type { Area } from './lib/http/serve';
 
 type JsonSchema = z.core.JSONSchema.JSONSchema;
@@ -57,7 +57,7 @@ function describeApi(serverUrl: string): object {
   const problem = { 'application/problem+json': { schema: jsonSchema(problemDetails, 'output') } };
   return {
     openapi: '3.1.0',
-    info: { title: 'Pet Social Profile', description, version },
+    info: { title: 'Pet Social Profile', description: manifest.description, version: manifest.version },
     servers: [{ url: serverUrl }],
     paths,
     components: {
