@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import sql from 'sql-template-tag';
 import type { Db } from './database/db';
 import { openDatabase } from './database/open';
 import { inProcessEventBus, postgresEventBus, type EventBus } from './events';
@@ -30,6 +31,14 @@ export interface OpenServices extends Services {
   close(): Promise<void>;
 }
 
+/** Servers that start together would deadlock while creating the job queues. */
+function oneServerAtATime<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
+  return db.transaction(async (lockHolder) => {
+    await lockHolder.run(sql`select pg_advisory_xact_lock(hashtext('starting'))`);
+    return work();
+  });
+}
+
 export async function openServices(
   settings: Settings,
   log: Logger,
@@ -38,7 +47,8 @@ export async function openServices(
 ): Promise<OpenServices> {
   const database = await openDatabase(settings, log);
   const { db } = database;
-  const jobs = await openJobQueue(db, jobList, log);
+  const openJobs = (): Promise<JobQueue> => openJobQueue(db, jobList, log);
+  const jobs = await (settings.DATABASE_URL ? oneServerAtATime(db, openJobs) : openJobs());
   const events = settings.DATABASE_URL ? await postgresEventBus(settings.DATABASE_URL, log) : inProcessEventBus();
   return {
     settings,

@@ -1,9 +1,9 @@
-import ipaddr from 'ipaddr.js';
 import { resolve } from 'node:path';
 import * as z from 'zod';
 import { StartupError } from './startup-error';
 
-const isAddressOrRange = (text: string): boolean => ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const isAddressOrRange = (text: string): boolean => addressOrRange.safeParse(text).success && !text.endsWith('/0');
 
 const environment = z.object({
   PORT: z.coerce.number('must be a port number, from 0 to 65535').int().min(0).max(65_535).default(4000),
