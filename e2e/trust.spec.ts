@@ -57,13 +57,13 @@ test('a badge shows what stands behind it', async ({ server, openAs }) => {
   const sheet = page.getByRole('dialog');
   await expect(shown(page, '2 people you vouched for vouch for them')).toBeVisible();
   await badge(page, 'Helper').click();
-  await expect(sheet).toContainText('2 lost pets of 1 owner came home');
+  await expect(sheet).toContainText('Helped 2 lost pets of 1 owner come home');
   await expect(sheet).toContainText(/Earned on \d+ \w+ \d{4}/);
   await button(page, 'Close').click();
 
   await badge(page, 'Vouched').click();
   await expect(sheet).toContainText('not an identity check');
-  await expect(sheet).toContainText('All 5 vouches came from accounts under 7 days old');
+  await expect(sheet).toContainText('All 5 vouches came from new accounts');
   await expectAccessible(page);
   await button(page, 'See who vouched').click();
 

@@ -7,6 +7,7 @@ import { OwnerAvatar } from './owner-avatar';
 
 /** A longer bio is folded, so that the badges stay on the first screen. */
 const FOLDED = { lines: 4, characters: 200 };
+const LONG_NAME = 24;
 
 function Bio({ text }: { text: string }): ReactElement {
   const [unfolded, setUnfolded] = useState(false);
@@ -40,7 +41,12 @@ export function OwnerIdentity({ owner }: { owner: OwnerProfile }): ReactElement 
       <View className="flex-row items-center gap-4">
         <OwnerAvatar owner={owner} size={72} />
         <View className="flex-1">
-          <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
+          <Text
+            variant={displayName.length > LONG_NAME ? 'subhead' : 'heading'}
+            role="heading"
+            aria-level={2}
+            numberOfLines={4}
+          >
             {displayName}
           </Text>
           <Text tone="soft">@{handle}</Text>

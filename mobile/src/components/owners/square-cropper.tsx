@@ -68,10 +68,9 @@ export function SquareCropper({ photo, window, size, onMove }: SquareCropperProp
         onResponderEnd={() => (lastGrip.current = null)}
         onResponderMove={follow}
       >
-        <View pointerEvents="none" className="absolute inset-0">
+        <View aria-hidden pointerEvents="none" className="absolute inset-0">
           <Image
             source={{ uri: photo.uri }}
-            alt=""
             autoplay={false}
             allowDownscaling={false}
             style={{

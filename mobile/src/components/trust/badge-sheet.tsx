@@ -1,11 +1,11 @@
-import { BADGE_TITLES, badgeName, type BadgeName, type OwnerProfile } from '@pet-social/domain';
+import { BADGE_TITLES, badgeName, counted, type BadgeName, type OwnerProfile } from '@pet-social/domain';
 import { Button, Notice, Sheet, Text } from '@pet-social/kit';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BADGE_LOOKS, TrustBadge } from './trust-badge';
 import { Fact, VouchFacts } from './trust-facts';
-import { counted, homecomingsSentence, HOW_EARNED } from './trust-wording';
+import { homecomingsSentence, HOW_EARNED } from './trust-wording';
 
 export type BadgeTopic = BadgeName | 'all';
 

@@ -22,16 +22,10 @@ export function BlockedNotice({ member: { id, handle }, onUnblocked }: BlockedNo
         tone="soft"
         title={`You blocked @${handle}`}
         message="You can change this later in Settings, under Blocked members."
-        action={{ label: 'Done', onPress: goBack }}
       />
 
-      <Button
-        variant="plain"
-        label="Unblock"
-        className="-mt-10 self-center"
-        busy={unblock.busy}
-        onPress={unblock.submit}
-      />
+      <Button label="Done" onPress={goBack} />
+      <Button variant="outlined" label="Unblock" busy={unblock.busy} onPress={unblock.submit} />
       {unblock.refusal && <Notice tone="alarm" message={unblock.refusal} />}
     </>
   );

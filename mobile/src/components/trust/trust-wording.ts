@@ -1,4 +1,4 @@
-import { NEW_ACCOUNT_DAYS, VOUCHES_NEEDED, type BadgeName, type HowKnown, type OwnerProfile } from '@pet-social/domain';
+import { counted, VOUCHES_NEEDED, type BadgeName, type HowKnown, type OwnerProfile } from '@pet-social/domain';
 
 export const HOW_KNOWN_TITLES: Record<HowKnown, string> = {
   met: 'Met in person',
@@ -7,7 +7,7 @@ export const HOW_KNOWN_TITLES: Record<HowKnown, string> = {
   online: 'Online',
 };
 
-const byVouches = (needed: number): string => `Held while ${needed} or more members vouch for an owner.`;
+const byVouches = (needed: number): string => `Held while ${needed} or more members vouch.`;
 
 export const HOW_EARNED: Record<BadgeName, string> = {
   vouched: byVouches(VOUCHES_NEEDED.vouched),
@@ -15,23 +15,17 @@ export const HOW_EARNED: Record<BadgeName, string> = {
   helper: 'Earned, for good, by reporting a sighting of a lost pet that is then found.',
 };
 
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
-}
-
 export function knownVouchersSentence({ knownVoucherCount: count }: OwnerProfile): string {
   return `${counted(count, 'person', 'people')} you vouched for ${count === 1 ? 'vouches' : 'vouch'} for them`;
 }
 
 export function newAccountsSentence({ vouchCount, newAccountVouchCount }: OwnerProfile): string {
-  const age = `under ${NEW_ACCOUNT_DAYS} days old`;
-  if (vouchCount === 1) return `The one vouch came from an account ${age}`;
+  if (vouchCount === 1) return 'The one vouch came from a new account';
   const all = counted(vouchCount, 'vouch', 'vouches');
   const share = newAccountVouchCount >= vouchCount ? 'All' : `${newAccountVouchCount.toLocaleString('en')} of`;
-  return `${share} ${all} came from ${newAccountVouchCount === 1 ? 'an account' : 'accounts'} ${age}`;
+  return `${share} ${all} came from ${newAccountVouchCount === 1 ? 'a new account' : 'new accounts'}`;
 }
 
-export function homecomingsSentence({ helpedPetCount, helpedOwnerCount, isYou }: OwnerProfile): string {
-  const pets = `${counted(helpedPetCount, 'lost pet')} of ${counted(helpedOwnerCount, 'owner')}`;
-  return `${pets} came home after ${isYou ? 'your' : 'their'} ${helpedPetCount === 1 ? 'sighting' : 'sightings'}`;
+export function homecomingsSentence({ helpedPetCount, helpedOwnerCount }: OwnerProfile): string {
+  return `Helped ${counted(helpedPetCount, 'lost pet')} of ${counted(helpedOwnerCount, 'owner')} come home`;
 }

@@ -35,7 +35,7 @@ export function VouchSheet({ owner, onClose }: { owner: OwnerProfile; onClose: (
         />
         <Fact icon="arrow-undo-outline" text="You can withdraw it at any time, and they won’t be notified." />
       </View>
-      <Field label="How do you know them?" hint="Optional.">
+      <Field label="How do you know them? (optional)">
         <ChipRow>
           {howKnown.options.map((option) => (
             <Chip

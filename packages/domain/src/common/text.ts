@@ -65,3 +65,8 @@ export function clearableText(rule: Omit<TextRule, 'required'>): z.ZodOptional<z
     .overwrite((text) => text || null)
     .optional();
 }
+
+/** A number with its noun, as in "1 vouch" and "1,200 vouches". */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+}

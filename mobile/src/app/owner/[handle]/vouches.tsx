@@ -1,10 +1,9 @@
-import type { ListedVouch, OwnerProfile } from '@pet-social/domain';
+import { counted, NEW_ACCOUNT_DAYS, type ListedVouch, type OwnerProfile } from '@pet-social/domain';
 import { Card, EmptyState, goBack, ScreenFrame, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { VouchFacts } from '@/components/trust/trust-facts';
-import { counted } from '@/components/trust/trust-wording';
 import { VouchRow } from '@/components/trust/vouch-row';
 import { useOwner, useOwnerParams } from '@/hooks/owners';
 import { usePaged } from '@/lib/queries/reads';
@@ -14,7 +13,11 @@ function Summary({ owner }: { owner: OwnerProfile }): ReactElement {
     <Card>
       <Text variant="heading">{counted(owner.vouchCount, 'vouch', 'vouches')}</Text>
       <VouchFacts owner={owner} />
-      {owner.newAccountVouchCount > 0 && <Text variant="note">A new account’s vouch counts like any other.</Text>}
+      {owner.newAccountVouchCount > 0 && (
+        <Text variant="note">
+          An account is new for its first {NEW_ACCOUNT_DAYS} days. Its vouch counts like any other.
+        </Text>
+      )}
     </Card>
   );
 }
