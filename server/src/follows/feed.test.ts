@@ -66,3 +66,26 @@ test('cards call a pet by the name it has now, and go when it is deleted', async
   expect(await feedTexts(follower)).toEqual([]);
   expect(await follower.call(api.listNotifications)).toMatchObject({ items: [], unreadCount: 0 });
 });
+
+test('pages stay full and in order past a long run of emptied cards', async () => {
+  const { owner, follower, edit } = await followedPet(server);
+  const moss = { id: (await owner.addPet({ name: 'Moss' })).id };
+  await follower.call(api.followPet, { params: moss });
+  const expected = ['Moss is new here', 'Quill is new here'];
+  for (let day = 0; day < 70; day++) {
+    server.skip(7 * HOUR);
+    if (day < 15 || day >= 60) {
+      await owner.call(api.updatePet, { params: moss, body: { name: day % 2 ? 'Moss' : `Moss ${day}` } });
+      expected.unshift('Moss has a new name');
+    }
+    // Each trick replaces the one before, which empties that one's card.
+    await edit({ tricks: [`Trick ${day}`] });
+  }
+  expected.unshift('Quill learned Trick 69');
+
+  const first = await follower.call(api.listFeed);
+  const second = await follower.call(api.listFeed, { query: { cursor: first.nextCursor! } });
+  expect(first.items).toHaveLength(20);
+  expect([...first.items, ...second.items].map(({ text }) => text)).toEqual(expected);
+  expect(second.nextCursor).toBeNull();
+});

@@ -1,13 +1,11 @@
-import { notificationText, type OwnerNotification, type Page } from '@pet-social/domain';
+import { notificationText, type NotificationFacts, type OwnerNotification, type Page } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import { changeGroups, hasVisibleChanges, inTellingOrder } from '../follows/change-log';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
-import { signedPicture } from '../lib/signed-picture';
 import { seesOwner, type Audience, type Viewer } from '../lib/visibility';
 import { ownerSummaryColumns } from '../owners/columns';
-
-type Row = Omit<OwnerNotification, 'text'>;
+import { petMentionColumns } from '../pets/columns';
 
 const WITH_PETS = sql`notifications n left join pets p on p.id = n.pet_id`;
 
@@ -20,10 +18,9 @@ function isShown(viewer: Audience): Sql {
 }
 
 function notificationColumns(viewer: Audience): Sql {
-  const pet = sql`p.id, p.name, p.status, ${signedPicture(viewer, sql`p.cover_media_id`)} as cover`;
   return sql`
     n.id, n.owner_id as "ownerId", n.kind, n.ref_id as "refId", n.read, n.badge, iso(n.created_at) as "createdAt",
-    case when p.id is not null then ${nested(pet)} end as pet,
+    case when p.id is not null then ${nested(petMentionColumns(viewer))} end as pet,
     case when n.actor_id is not null
       then ${nested(ownerSummaryColumns(viewer, 'a'), sql`from owners a where a.id = n.actor_id`)} end as actor,
     case when n.report_id is not null
@@ -31,13 +28,14 @@ function notificationColumns(viewer: Audience): Sql {
     case when n.kind = 'pet_updated' then ${changeGroups(viewer, sql`n.created_at`)} end as changes`;
 }
 
-function withText(row: Row): OwnerNotification {
-  const ordered = { ...row, changes: inTellingOrder(row.changes) };
-  return { ...ordered, text: notificationText(ordered) };
+function withText(row: NotificationFacts): OwnerNotification {
+  const facts = { ...row, changes: inTellingOrder(row.changes) };
+  const picture = facts.changes.find(({ pictures }) => pictures.length > 0)?.pictures[0] ?? null;
+  return { ...facts, picture, text: notificationText(facts) };
 }
 
 export async function listNotifications(db: Db, viewer: Viewer, cursor?: string): Promise<Page<OwnerNotification>> {
-  const { items, nextCursor } = await readPage<Row>(
+  const { items, nextCursor } = await readPage<NotificationFacts>(
     db,
     newestFirst('n.created_at', 'n.id'),
     cursor,
@@ -57,7 +55,7 @@ export function countUnread(db: Db, viewer: Viewer): Promise<{ unreadCount: numb
 /** Each notification as its own owner sees it. */
 export async function readForOwners(db: Db, now: Date, ids: string[]): Promise<OwnerNotification[]> {
   const eachOwner = { id: sql`n.owner_id`, now };
-  const rows = await db.all<Row>(sql`
+  const rows = await db.all<NotificationFacts>(sql`
     select ${notificationColumns(eachOwner)} from ${WITH_PETS} where n.id = any (${ids}) and ${isShown(eachOwner)}`);
   return rows.map(withText);
 }

@@ -7,8 +7,10 @@ import { countUnread, listNotifications } from './read';
 export const notifications: Area = {
   routes({ serve, services: { db, events } }) {
     serve(api.listNotifications, async ({ viewer, query }) => {
-      const [page, unread] = await Promise.all([listNotifications(db, viewer, query.cursor), countUnread(db, viewer)]);
-      return { ...page, ...unread };
+      const page = await listNotifications(db, viewer, query.cursor);
+      const isWholeList = !query.cursor && !page.nextCursor;
+      const unreadOnPage = { unreadCount: page.items.filter(({ read }) => !read).length };
+      return { ...page, ...(isWholeList ? unreadOnPage : await countUnread(db, viewer)) };
     });
 
     serve(api.markNotificationsRead, async ({ viewer, body: { ids } }) => {

@@ -1,12 +1,11 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { nested } from '../lib/database/db';
 import { signedPicture } from '../lib/signed-picture';
-import type { Viewer } from '../lib/visibility';
+import type { Audience, Viewer } from '../lib/visibility';
 import { REPORT_COLUMNS } from '../lost/columns';
 import { ownerSummaryColumns } from '../owners/columns';
 
-export const BASIC_COLUMNS = sql`
-  p.id, p.owner_id as "ownerId", p.name, p.species_name as "speciesName", p.breed, p.follower_count as "followerCount"`;
+export const BASIC_COLUMNS = sql`p.id, p.owner_id as "ownerId", p.name, p.species_name as "speciesName", p.breed`;
 
 export const DETAIL_COLUMNS = sql`
   p.species_key as "speciesKey", p.sex, p.birth_date as "birthDate", p.bio, to_json(p.traits) as traits,
@@ -16,11 +15,16 @@ export const COUNT_COLUMNS = sql`
   p.photo_count as "photoCount", p.achievement_count as "achievementCount",
   p.health_entry_count as "healthEntryCount", p.celebrated`;
 
+/** A `PetMention`, from `pets p`. */
+export function petMentionColumns(viewer: Audience): Sql {
+  return sql`${BASIC_COLUMNS}, p.status, ${signedPicture(viewer, sql`p.cover_media_id`)} as cover`;
+}
+
 /** A `PetSummary`, from `pets p` and its owner `o`. */
 export function petSummaryColumns(viewer: Viewer): Sql {
   return sql`
-    ${BASIC_COLUMNS}, o.handle as "ownerHandle", p.status, p.completeness, iso(p.updated_at) as "updatedAt",
-    ${signedPicture(viewer, sql`p.cover_media_id`)} as cover`;
+    ${petMentionColumns(viewer)}, o.handle as "ownerHandle", p.completeness,
+    p.follower_count as "followerCount", iso(p.updated_at) as "updatedAt"`;
 }
 
 /** A `PetProfile`, from `pets p` and its owner `o`. */

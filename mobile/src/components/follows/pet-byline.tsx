@@ -1,4 +1,4 @@
-import type { PetSummary } from '@pet-social/domain';
+import type { PetMention } from '@pet-social/domain';
 import { Icon, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { PetAvatar } from '@/components/pets/pet-avatar';
 
 /** A pet's face, name and breed, which open its profile. A long breed gives way to the `note` after it. */
-export function PetByline({ pet, note }: { pet: PetSummary; note?: string }): ReactElement {
+export function PetByline({ pet, note }: { pet: PetMention; note?: string }): ReactElement {
   const lost = pet.status === 'lost';
   return (
     <Pressable

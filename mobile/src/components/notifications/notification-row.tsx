@@ -17,8 +17,7 @@ interface NotificationRowProps {
 }
 
 export function NotificationRow({ notification, first, last }: NotificationRowProps): ReactElement {
-  const { text, read, createdAt, changes } = notification;
-  const [picture] = changes.flatMap(({ pictures }) => pictures);
+  const { text, read, createdAt, picture } = notification;
   const caption = `${lookOf(notification).title} · ${format(createdAt, 'p')}`;
   return (
     <View

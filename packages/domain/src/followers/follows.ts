@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { byId } from '../common/fields';
 import { pageOf, pageQuery } from '../common/paging';
-import { petSummary } from '../pets/pet';
+import { petMention, petSummary } from '../pets/pet';
 import { changeGroup } from './changes';
 
 const followState = z.object({ following: z.boolean(), muted: z.boolean(), followerCount: z.number() });
@@ -13,7 +13,7 @@ export type FollowedPet = z.infer<typeof followedPet>;
 
 const feedCard = z.object({
   id: z.string(),
-  pet: petSummary,
+  pet: petMention,
   changes: z.array(changeGroup),
   text: z.string(),
   createdAt: z.string(),

@@ -1,6 +1,9 @@
 import { changeSentence } from '../followers/change-sentence';
+import type { ChangeGroup } from '../followers/changes';
 import { BADGE_TITLES } from '../owners/owner';
 import type { OwnerNotification } from './notification';
+
+export type NotificationFacts = Omit<OwnerNotification, 'text' | 'picture' | 'changes'> & { changes: ChangeGroup[] };
 
 const LOST_NEARBY = {
   active: 'is lost near you',
@@ -9,14 +12,7 @@ const LOST_NEARBY = {
 };
 
 /** Members are named by handle, which nobody else can take or dress up as a badge. */
-export function notificationText({
-  kind,
-  pet,
-  actor,
-  changes,
-  report,
-  badge,
-}: Omit<OwnerNotification, 'text'>): string {
+export function notificationText({ kind, pet, actor, changes, report, badge }: NotificationFacts): string {
   switch (kind) {
     case 'pet_updated':
       return pet ? changeSentence(pet, changes) : '';

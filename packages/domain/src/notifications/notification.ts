@@ -4,8 +4,9 @@ import { recordId } from '../common/fields';
 import { pageOf, pageQuery } from '../common/paging';
 import { changeGroup } from '../followers/changes';
 import { reportState } from '../lost/report';
+import { signedPicture } from '../media/picture';
 import { badgeName, ownerSummary } from '../owners/owner';
-import { petSummary } from '../pets/pet';
+import { petMention } from '../pets/pet';
 import { notificationKind } from './kinds';
 
 export const ownerNotification = z.object({
@@ -17,10 +18,12 @@ export const ownerNotification = z.object({
   read: z.boolean(),
   createdAt: z.string(),
   text: z.string(),
-  pet: petSummary.pick({ id: true, name: true, status: true, cover: true }).nullable(),
+  pet: petMention.pick({ id: true, name: true, status: true, cover: true }).nullable(),
   /** Who vouched, saw the pet or asked for the link. */
   actor: ownerSummary.nullable(),
-  changes: z.array(changeGroup),
+  changes: z.array(changeGroup.omit({ pictures: true })),
+  /** The first photo among the changes. */
+  picture: signedPicture.nullable(),
   report: z.object({ id: z.string(), state: reportState }).nullable(),
   badge: badgeName.nullable(),
 });

@@ -7,19 +7,24 @@ import { signedPicture } from '../media/picture';
 import { ownerSummary } from '../owners/owner';
 import { newPet, petPatch, petSex } from './pet-input';
 
-/** A pet on a tile, a card or a row. */
-export const petSummary = z.object({
+/** A pet at the head of a card. */
+export const petMention = z.object({
   id: z.string(),
   ownerId: z.string(),
-  ownerHandle: z.string(),
   name: z.string(),
   speciesName: z.string(),
   breed: z.string().nullable(),
   status: z.enum(['normal', 'lost']),
+  cover: signedPicture.nullable(),
+});
+export type PetMention = z.infer<typeof petMention>;
+
+/** A pet on a tile or a row. */
+export const petSummary = petMention.extend({
+  ownerHandle: z.string(),
   completeness: z.number(),
   followerCount: z.number(),
   updatedAt: z.string(),
-  cover: signedPicture.nullable(),
 });
 export type PetSummary = z.infer<typeof petSummary>;
 

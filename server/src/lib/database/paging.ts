@@ -4,6 +4,9 @@ import * as z from 'zod';
 import { invalid } from '../http/refusal';
 import type { Db } from './db';
 
+/** One row more than a page tells whether there is a next one. */
+const LIMIT = raw(`limit ${PAGE_SIZE + 1}`);
+
 const afterYearZero = (text: string): boolean => !text.startsWith('0000');
 
 const KEY_TYPES = {
@@ -26,7 +29,7 @@ export interface PageClauses {
   position: Sql;
   /** A condition for the where clause. */
   afterCursor: Sql;
-  orderBy: Sql;
+  limit: Sql;
   orderAndLimit: Sql;
 }
 
@@ -43,27 +46,37 @@ function cursorValues(cursor: string, { keys }: PageOrder): Sql[] {
   }
 }
 
+const cursorAt = ({ position }: { position: string }): string => Buffer.from(position).toString('base64url');
+
+/** `keep` is for a condition too costly to put before the query's limit. Reading goes on until the page is full. */
 export async function readPage<Item>(
   db: Db,
   order: PageOrder,
   cursor: string | undefined,
   query: (page: PageClauses) => Sql,
+  keep: (item: Item) => boolean = () => true,
 ): Promise<Page<Item>> {
   const columns = Object.keys(order.keys);
   const keys = raw(columns.join());
   const beyond = raw(order.direction === 'asc' ? '>' : '<');
-  const orderBy = `order by ${columns.map((column) => `${column} ${order.direction}`).join()}`;
-  const rows = await db.all<Item & { position: string }>(
-    query({
-      position: sql`json_build_array(${keys})::text as position`,
-      afterCursor: cursor ? sql`(${keys}) ${beyond} (${join(cursorValues(cursor, order))})` : sql`true`,
-      orderBy: raw(orderBy),
-      orderAndLimit: raw(`${orderBy} limit ${PAGE_SIZE + 1}`),
-    }),
-  );
-  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  return {
-    items: rows.slice(0, PAGE_SIZE),
-    nextCursor: last ? Buffer.from(last.position).toString('base64url') : null,
-  };
+  const orderBy = columns.map((column) => `${column} ${order.direction}`).join();
+
+  const kept: (Item & { position: string })[] = [];
+  let after = cursor;
+  do {
+    const rows = await db.all<(typeof kept)[number]>(
+      query({
+        position: sql`json_build_array(${keys})::text as position`,
+        afterCursor: after ? sql`(${keys}) ${beyond} (${join(cursorValues(after, order))})` : sql`true`,
+        limit: LIMIT,
+        orderAndLimit: sql`order by ${raw(orderBy)} ${LIMIT}`,
+      }),
+    );
+    kept.push(...rows.filter(keep));
+    const extra = rows[PAGE_SIZE];
+    after = extra && cursorAt(extra);
+  } while (after && kept.length <= PAGE_SIZE);
+
+  const last = kept.length > PAGE_SIZE ? kept[PAGE_SIZE - 1] : undefined;
+  return { items: kept.slice(0, PAGE_SIZE), nextCursor: last ? cursorAt(last) : null };
 }
