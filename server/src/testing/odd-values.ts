@@ -12,7 +12,7 @@ const ODD_TEXT = [
   ...['ﷺ'.repeat(40), '👩‍👩‍👧'.repeat(40), `a${'\u0301'.repeat(700)}`, '\u0301\u0301', 'x'.repeat(3000)],
 ];
 const ODD_NUMBERS = [0, -1, 0.5, 90, 180, 5e-324, 1e308, 2 ** 31, -(2 ** 31) - 1, 2 ** 53 - 1, 1e21];
-const ODD_SHAPES = [null, true, false, [], {}, [null], [[]], { toString: 1 }];
+const ODD_SHAPES: unknown[] = [null, true, false, [], {}, [null], [[]], { toString: 1 }];
 
 const asCursor = (position: unknown[]): string => Buffer.from(JSON.stringify(position)).toString('base64url');
 

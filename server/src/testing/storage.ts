@@ -29,7 +29,7 @@ export interface SuiteStorage {
 /** Gives the tests of this file a PostgreSQL of their own, where one is installed. */
 export function storageForSuite(): SuiteStorage {
   const storage = {
-    async fresh(database) {
+    async fresh(database: string): Promise<NodeJS.ProcessEnv> {
       const env = { DATA_DIR: await folderForTest(), RATE_LIMITS: 'off', IN_MEMORY: '0' };
       if (database === 'embedded') return env;
       return { ...env, DATABASE_URL: (await createScratchDatabase(storage.postgres.url)).url };
