@@ -1,6 +1,6 @@
 import { newsworthy, traitName, type ChangeKind, type FeedCard, type SignedPicture } from '@pet-social/domain';
 import type { IconName } from '@pet-social/kit';
-import { sectionOf } from '@/lib/destinations';
+import { sectionOf } from '../../lib/destinations';
 
 export interface CardDetail {
   kind: ChangeKind;
