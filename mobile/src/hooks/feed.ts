@@ -1,6 +1,6 @@
 import type { FeedCard } from '@pet-social/domain';
 import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { queryClient, readsOf } from '@/lib/queries/cache';
 import { usePaged, type PagedRead } from '@/lib/queries/reads';
 import { steadyFeed } from '@/lib/steady-feed';
@@ -25,9 +25,14 @@ export function useFeed(): Feed {
   const [seenBefore, setSeenBefore] = useState(seenCards);
   const atTop = useRef(true);
 
-  const { cards, hasNews } = steadyFeed(held, read.items);
+  const { cards, hasNews, needsMore } = steadyFeed(held, read);
   const hasUnheldCards = cards.length > 0 && !held.some(({ id }) => id === cards.at(-1)?.id);
   if (!catchingUp && hasUnheldCards) setHeld(cards);
+
+  const loadMore = useEffectEvent(() => read.loadMore());
+  useEffect(() => {
+    if (needsMore) loadMore();
+  }, [needsMore, read.items.length]);
 
   const letGo = useCallback(() => {
     setHeld([]);

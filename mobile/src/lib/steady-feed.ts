@@ -4,6 +4,8 @@ interface SteadyFeed {
   cards: FeedCard[];
   /** Whether the newest answer has cards, or changes to cards, that are being kept back. */
   hasNews: boolean;
+  /** News has pushed some of the cards beyond the loaded pages, so it isn't known yet whether they still stand. */
+  needsMore: boolean;
 }
 
 function isStillThere(old: ChangeGroup, now: ChangeGroup | undefined): boolean {
@@ -23,19 +25,26 @@ function steadyCard(held: FeedCard, fresh: FeedCard): FeedCard {
 }
 
 /** The newest answer, `fresh`, in the order of the cards that are being read. Older pages join at the end. */
-export function steadyFeed(held: FeedCard[], fresh: FeedCard[]): SteadyFeed {
+export function steadyFeed(
+  held: FeedCard[],
+  { items: fresh, hasMore }: { items: FeedCard[]; hasMore: boolean },
+): SteadyFeed {
   const heldById = new Map(held.map((card) => [card.id, card]));
   const freshById = new Map(fresh.map((card) => [card.id, card]));
+  const isPushedOff = (card: FeedCard): boolean =>
+    hasMore && !freshById.has(card.id) && card.updatedAt < (fresh.at(-1)?.updatedAt ?? '');
   const kept = held.flatMap((card) => {
     const now = freshById.get(card.id);
-    return now ? [steadyCard(card, now)] : [];
+    if (now) return [steadyCard(card, now)];
+    return isPushedOff(card) ? [card] : [];
   });
   const end = held.at(-1);
-  if (!end || kept.length === 0) return { cards: fresh, hasNews: false };
+  if (!end || kept.length === 0) return { cards: fresh, hasNews: false, needsMore: false };
 
   const isOlder = (card: FeedCard): boolean => !heldById.has(card.id) && card.updatedAt <= end.updatedAt;
   return {
     cards: [...kept, ...fresh.filter(isOlder)],
     hasNews: fresh.some((card) => !isOlder(card) && card.updatedAt !== heldById.get(card.id)?.updatedAt),
+    needsMore: held.some(isPushedOff),
   };
 }

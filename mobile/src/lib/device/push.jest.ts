@@ -4,16 +4,6 @@ import { onSocketEvent } from '../socket';
 import { pushChannel } from './push';
 
 jest.mock('../socket', () => ({ onSocketEvent: jest.fn(() => jest.fn()) }));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  getLastNotificationResponse: jest.fn(() => null),
-  clearLastNotificationResponse: jest.fn(),
-}));
 
 const notification = {
   id: 'notification-1',
