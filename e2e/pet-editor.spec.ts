@@ -36,6 +36,19 @@ test('the bar moves as you type, and says exactly what is short', async ({ serve
   ]);
 });
 
+test('a bio that is too short opens with the caret at its end', async ({ server, openAs }) => {
+  const owner = await server.member();
+  const pet = await owner.addPet({ bio: 'Always smiling' });
+  const page = await openAs(owner, `/pet/${pet.id}`);
+  await button(page, 'Bio: 6 more characters, 15% to earn').click();
+  await expect(field(page, 'Bio')).toBeFocused();
+  await page.keyboard.type(', even asleep.');
+  await expect(field(page, 'Bio')).toHaveValue('Always smiling, even asleep.');
+  await save(page);
+  await expectPercent(page, 30);
+  await expect(page.getByRole('progressbar', { name: 'Profile completeness' })).toBeInViewport();
+});
+
 test('ideas fit the animal and are never written in unasked, and any species can be typed', async ({
   server,
   openAs,

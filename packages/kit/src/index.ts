@@ -27,4 +27,5 @@ export { Text } from './parts/text';
 export { TextField, type TextFieldProps } from './parts/text-field';
 export { palette, spacing, type Accent, type Tone } from './tokens';
 export { useGlide } from './use-glide';
+export { useKeyboardIsOpen } from './use-keyboard-is-open';
 export { useReducedMotion } from './use-reduced-motion';

@@ -41,7 +41,14 @@ export function useKeptScroll(scrollTo: (offset: number) => void): KeptScrollPro
   return {
     minHeight: start?.bottom,
     contentOffset: start && { x: 0, y: start.offset },
-    onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
-      memory?.remember({ offset: contentOffset.y, bottom: contentOffset.y + layoutMeasurement.height }),
+    onScroll({
+      nativeEvent: {
+        contentOffset,
+        layoutMeasurement: { height },
+      },
+    }) {
+      // In a browser, a list that has just been replaced reports once more, with no size and no offset.
+      if (height > 0) memory?.remember({ offset: contentOffset.y, bottom: contentOffset.y + height });
+    },
   };
 }

@@ -38,6 +38,7 @@ function Row({ petId, row }: { petId: string; row: ChecklistRow }): ReactElement
 
 export function Checklist({ petId, rows }: { petId: string; rows: ChecklistRow[] }): ReactElement {
   const folded = useFolded((pets) => pets[petId] ?? false);
+  const missingFirst = [...rows].sort((one, other) => Number(one.earned) - Number(other.earned));
   return (
     <View role="group" aria-label="Checklist" className="rounded-b-card border border-t-0 border-hairline">
       <Pressable
@@ -52,7 +53,7 @@ export function Checklist({ petId, rows }: { petId: string; rows: ChecklistRow[]
         </Text>
         <Icon name={folded ? 'chevron-down' : 'chevron-up'} size={18} tone="quiet" />
       </Pressable>
-      {!folded && rows.map((row) => <Row key={row.part} petId={petId} row={row} />)}
+      {!folded && missingFirst.map((row) => <Row key={row.part} petId={petId} row={row} />)}
     </View>
   );
 }

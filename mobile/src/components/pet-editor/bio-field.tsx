@@ -9,6 +9,8 @@ import { useIdeas } from './use-ideas';
 export function BioField({ form, autoFocus }: { form: PetForm; autoFocus: boolean }): ReactElement {
   const { bioPrompts } = useIdeas(form);
   const [turn, setTurn] = useState(0);
+  // A browser would put the caret before a bio that is waiting to be finished.
+  const [caret, setCaret] = useState(() => (autoFocus ? { start: form.getValues('bio')?.length ?? 0 } : undefined));
   return (
     <>
       <View className="flex-row items-center gap-2 rounded-inset bg-raised pl-3">
@@ -18,7 +20,17 @@ export function BioField({ form, autoFocus }: { form: PetForm; autoFocus: boolea
         </Text>
         <IconButton icon="shuffle" label="Another prompt" tone="action" onPress={() => setTurn(turn + 1)} />
       </View>
-      <FormText form={form} name="bio" label="Bio" hideLabel multiline max={PET_LIMITS.bio} autoFocus={autoFocus} />
+      <FormText
+        form={form}
+        name="bio"
+        label="Bio"
+        hideLabel
+        multiline
+        max={PET_LIMITS.bio}
+        autoFocus={autoFocus}
+        selection={caret}
+        onLayout={() => setCaret(undefined)}
+      />
     </>
   );
 }

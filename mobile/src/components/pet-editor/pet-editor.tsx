@@ -1,12 +1,11 @@
-import { petFields, profileChanges, type CompletenessPart, type PetProfile } from '@pet-social/domain';
+import type { CompletenessPart, PetProfile } from '@pet-social/domain';
 import { Card, Screen } from '@pet-social/kit';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { FormSubmit } from '@/components/common/form-parts';
-import { AudienceNote } from '@/components/follows/audience-note';
 import { BasicsFields } from './basics-fields';
 import { BioField } from './bio-field';
+import { EditAudience } from './edit-audience';
 import { PartTag } from './part-tag';
 import type { PetForm } from './pet-form';
 import { PhrasesField } from './phrases-field';
@@ -22,18 +21,6 @@ interface PetEditorProps {
   focus?: string;
   /** Follows the last field. */
   children?: ReactNode;
-}
-
-function EditAudience({ form, pet }: Pick<PetEditorProps, 'form' | 'pet'>): ReactElement {
-  const { isDirty } = useFormState({ control: form.control });
-  const silent = useWatch({
-    control: form.control,
-    compute(typed) {
-      const { data } = petFields.safeParse(typed);
-      return data !== undefined && profileChanges(pet, { ...pet, ...data }).length === 0;
-    },
-  });
-  return <AudienceNote pet={pet} silent={isDirty && silent} />;
 }
 
 export function PetEditor({ title, form, pet, focus, children }: PetEditorProps): ReactElement {

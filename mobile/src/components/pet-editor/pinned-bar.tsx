@@ -20,7 +20,7 @@ export function PinnedBar({ form, pet }: { form: PetForm; pet: PetProfile }): Re
   const tone = percent < pet.completeness ? 'caution' : percentTone(percent);
   return (
     <View className="flex-row items-center gap-3 rounded-inset border border-hairline bg-card px-3 py-2">
-      <Text aria-hidden variant="heading" tone={tone} className="min-w-16 tabular-nums">
+      <Text aria-hidden variant="heading" tone={tone} className="min-w-14 tabular-nums">
         {percent}%
       </Text>
       <View className="flex-1 gap-1 pt-1">

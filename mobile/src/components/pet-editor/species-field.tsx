@@ -7,7 +7,7 @@ import { FormText } from '@/components/common/form-parts';
 import { useSpeciesMatches } from '@/hooks/species';
 import type { PetForm } from './pet-form';
 
-const MOST_OFFERED = 6;
+const MOST_OFFERED = 5;
 
 export function SpeciesField({ form }: { form: PetForm }): ReactElement {
   const { field: name, fieldState } = useController({ control: form.control, name: 'speciesName' });

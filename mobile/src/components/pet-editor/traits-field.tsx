@@ -23,6 +23,8 @@ export function TraitsField({ form }: { form: PetForm }): ReactElement {
             <Chip
               key={trait}
               label={traitName(trait)}
+              // The tick takes this icon's place, so picking one never moves the others.
+              icon="add"
               selected={selected}
               disabled={full && !selected}
               onPress={() => field.onChange(selected ? picked.filter((each) => each !== trait) : [...picked, trait])}

@@ -24,7 +24,7 @@ export function Sheet({ open, title, onClose, children }: SheetProps): ReactElem
           accessible={false}
           tabIndex={-1}
           onPress={onClose}
-          className="grow"
+          className="grow web:outline-none"
           style={{ minHeight: insets.top + 24 }}
         />
         <View

@@ -1,5 +1,5 @@
 import { dropWarning, petFields, type PetProfile } from '@pet-social/domain';
-import { askToConfirm, Button, goBack, showToast } from '@pet-social/kit';
+import { askToConfirm, Button, showToast } from '@pet-social/kit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { PetEditor } from '@/components/pet-editor/pet-editor';
@@ -33,7 +33,8 @@ function EditPet({ pet, focus }: { pet: PetProfile; focus?: string }): ReactElem
     async save(fields) {
       const body = changedFields(opened, fields);
       if (Object.keys(body).length > 0) await updatePet.submit({ params, body }, pet);
-      goBack();
+      if (router.canGoBack()) router.back();
+      else router.replace(`/pet/${pet.id}`);
     },
   });
 

@@ -40,11 +40,13 @@ export default function PetProfileScreen(): ReactElement {
     <ScreenFrame back title={scrolled ? pet.name : undefined} actions={<PetActions pet={pet} />}>
       <PetSections pet={pet} section={section} onScroll={(offset) => setScrolled(offset > NAME_OFFSET)}>
         <LostBanner pet={pet} />
+        {pet.activeReport && <LostToggle pet={pet} />}
         <PetCover pet={pet} />
         <PetHeading pet={pet} />
         <CompletenessCard pet={pet} />
         <PetAbout pet={pet} />
-        {pet.ownerOnly ? <LostToggle pet={pet} /> : <OwnerChip owner={pet.owner} framed />}
+        {!pet.ownerOnly && <OwnerChip owner={pet.owner} framed />}
+        {!pet.activeReport && <LostToggle pet={pet} />}
       </PetSections>
       <Celebration pets={[pet]} />
     </ScreenFrame>
