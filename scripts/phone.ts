@@ -29,4 +29,4 @@ function startServer(): string {
 }
 
 const EXPO_PUBLIC_SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL ?? startServer();
-await run(['npm', 'exec', '--workspace', 'mobile', '--', 'expo', 'start'], { env: { EXPO_PUBLIC_SERVER_URL } });
+await run(['expo', 'start', 'mobile'], { env: { EXPO_PUBLIC_SERVER_URL } });

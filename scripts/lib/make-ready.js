@@ -62,7 +62,7 @@ export async function makeServerReady() {
     name: 'server',
     sources: ['server/src', 'packages/domain', 'scripts/build-server.ts'],
     output: 'server/dist',
-    command: ['npx', 'tsx', '--eval', "import build from './scripts/build-server.ts'; build()"],
+    command: ['tsx', '--eval', "import build from './scripts/build-server.ts'; build()"],
   });
 }
 
