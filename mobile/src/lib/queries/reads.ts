@@ -61,6 +61,7 @@ function useRead<Data>(key: CacheKey, query: Pick<UseQueryResult, 'error' | 'isE
 
   // Tabs and stacked screens stay mounted, so coming back to one has to ask again.
   const refetchIfStale = useEffectEvent(() => {
+    if (!query.isEnabled) return;
     void queryClient.refetchQueries({ queryKey: key, exact: true, stale: true }, { cancelRefetch: false });
   });
   useEffect(() => navigation?.addListener('focus', () => refetchIfStale()), [navigation]);
