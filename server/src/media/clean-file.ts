@@ -2,7 +2,6 @@ import type { Media } from '@pet-social/domain';
 import { fileTypeFromFile } from 'file-type';
 import { invalid } from '../lib/http/refusal';
 import { cleanPhoto } from './clean-photo';
-import { cleanVideo } from './clean-video';
 import { unsupportedFile } from './refusals';
 
 const PHOTO_TYPES = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
@@ -29,5 +28,7 @@ export async function cleanFile(source: string, purpose: MediaPurpose): Promise<
   if (PHOTO_TYPES.includes(ext)) return cleanPhoto(source, target, purpose);
   if (!VIDEO_TYPES.includes(ext)) throw unsupportedFile();
   if (purpose !== 'gallery') throw invalid('file', 'Choose a photo. A video can go only in a gallery.', 'photo_needed');
+  // Loaded on first use, to keep an idle server small.
+  const { cleanVideo } = await import('./clean-video');
   return cleanVideo(source, target);
 }

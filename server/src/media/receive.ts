@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { invalid, Refusal } from '../lib/http/refusal';
 import { damagedFile, isSystemError, storageFailed } from './refusals';
+import { freeSpentBuffers } from './spent-buffers';
 
 const FORM_LIMITS = { parts: 10, fieldSize: 32_000 };
 /** More than the text fields and part headers of a form can take. */
@@ -35,7 +36,7 @@ async function readParts(request: FastifyRequest, folder: string, mostBytes: num
     // An oversize file would otherwise just end early, and look whole.
     if (part.file.truncated) throw tooLarge(mostBytes);
     part.file.once('limit', () => part.file.destroy(tooLarge(mostBytes)));
-    await pipeline(part.file, createWriteStream(path));
+    await pipeline(part.file.on('data', freeSpentBuffers('minor')), createWriteStream(path));
   }
   if (!path) throw notOneFile();
   return { path, fields };

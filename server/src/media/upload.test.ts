@@ -4,32 +4,20 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { fileForm, makeClip, makePhoto, uploadFile, uploadPhoto } from '../testing/media';
+import { ownerWithPet, storedKeys } from '../testing/pet-parts';
 import { serverForSuite } from '../testing/suite';
 
 const server = serverForSuite();
 
-async function ownerWithPet() {
-  const owner = await server.member();
-  const { id } = await owner.addPet();
-  return { owner, petId: id, params: { id } };
-}
-
 const download = async (address) => Buffer.from(await (await fetch(server.url + address)).arrayBuffer());
-
-async function storedKeys() {
-  await server.jobsDone();
-  const keys = [];
-  for await (const key of server.services.media.list()) keys.push(key);
-  return keys.sort();
-}
 
 /** Also checks that the refusal left no row and no file. */
 async function refusalOf(body) {
-  const { owner, params } = await ownerWithPet();
-  const before = await storedKeys();
+  const { owner, params } = await ownerWithPet(server);
+  const before = await storedKeys(server);
   const problem = await owner.refusal(api.uploadMedia, { params, body });
   expect((await owner.call(api.listGallery, { params })).items).toEqual([]);
-  expect(await storedKeys()).toEqual(before);
+  expect(await storedKeys(server)).toEqual(before);
   return problem;
 }
 
@@ -40,7 +28,7 @@ const noisyPhoto = (format) =>
 
 describe('photos', () => {
   test.each(['jpeg', 'png', 'webp', 'gif', 'avif'])('a %s is stored with a thumbnail', async (format) => {
-    const { owner, petId } = await ownerWithPet();
+    const { owner, petId } = await ownerWithPet(server);
     const photo = await uploadFile(owner, petId, await makePhoto({ format, width: 1000, height: 500 }));
     const bytes = await download(photo.url);
     expect(photo).toMatchObject({ kind: 'photo', uploadState: 'uploaded', durationSec: null, sizeBytes: bytes.length });
@@ -49,7 +37,7 @@ describe('photos', () => {
   });
 
   test('a photo is turned upright and loses its location', async () => {
-    const { owner, petId } = await ownerWithPet();
+    const { owner, petId } = await ownerWithPet(server);
     const sideways = await sharp(await makePhoto())
       .withMetadata({ orientation: 6 })
       .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
@@ -62,7 +50,7 @@ describe('photos', () => {
   });
 
   test('an animation keeps its frames', async () => {
-    const { owner, petId } = await ownerWithPet();
+    const { owner, petId } = await ownerWithPet(server);
     const frames = await Promise.all(['red', 'blue', 'green'].map((colour) => makePhoto({ colour })));
     const photo = await uploadFile(
       owner,
@@ -91,7 +79,7 @@ describe('photos', () => {
 
 describe('videos', () => {
   test.each(['mp4', 'mov', 'webm'])('a %s keeps its sound and loses its location', async (container) => {
-    const { owner, petId } = await ownerWithPet();
+    const { owner, petId } = await ownerWithPet(server);
     const place = '+51.5074-000.1278/';
     const tags = { raw: { [container === 'webm' ? 'LOCATION' : '©xyz']: place } };
     const clip = await makeClip({ container, tags, withSound: true });
@@ -110,7 +98,7 @@ describe('videos', () => {
   });
 
   test('length is rounded to whole seconds, and 60 is accepted', async () => {
-    const { owner, petId } = await ownerWithPet();
+    const { owner, petId } = await ownerWithPet(server);
     expect((await uploadFile(owner, petId, await makeClip({ seconds: 60.4 }))).durationSec).toBe(60);
     const problem = await refusalOf(fileForm(await makeClip({ seconds: 60.6 })));
     expect(problem).toMatchObject({
@@ -133,7 +121,7 @@ describe('videos', () => {
   });
 
   test('100,000,000 bytes are accepted, and one more is refused', async () => {
-    const { owner, petId } = await ownerWithPet();
+    const { owner, petId } = await ownerWithPet(server);
     const clip = await makeClip({ seconds: 20, container: 'mp4', bytes: 99_900_000 });
     const padding = Buffer.alloc(100_000_000 - clip.length);
     padding.writeUInt32BE(padding.length);
@@ -150,7 +138,7 @@ describe('videos', () => {
 
 describe('the form', () => {
   test('the bytes decide the kind, whatever the name and type say', async () => {
-    const { owner, params } = await ownerWithPet();
+    const { owner, params } = await ownerWithPet(server);
     const body = new FormData();
     body.set('file', new Blob([await makePhoto()], { type: 'video/mp4' }), '../../clip.mp4');
     body.set('caption', '  Sent after the file ');
@@ -177,18 +165,18 @@ describe('the form', () => {
   });
 
   test('posting under the same id again, even at once, makes one item', async () => {
-    const { owner, petId, params } = await ownerWithPet();
-    const before = await storedKeys();
+    const { owner, petId, params } = await ownerWithPet(server);
+    const before = await storedKeys(server);
     const id = randomUUID();
     const answers = await Promise.all([1, 2, 3].map(() => uploadPhoto(owner, petId, { id })));
     expect(new Set(answers.map(({ storageKey }) => storageKey)).size).toBe(1);
     expect((await owner.call(api.listGallery, { params })).items.map((item) => item.id)).toEqual([id]);
-    expect(await storedKeys()).toHaveLength(before.length + 2);
+    expect(await storedKeys(server)).toHaveLength(before.length + 2);
     expect((await refusalOf(fileForm(await makePhoto(), { id }))).code).toBe('id_taken');
   });
 
   test("only a pet's owner can upload to it", async () => {
-    const { params } = await ownerWithPet();
+    const { params } = await ownerWithPet(server);
     const body = fileForm(await makePhoto());
     expect((await (await server.member()).refusal(api.uploadMedia, { params, body })).status).toBe(403);
     expect((await server.visitor.refusal(api.uploadMedia, { params, body })).status).toBe(401);
