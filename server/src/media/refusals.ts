@@ -9,6 +9,11 @@ export function unsupportedFile(): Refusal {
   return invalid('file', detail, 'unsupported_file');
 }
 
+export function unknownCodec(): Refusal {
+  const detail = 'This video is encoded in a way that the app cannot play. Convert it to H.264, HEVC, VP9 or AV1.';
+  return invalid('file', detail, 'unsupported_file');
+}
+
 /** Node's own errors name a system call, which tells a failing disk from a bad file. */
 export function isSystemError(error: unknown): error is NodeJS.ErrnoException {
   return error instanceof Error && 'syscall' in error;

@@ -4,6 +4,8 @@ import {
   EncodedVideoPacketSource,
   FilePathSource,
   Input,
+  Logging,
+  LogLevel,
   MovOutputFormat,
   MP4,
   Mp4OutputFormat,
@@ -18,10 +20,13 @@ import {
   type StreamTargetChunk,
 } from 'mediabunny';
 import type { FileHandle } from 'node:fs/promises';
-import { damagedFile, unsupportedFile } from './refusals';
+import { damagedFile, unknownCodec } from './refusals';
 import { freeSpentBuffers } from './spent-buffers';
 
 const CACHE_BYTES = 2 ** 20;
+
+// Its warnings are about a member's file, and the member is told by a refusal.
+Logging.level = LogLevel.Silent;
 
 /** One track on its way from the old container to the new. */
 interface Lane {
@@ -65,7 +70,7 @@ async function pictureLane(input: Input, output: Output): Promise<Lane> {
   const track = await input.getPrimaryVideoTrack();
   if (!track) throw damagedFile();
   const [codec, decoderConfig] = [await track.getCodec(), await track.getDecoderConfig()];
-  if (!codec || !decoderConfig) throw unsupportedFile();
+  if (!codec || !decoderConfig) throw unknownCodec();
   const source = new EncodedVideoPacketSource(codec);
   output.addVideoTrack(source, { transformationMatrix: await track.getTransformationMatrix() });
   return openLane(track, (packet) => source.add(packet, { decoderConfig }));
@@ -75,7 +80,7 @@ async function soundLane(input: Input, output: Output): Promise<Lane | undefined
   const track = await input.getPrimaryAudioTrack();
   if (!track) return undefined;
   const [codec, decoderConfig] = [await track.getCodec(), await track.getDecoderConfig()];
-  if (!codec || !decoderConfig) throw unsupportedFile();
+  if (!codec || !decoderConfig) throw unknownCodec();
   const source = new EncodedAudioPacketSource(codec);
   output.addAudioTrack(source);
   return openLane(track, (packet) => source.add(packet, { decoderConfig }));

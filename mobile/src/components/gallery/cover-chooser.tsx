@@ -10,7 +10,7 @@ import { chooseCover, fillSlot, useGalleryUploads } from '@/hooks/uploads';
 import type { PickedFile } from '@/lib/device/picker';
 import { useLoadWhile } from '@/lib/queries/use-load-while';
 import type { Upload } from '@/lib/uploads/upload-queue';
-import { MEDIA_GRID, MediaTile } from './media-tile';
+import { MEDIA_COLUMNS, MediaTile } from './media-tile';
 
 export function CoverChooser({ pet }: { pet: PetProfile }): ReactElement {
   const gallery = useGallery(pet.id);
@@ -43,7 +43,7 @@ export function CoverChooser({ pet }: { pet: PetProfile }): ReactElement {
       }
     >
       <PagedList
-        {...MEDIA_GRID}
+        columns={MEDIA_COLUMNS}
         list={{ ...gallery, items: photos }}
         renderItem={(photo, index) =>
           'state' in photo ? (

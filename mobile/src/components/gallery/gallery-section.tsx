@@ -9,7 +9,7 @@ import { useGallery } from '@/hooks/gallery';
 import { useGalleryUploads } from '@/hooks/uploads';
 import { discardUploads, retryUpload, type Upload } from '@/lib/uploads/upload-queue';
 import { GalleryPicker } from './gallery-picker';
-import { MEDIA_GRID, MediaTile } from './media-tile';
+import { MEDIA_COLUMNS, MediaTile } from './media-tile';
 
 /** A tile is too small to say why it failed, and a refused file gets no tile. */
 function UploadNotices({ uploads }: { uploads: Upload[] }): ReactElement {
@@ -46,7 +46,7 @@ export function GallerySection({ pet, header, onRefresh }: SectionProps): ReactE
   return (
     <>
       <PagedList
-        {...MEDIA_GRID}
+        columns={MEDIA_COLUMNS}
         list={{ ...gallery, items }}
         onRefresh={onRefresh}
         header={

@@ -4,8 +4,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Picture } from '@/components/media/picture';
 
-/** Three across, with narrow gaps. */
-export const MEDIA_GRID = { columns: 3, gap: 6 };
+export const MEDIA_COLUMNS = 3;
 
 interface MediaTileProps {
   media: Media;

@@ -49,7 +49,7 @@ export function Picture(props: PictureProps): ReactElement {
           source={source}
           recyclingKey={picture?.id}
           contentFit={fit}
-          alt=""
+          accessibilityLabel=""
           onError={() => setFailedAttempts((failed) => [...failed, attemptAt(source)])}
           style={StyleSheet.absoluteFill}
         />

@@ -20,13 +20,17 @@ function Progress({ upload }: { upload: Upload }): ReactElement {
 export function UploadTile({ upload }: { upload: Upload }): ReactElement {
   const { id, kind, state } = upload;
   return (
-    <View className="aspect-square overflow-hidden rounded-inset">
+    <View
+      role="group"
+      aria-label={`${state === 'pending' ? 'Pending' : 'Failed'} ${kind}`}
+      className="aspect-square overflow-hidden rounded-inset"
+    >
       <Picture
         picture={kind === 'photo' ? upload : null}
         icon={kind === 'photo' ? 'image-outline' : 'videocam-outline'}
         className="flex-1"
       />
-      <View className="absolute inset-0 justify-between bg-page/85">
+      <View className="absolute inset-0 justify-between bg-page/80">
         <View className="flex-row items-center pl-2">
           <Text variant="note" tone="alarm" numberOfLines={1} className="flex-1 font-semibold">
             {state === 'pending' ? '' : 'Failed'}

@@ -57,7 +57,7 @@ export function MilestonesSection({ pet, header, onRefresh }: SectionProps): Rea
           {isOwner && (
             <>
               <Button variant="outlined" icon="add" label="Add a milestone" onPress={() => openEditor(pet.id)} />
-              <Suggestions earned={list.items} onChoose={(title) => openEditor(pet.id, { title })} />
+              <Suggestions earned={list.items} most={4} onChoose={(title) => openEditor(pet.id, { title })} />
             </>
           )}
         </>

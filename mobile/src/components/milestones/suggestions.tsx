@@ -5,14 +5,16 @@ import type { ReactElement } from 'react';
 interface SuggestionsProps {
   /** These are not suggested again. */
   earned: Achievement[];
+  most?: number;
   onChoose: (title: string) => void;
 }
 
-export function Suggestions({ earned, onChoose }: SuggestionsProps): ReactElement {
+export function Suggestions({ earned, most, onChoose }: SuggestionsProps): ReactElement {
   const titles = earned.map(({ title }) => foldText(title));
+  const fresh = ACHIEVEMENT_SUGGESTIONS.filter((title) => !titles.includes(foldText(title)));
   return (
     <ChipRow>
-      {ACHIEVEMENT_SUGGESTIONS.filter((title) => !titles.includes(foldText(title))).map((title) => (
+      {fresh.slice(0, most).map((title) => (
         <Chip key={title} icon="add" label={title} onPress={() => onChoose(title)} />
       ))}
     </ChipRow>

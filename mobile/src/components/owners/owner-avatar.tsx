@@ -19,7 +19,7 @@ export function OwnerAvatar({ owner: { displayName, avatarUrl }, size }: OwnerAv
         <Image
           source={{ uri: serverUrl(avatarUrl), cacheKey }}
           recyclingKey={cacheKey}
-          alt=""
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -8,6 +8,7 @@ import { OwnPet } from '@/components/pets/own-pet';
 import { deletePet, updatePet } from '@/hooks/pets';
 import { changedFields } from '@/lib/forms/changed-fields';
 import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { discardUploads } from '@/lib/uploads/upload-queue';
 
 async function acceptsDrop(pet: PetProfile, changes: Partial<CheckedPet>): Promise<boolean> {
   const saved = typedFields(pet);
@@ -47,6 +48,7 @@ function EditPet({ pet, focus }: { pet: PetProfile; focus?: string }): ReactElem
     });
     if (!agreed) return;
     form.reset();
+    discardUploads(({ petId }) => petId === pet.id);
     deletePet.queue({ params }, pet.name);
     showToast(`${pet.name} was deleted.`);
     router.dismissTo('/me');

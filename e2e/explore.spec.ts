@@ -1,0 +1,47 @@
+import { uploadPhoto } from '../server/src/testing/media';
+import { expect, expectAccessible, shown, test } from './support';
+
+test('acceptance 10: search by owner', async ({ server, openAs }) => {
+  const owner = await server.member({ handle: 'mossfern', displayName: 'Moss Fern' });
+  await owner.addPet({ name: 'Quill' });
+  await owner.addPet({ name: 'Bramble' });
+  const page = await openAs(await server.member(), '/explore');
+
+  await page.getByRole('tab', { name: 'Owner' }).click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('mo');
+  const row = page.getByRole('button', { name: /^@mossfern\./ });
+  await expect(row).toBeVisible();
+  await expectAccessible(page);
+  await row.click();
+  await expect(page.getByRole('group', { name: '2 pets' })).toBeVisible();
+});
+
+test('pets are found by name and by breed, and the last results stay offline', async ({ server, openAs }) => {
+  const owner = await server.member();
+  await owner.addPet({ name: 'Zéphyrine', breed: 'Xoloitzcuintle' });
+  await uploadPhoto(owner, (await owner.addPet({ name: 'Xolotl' })).id);
+  const page = await openAs(await server.member(), '/explore');
+  const search = page.getByRole('textbox', { name: 'Search' });
+  const [zephyrine, xolotl] = [/^Zéphyrine/, /^Xolotl/].map((name) => page.getByRole('link', { name }));
+
+  await expect(xolotl).toBeVisible();
+  await expectAccessible(page);
+  await search.fill('qqq');
+  await expect(shown(page, 'No matches')).toBeVisible();
+  await search.fill('XOLO');
+  await expect(xolotl).toBeVisible();
+  await expect(zephyrine).toBeHidden();
+  await page.getByRole('tab', { name: 'Breed' }).click();
+  await expect(zephyrine).toBeVisible();
+  await expect(xolotl).toBeHidden();
+
+  await page.context().setOffline(true);
+  await expect(shown(page, /Showing the last results/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Owner' }).click();
+  await expect(zephyrine).toBeVisible();
+
+  await page.context().setOffline(false);
+  await page.getByRole('tab', { name: 'Breed' }).click();
+  await zephyrine.click();
+  await expect(page).toHaveURL(/\/pet\//);
+});
