@@ -97,6 +97,13 @@ describe('videos', () => {
     expect((await sharp(await download(video.thumbnailUrl)).metadata()).format).toBe('webp');
   });
 
+  test('a clip filmed upright stays upright', async () => {
+    const { owner, petId } = await ownerWithPet(server);
+    const { url } = await uploadFile(owner, petId, await makeClip({ container: 'mov', rotation: 90 }));
+    const input = new bunny.Input({ source: new bunny.BufferSource(await download(url)), formats: bunny.ALL_FORMATS });
+    expect(await (await input.getPrimaryVideoTrack()).getRotation()).toBe(90);
+  });
+
   test('length is rounded to whole seconds, and 60 is accepted', async () => {
     const { owner, petId } = await ownerWithPet(server);
     expect((await uploadFile(owner, petId, await makeClip({ seconds: 60.4 }))).durationSec).toBe(60);

@@ -33,11 +33,12 @@ interface ClipOptions {
   bytes?: number;
   tags?: bunny.MetadataTags;
   withSound?: boolean;
+  rotation?: bunny.Rotation;
 }
 
 /** A clip that browsers play, made with no video encoder: a lossy WebP is one VP8 key frame behind a header. */
 export async function makeClip(options: ClipOptions = {}): Promise<Buffer> {
-  const { seconds = 2, container = 'webm', bytes = 0, tags = {}, withSound = false } = options;
+  const { seconds = 2, container = 'webm', bytes = 0, tags = {}, withSound = false, rotation } = options;
   const picture = (await makePhoto({ ...FRAME, colour: 'teal', format: 'webp' })).subarray(WEBP_HEADER_BYTES);
   const frameCount = Math.round(seconds * FRAMES_PER_SECOND);
   const frame = Buffer.concat([picture], Math.max(picture.length, Math.floor(bytes / frameCount)));
@@ -46,7 +47,7 @@ export async function makeClip(options: ClipOptions = {}): Promise<Buffer> {
   const output = new bunny.Output({ format: new CLIP_FORMATS[container](), target });
   const video = new bunny.EncodedVideoPacketSource('vp8');
   const audio = withSound ? new bunny.EncodedAudioPacketSource('opus') : undefined;
-  output.addVideoTrack(video, { frameRate: FRAMES_PER_SECOND });
+  output.addVideoTrack(video, { frameRate: FRAMES_PER_SECOND, rotation });
   if (audio) output.addAudioTrack(audio);
   output.setMetadataTags(tags);
   await output.start();
