@@ -1,9 +1,9 @@
-import { OWNER_LIMITS, ownerSetup } from '@pet-social/domain';
+import { ownerSetup } from '@pet-social/domain';
 import { Button, Screen } from '@pet-social/kit';
 import type { ReactElement } from 'react';
-import { FormSubmit, FormText } from '@/components/common/form-parts';
+import { FormSubmit } from '@/components/common/form-parts';
+import { ProfileFields } from '@/components/owners/profile-fields';
 import { HomeAreaField } from '@/components/settings/home-area-field';
-import { HandleField } from '@/components/owners/handle-field';
 import { logOut } from '@/hooks/leaving';
 import { finishSetup } from '@/lib/account';
 import { useCheckedForm } from '@/lib/forms/use-checked-form';
@@ -22,16 +22,7 @@ export default function OwnerSetupScreen(): ReactElement {
       actions={<Button variant="plain" compact label="Log out" onPress={logOut} />}
       footer={<FormSubmit form={form} label="Continue" />}
     >
-      <FormText
-        form={form}
-        name="displayName"
-        label="Display name"
-        autoComplete="name"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('handle')}
-      />
-      <HandleField form={form} onSubmitEditing={() => form.setFocus('bio')} />
-      <FormText form={form} name="bio" label="Bio" hint="Optional." multiline max={OWNER_LIMITS.bio} />
+      <ProfileFields form={form} />
       <HomeAreaField form={form} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import type { AdminCommand } from '../lib/admin-command';
 import type { Db } from '../lib/database/db';
 import { checked } from '../lib/http/problems';
 import { Refusal } from '../lib/http/refusal';
+import type { Services } from '../lib/services';
 import { isOwner } from '../owners/profile';
 import { hideMember, liftSuspension } from './hiding';
 import { describeReports } from './operator-reports';
@@ -26,6 +27,20 @@ async function findMember(db: Db, idOrHandle: string): Promise<Member> {
   return member;
 }
 
+async function suspend(services: Services, idOrHandle: string): Promise<string> {
+  const { id, handle, suspended } = await findMember(services.db, idOrHandle);
+  if (suspended) return `@${handle} is already suspended.`;
+  await hideMember(services, id, 'suspension');
+  return `Suspended @${handle}. They are signed out and hidden, and their vouches and follows no longer count.`;
+}
+
+async function unsuspend(services: Services, idOrHandle: string): Promise<string> {
+  const { id, handle, suspended } = await findMember(services.db, idOrHandle);
+  if (!suspended) return `@${handle} is not suspended.`;
+  await liftSuspension(services, id);
+  return `Restored @${handle}. They can sign in again, and their vouches and follows count again.`;
+}
+
 export const trustCommands: AdminCommand[] = [
   {
     name: 'reports',
@@ -37,22 +52,12 @@ export const trustCommands: AdminCommand[] = [
     name: 'suspend',
     summary: 'sign a member out and hide them, with their pets, vouches and follows',
     arguments: [MEMBER],
-    async run(services, idOrHandle) {
-      const { id, handle, suspended } = await findMember(services.db, idOrHandle);
-      if (suspended) return `@${handle} is already suspended.`;
-      await hideMember(services, id, 'suspension');
-      return `Suspended @${handle}. They are signed out and hidden, and their vouches and follows no longer count.`;
-    },
+    run: suspend,
   },
   {
     name: 'unsuspend',
     summary: 'restore a suspended member',
     arguments: [MEMBER],
-    async run(services, idOrHandle) {
-      const { id, handle, suspended } = await findMember(services.db, idOrHandle);
-      if (!suspended) return `@${handle} is not suspended.`;
-      await liftSuspension(services, id);
-      return `Restored @${handle}. They can sign in again, and their vouches and follows count again.`;
-    },
+    run: unsuspend,
   },
 ];

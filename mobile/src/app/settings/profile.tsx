@@ -1,11 +1,11 @@
-import { OWNER_LIMITS, profileFields, type PrivateOwner } from '@pet-social/domain';
+import { profileFields, type PrivateOwner } from '@pet-social/domain';
 import { goBack, MenuGroup, MenuRow, Screen } from '@pet-social/kit';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { FormSubmit, FormText } from '@/components/common/form-parts';
+import { FormSubmit } from '@/components/common/form-parts';
 import { ReadState } from '@/components/common/read-state';
-import { HandleField } from '@/components/owners/handle-field';
 import { OwnerAvatar } from '@/components/owners/owner-avatar';
+import { ProfileFields } from '@/components/owners/profile-fields';
 import { updateMe, useMe } from '@/hooks/me';
 import { changedFields } from '@/lib/forms/changed-fields';
 import { useCheckedForm } from '@/lib/forms/use-checked-form';
@@ -36,16 +36,7 @@ function ProfileForm({ me }: { me: PrivateOwner }): ReactElement {
           onPress={() => router.push('/settings/photo')}
         />
       </MenuGroup>
-      <FormText
-        form={form}
-        name="displayName"
-        label="Display name"
-        autoComplete="name"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('handle')}
-      />
-      <HandleField form={form} current={before.handle} onSubmitEditing={() => form.setFocus('bio')} />
-      <FormText form={form} name="bio" label="Bio" hint="Leave out your address." multiline max={OWNER_LIMITS.bio} />
+      <ProfileFields form={form} currentHandle={before.handle} />
     </Screen>
   );
 }

@@ -1,0 +1,40 @@
+import { OWNER_LIMITS } from '@pet-social/domain';
+import type { ReactElement } from 'react';
+import type { FieldValues, Path } from 'react-hook-form';
+import { FormText } from '@/components/common/form-parts';
+import type { CheckedForm } from '@/lib/forms/use-checked-form';
+import { HandleField } from './handle-field';
+
+interface ProfileFieldsProps<Typed extends FieldValues, Checked extends FieldValues> {
+  form: CheckedForm<Typed, Checked>;
+  currentHandle?: string;
+}
+
+/** The public part of Owner Setup and of Edit profile. */
+export function ProfileFields<Typed extends { displayName: string; handle: string }, Checked extends FieldValues>({
+  form,
+  currentHandle,
+}: ProfileFieldsProps<Typed, Checked>): ReactElement {
+  const [displayName, handle, bio] = ['displayName' as Path<Typed>, 'handle' as Path<Typed>, 'bio' as Path<Typed>];
+  return (
+    <>
+      <FormText
+        form={form}
+        name={displayName}
+        label="Display name"
+        autoComplete="name"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus(handle)}
+      />
+      <HandleField form={form} current={currentHandle} onSubmitEditing={() => form.setFocus(bio)} />
+      <FormText
+        form={form}
+        name={bio}
+        label="Bio"
+        hint="Optional. Leave out your address."
+        multiline
+        max={OWNER_LIMITS.bio}
+      />
+    </>
+  );
+}
