@@ -6,8 +6,8 @@ import { makePhoto } from '../server/src/testing/media';
 import { about } from '../server/src/testing/trust';
 import { expect, expectAccessible, shown, test } from './support';
 import { logIn, setUpOwner, signUp } from './support/entry';
+import { button } from './support/pets';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const freshHandle = () => `h${randomUUID().slice(-12)}`;
 
 async function choosePhoto(page: Page, buffer: Buffer, mimeType = 'image/png') {
@@ -91,7 +91,7 @@ test('"See what others see" reads the same as a stranger\'s screen', async ({ se
     [owner, await server.member()].map((each) => openAs(each, `/owner/${owner.id}`)),
   );
   await button(own, 'See what others see').click();
-  await expect(button(own, /^Vouch$/)).toBeDisabled();
+  await expect(button(own, 'Vouch')).toBeDisabled();
   await expectAccessible(own);
 
   const profileText = async (page: Page) => {
@@ -110,7 +110,7 @@ test('an avatar is cropped where the owner puts it, and can be removed', async (
     .png()
     .toBuffer();
   const page = await openAs(owner, '/settings/profile');
-  await button(page, 'Add a photo').click();
+  await button(page, /^Add a photo/).click();
   await choosePhoto(page, redThenBlue);
   await expect(page.getByRole('dialog')).toBeHidden();
 
@@ -121,7 +121,7 @@ test('an avatar is cropped where the owner puts it, and can be removed', async (
   }
   await expectAccessible(page);
   await button(page, 'Save photo').click();
-  await expect(button(page, 'Change photo')).toBeVisible();
+  await expect(button(page, /^Change photo/)).toBeVisible();
 
   const { avatarUrl } = await owner.call(api.getOwner, about(owner));
   const avatar = sharp(await (await fetch(server.url + avatarUrl)).arrayBuffer());
@@ -129,16 +129,16 @@ test('an avatar is cropped where the owner puts it, and can be removed', async (
   const [red, , blue] = (await avatar.stats()).channels.map(({ mean }) => Math.round(mean / 255));
   expect({ width, red, blue }).toEqual({ width: height, red: 1, blue: 0 });
 
-  await button(page, 'Change photo').click();
+  await button(page, /^Change photo/).click();
   await button(page, 'Remove photo').click();
-  await button(page, /^Remove$/).click();
+  await button(page, 'Remove').click();
   await expect.poll(async () => (await owner.call(api.getMe)).avatarUrl).toBeNull();
 });
 
 test('an oversize avatar is refused with its size and the limit', async ({ server, openAs }) => {
   const owner = await server.member();
   const page = await openAs(owner, '/settings/profile');
-  await button(page, 'Add a photo').click();
+  await button(page, /^Add a photo/).click();
   // Other photos are shrunk on the device first. A GIF is not.
   await choosePhoto(page, Buffer.concat([await makePhoto({ format: 'gif' })], 12_000_000), 'image/gif');
   await expect(shown(page, 'This file is 12 MB. It can be at most 10 MB.')).toBeVisible();

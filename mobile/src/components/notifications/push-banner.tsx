@@ -13,6 +13,11 @@ const SLIDE = { from: -120, ms: 220 };
 
 const isUrgent = ({ kind }: OwnerNotification): boolean => kind === 'lost_nearby' || kind === 'sighting';
 
+/** Everyday news never takes the place of word about a lost pet, nor a vouch that of the badge that came with it. */
+function outranks(shown: OwnerNotification, next: OwnerNotification): boolean {
+  return (isUrgent(shown) && !isUrgent(next)) || (shown.kind === 'badge_earned' && next.kind === 'vouch_received');
+}
+
 function Banner({ notification, onClose }: { notification: OwnerNotification; onClose: () => void }): ReactElement {
   const still = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(still ? 0 : SLIDE.from));
@@ -62,8 +67,7 @@ export function PushBanner(): ReactElement | null {
     () =>
       pushChannel.onReceive(({ notification, tapped }) => {
         if (tapped) openNotification(notification);
-        // Everyday news never takes the place of word about a lost pet.
-        else setShown((before) => (before && isUrgent(before) && !isUrgent(notification) ? before : notification));
+        else setShown((before) => (before && outranks(before, notification) ? before : notification));
       }),
     [],
   );
