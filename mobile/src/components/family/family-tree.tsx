@@ -56,8 +56,8 @@ export default function FamilyTree({ family }: { family: Family }): ReactElement
                 tabIndex={-1}
                 onPress={() => wasJustDragged() || router.push(`/pet/${pet.id}`)}
                 className={clsx(
-                  'absolute items-center justify-center gap-1 rounded-inset px-1 active:bg-pressed',
-                  index === 0 ? 'border-2 border-action bg-chosen' : 'border border-hairline bg-card',
+                  'absolute items-center justify-center gap-1 rounded-inset bg-card px-1 active:bg-pressed',
+                  index === 0 ? 'border-2 border-action' : 'border border-hairline',
                 )}
                 style={{ ...NODE, left: spot.x - NODE.width / 2, top: spot.y - NODE.height / 2 }}
               >

@@ -15,7 +15,7 @@ export function AlertArea({ me, isQuiet }: AlertAreaProps): ReactElement | null 
   const { isSaved, saveNow } = useLastLocation();
   const places = [isSaved && 'where you are', me.homeLat !== null && 'your home area'].filter(Boolean);
   const locate = me.sharesLocation && isSaved === false && (
-    <LocateButton onLocated={saveNow} otherwise="Alerts go by your home area instead." />
+    <LocateButton onLocated={saveNow} otherwise="A home area works without it." />
   );
   if (places.length > 0) {
     return (

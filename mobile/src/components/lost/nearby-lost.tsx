@@ -53,7 +53,7 @@ export function NearbyLost(): ReactElement {
   const { shown, moreButton } = useShortList(reports, 'More lost pets');
   const further = reports.items.slice(shown.length);
   return (
-    <View className="gap-3">
+    <View className="gap-3 pt-2">
       <Text variant="subhead" role="heading" aria-level={2}>
         Lost nearby
       </Text>
