@@ -1,14 +1,14 @@
-import type { PetProfile } from '@pet-social/domain';
 import { Button } from '@pet-social/kit';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { SectionProps } from '@/components/pets/section-props';
 import { useFamily } from '@/hooks/family';
 import { AddLinkButton } from './add-link-button';
 import { LinkRequests } from './link-requests';
 import { RelativeList } from './relative-list';
 
-export function FamilySection({ pet, header }: { pet: PetProfile; header: ReactNode }): ReactElement {
+export function FamilySection({ pet, header, onRefresh }: SectionProps): ReactElement {
   const read = useFamily(pet.id);
   const hasRelatives = (read.data?.pets.length ?? 0) > 1;
   const top = (
@@ -29,5 +29,5 @@ export function FamilySection({ pet, header }: { pet: PetProfile; header: ReactN
       )}
     </>
   );
-  return <RelativeList pet={pet} read={read} header={top} />;
+  return <RelativeList pet={pet} read={read} header={top} onRefresh={onRefresh} />;
 }

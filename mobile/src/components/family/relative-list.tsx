@@ -58,10 +58,11 @@ interface RelativeListProps {
   pet: PetProfile;
   read: Read<Family>;
   header?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** The tree's pets as rows, nearest relatives first. */
-export function RelativeList({ pet, read, header }: RelativeListProps): ReactElement {
+export function RelativeList({ pet, read, header, onRefresh }: RelativeListProps): ReactElement {
   const family = read.data;
   const onePage = { ...read, items: family?.pets.slice(1) ?? [], hasMore: false, moreError: undefined, loadMore() {} };
   const cutShort = family?.truncated && (
@@ -76,6 +77,7 @@ export function RelativeList({ pet, read, header }: RelativeListProps): ReactEle
           {cutShort}
         </>
       }
+      onRefresh={onRefresh}
       extraData={family}
       renderItem={(relative) => (family ? <RelativeRow pet={pet} family={family} relative={relative} /> : null)}
       empty={

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { layOutTree, NODE } from './tree-layout';
 
@@ -30,7 +30,9 @@ it('draws parents above their young and no pet over another, however many ancest
   const pedigree = fc.array(fc.array(fc.nat(), { maxLength: 2 }), { minLength: 1, maxLength: 25 });
   const property = fc.property(pedigree, (picks) => {
     const links = picks.flatMap((each, child) =>
-      child === 0 ? [] : [...new Set(each.map((pick) => pick % child))].map((parent) => parentOf(`p${parent}`, `p${child}`)),
+      child === 0
+        ? []
+        : [...new Set(each.map((pick) => pick % child))].map((parent) => parentOf(`p${parent}`, `p${child}`)),
     );
     const { at, nodes, lines } = layOut(picks.map((_, index) => `p${index}`).reverse(), links);
     for (const { fromPetId, toPetId } of links) expect(at[fromPetId].y + NODE.height).toBeLessThan(at[toPetId].y);

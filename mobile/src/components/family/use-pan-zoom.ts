@@ -3,8 +3,6 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
 
 const SCALE = { least: 0.25, most: 2 };
-/** A browser ends a drag with a click on whatever was under the pointer. */
-const CLICK_AFTER_DRAG_MS = 200;
 
 interface Canvas {
   width: number;
@@ -20,6 +18,7 @@ interface PanZoom {
   style: AnimatedStyle<ViewStyle>;
   zoomBy: (factor: number) => void;
   recentre: () => void;
+  /** A browser ends a drag with a click on whatever was under the pointer. */
   wasJustDragged: () => boolean;
 }
 
@@ -52,12 +51,13 @@ function zoomed(camera: Camera, factor: number, focusX: number, focusY: number):
 export function usePanZoom(canvas: Canvas): PanZoom {
   const camera = useSharedValue(AT_REST);
   const view = useSharedValue({ width: 0, height: 0 });
-  const draggedAt = useSharedValue(0);
+  const dragged = useSharedValue(false);
 
   const pan = Gesture.Pan()
     .averageTouches(true)
-    .onChange(({ changeX, changeY }) => camera.set(moved(camera.get(), canvas, changeX, changeY)))
-    .onEnd(() => draggedAt.set(Date.now()));
+    .onBegin(() => dragged.set(false))
+    .onStart(() => dragged.set(true))
+    .onChange(({ changeX, changeY }) => camera.set(moved(camera.get(), canvas, changeX, changeY)));
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     const { width, height } = view.get();
     camera.set(moved(zoomed(camera.get(), scaleChange, focalX - width / 2, focalY - height / 2), canvas, 0, 0));
@@ -73,6 +73,6 @@ export function usePanZoom(canvas: Canvas): PanZoom {
     style,
     zoomBy: (factor) => camera.set(withTiming(zoomed(camera.get(), factor, 0, 0))),
     recentre: () => camera.set(withTiming(AT_REST)),
-    wasJustDragged: () => Date.now() - draggedAt.get() < CLICK_AFTER_DRAG_MS,
+    wasJustDragged: () => dragged.get(),
   };
 }

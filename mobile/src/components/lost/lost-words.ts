@@ -1,5 +1,7 @@
+import { format } from 'date-fns/format';
+
 export function dayAndTime(instant: string): string {
-  return new Date(instant).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short' });
+  return format(instant, 'd MMM yyyy, p');
 }
 
 export function distanceInWords(km: number): string {

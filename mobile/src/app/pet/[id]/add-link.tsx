@@ -1,4 +1,4 @@
-import { isLongEnoughToSearch, ownerHandle, SEARCH_LENGTH, type PetProfile, type PetSummary } from '@pet-social/domain';
+import { ownerHandle, SEARCH_LENGTH, type PetProfile, type PetSummary } from '@pet-social/domain';
 import { EmptyState, MenuGroup, ScreenFrame, Text, TextField } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { PagedList } from '@/components/common/paged-list';
@@ -6,6 +6,7 @@ import { RelationSheet } from '@/components/family/relation-sheet';
 import { OwnPet } from '@/components/pets/own-pet';
 import { PetRow } from '@/components/pets/pet-row';
 import { speciesAndBreed } from '@/components/pets/pet-words';
+import { useSearch } from '@/hooks/explore';
 import { isGone } from '@/lib/queries/cache';
 import { usePaged, type PagedRead } from '@/lib/queries/reads';
 
@@ -18,13 +19,12 @@ interface Candidates {
 function useCandidates(pet: PetProfile, typed: string): Candidates {
   const namesOwner = typed.startsWith('@');
   const handle = namesOwner ? ownerHandle.safeParse(typed).data : undefined;
-  const byName = !namesOwner && isLongEnoughToSearch(typed);
-  const named = usePaged('search', { query: { q: typed, scope: 'name' } }, { enabled: byName, keepPrevious: true });
-  const owned = usePaged('listOwnerPets', { params: { id: handle ?? pet.ownerId } }, { enabled: !byName });
-  const list = byName ? named : owned;
+  const named = useSearch(namesOwner ? '' : typed, 'name');
+  const owned = usePaged('listOwnerPets', { params: { id: handle ?? pet.ownerId } }, { enabled: !named });
+  const list = named ?? owned;
   const items = list.items.filter((each): each is PetSummary => 'ownerId' in each && each.id !== pet.id);
   return {
-    title: byName ? 'Matches' : handle ? `@${handle}’s pets` : 'Your other pets',
+    title: named ? 'Matches' : handle ? `@${handle}’s pets` : 'Your other pets',
     // A handle that nobody has is a search with no results, not a missing screen.
     list: { ...list, items, data: isGone(list.error ?? null) ? items : list.data },
   };
