@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
-import { api } from '@pet-social/domain';
 import { test as base, expect, type BrowserContextOptions, type Locator, type Page } from '@playwright/test';
 import type { Member } from '../../server/src/testing/client';
 import { startTestServer, type TestServer } from '../../server/src/testing/server';
+import { signedInStorage } from './storage';
 
 export { expect };
 
@@ -11,12 +11,6 @@ interface Fixtures {
   openAs: (member: Member, path?: string, device?: BrowserContextOptions) => Promise<Page>;
   /** What pages have thrown. Anything left in it fails the test. */
   pageErrors: Error[];
-}
-
-export async function signedInStorage(member: Member): Promise<BrowserContextOptions['storageState']> {
-  const { authUserId } = await member.call(api.getMe);
-  const session = JSON.stringify({ token: member.token, authUserId, needsSetup: false });
-  return { cookies: [], origins: [{ origin: member.url, localStorage: [{ name: 'session', value: session }] }] };
 }
 
 /** Each worker has one real server. `page` is a visitor's device. */
@@ -46,7 +40,9 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       });
       const page = await context.newPage();
       pages.push(page.on('pageerror', (error) => pageErrors.push(error)));
-      await page.goto(`/app${path}`);
+      // A test may cut the network at once, so the second script has to be in.
+      const screens = page.waitForEvent('requestfinished', (request) => request.url().includes('/screen-table-'));
+      await Promise.all([page.goto(`/app${path}`), screens]);
       return page;
     });
     await Promise.all(pages.map((page) => page.context().close()));
