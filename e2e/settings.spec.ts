@@ -43,3 +43,39 @@ test('deleting an account asks first, then hides it and empties the device', asy
   expect(await neighbour.refusal(api.getPet, { params })).toMatchObject({ status: 404 });
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
+
+test('home area, radius and location sharing are checked, saved and shown again', async ({ server, openAs }) => {
+  const member = await server.member({ homeLat: 51.5, homeLng: -0.12 });
+  const page = await openAs(member, '/settings');
+  const radius = page.getByLabel('Alert radius');
+  await page.getByRole('button', { name: /Home area/ }).click();
+  await expect(radius).toHaveValue('10');
+  await page.getByRole('textbox', { name: 'Home area' }).fill('51.5, 0.3');
+  await page.getByRole('switch', { name: 'Share my location' }).click();
+  await radius.fill('51');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('alert')).toContainText('from 1 to 50');
+  await expectAccessible(page);
+
+  await radius.fill('25');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: /Home area/ }).click();
+  await expect(radius).toHaveValue('25');
+  await expect
+    .poll(() => member.call(api.getMe))
+    .toMatchObject({ homeLat: 51.5, homeLng: 0.3, alertRadiusKm: 25, sharesLocation: false });
+});
+
+test('typed text is not lost without a question', async ({ server, openAs }) => {
+  const page = await openAs(await server.member(), '/settings');
+  await page.getByRole('button', { name: /Home area/ }).click();
+  await page.getByLabel('Alert radius').fill('25');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByLabel('Alert radius')).toHaveValue('25');
+
+  await page.evaluate(() => history.back());
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await expect(page).toHaveURL('/app/settings');
+});

@@ -39,3 +39,18 @@ export async function completePet(owner: Member): Promise<PetProfile> {
   });
   return owner.call(api.getPet, { params });
 }
+
+export async function addPetInApp(page: Page, name: string, species: string): Promise<void> {
+  await button(page, 'Add').click();
+  await button(page, /New pet/).click();
+  await field(page, 'Name').fill(name);
+  await field(page, 'Species').fill(species);
+  await save(page);
+}
+
+/** From the pet's profile, and back to it. */
+export async function editBioInApp(page: Page, bio: string): Promise<void> {
+  await button(page, 'Edit').click();
+  await field(page, 'Bio').fill(bio);
+  await save(page);
+}
