@@ -5,9 +5,8 @@ const { withNativeWind } = require('nativewind/metro');
 const UNUSED = [
   /zod\/v4\/locales\/index\.js$/,
   /zod\/v4\/\w+\/(compile|(de)?serialize|(from|to)-json-schema|json-schema-(generator|processors))\.js$/,
-  // Lists are FlashLists, and whatever is tapped is a Pressable.
+  // Every list is a FlashList.
   /react-native-web\/dist\/vendor\/react-native\/Virtualized(Section)?List\/index\.js$/,
-  /react-native-web\/dist\/exports\/(Touchable|CheckBox|Picker|ProgressBar)\/index\.js$/,
 ];
 
 // The web build's first script has only these screens. The rest follow in a second, which loads behind it.
