@@ -92,6 +92,21 @@ test('news waits behind a button and moves nothing, and older pages load', async
   await expect(button).toBeHidden();
 });
 
+test('more news than fits a page still moves nothing', async ({ server, openAs }) => {
+  const { owner, follower } = await followedPet(server);
+  const page = await openAs(follower);
+  await expect(cards(page)).toHaveText([/Quill is new here/]);
+  for (let number = 1; number <= 25; number++) {
+    const { id } = await owner.addPet({ name: `Pet ${number}` });
+    await follower.call(api.followPet, { params: { id } });
+  }
+  const secondPage = page.waitForResponse(/feed\?cursor=/);
+  await owner.call(api.giveVouch, { params: { id: follower.id } });
+  await secondPage;
+  await expect(page.getByRole('button', { name: 'New updates' })).toBeVisible();
+  await expect(cards(page)).toHaveText([/Quill is new here/]);
+});
+
 test('a folded change sends no push, yet an open Home finds it', async ({ server, openAs }) => {
   const { follower, edit } = await followedPet(server);
   await edit({ bio: 'Naps a lot.' });

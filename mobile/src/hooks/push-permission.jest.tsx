@@ -8,7 +8,7 @@ import { openEdits, useEdits } from '@/lib/edits/define-edit';
 import { useConnection } from '@/lib/connection';
 import { queryClient } from '@/lib/queries/cache';
 
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@/lib/device/push', () => ({
   pushChannel: { register: jest.fn(async () => null), permission: jest.fn(), openSettings: jest.fn() },
 }));

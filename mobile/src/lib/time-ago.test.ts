@@ -7,9 +7,9 @@ test.each([
   ['2027-01-20T00:32', 'now', 'Today'],
   ['2027-01-20T00:25', '5 min', 'Today'],
   ['2027-01-19T23:30', '1 h', 'Yesterday'],
-  ['2027-01-18T23:30', '1 d', 'Monday 18 January'],
-  ['2027-01-13T00:30', '13 Jan', 'Wednesday 13 January'],
-  ['2026-12-31T12:00', '31 Dec 2026', '31 December 2026'],
+  ['2027-01-18T23:30', '1 d', 'Monday, Jan 18'],
+  ['2027-01-13T00:30', 'Jan 13', 'Wednesday, Jan 13'],
+  ['2026-12-31T12:00', 'Dec 31, 2026', 'Dec 31, 2026'],
 ])('%s is "%s", under "%s"', (instant, ago, day) => {
   expect([timeAgo(instant, now), dayName(instant, now)]).toEqual([ago, day]);
 });

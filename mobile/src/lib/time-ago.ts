@@ -13,12 +13,12 @@ export function timeAgo(instant: string, now: number): string {
   if (minutes < HOUR) return `${minutes} min`;
   if (minutes < DAY) return `${Math.floor(minutes / HOUR)} h`;
   if (minutes < 7 * DAY) return `${Math.floor(minutes / DAY)} d`;
-  return format(instant, isSameYear(instant, now) ? 'd MMM' : 'd MMM yyyy');
+  return format(instant, isSameYear(instant, now) ? 'MMM d' : 'PP');
 }
 
 /** "Today", "Yesterday" or the date, by the device's calendar. */
 export function dayName(instant: string, now: number): string {
   const days = differenceInCalendarDays(now, instant);
   if (days <= 1) return days === 1 ? 'Yesterday' : 'Today';
-  return format(instant, isSameYear(instant, now) ? 'EEEE d MMMM' : 'd MMMM yyyy');
+  return format(instant, isSameYear(instant, now) ? 'EEEE, MMM d' : 'PP');
 }

@@ -1,5 +1,5 @@
 import type { ChangeKind, FeedCard } from '@pet-social/domain';
-import { Icon, Text } from '@pet-social/kit';
+import { Icon, Tag, Text } from '@pet-social/kit';
 import { clsx } from 'clsx';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
@@ -62,7 +62,9 @@ export function UpdateCard({ card, updatedSinceSeen, now }: UpdateCardProps): Re
           </Text>
         </View>
       )}
-      <PetByline pet={pet} note={timeAgo(updatedAt, now)} />
+      <PetByline pet={pet} note={timeAgo(updatedAt, now)}>
+        {pet.status === 'lost' && <Tag label="Lost" tone="alarm" icon="warning" />}
+      </PetByline>
       <Pressable role="link" onPress={() => open(lead)} className="active:bg-pressed">
         <Mosaic pictures={pictures} total={pictureCount} />
         <View className={clsx('gap-1 px-4 pb-3.5', pictures.length > 0 ? 'pt-3.5' : 'pt-2')}>

@@ -9,7 +9,7 @@ import { MuteButton } from './mute-button';
 /** A full-width row: Follow, the mute bell and the follower count. The pet's owner gets the count alone. */
 export function FollowButton({ pet }: { pet: PetProfile }): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
       {!pet.ownerOnly && (
         <Button
           label={pet.following ? 'Following' : 'Follow'}
@@ -20,7 +20,7 @@ export function FollowButton({ pet }: { pet: PetProfile }): ReactElement {
         />
       )}
       {pet.following && <MuteButton pet={pet} />}
-      <Text tone="soft" aria-live="polite" className={pet.ownerOnly ? undefined : 'min-w-24 text-right'}>
+      <Text tone="soft" aria-live="polite">
         {followerCount(pet.followerCount)}
       </Text>
     </View>

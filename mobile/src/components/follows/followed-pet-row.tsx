@@ -10,7 +10,7 @@ export function FollowedPetRow({ pet }: { pet: FollowedPet }): ReactElement {
   return (
     <View className="flex-row items-center overflow-hidden rounded-card border border-hairline bg-card pr-1">
       <View className="flex-1">
-        <PetByline pet={pet} note={pet.muted ? 'Muted' : undefined} />
+        <PetByline pet={pet} note={pet.status === 'lost' ? 'Lost' : undefined} />
       </View>
       <MuteButton pet={pet} />
       <Button

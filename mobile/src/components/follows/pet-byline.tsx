@@ -1,18 +1,24 @@
 import type { PetMention } from '@pet-social/domain';
-import { Icon, Text } from '@pet-social/kit';
+import { Text } from '@pet-social/kit';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { PetAvatar } from '@/components/pets/pet-avatar';
 
+interface PetBylineProps {
+  pet: PetMention;
+  note?: string;
+  /** Sits at the far end. */
+  children?: ReactNode;
+}
+
 /** A pet's face, name and breed, which open its profile. A long breed gives way to the `note` after it. */
-export function PetByline({ pet, note }: { pet: PetMention; note?: string }): ReactElement {
-  const lost = pet.status === 'lost';
+export function PetByline({ pet, note, children }: PetBylineProps): ReactElement {
   return (
     <Pressable
       role="link"
       onPress={() => router.push(`/pet/${pet.id}`)}
-      className="flex-row items-center gap-3 py-3 pl-4 pr-2 active:bg-pressed"
+      className="flex-row items-center gap-3 py-3 pl-4 pr-3 active:bg-pressed"
     >
       <PetAvatar pet={pet} size={44} />
       <View className="flex-1">
@@ -20,9 +26,8 @@ export function PetByline({ pet, note }: { pet: PetMention; note?: string }): Re
           {pet.name}
         </Text>
         <View className="flex-row items-center gap-1">
-          {lost && <Icon name="warning" size={14} tone="alarm" />}
-          <Text variant="note" tone={lost ? 'alarm' : 'soft'} numberOfLines={1} className="shrink">
-            {lost ? 'Lost' : (pet.breed ?? pet.speciesName)}
+          <Text variant="note" numberOfLines={1} className="shrink">
+            {pet.breed ?? pet.speciesName}
           </Text>
           {note !== undefined && (
             <Text variant="note" className="shrink-0">
@@ -31,6 +36,7 @@ export function PetByline({ pet, note }: { pet: PetMention; note?: string }): Re
           )}
         </View>
       </View>
+      {children}
     </Pressable>
   );
 }

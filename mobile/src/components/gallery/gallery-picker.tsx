@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { AudienceNote } from '@/components/follows/audience-note';
 import { PickerSheet } from '@/components/media/picker-sheet';
+import { usePet } from '@/hooks/pets';
 import { startUpload } from '@/lib/uploads/upload-queue';
 
 interface GalleryPickerProps {
@@ -10,12 +12,14 @@ interface GalleryPickerProps {
 }
 
 export function GalleryPicker({ petId, onAdded, onClose }: GalleryPickerProps): ReactElement {
+  const pet = usePet(petId).data;
   return (
     <PickerSheet
       forGallery
       title="Add to the gallery"
       onPicked={(file) => startUpload({ ...file, petId, purpose: 'gallery' }).then(onAdded)}
       onClose={onClose}
+      note={pet && <AudienceNote pet={pet} />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { inMegabytes, MEDIA_LIMITS } from '@pet-social/domain';
 import { MenuGroup, MenuRow, Notice, Sheet, Skeleton } from '@pet-social/kit';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Linking } from 'react-native';
 import type { PickedFile, PickOutcome, PickRequest } from '@/lib/device/picker';
 
@@ -12,12 +12,14 @@ interface PickerSheetProps {
   /** Runs for each file that passed the checks. The sheet stays open if any did not. */
   onPicked: (file: PickedFile) => Promise<unknown> | void;
   onClose: () => void;
+  /** Shown under the choices. */
+  note?: ReactNode;
 }
 
 const NEEDED = { camera: 'Camera', library: 'Photo' };
 
 /** Gets photos or videos from the library or the camera. Mount it to open it. */
-export function PickerSheet({ title, forGallery = false, onPicked, onClose }: PickerSheetProps): ReactElement {
+export function PickerSheet({ title, forGallery = false, onPicked, onClose, note }: PickerSheetProps): ReactElement {
   async function pickAndHandOver(request: PickRequest): Promise<PickOutcome> {
     const { pickFiles } = await import('@/lib/device/picker');
     const outcome = await pickFiles(request);
@@ -67,6 +69,7 @@ export function PickerSheet({ title, forGallery = false, onPicked, onClose }: Pi
           )}
         </MenuGroup>
       )}
+      {note}
     </Sheet>
   );
 }

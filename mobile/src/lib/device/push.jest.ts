@@ -16,6 +16,7 @@ const notification = {
   pet: null,
   actor: null,
   changes: [],
+  picture: null,
   report: null,
   badge: 'helper',
 };
