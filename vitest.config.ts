@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const MINUTE = 60_000;
@@ -9,6 +10,7 @@ function serverProject(name: string, include: string, timeout: number) {
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     projects: [
       { test: { name: 'rules', include: ['packages/*/src/**/*.test.ts', 'mobile/src/**/*.test.ts'] } },
       serverProject('server', 'server/src/**/*.test.ts', 2 * MINUTE),
