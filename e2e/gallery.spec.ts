@@ -6,10 +6,10 @@ import { chooseFiles, clipFile, loadedWidth, photoFile } from './support/files';
 
 const ADD = 'Add photos or videos';
 
-async function openOwnPet(server, openAs, prepare = async (_owner, _petId) => {}) {
+async function openOwnPet(server, openAs, prepare?) {
   const owner = await server.member();
   const { id } = await owner.addPet();
-  await prepare(owner, id);
+  await prepare?.(owner, id);
   const page = await openAs(owner, `/pet/${id}`);
   const gallery = async () => (await owner.call(api.listGallery, { params: { id } })).items;
   return { owner, id, page, gallery, bar: page.getByRole('progressbar', { name: 'Profile completeness' }) };

@@ -19,10 +19,15 @@ function openSheet() {
 beforeEach(() => jest.clearAllMocks());
 
 it.each([
-  ['Take a photo', 'requestCameraPermissionsAsync', 'launchCameraAsync', 'Camera access is off'],
-  ['Choose from library', 'requestMediaLibraryPermissionsAsync', 'launchImageLibraryAsync', 'Photo access is off'],
+  ['Take a photo', ImagePicker.requestCameraPermissionsAsync, ImagePicker.launchCameraAsync, 'Camera access is off'],
+  [
+    'Choose from library',
+    ImagePicker.requestMediaLibraryPermissionsAsync,
+    ImagePicker.launchImageLibraryAsync,
+    'Photo access is off',
+  ],
 ])('offers the settings when “%s” is denied', async (row, ask, launch, prompt) => {
-  ImagePicker[ask].mockResolvedValue({ granted: false });
+  ask.mockResolvedValue({ granted: false });
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const { onClose } = openSheet();
   fireEvent.press(screen.getByText(row));
@@ -30,7 +35,7 @@ it.each([
   fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
 
   expect(openSettings).toHaveBeenCalledTimes(1);
-  expect(ImagePicker[launch]).not.toHaveBeenCalled();
+  expect(launch).not.toHaveBeenCalled();
   expect(onClose).not.toHaveBeenCalled();
 });
 

@@ -7,7 +7,7 @@ import { media } from '../media/media';
 
 export const HEALTH_LIMITS = { title: 100, notes: 2000, clinic: 100, vaccine: 100 } as const;
 
-export const healthEntryType = z.enum(
+const healthEntryType = z.enum(
   ['vet_visit', 'vaccination', 'milestone'],
   'Type is vet_visit, vaccination or milestone.',
 );

@@ -7,7 +7,7 @@ import { petSummary } from '../pets/pet';
 
 export const SEARCH_LENGTH = { min: 2, max: 100 } as const;
 
-export const searchScope = z.enum(['name', 'breed', 'owner'], 'Scope is name, breed or owner.');
+const searchScope = z.enum(['name', 'breed', 'owner'], 'Scope is name, breed or owner.');
 export type SearchScope = z.infer<typeof searchScope>;
 
 export function isLongEnoughToSearch(typed: string): boolean {
