@@ -1,7 +1,7 @@
 import type { GeoPoint } from '@pet-social/domain';
 
 /** Corners as [longitude, latitude]. East may pass 180, for pins on both sides of that meridian. */
-export interface MapFrame {
+interface MapFrame {
   sw: [number, number];
   ne: [number, number];
 }

@@ -7,7 +7,7 @@ import { petSummary } from '../pets/pet';
 
 export const FAMILY_LIMITS = { parents: 2, generations: 3, petsInTree: 300 } as const;
 
-export const familyLink = z.object({
+const familyLink = z.object({
   id: z.string(),
   fromPetId: z.string(),
   toPetId: z.string(),

@@ -1,6 +1,6 @@
 import { geoPoint, type GeoPoint } from '../common/fields';
 
-export type CoordinateReading = { point: GeoPoint; problem?: undefined } | { point?: undefined; problem: string };
+type CoordinateReading = { point: GeoPoint; problem?: undefined } | { point?: undefined; problem: string };
 
 /** One of the two coordinates, as it was written. */
 interface Angle {
