@@ -8,7 +8,7 @@ import { byOwner } from '../owners/profile';
 
 export const ABUSE_NOTE_LIMIT = 500;
 
-export const abuseReason = z.enum(
+const abuseReason = z.enum(
   ['scam', 'fake_vouches', 'harassment', 'animal_harm', 'unsuitable', 'other'],
   'Choose a reason.',
 );
