@@ -1,7 +1,7 @@
 import { api, type GeoPoint } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import type { Member } from '../testing/client';
 import { DAY, HOUR } from '../testing/server';
 import { listenAs } from '../testing/socket';
@@ -48,9 +48,7 @@ describe('marking lost', () => {
     }
     for (const member of [owner, distant]) expect(await toldOf(member, 'lost_nearby')).toEqual([]);
     expect(await toldOf(distant, 'pet_updated')).toEqual(['Quill was reported lost']);
-    await vi.waitFor(() =>
-      expect(events.map(({ type }) => type).sort()).toEqual(['lost.created', 'notification.created']),
-    );
+    await expect.poll(() => events.map(({ type }) => type).sort()).toEqual(['lost.created', 'notification.created']);
     expect(await distant.call(api.getPet, at(pet))).toMatchObject({ status: 'lost', activeReport: report });
   });
 
@@ -130,7 +128,7 @@ describe('an active report', () => {
     expect(await neighbour.call(api.reportSighting, input)).toEqual(sighting);
 
     const data = { id: sighting.id, reportId: report.id };
-    await vi.waitFor(() => expect(events).toContainEqual({ type: 'sighting.created', data }));
+    await expect.poll(() => events).toContainEqual({ type: 'sighting.created', data });
     expect(await toldOf(owner, 'sighting')).toEqual([`@${neighbour.handle} reported a sighting of Quill`]);
     for (const member of [owner, neighbour]) {
       expect((await member.call(api.listSightings, at(report))).items).toEqual([sighting]);
@@ -173,7 +171,7 @@ describe('closing', () => {
     expect(await owner.call(api.markFound, at(report))).toEqual(closed);
     expect(await owner.call(api.getPet, at(pet))).toMatchObject({ status: 'normal', activeReport: null });
     const data = { id: report.id, petId: pet.id, state: 'found' };
-    await vi.waitFor(() => expect(events).toEqual([{ type: 'lost.closed', data }]));
+    await expect.poll(() => events).toEqual([{ type: 'lost.closed', data }]);
     expect(await toldOf(neighbour, 'lost_nearby')).toEqual(['Quill was lost near you, and has been found']);
     expect(await toldOf(passerBy, 'pet_found')).toHaveLength(1);
     expect((await passerBy.call(api.getMe)).badges).toEqual(['helper']);
