@@ -1,6 +1,7 @@
-// Bugsnag's Expo library runs on phones only. A browser keeps its errors in its own console.
+/** Bugsnag's Expo library runs on phones only. */
 export function startCrashReports(): void {}
 
+/** Raises it as an uncaught error, which the browser's console and the browser tests both notice. */
 export function reportCrash(error: Error): void {
-  console.error(error);
+  reportError(error);
 }
