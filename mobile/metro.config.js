@@ -10,10 +10,14 @@ const UNUSED = [
 ];
 
 // The web build's first script has only these screens. The rest follow in a second, which loads behind it.
-const FIRST_SCREENS = /src\/app\/(_layout|setup|\+|\(entry\)|\(tabs\))/;
+const FIRST_SCREENS = /src\/app\/(_layout|setup|\+|\(entry\)|\(tabs\)\/(_layout|index))/;
 const DEFERRED_SCREEN = { type: 'sourceFile', filePath: require.resolve('./src/lib/deferred/deferred-screen.tsx') };
 
 const config = getDefaultConfig(__dirname);
+// A module then runs when it is first used, not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.resolveRequest = (context, name, platform) => {
   const found = context.resolveRequest(context, name, platform);
   const path = found.filePath?.replaceAll('\\', '/') ?? '';

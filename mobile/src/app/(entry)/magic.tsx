@@ -32,9 +32,14 @@ function Redeem({ token, onPasswordRevoked }: { token: string; onPasswordRevoked
   return (
     <>
       {refusal !== undefined && <Notice tone="alarm" message={refusal} />}
-      <Button label="Sign in" busy={redeem.busy} disabled={!token} onPress={redeem.submit} />
-      {refusal !== undefined && (
-        <Button variant="outlined" label={signedIn ? 'Stay signed in' : 'Ask for a new link'} onPress={moveOn} />
+      {refusal !== undefined && <Button label={signedIn ? 'Stay signed in' : 'Ask for a new link'} onPress={moveOn} />}
+      {token !== '' && (
+        <Button
+          label={refusal ? 'Try again' : 'Sign in'}
+          variant={refusal ? 'plain' : 'filled'}
+          busy={redeem.busy}
+          onPress={redeem.submit}
+        />
       )}
       {refusal === undefined && Platform.OS === 'web' && (
         <Button
