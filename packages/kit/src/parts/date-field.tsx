@@ -9,14 +9,8 @@ import { Field, inputBox } from './field';
 import { Icon } from './icon';
 import { Text } from './text';
 
-export function DateField({
-  mode = 'date',
-  value,
-  onChange,
-  latest,
-  optional,
-  ...field
-}: DateFieldProps): ReactElement {
+export function DateField(props: DateFieldProps): ReactElement {
+  const { mode = 'date', value, onChange, latest, optional, ...field } = props;
   const date = value ? parseISO(value) : undefined;
   const choose = (chosen: Date): void => onChange(toDateValue(chosen, mode));
   const shown = date?.toLocaleString(undefined, {

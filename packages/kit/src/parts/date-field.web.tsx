@@ -9,14 +9,8 @@ const INPUTS = {
   datetime: { type: 'datetime-local', length: 'YYYY-MM-DDThh:mm'.length },
 };
 
-export function DateField({
-  mode = 'date',
-  value,
-  onChange,
-  latest,
-  optional,
-  ...field
-}: DateFieldProps): ReactElement {
+export function DateField(props: DateFieldProps): ReactElement {
+  const { mode = 'date', value, onChange, latest, optional, ...field } = props;
   const { type, length } = INPUTS[mode];
   const local = (date: Date): string => formatISO(date).slice(0, length);
   const fromInput = (typed: string): string => (mode === 'date' ? typed : toDateValue(new Date(typed), mode));
