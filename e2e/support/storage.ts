@@ -1,9 +1,9 @@
 import { api } from '@pet-social/domain';
 import type { BrowserContextOptions } from '@playwright/test';
-import type { Member } from '../../server/src/testing/client';
+import type { Client } from '../../server/src/testing/client';
 
 /** What a browser holds once `member` has signed in. */
-export async function signedInStorage(member: Member): Promise<BrowserContextOptions['storageState']> {
+export async function signedInStorage(member: Client): Promise<BrowserContextOptions['storageState']> {
   const { authUserId } = await member.call(api.getMe);
   const session = JSON.stringify({ token: member.token, authUserId, needsSetup: false });
   return { cookies: [], origins: [{ origin: member.url, localStorage: [{ name: 'session', value: session }] }] };

@@ -14,7 +14,6 @@ export function watchConnection(): void {
   // This must come before the first listener, or iOS starts polling a Google address.
   NetInfo.configure({
     reachabilityUrl: serverUrl(api.getHealth.path),
-    reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
     reachabilityShortTimeout: 3000,
     useNativeReachability: false,
