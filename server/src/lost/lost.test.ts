@@ -176,6 +176,8 @@ describe('closing', () => {
     expect(await toldOf(passerBy, 'pet_found')).toHaveLength(1);
     expect((await passerBy.call(api.getMe)).badges).toEqual(['helper']);
     expect((await neighbour.call(api.getMe)).badges).toEqual([]);
+    expect((await owner.call(api.getLostReport, at(report))).contactNote).not.toBe('');
+    expect((await neighbour.call(api.getLostReport, at(report))).contactNote).toBe('');
     expect((await neighbour.refusal(api.reportSighting, at(report, pin))).code).toBe('report_closed');
     expect((await owner.refusal(api.renewLostReport, at(report))).code).toBe('report_closed');
     expect((await markLost()).state).toBe('active');

@@ -17,7 +17,10 @@ function selectVisibleReports(viewer: Viewer, moreColumns: Sql = sql``): Sql {
 }
 
 export async function readReport(db: Db, viewer: Viewer, reportId: string): Promise<ReportWithPet> {
-  return found(await db.first<ReportWithPet>(sql`${selectVisibleReports(viewer)} where r.id = ${reportId}`), 'report');
+  const row = await db.first<ReportWithPet>(sql`${selectVisibleReports(viewer)} where r.id = ${reportId}`);
+  const report = found(row, 'report');
+  // An owner gave out a phone number for the search, not for good.
+  return report.state === 'active' || report.owner.id === viewer.id ? report : { ...report, contactNote: '' };
 }
 
 export function listNearbyReports(
