@@ -1,11 +1,18 @@
 import type { FollowedPet, FollowState, Page } from '@pet-social/domain';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { againstRule } from '../lib/http/refusal';
 import { joinVisibleOwner, type Viewer } from '../lib/visibility';
 import { petSummaryColumns } from '../pets/columns';
 import { readPet, requireVisiblePet } from '../pets/read';
+
+/** Updates the pets that gain a follower. A newcomer has no open window, so the next change must be delivered. */
+export function markFollowed(now: Date): Sql {
+  return sql`
+    update pets set quiet_until = null,
+                    last_followed_at = greatest(${now}, last_followed_at, updated_at + interval '1 ms')`;
+}
 
 export function follow(db: Db, viewer: Viewer, petId: string, muted?: boolean): Promise<FollowState> {
   return db.transaction(async (tx) => {
@@ -18,12 +25,8 @@ export function follow(db: Db, viewer: Viewer, petId: string, muted?: boolean): 
     const alreadyFollows = await tx.run(sql`
       update follows set muted = coalesce(${muted ?? null}, muted) where pet_id = ${petId} and owner_id = ${viewer.id}`);
     if (!alreadyFollows) {
-      // The newcomer has no open window, so the next change must be delivered.
       await tx.run(sql`
-        with followed as (
-          update pets set quiet_until = null,
-                          last_followed_at = greatest(${viewer.now}, last_followed_at, updated_at + interval '1 ms')
-          where id = ${petId} returning id, last_followed_at)
+        with followed as (${markFollowed(viewer.now)} where id = ${petId} returning id, last_followed_at)
         insert into follows (pet_id, owner_id, muted, created_at)
         select id, ${viewer.id}, ${muted ?? false}, last_followed_at from followed`);
     }

@@ -4,8 +4,8 @@ import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { idTaken, invalid } from '../lib/http/refusal';
 import type { Services } from '../lib/services';
-import type { Viewer } from '../lib/visibility';
-import { IS_IN_AN_ENTRY, queueFileSweep } from '../media/sweep';
+import { ENTRIES_WITH_PHOTO, type Viewer } from '../lib/visibility';
+import { queueFileSweep } from '../media/sweep';
 import { addsOrAlters } from '../pets/parts';
 import { savePet } from '../pets/save';
 import { readHealthEntry } from './read';
@@ -22,7 +22,7 @@ async function requireHealthPhotos(db: Db, petId: string, patch: HealthEntryPatc
 /** Deletes the photos that `entry` had, unless an entry still uses them. */
 async function dropUnusedPhotos(services: Services, entry: HealthEntry): Promise<void> {
   const dropped = await services.db.run(sql`
-    delete from media m where m.id in (${entry.beforeMediaId}, ${entry.afterMediaId}) and not ${IS_IN_AN_ENTRY}`);
+    delete from media m where m.id in (${entry.beforeMediaId}, ${entry.afterMediaId}) and not exists (${ENTRIES_WITH_PHOTO})`);
   if (dropped) await queueFileSweep(services);
 }
 

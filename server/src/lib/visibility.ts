@@ -30,3 +30,12 @@ export function joinVisibleOwner(viewer: Audience): Sql {
 export function seesHealthEntry(viewer: Audience): Sql {
   return sql`(h.is_public or p.owner_id = ${viewer.id})`;
 }
+
+/** The health entries `h` that use the photo aliased `m`. */
+export const ENTRIES_WITH_PHOTO = sql`
+  select from health_entries h where h.pet_id = m.pet_id and m.id in (h.before_media_id, h.after_media_id)`;
+
+/** Whether the media aliased `m`, of a visible owner, is visible. Others see a health photo only in a public entry. */
+export function seesMediaOfOwner(viewer: Audience): Sql {
+  return sql`(m.purpose <> 'health' or m.owner_id = ${viewer.id} or exists (${ENTRIES_WITH_PHOTO} and h.is_public))`;
+}

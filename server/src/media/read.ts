@@ -4,7 +4,7 @@ import { nested, type Db } from '../lib/database/db';
 import { newestFirst } from '../lib/database/paging';
 import { found } from '../lib/http/refusal';
 import { signedAddress } from '../lib/signed-picture';
-import { seesOwner, type Viewer } from '../lib/visibility';
+import { seesMediaOfOwner, seesOwner, type Viewer } from '../lib/visibility';
 import { readPartsPage } from '../pets/parts';
 
 const mediaColumns = (viewer: Viewer): Sql => sql`
@@ -18,13 +18,10 @@ export function nestedMedia(viewer: Viewer, mediaId: Sql): Sql {
   return nested(mediaColumns(viewer), sql`from media m where m.id = ${mediaId}`);
 }
 
-/** Whether the media aliased `m` is visible. Others see a health photo only while a public entry uses it. */
+/** Whether the media aliased `m` is visible. */
 export function seesMedia(viewer: Viewer): Sql {
   return sql`
-    exists (select from owners o where o.id = m.owner_id and ${seesOwner(viewer, 'o')})
-    and (m.purpose <> 'health' or m.owner_id = ${viewer.id} or exists (
-      select from health_entries h
-      where h.pet_id = m.pet_id and h.is_public and m.id in (h.before_media_id, h.after_media_id)))`;
+    exists (select from owners o where o.id = m.owner_id and ${seesOwner(viewer, 'o')}) and ${seesMediaOfOwner(viewer)}`;
 }
 
 export function findMedia(db: Db, viewer: Viewer, mediaId: string): Promise<Media | undefined> {

@@ -3,6 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import sql from 'sql-template-tag';
 import type { Job } from '../lib/jobs';
 import type { Services } from '../lib/services';
+import { ENTRIES_WITH_PHOTO } from '../lib/visibility';
 import { fileKeys } from './keys';
 import { clearStaleScratch } from './scratch';
 
@@ -14,10 +15,6 @@ const UNUSED_PHOTO_HOURS = 7 * 24;
 
 /** A pause that a crash left behind ends after this long. */
 const LONGEST_PAUSE_HOURS = 24;
-
-/** Whether an entry uses the health photo aliased `m`. */
-export const IS_IN_AN_ENTRY = sql`exists (
-  select from health_entries h where h.pet_id = m.pet_id and m.id in (h.before_media_id, h.after_media_id))`;
 
 /** Removes the files whose rows are gone. A trigger lists them, so no cascade can miss one. */
 export const sweepFiles: Job = {
@@ -64,7 +61,7 @@ export const sweepLeftovers: Job = {
     await clearStaleScratch(settings, subHours(clock(), LONGEST_UPLOAD_HOURS));
     await db.run(sql`
       delete from media m
-      where m.purpose = 'health' and m.created_at < ${subHours(clock(), UNUSED_PHOTO_HOURS)} and not ${IS_IN_AN_ENTRY}`);
+      where m.purpose = 'health' and m.created_at < ${subHours(clock(), UNUSED_PHOTO_HOURS)} and not exists (${ENTRIES_WITH_PHOTO})`);
     await queueFileSweep(services);
   },
 };

@@ -6,7 +6,7 @@ import { violates } from '../lib/database/db';
 import { againstRule, found, idTaken } from '../lib/http/refusal';
 import type { RateLimit } from '../lib/rate-limits';
 import type { Services } from '../lib/services';
-import type { Viewer } from '../lib/visibility';
+import { seesMediaOfOwner, type Viewer } from '../lib/visibility';
 
 const REPORT_LIMIT: RateLimit = {
   name: 'abuse-reports',
@@ -15,14 +15,10 @@ const REPORT_LIMIT: RateLimit = {
   message: 'You have sent many reports today. Try again tomorrow.',
 };
 
-const OWNER_OF: Record<AbuseSubject, (id: string) => Sql> = {
+const OWNER_OF: Record<AbuseSubject, (id: string, viewer: Viewer) => Sql> = {
   owner: (id) => sql`${id}`,
   pet: (id) => sql`select owner_id from pets where id = ${id}`,
-  media: (id) => sql`
-    select m.owner_id from media m
-    where m.id = ${id} and (m.purpose <> 'health' or exists (
-      select from health_entries h
-      where h.pet_id = m.pet_id and h.is_public and m.id in (h.before_media_id, h.after_media_id)))`,
+  media: (id, viewer) => sql`select m.owner_id from media m where m.id = ${id} and ${seesMediaOfOwner(viewer)}`,
 };
 
 /** A block on either side is no bar to a report. Reporting the same thing again replaces the earlier report. */
@@ -32,7 +28,7 @@ export async function reportAbuse(
   { id = randomUUID(), subject, subjectId, reason, note = '' }: NewAbuseReport,
 ): Promise<AbuseReport> {
   const owner = await db.first<{ id: string }>(sql`
-    select id from owners where id = (${OWNER_OF[subject](subjectId)}) and not hidden`);
+    select id from owners where id = (${OWNER_OF[subject](subjectId, viewer)}) and not hidden`);
   const ownerId = found(owner, subject === 'media' ? 'photo' : subject).id;
   if (ownerId === viewer.id) throw againstRule('own_profile', 'You cannot report yourself or what is yours.');
   await rateLimiter.spend(REPORT_LIMIT, viewer.id);

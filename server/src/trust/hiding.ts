@@ -1,5 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { endSessions } from '../accounts/sessions';
+import { markFollowed } from '../follows/follows';
 import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';
 import { countVouches } from './badges';
@@ -27,12 +28,8 @@ async function pauseFollows(tx: Db, ownerId: string): Promise<void> {
     insert into paused_follows (owner_id, pet_id, muted, created_at) select * from paused`);
 }
 
-/** As after any new follow, the pet's next change must be delivered. */
 async function resumeFollows(tx: Db, ownerId: string, now: Date): Promise<void> {
-  await tx.run(sql`
-    update pets set quiet_until = null,
-                    last_followed_at = greatest(${now}, last_followed_at, updated_at + interval '1 ms')
-    where id in (select pet_id from paused_follows where owner_id = ${ownerId})`);
+  await tx.run(sql`${markFollowed(now)} where id in (select pet_id from paused_follows where owner_id = ${ownerId})`);
   await tx.run(sql`
     with resumed as (
       delete from paused_follows where owner_id = ${ownerId} returning owner_id, pet_id, muted, created_at)
