@@ -7,8 +7,17 @@ import type { StoredPet } from '../pets/stored-pet';
 
 export const WINDOW = raw(`interval '${CHANGE_WINDOW_HOURS} hours'`);
 const MOST_SHOWN = raw('4');
-/** More than the few lines of a bio that a card shows. */
-const EXCERPT_LENGTH = raw('160');
+
+/** A card quotes captions and the first lines of a new bio. A notification is one sentence, with one picture. */
+const DETAIL = {
+  card: {
+    mostPictures: MOST_SHOWN,
+    excerpts: sql`
+      when ch.media_id is not null then (select caption from media where id = ch.media_id)
+      when ch.kind = 'bio' then left(p.bio, 160)`,
+  },
+  notification: { mostPictures: raw('1'), excerpts: sql`` },
+};
 
 interface ChangeTimes {
   changedAt: Date;
@@ -68,11 +77,12 @@ export function hasVisibleChanges(openedAt: Sql): Sql {
 }
 
 /** The window's `ChangeGroup` list, or null if nothing in it is visible. Titles and photos are read as they are now. */
-export function changeGroups(viewer: Audience, openedAt: Sql): Sql {
+export function changeGroups(viewer: Audience, openedAt: Sql, shownIn: keyof typeof DETAIL): Sql {
+  const { mostPictures, excerpts } = DETAIL[shownIn];
   return sql`(
     select json_agg(json_build_object(
       'kind', kind, 'count', total, 'labels', coalesce(labels[:${MOST_SHOWN}], '{}'),
-      'pictures', array(select ${signedPicture(viewer, sql`photo`)} from unnest(photos[:${MOST_SHOWN}]) photo)))
+      'pictures', array(select ${signedPicture(viewer, sql`photo`)} from unnest(photos[:${mostPictures}]) photo)))
     from (
       select kind, count(*) as total,
              array_agg(label order by last_at desc, label) filter (where label is not null) as labels,
@@ -81,9 +91,7 @@ export function changeGroups(viewer: Audience, openedAt: Sql): Sql {
         select distinct on (ch.kind, ch.subject) ch.kind, ch.last_at,
           case when ch.achievement_id is not null then (select title from achievements where id = ch.achievement_id)
                when ch.health_entry_id is not null then (select title from health_entries where id = ch.health_entry_id)
-               when ch.media_id is not null then (select caption from media where id = ch.media_id)
-               when ch.kind = 'bio' then left(p.bio, ${EXCERPT_LENGTH})
-               else ch.label end as label,
+               ${excerpts} else ch.label end as label,
           case when ch.kind in ('photo', 'cover') then ch.media_id
                when ch.achievement_id is not null then (select media_id from achievements where id = ch.achievement_id)
           end as photo

@@ -30,14 +30,14 @@ export async function listFeed(db: Db, viewer: Viewer, cursor?: string): Promise
     (page) => sql`
       select c.id, iso(c.opened_at) as "createdAt", iso(c.changed_at) as "updatedAt", shown.*, ${page.position}
       from (${newestCards(viewer, page)}) c left join lateral (
-        select ${nested(petMentionColumns(viewer))} as pet, ${changeGroups(viewer, sql`c.opened_at`)} as changes
+        select ${nested(petMentionColumns(viewer))} as pet, ${changeGroups(viewer, sql`c.opened_at`, 'card')} as changes
         from pets p ${joinVisibleOwner(viewer)} where p.id = c.pet_id offset 0) shown on true
       ${page.orderAndLimit}`,
     ({ changes }) => changes !== null,
   );
   const cards = items.map((card) => {
     const changes = inTellingOrder(card.changes);
-    return { ...card, changes, text: changeSentence(card.pet, changes) };
+    return Object.assign(card, { changes, text: changeSentence(card.pet, changes) });
   });
   return { items: cards, nextCursor };
 }

@@ -9,13 +9,15 @@ import { petMentionColumns } from '../pets/columns';
 
 const WITH_PETS = sql`notifications n left join pets p on p.id = n.pet_id`;
 
-/** A notification is hidden with its pet or its actor, and when none of its changes is left. */
-function isShown(viewer: Audience): Sql {
+/** A notification is hidden with its pet or its actor. */
+function seesSubject(viewer: Audience): Sql {
   return sql`
     (p.id is null or (select ${seesOwner(viewer, 'o')} from owners o where o.id = p.owner_id))
-    and (n.actor_id is null or (select ${seesOwner(viewer, 'a')} from owners a where a.id = n.actor_id))
-    and (n.kind <> 'pet_updated' or ${hasVisibleChanges(sql`n.created_at`)})`;
+    and (n.actor_id is null or (select ${seesOwner(viewer, 'a')} from owners a where a.id = n.actor_id))`;
 }
+
+/** It is hidden too when none of its changes is left. */
+const hasNews = ({ kind, changes }: NotificationFacts): boolean => kind !== 'pet_updated' || changes !== null;
 
 function notificationColumns(viewer: Audience): Sql {
   return sql`
@@ -25,13 +27,14 @@ function notificationColumns(viewer: Audience): Sql {
       then ${nested(ownerSummaryColumns(viewer, 'a'), sql`from owners a where a.id = n.actor_id`)} end as actor,
     case when n.report_id is not null
       then ${nested(sql`r.id, r.state`, sql`from lost_reports r where r.id = n.report_id`)} end as report,
-    case when n.kind = 'pet_updated' then ${changeGroups(viewer, sql`n.created_at`)} end as changes`;
+    case when n.kind = 'pet_updated' then ${changeGroups(viewer, sql`n.created_at`, 'notification')} end as changes`;
 }
 
 function withText(row: NotificationFacts): OwnerNotification {
-  const facts = { ...row, changes: inTellingOrder(row.changes) };
-  const picture = facts.changes.find(({ pictures }) => pictures.length > 0)?.pictures[0] ?? null;
-  return { ...facts, picture, text: notificationText(facts) };
+  row.changes = inTellingOrder(row.changes);
+  const picture = row.changes.find(({ pictures }) => pictures.length > 0)?.pictures[0] ?? null;
+  // Copying each row would cost as much as writing the page's JSON.
+  return Object.assign(row, { picture, text: notificationText(row) });
 }
 
 export async function listNotifications(db: Db, viewer: Viewer, cursor?: string): Promise<Page<OwnerNotification>> {
@@ -41,7 +44,8 @@ export async function listNotifications(db: Db, viewer: Viewer, cursor?: string)
     cursor,
     (page) => sql`
       select ${notificationColumns(viewer)}, ${page.position} from ${WITH_PETS}
-      where n.owner_id = ${viewer.id} and ${page.afterCursor} and ${isShown(viewer)} ${page.orderAndLimit}`,
+      where n.owner_id = ${viewer.id} and ${page.afterCursor} and ${seesSubject(viewer)} ${page.orderAndLimit}`,
+    hasNews,
   );
   return { items: items.map(withText), nextCursor };
 }
@@ -49,13 +53,14 @@ export async function listNotifications(db: Db, viewer: Viewer, cursor?: string)
 export function countUnread(db: Db, viewer: Viewer): Promise<{ unreadCount: number }> {
   return db.one(sql`
     select count(*) as "unreadCount" from ${WITH_PETS}
-    where n.owner_id = ${viewer.id} and not n.read and ${isShown(viewer)}`);
+    where n.owner_id = ${viewer.id} and not n.read and ${seesSubject(viewer)}
+      and (n.kind <> 'pet_updated' or ${hasVisibleChanges(sql`n.created_at`)})`);
 }
 
 /** Each notification as its own owner sees it. */
 export async function readForOwners(db: Db, now: Date, ids: string[]): Promise<OwnerNotification[]> {
   const eachOwner = { id: sql`n.owner_id`, now };
   const rows = await db.all<NotificationFacts>(sql`
-    select ${notificationColumns(eachOwner)} from ${WITH_PETS} where n.id = any (${ids}) and ${isShown(eachOwner)}`);
-  return rows.map(withText);
+    select ${notificationColumns(eachOwner)} from ${WITH_PETS} where n.id = any (${ids}) and ${seesSubject(eachOwner)}`);
+  return rows.filter(hasNews).map(withText);
 }
