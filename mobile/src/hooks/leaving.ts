@@ -1,3 +1,4 @@
+import { counted } from '@pet-social/domain';
 import { askToConfirm, showToast } from '@pet-social/kit';
 import { forgetAccount } from '@/lib/account';
 import { callApi } from '@/lib/client';
@@ -13,7 +14,7 @@ export async function logOut(): Promise<void> {
     unsent === 0 ||
     (await askToConfirm({
       title: 'Log out and lose your changes?',
-      message: `${unsent === 1 ? '1 change hasn’t' : `${unsent} changes haven’t`} reached the server. Logging out erases what is waiting on this device.`,
+      message: `${counted(unsent, 'change hasn’t', 'changes haven’t')} reached the server. Logging out erases what is waiting on this device.`,
       confirmLabel: 'Log out anyway',
       cancelLabel: 'Stay logged in',
       destructive: true,

@@ -2,7 +2,7 @@ import type { FeedCard } from '@pet-social/domain';
 import { queryClient } from '@/lib/queries/cache';
 
 /** For each card, its `updatedAt` when it was last on this device's screen. */
-export type SeenCards = Record<string, string>;
+type SeenCards = Record<string, string>;
 
 // The read cache is already kept on the device, apart for each account, and erased at log-out.
 const SEEN_KEY = ['seenCards'];

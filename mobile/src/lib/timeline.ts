@@ -1,5 +1,4 @@
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
 interface Dated {
   date: string;
@@ -10,11 +9,6 @@ interface Dated {
 export function latestFirst<Each extends Dated>(items: Each[]): Each[] {
   const place = ({ date, createdAt }: Dated): string => date + createdAt;
   return [...items].sort((one, other) => place(other).localeCompare(place(one)));
-}
-
-/** Parsed as local midnight, so the day shown is the day stored in every time zone. */
-export function dayInWords(day: string): string {
-  return parseISO(day).toLocaleDateString(undefined, { dateStyle: 'medium' });
 }
 
 export function today(): string {

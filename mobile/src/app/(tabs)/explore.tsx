@@ -25,6 +25,7 @@ export default function ExploreScreen(): ReactElement {
   return (
     <ScreenFrame
       title="Explore"
+      caption="Pets from all over the world"
       header={
         <>
           <TextField

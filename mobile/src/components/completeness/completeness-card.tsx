@@ -1,4 +1,4 @@
-import type { PetProfile } from '@pet-social/domain';
+import { counted, type PetProfile } from '@pet-social/domain';
 import { Button, Card, ProgressBar, Tag, Text } from '@pet-social/kit';
 import { useIsFocused } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
@@ -40,7 +40,7 @@ export function CompletenessCard({ pet }: { pet: PetProfile }): ReactElement {
             {waiting ? (
               <Tag label="Waiting to sync" tone="caution" icon="time-outline" className="self-start" />
             ) : (
-              guiding && <Text>{missing === 1 ? 'One step to go' : `${missing} steps to go`}</Text>
+              guiding && <Text>{counted(missing, 'step')} to go</Text>
             )}
           </View>
         </View>

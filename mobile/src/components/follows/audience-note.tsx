@@ -1,8 +1,7 @@
-import { CHANGE_WINDOW_HOURS, type PetSummary } from '@pet-social/domain';
+import { CHANGE_WINDOW_HOURS, counted, type PetSummary } from '@pet-social/domain';
 import { Icon, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { followerCount } from './follower-count';
 
 interface AudienceNoteProps {
   pet: Pick<PetSummary, 'name' | 'followerCount'>;
@@ -13,7 +12,7 @@ interface AudienceNoteProps {
 function wording({ pet, silent }: AudienceNoteProps): string {
   if (silent) return 'Followers won’t be told about this.';
   if (pet.followerCount === 0) return `No followers yet. Anyone who follows ${pet.name} later will see this on Home.`;
-  return `${followerCount(pet.followerCount)} will see this, with at most one alert every ${CHANGE_WINDOW_HOURS} hours.`;
+  return `${counted(pet.followerCount, 'follower')} will see this, with at most one alert every ${CHANGE_WINDOW_HOURS} hours.`;
 }
 
 /** Tells an owner whether followers will see a save. It goes just above an editor's Save button. */

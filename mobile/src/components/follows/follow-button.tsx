@@ -1,9 +1,8 @@
-import type { PetProfile } from '@pet-social/domain';
+import { counted, type PetProfile } from '@pet-social/domain';
 import { Button, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { follow, unfollow } from '@/hooks/follows';
-import { followerCount } from './follower-count';
 import { MuteButton } from './mute-button';
 
 /** A full-width row: Follow, the mute bell and the follower count. The pet's owner gets the count alone. */
@@ -21,7 +20,7 @@ export function FollowButton({ pet }: { pet: PetProfile }): ReactElement {
       )}
       {pet.following && <MuteButton pet={pet} />}
       <Text tone="soft" aria-live="polite">
-        {followerCount(pet.followerCount)}
+        {counted(pet.followerCount, 'follower')}
       </Text>
     </View>
   );

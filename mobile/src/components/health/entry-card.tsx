@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SlotPhoto } from '@/components/media/slot-photo';
 import { useSlotUpload } from '@/hooks/uploads';
-import { dayInWords } from '@/lib/timeline';
+import { dayInWords } from '@/lib/date-words';
 import { ENTRY_TYPES } from './entry-types';
 
 function BeforeAndAfter({ entry }: { entry: HealthEntry }): ReactElement | null {

@@ -9,10 +9,15 @@ import { Picture } from '@/components/media/picture';
 import { speciesAndBreed } from '@/components/pets/pet-words';
 import { PinMap } from '@/components/places/pin-map';
 import { useMe } from '@/hooks/me';
+import { dayAndTime } from '@/lib/date-words';
 import type { Pin } from '@/lib/device/map-view';
 import { usePaged } from '@/lib/queries/reads';
 import { AlertArea } from './alert-area';
-import { dayAndTime, distanceInWords } from './lost-words';
+
+function distanceInWords(km: number): string {
+  if (km < 0.1) return 'Very near';
+  return `${Number(km.toFixed(km < 10 ? 1 : 0))} km away`;
+}
 
 const open = (reportId: string): void => router.push(`/lost/${reportId}`);
 

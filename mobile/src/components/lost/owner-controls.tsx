@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { renewReport } from '@/hooks/lost';
-import { dayAndTime } from './lost-words';
+import { dayAndTime } from '@/lib/date-words';
 
 export function OwnerControls({ report: { id, pet, expiresAt } }: { report: ReportWithPet }): ReactElement {
   function renew(): void {

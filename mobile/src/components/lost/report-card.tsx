@@ -3,8 +3,8 @@ import { Card, Icon, Text } from '@pet-social/kit';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { PinMap } from '@/components/places/pin-map';
+import { dayAndTime } from '@/lib/date-words';
 import type { Pin } from '@/lib/device/map-view';
-import { dayAndTime } from './lost-words';
 
 interface ReportCardProps {
   petName: string;

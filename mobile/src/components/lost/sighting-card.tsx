@@ -3,7 +3,7 @@ import { Card, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { OwnerChip } from '@/components/owners/owner-chip';
-import { dayAndTime } from './lost-words';
+import { dayAndTime } from '@/lib/date-words';
 
 export function SightingCard({ sighting }: { sighting: Sighting }): ReactElement {
   return (

@@ -8,7 +8,7 @@ import { SlotPhoto } from '@/components/media/slot-photo';
 import type { SectionProps } from '@/components/pets/section-props';
 import { useAchievements } from '@/hooks/achievements';
 import { useSlotUpload } from '@/hooks/uploads';
-import { dayInWords } from '@/lib/timeline';
+import { dayInWords } from '@/lib/date-words';
 import { Suggestions } from './suggestions';
 
 function openEditor(id: string, params: { achievementId?: string; title?: string } = {}): void {

@@ -1,11 +1,11 @@
 import type { OwnerNotification } from '@pet-social/domain';
 import { Text } from '@pet-social/kit';
 import { clsx } from 'clsx';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Picture } from '@/components/media/picture';
 import { markOneRead, openNotification } from '@/hooks/notifications';
+import { timeOfDay } from '@/lib/date-words';
 import { lookOf } from './kinds';
 import { NotificationFace } from './notification-face';
 
@@ -18,7 +18,7 @@ interface NotificationRowProps {
 
 export function NotificationRow({ notification, first, last }: NotificationRowProps): ReactElement {
   const { text, read, createdAt, picture } = notification;
-  const caption = `${lookOf(notification).title} · ${format(createdAt, 'p')}`;
+  const caption = `${lookOf(notification).title} · ${timeOfDay(createdAt)}`;
   return (
     <View
       className={clsx(

@@ -1,8 +1,8 @@
 import { newAccountsBegin, type OwnerProfile } from '@pet-social/domain';
 import { Tag, Text } from '@pet-social/kit';
-import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { monthInWords } from '@/lib/date-words';
 import { OwnerAvatar } from './owner-avatar';
 
 /** A longer bio is folded, so that the badges stay on the first screen. */
@@ -52,7 +52,7 @@ export function OwnerIdentity({ owner }: { owner: OwnerProfile }): ReactElement 
           <Text tone="soft">@{handle}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Text variant="note" tone="quiet">
-              Member since {format(createdAt, 'MMM yyyy')}
+              Member since {monthInWords(createdAt)}
             </Text>
             {isNew && <Tag label="New" />}
           </View>

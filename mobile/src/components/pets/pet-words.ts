@@ -1,4 +1,4 @@
-import type { PetSummary } from '@pet-social/domain';
+import { counted, type PetSummary } from '@pet-social/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { parseISO } from 'date-fns/parseISO';
@@ -7,7 +7,7 @@ export function speciesAndBreed({ speciesName, breed }: Pick<PetSummary, 'specie
   return breed ? `${speciesName} · ${breed}` : speciesName;
 }
 
-const old = (count: number, unit: string): string => `${count} ${unit}${count === 1 ? '' : 's'} old`;
+const old = (count: number, unit: string): string => `${counted(count, unit)} old`;
 
 /** In the largest unit that an owner would use. */
 export function ageInWords(birthDate: string, today: Date): string {

@@ -1,3 +1,4 @@
+import { counted } from '@pet-social/domain';
 import { Notice } from '@pet-social/kit';
 import { router, usePathname } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
@@ -7,14 +8,12 @@ import { useEdits } from '@/lib/edits/define-edit';
 
 const WAITING_SCREEN = '/settings/waiting';
 
-const changes = (count: number): string => (count === 1 ? '1 change' : `${count} changes`);
-
 function useBanner(): ComponentProps<typeof Notice> | null {
   const connection = useConnection();
   const edits = useEdits((state) => state.edits);
   const reviewing = usePathname() === WAITING_SCREEN;
   const refused = edits.filter((edit) => edit.refusal).length;
-  const waiting = edits.length > refused ? ` ${changes(edits.length - refused)} waiting.` : '';
+  const waiting = edits.length > refused ? ` ${counted(edits.length - refused, 'change')} waiting.` : '';
   const review =
     edits.length > 0 && !reviewing ? { label: 'Review', onPress: () => router.push(WAITING_SCREEN) } : undefined;
   const caution = { tone: 'caution', icon: 'cloud-offline-outline' } as const;
@@ -28,7 +27,7 @@ function useBanner(): ComponentProps<typeof Notice> | null {
     };
   }
   if (refused > 0 && review)
-    return { tone: 'alarm', message: `${changes(refused)} couldn’t be saved.`, action: review };
+    return { tone: 'alarm', message: `${counted(refused, 'change')} couldn’t be saved.`, action: review };
   return null;
 }
 

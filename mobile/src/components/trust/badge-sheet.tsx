@@ -1,8 +1,8 @@
 import { BADGE_TITLES, badgeName, counted, type BadgeName, type OwnerProfile } from '@pet-social/domain';
 import { Button, Notice, Sheet, Text } from '@pet-social/kit';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { dayInWords } from '@/lib/date-words';
 import { BADGE_LOOKS, TrustBadge } from './trust-badge';
 import { Fact, VouchFacts } from './trust-facts';
 import { homecomingsSentence, HOW_EARNED } from './trust-wording';
@@ -12,7 +12,7 @@ export type BadgeTopic = BadgeName | 'all';
 function BadgeStory({ badge, owner }: { badge: BadgeName; owner: OwnerProfile }): ReactElement {
   const since = owner.badgesSince[badge];
   // A badge that a waiting vouch brings has no date yet.
-  const earned = since ? `Earned on ${format(since, 'd MMMM yyyy')}` : 'Just earned';
+  const earned = since ? `Earned on ${dayInWords(since)}` : 'Just earned';
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -1,3 +1,4 @@
+import { counted } from '../common/text';
 import { COMPLETENESS_PARTS, completenessOf, type CompletenessFacts, type CompletenessPart } from './completeness';
 
 interface PartWording {
@@ -7,7 +8,7 @@ interface PartWording {
   shortfall: (has: number, needs: number, pet: CompletenessFacts) => string;
 }
 
-const more = (count: number, noun: string): string => `${count} more ${noun}${count === 1 ? '' : 's'}`;
+const more = (count: number, noun: string): string => counted(count, `more ${noun}`);
 
 /** From least effort to most, which is how parts of equal points are ranked for the next step. */
 const WORDING: Record<CompletenessPart, PartWording> = {

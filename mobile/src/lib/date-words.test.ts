@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { dayName, timeAgo } from './time-ago';
+import { dayAndTime, dayInWords, dayName, timeAgo } from './date-words';
 
 const now = +new Date('2027-01-20T00:30');
 
@@ -12,4 +12,9 @@ test.each([
   ['2026-12-31T12:00', 'Dec 31, 2026', 'Dec 31, 2026'],
 ])('%s is "%s", under "%s"', (instant, ago, day) => {
   expect([timeAgo(instant, now), dayName(instant, now)]).toEqual([ago, day]);
+});
+
+test('a day and an instant are written the same way', () => {
+  expect(dayInWords('2027-01-03')).toBe('Jan 3, 2027');
+  expect(dayAndTime(new Date('2027-01-03T23:30').toISOString())).toBe('Jan 3, 2027, 11:30 PM');
 });

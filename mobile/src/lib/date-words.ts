@@ -2,9 +2,27 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 const HOUR = 60;
 const DAY = 24 * HOUR;
+
+/** "Jan 3, 2027". A bare day is read as local midnight, so the day shown is the day stored in every time zone. */
+export function dayInWords(dayOrInstant: string): string {
+  return format(parseISO(dayOrInstant), 'PP');
+}
+
+export function timeOfDay(instant: string): string {
+  return format(instant, 'p');
+}
+
+export function dayAndTime(instant: string): string {
+  return `${dayInWords(instant)}, ${timeOfDay(instant)}`;
+}
+
+export function monthInWords(instant: string): string {
+  return format(instant, 'MMM yyyy');
+}
 
 /** "now", "5 min", "2 h", "3 d", and after a week the date. */
 export function timeAgo(instant: string, now: number): string {
@@ -13,12 +31,12 @@ export function timeAgo(instant: string, now: number): string {
   if (minutes < HOUR) return `${minutes} min`;
   if (minutes < DAY) return `${Math.floor(minutes / HOUR)} h`;
   if (minutes < 7 * DAY) return `${Math.floor(minutes / DAY)} d`;
-  return format(instant, isSameYear(instant, now) ? 'MMM d' : 'PP');
+  return isSameYear(instant, now) ? format(instant, 'MMM d') : dayInWords(instant);
 }
 
 /** "Today", "Yesterday" or the date, by the device's calendar. */
 export function dayName(instant: string, now: number): string {
   const days = differenceInCalendarDays(now, instant);
   if (days <= 1) return days === 1 ? 'Yesterday' : 'Today';
-  return format(instant, isSameYear(instant, now) ? 'EEEE, MMM d' : 'PP');
+  return isSameYear(instant, now) ? format(instant, 'EEEE, MMM d') : dayInWords(instant);
 }
