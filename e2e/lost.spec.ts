@@ -27,6 +27,7 @@ test('8. Nearby lost alert', async ({ server, openAs }) => {
   await expect(shown(pageB, quiet)).toBeVisible();
 
   const pageA = await openAs(owner, `/pet/${pet.id}`);
+  await expect(button(pageA, 'Mark lost')).toBeInViewport();
   await button(pageA, 'Mark lost').click();
   await expect(shown(pageA, 'This report is public')).toBeVisible();
   await expect(pageA.getByLabel('Where last seen')).toHaveValue('');
@@ -35,7 +36,7 @@ test('8. Nearby lost alert', async ({ server, openAs }) => {
   await pageA.getByLabel('Contact note').fill('Ring 555 0100');
   await expectAccessible(pageA);
   await button(pageA, 'Send alerts').click();
-  await expect(pageA.getByRole('heading', { name: 'Quill is lost' })).toBeVisible();
+  await expect(pageA.getByRole('heading', { name: 'Quill is lost' })).toBeInViewport();
   await expect(shown(pageA, `10° N, ${pin.lng}° E`)).toBeVisible();
   await expectAccessible(pageA);
 
@@ -115,7 +116,7 @@ test('the owner corrects and renews a report', async ({ server, openAs }) => {
   const { pin, owner, markLost } = await petAt(server, 40);
   const { id, expiresAt } = await markLost();
   const page = await openAs(owner, `/lost/${id}`);
-  await button(page, 'Correct').click();
+  await button(page, 'Edit report').click();
   await page.getByLabel('Where last seen').fill(`40.5, ${pin.lng}`);
   await button(page, 'Save').click();
   await expect(shown(page, `40.5° N, ${pin.lng}° E`)).toBeVisible();

@@ -32,7 +32,7 @@ export default function ExploreScreen(): ReactElement {
             label="Search"
             hideLabel
             icon="search"
-            placeholder={`Start of a ${SEARCHED[scope]}, ${SEARCH_LENGTH.min} letters or more`}
+            placeholder={`By ${SEARCHED[scope]}, ${SEARCH_LENGTH.min}+ letters`}
             value={typed}
             onChangeText={setTyped}
             maxLength={SEARCH_LENGTH.max}

@@ -32,7 +32,7 @@ export function CompletenessCard({ pet }: { pet: PetProfile }): ReactElement {
       <Card tint={tone} className={guiding ? 'rounded-b-none' : undefined}>
         <View className="flex-row flex-wrap items-center gap-x-4">
           <RollingPercent percent={percent} tone={tone} variant={guiding ? 'hero' : 'heading'} />
-          <View className="min-w-36 flex-1 gap-1.5">
+          <View className="max-w-full grow gap-1.5">
             <Text variant="label" role="heading" aria-level={2}>
               Completeness
             </Text>

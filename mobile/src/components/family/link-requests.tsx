@@ -49,8 +49,8 @@ function Sent({ request }: { request: LinkRequest }): ReactElement {
   const asked = fromPet.ownerId === requestedBy ? toPet : fromPet;
   const withdraw = (): void => removeLink.queue({ params: { id } }, `${fromPet.name} and ${toPet.name}`);
   return (
-    <Card className="flex-row items-center">
-      <View className="flex-1">
+    <Card className="flex-row flex-wrap items-center justify-end">
+      <View className="max-w-full grow">
         <Text>{claimOf(request)}</Text>
         <Text variant="note">Waiting for @{asked.ownerHandle}</Text>
       </View>

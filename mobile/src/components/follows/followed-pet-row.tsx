@@ -8,18 +8,20 @@ import { PetByline } from './pet-byline';
 
 export function FollowedPetRow({ pet }: { pet: FollowedPet }): ReactElement {
   return (
-    <View className="flex-row items-center overflow-hidden rounded-card border border-hairline bg-card pr-1">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-end overflow-hidden rounded-card border border-hairline bg-card pr-1">
+      <View className="min-w-44 flex-1">
         <PetByline pet={pet} note={pet.status === 'lost' ? 'Lost' : undefined} />
       </View>
-      <MuteButton pet={pet} />
-      <Button
-        variant="plain"
-        compact
-        label="Unfollow"
-        aria-label={`Unfollow ${pet.name}`}
-        onPress={() => unfollow(pet)}
-      />
+      <View className="flex-row items-center">
+        <MuteButton pet={pet} />
+        <Button
+          variant="plain"
+          compact
+          label="Unfollow"
+          aria-label={`Unfollow ${pet.name}`}
+          onPress={() => unfollow(pet)}
+        />
+      </View>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { PetProfile } from '@pet-social/domain';
 import { Button } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SightingButton } from './report-buttons';
+import { FoundButton, SightingButton } from './report-buttons';
 import { ReportCard } from './report-card';
 
 /** Draws nothing unless the pet is lost. */
@@ -12,11 +12,14 @@ export function LostBanner({ pet }: { pet: PetProfile }): ReactElement | null {
   return (
     <ReportCard petName={pet.name} report={report}>
       {pet.ownerOnly ? (
-        <Button
-          variant="alarm-outlined"
-          label="Report and sightings"
-          onPress={() => router.push(`/lost/${report.id}`)}
-        />
+        <>
+          <Button
+            variant="alarm-outlined"
+            label="Report and sightings"
+            onPress={() => router.push(`/lost/${report.id}`)}
+          />
+          <FoundButton reportId={report.id} pet={pet} />
+        </>
       ) : (
         <SightingButton reportId={report.id} />
       )}

@@ -15,14 +15,14 @@ export function OwnerControls({ report: { id, pet, expiresAt } }: { report: Repo
   return (
     <Card label="Your report">
       <Text tone="soft">It ends on {dayAndTime(expiresAt)}, unless you renew it.</Text>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           variant="outlined"
-          label="Correct"
-          className="flex-1"
+          label="Edit report"
+          className="grow"
           onPress={() => router.push(`/pet/${pet.id}/mark-lost`)}
         />
-        <Button variant="outlined" label="Renew" className="flex-1" onPress={renew} />
+        <Button variant="outlined" label="Renew" className="grow" onPress={renew} />
       </View>
     </Card>
   );

@@ -1,7 +1,13 @@
-import { askToConfirm, Button, showToast } from '@pet-social/kit';
+import { askToConfirm, Button, IconButton, showToast } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { markFound, type LostPet } from '@/hooks/lost';
+
+export function MarkLostButton({ petId, iconOnly }: { petId: string; iconOnly: boolean }): ReactElement {
+  const action = { label: 'Mark lost', onPress: () => router.push(`/pet/${petId}/mark-lost`) };
+  if (iconOnly) return <IconButton icon="alert-circle-outline" tone="alarm" {...action} />;
+  return <Button variant="alarm-outlined" compact className="mr-1 shrink" {...action} />;
+}
 
 export function SightingButton({ reportId }: { reportId: string }): ReactElement {
   const open = (): void => router.push(`/lost/${reportId}/sighting`);

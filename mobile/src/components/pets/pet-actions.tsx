@@ -2,14 +2,26 @@ import type { PetProfile } from '@pet-social/domain';
 import { Button, IconButton } from '@pet-social/kit';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { MarkLostButton } from '@/components/lost/report-buttons';
 import { ReportSheet } from '@/components/trust/report-sheet';
 
-/** Opposite the title: Edit for the owner, Report for everyone else. */
-export function PetActions({ pet }: { pet: PetProfile }): ReactElement {
+interface PetActionsProps {
+  pet: PetProfile;
+  /** The title bar shows the pet's name, which needs the room. */
+  besideTitle: boolean;
+}
+
+/** In the title bar, so always in reach: Mark lost and Edit for the owner, Report for everyone else. */
+export function PetActions({ pet, besideTitle }: PetActionsProps): ReactElement {
   const [reporting, setReporting] = useState(false);
   if (pet.ownerOnly) {
     const edit = (): void => router.push(`/pet/${pet.id}/edit`);
-    return <Button variant="outlined" compact icon="create-outline" label="Edit" className="mr-2" onPress={edit} />;
+    return (
+      <>
+        {!pet.activeReport && <MarkLostButton petId={pet.id} iconOnly={besideTitle} />}
+        <Button variant="outlined" compact icon="create-outline" label="Edit" className="mr-2" onPress={edit} />
+      </>
+    );
   }
   return (
     <>

@@ -46,7 +46,12 @@ export function ScreenFrame({
             {back && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
             <View className="flex-1">
               {Boolean(title) && (
-                <Text variant={back ? 'subhead' : 'heading'} role="heading" aria-level={1} numberOfLines={2}>
+                <Text
+                  variant={back ? 'subhead' : 'heading'}
+                  role="heading"
+                  aria-level={1}
+                  numberOfLines={back && actions ? 1 : 2}
+                >
                   {title}
                 </Text>
               )}

@@ -20,7 +20,7 @@ export function Card({ label, badge, tint, className, children, ...props }: Card
       {...props}
     >
       {label !== undefined && (
-        <View className="flex-row items-center justify-between gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text variant="label" role="heading" aria-level={2} className="shrink">
             {label}
           </Text>

@@ -5,7 +5,6 @@ import { ReadState } from '@/components/common/read-state';
 import { Celebration } from '@/components/completeness/celebration';
 import { CompletenessCard } from '@/components/completeness/completeness-card';
 import { LostBanner } from '@/components/lost/lost-banner';
-import { LostToggle } from '@/components/lost/lost-toggle';
 import { OwnerChip } from '@/components/owners/owner-chip';
 import { PetAbout } from '@/components/pets/pet-about';
 import { PetActions } from '@/components/pets/pet-actions';
@@ -37,16 +36,14 @@ export default function PetProfileScreen(): ReactElement {
     );
   }
   return (
-    <ScreenFrame back title={scrolled ? pet.name : undefined} actions={<PetActions pet={pet} />}>
+    <ScreenFrame back title={scrolled ? pet.name : undefined} actions={<PetActions pet={pet} besideTitle={scrolled} />}>
       <PetSections pet={pet} section={section} onScroll={(offset) => setScrolled(offset > NAME_OFFSET)}>
         <LostBanner pet={pet} />
-        {pet.activeReport && <LostToggle pet={pet} />}
         <PetCover pet={pet} />
         <PetHeading pet={pet} />
         <CompletenessCard pet={pet} />
         <PetAbout pet={pet} />
         {!pet.ownerOnly && <OwnerChip owner={pet.owner} framed />}
-        {!pet.activeReport && <LostToggle pet={pet} />}
       </PetSections>
       <Celebration pets={[pet]} />
     </ScreenFrame>

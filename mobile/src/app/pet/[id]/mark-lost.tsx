@@ -39,7 +39,7 @@ function ReportForm({ pet }: { pet: PetProfile }): ReactElement {
     </>
   );
   return (
-    <Screen back title={report ? 'Correct the report' : `Mark ${pet.name} lost`} footer={footer}>
+    <Screen back title={report ? 'Edit report' : 'Mark lost'} caption={pet.name} footer={footer}>
       <Notice
         icon="eye-outline"
         message="This report is public: every member can see the exact pin, the description and the contact note."
