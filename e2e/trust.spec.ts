@@ -58,7 +58,7 @@ test('a badge shows what stands behind it', async ({ server, openAs }) => {
   await expect(shown(page, '2 people you vouched for vouch for them')).toBeVisible();
   await badge(page, 'Helper').click();
   await expect(sheet).toContainText('Helped 2 lost pets of 1 owner come home');
-  await expect(sheet).toContainText(/Earned on \d+ \w+ \d{4}/);
+  await expect(sheet).toContainText(/Earned on \w+ \d+, \d{4}/);
   await button(page, 'Close').click();
 
   await badge(page, 'Vouched').click();
