@@ -13,7 +13,7 @@ export interface QueuedEdit {
   refusal?: { message: string; errors: Record<string, string> };
 }
 
-export interface EditQueueOptions {
+interface EditQueueOptions {
   storage: StateStorage;
   key: string;
   canSend: () => boolean;
