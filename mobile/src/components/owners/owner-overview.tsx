@@ -1,4 +1,4 @@
-import type { OwnerProfile } from '@pet-social/domain';
+import { withCommas, type OwnerProfile } from '@pet-social/domain';
 import { Button, FigureTiles, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -35,10 +35,10 @@ export function OwnerOverview({ owner, previewing, onPreview }: OwnerOverviewPro
       )}
       <FigureTiles
         figures={[
-          { label: petCount === 1 ? 'Pet' : 'Pets', value: petCount.toLocaleString('en') },
+          { label: petCount === 1 ? 'Pet' : 'Pets', value: withCommas(petCount) },
           {
             label: vouchCount === 1 ? 'Vouch' : 'Vouches',
-            value: vouchCount.toLocaleString('en'),
+            value: withCommas(vouchCount),
             onPress: seeVouches,
           },
         ]}

@@ -1,4 +1,11 @@
-import { counted, VOUCHES_NEEDED, type BadgeName, type HowKnown, type OwnerProfile } from '@pet-social/domain';
+import {
+  counted,
+  VOUCHES_NEEDED,
+  withCommas,
+  type BadgeName,
+  type HowKnown,
+  type OwnerProfile,
+} from '@pet-social/domain';
 
 export const HOW_KNOWN_TITLES: Record<HowKnown, string> = {
   met: 'Met in person',
@@ -22,7 +29,7 @@ export function knownVouchersSentence({ knownVoucherCount: count }: OwnerProfile
 export function newAccountsSentence({ vouchCount, newAccountVouchCount }: OwnerProfile): string {
   if (vouchCount === 1) return 'The one vouch came from a new account';
   const all = counted(vouchCount, 'vouch', 'vouches');
-  const share = newAccountVouchCount >= vouchCount ? 'All' : `${newAccountVouchCount.toLocaleString('en')} of`;
+  const share = newAccountVouchCount >= vouchCount ? 'All' : `${withCommas(newAccountVouchCount)} of`;
   return `${share} ${all} came from ${newAccountVouchCount === 1 ? 'a new account' : 'new accounts'}`;
 }
 

@@ -39,6 +39,11 @@ export function foldText(typed: string): string {
   );
 }
 
+/** 1,000. `toLocaleString` would load the locale tables at launch, which takes longer than drawing a screen. */
+export function withCommas(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 interface TextRule {
   label: string;
   max: number;
@@ -48,7 +53,7 @@ interface TextRule {
 
 /** Something that a member types. */
 export function typedText({ label, max, required = false, multiline = false }: TextRule): z.ZodString {
-  const tooLong = `${label} can be at most ${max.toLocaleString('en')} characters.`;
+  const tooLong = `${label} can be at most ${withCommas(max)} characters.`;
   return z
     .string({ error: ({ input }) => (input === undefined ? `${label} is required.` : `${label} must be text.`) })
     .max(max * MOST_UNITS_PER_CHARACTER, { error: tooLong, abort: true })
@@ -68,5 +73,5 @@ export function clearableText(rule: Omit<TextRule, 'required'>): z.ZodOptional<z
 
 /** A number with its noun, as in "1 vouch" and "1,200 vouches". */
 export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  return `${withCommas(count)} ${count === 1 ? one : many}`;
 }
