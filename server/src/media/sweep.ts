@@ -19,7 +19,7 @@ const LONGEST_PAUSE_HOURS = 24;
 /** Removes the files whose rows are gone. A trigger lists them, so no cascade can miss one. */
 export const sweepFiles: Job = {
   name: 'sweep-files',
-  timeLimitSeconds: 300,
+  timeLimitSeconds: 30,
   async run(services) {
     const { db, media, clock } = services;
     const due = await db.all<{ key: string }>(sql`
