@@ -18,7 +18,7 @@ function watchWrites(page: Page) {
   page.on('response', (response) => {
     const request = response.request();
     const call = `${request.method()} ${new URL(request.url()).pathname}`;
-    if (request.method() !== 'GET') writes.push({ call, body: request.postDataJSON() });
+    if (!['GET', 'HEAD'].includes(request.method())) writes.push({ call, body: request.postDataJSON() });
   });
   return writes;
 }
