@@ -1,20 +1,18 @@
 import type { SignedIn } from '@pet-social/domain';
 import DataLoader from 'dataloader';
-import { differenceInHours } from 'date-fns/differenceInHours';
-import { subDays } from 'date-fns/subDays';
 import { hash, randomBytes } from 'node:crypto';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { Refusal } from '../lib/http/refusal';
 import type { Services } from '../lib/services';
 
 export const UNUSED_DAYS = 90;
+const UNUSED = raw(`interval '${UNUSED_DAYS} days'`);
 
 export interface Session {
   tokenHash: Buffer;
   accountId: string;
   /** Null until Owner Setup. */
   ownerId: string | null;
-  lastUsedAt: Date;
 }
 
 export type FindSession = (token: string) => Promise<Session | undefined>;
@@ -57,25 +55,36 @@ export async function endSessions(
 export function createSessionFinder({ db, clock }: Services): FindSession {
   async function findAll(tokens: readonly string[]): Promise<(Session | undefined)[]> {
     const now = clock();
-    const rows = await db.all<Session & { place: number }>(sql`
-      select asked.place, s.token_hash as "tokenHash", s.account_id as "accountId", s.last_used_at as "lastUsedAt",
-             o.id as "ownerId"
-      from unnest(${tokens.map(hashToken)}::bytea[]) with ordinality asked (token_hash, place)
-      join sessions s on s.token_hash = asked.token_hash and s.last_used_at > ${subDays(now, UNUSED_DAYS)}
-      left join owners o on o.account_id = s.account_id
-      where o.hidden is not true`);
-    // Marking every use would make each read a write.
-    const unmarked = rows.filter(({ lastUsedAt }) => differenceInHours(now, lastUsedAt) >= 1);
+    const hashes = tokens.map(hashToken);
+    // Marking every use would make each read a write, so a session is marked once an hour.
+    const rows = await db.all<Omit<Session, 'tokenHash'> & { place: number; unmarked: boolean }>(sql`
+      select asked.place, s.account_id as "accountId", o.id as "ownerId", unused >= interval '1 hour' as unmarked
+      from unnest(${hashes}::bytea[]) with ordinality asked (token_hash, place)
+      join sessions s using (token_hash) left join owners o on o.account_id = s.account_id,
+      lateral (select ${now.toISOString()}::timestamptz - s.last_used_at as unused) since
+      where unused < ${UNUSED} and o.hidden is not true`);
+    const unmarked = rows.filter((row) => row.unmarked).map(({ place }) => hashes[place - 1]);
     if (unmarked.length > 0) {
-      const hashes = unmarked.map(({ tokenHash }) => tokenHash);
       await db.run(sql`
         update sessions set last_used_at = ${now} where token_hash in (
-          select token_hash from sessions where token_hash = any (${hashes}) for update skip locked)`);
+          select token_hash from sessions where token_hash = any (${unmarked}) for update skip locked)`);
     }
     const byPlace = new Map(rows.map((row) => [row.place, row]));
-    return tokens.map((_, index) => byPlace.get(index + 1));
+    return hashes.map((tokenHash, index) => {
+      const row = byPlace.get(index + 1);
+      return row && { tokenHash, accountId: row.accountId, ownerId: row.ownerId };
+    });
   }
 
-  const loader = new DataLoader(findAll, { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 500 });
+  // A batch gathers while the one before it is out, so the busier the server, the fewer queries it makes.
+  let previous: Promise<unknown> = Promise.resolve();
+  const loader = new DataLoader(
+    (tokens: readonly string[]) => {
+      const batch = findAll(tokens);
+      previous = Promise.allSettled([batch]);
+      return batch;
+    },
+    { cache: false, maxBatchSize: 500, batchScheduleFn: (dispatch) => previous.then(() => setImmediate(dispatch)) },
+  );
   return (token) => loader.load(token);
 }
