@@ -56,6 +56,10 @@ export function celebratePet(outer: Services, viewer: Viewer, petId: string): Pr
 
 export function deletePet(outer: Services, viewer: Viewer, petId: string): Promise<void> {
   return inTransaction(outer, async (services) => {
+    // Jobs lock a delivery or a report and then its pet. Taking them in that order too avoids a deadlock.
+    const ownPet = sql`(select id from pets where id = ${petId} and owner_id = ${viewer.id})`;
+    await services.db.run(sql`select from deliveries where pet_id = ${ownPet} order by changed_at for update`);
+    await services.db.run(sql`select from lost_reports where pet_id = ${ownPet} for update`);
     await lockOwnPet(services.db, viewer, petId);
     await services.db.run(sql`delete from pets where id = ${petId}`);
     await queueFileSweep(services);
