@@ -1,3 +1,4 @@
+import { withCommas } from '@pet-social/domain';
 import { writeFile } from 'node:fs/promises';
 import type { ResizeOptions } from 'sharp';
 import { invalid } from '../lib/http/refusal';
@@ -32,7 +33,7 @@ export async function cleanPhoto(source: string, target: CleanPaths, purpose: Me
 
   const { width, height, pageHeight = height, format } = await photo.metadata().catch(refuseAsDamaged);
   if (width * height > MOST_PIXELS || Math.max(width, pageHeight) > LONGEST_SIDE) {
-    const limits = `${MOST_PIXELS / 1_000_000} megapixels, and ${LONGEST_SIDE.toLocaleString('en')} pixels a side`;
+    const limits = `${MOST_PIXELS / 1_000_000} megapixels, and ${withCommas(LONGEST_SIDE)} pixels a side`;
     throw invalid('file', `This picture is too large to open. It can be at most ${limits}.`, 'too_many_pixels');
   }
 
