@@ -107,7 +107,7 @@ test('more news than fits a page still moves nothing', async ({ server, openAs }
   await expect(cards(page)).toHaveText([/Quill is new here/]);
 });
 
-test('a folded change sends no push, yet an open Home finds it', async ({ server, openAs }) => {
+test('a combined change sends no push, yet an open Home finds it', async ({ server, openAs }) => {
   const { follower, edit } = await followedPet(server);
   await edit({ bio: 'Naps a lot.' });
   const page = await openAs(follower);

@@ -18,7 +18,7 @@ test('a password is changed only with the current one, and works at the next log
   await page.getByRole('button', { name: 'Log out' }).click();
   await logIn(page, member.email, 'a hedge full of beetles');
   await expectTabs(page);
-  expect(await member.refusal(api.getMe)).toMatchObject({ status: 401 });
+  expect(await member.callForError(api.getMe)).toMatchObject({ status: 401 });
 });
 
 test('the community rules say whom to contact', async ({ server, openAs }) => {
@@ -40,7 +40,7 @@ test('deleting an account asks first, then hides it and empties the device', asy
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByRole('button', { name: 'Delete everything' }).click();
   await expect(page.getByRole('button', { name: 'Log in' })).toBeVisible();
-  expect(await neighbour.refusal(api.getPet, { params })).toMatchObject({ status: 404 });
+  expect(await neighbour.callForError(api.getPet, { params })).toMatchObject({ status: 404 });
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
 

@@ -38,7 +38,7 @@ test('a visitor gets 401 everywhere, with or without a made-up token', async () 
   const world = await populate(server.url);
   for (const visitor of [server.visitor, new Client(server.url, 'made-up')]) {
     for (const [name, endpoint] of guarded) {
-      expect(await visitor.refusal(endpoint, validRequest(world, name)), name).toMatchObject({ status: 401 });
+      expect(await visitor.callForError(endpoint, validRequest(world, name)), name).toMatchObject({ status: 401 });
     }
   }
 });
@@ -48,7 +48,7 @@ test('until Owner Setup, routes that need an owner say so', async () => {
   const body = { email: 'unfinished@example.test', password: TEST_PASSWORD };
   const newcomer = new Client(server.url, (await server.visitor.call(api.signUp, { body })).token);
   for (const [name, endpoint] of guarded.filter(([, { access }]) => !access)) {
-    const refusal = await newcomer.refusal(endpoint, validRequest(world, name));
+    const refusal = await newcomer.callForError(endpoint, validRequest(world, name));
     expect(refusal, name).toMatchObject({ status: 403, code: 'setup_required' });
   }
 });
@@ -72,7 +72,7 @@ test("nobody can change another's records", async () => {
   );
   expect(writes.length).toBeGreaterThan(15);
   for (const [name, endpoint] of writes) {
-    const { status } = await stranger.refusal(endpoint, validRequest(world, name));
+    const { status } = await stranger.callForError(endpoint, validRequest(world, name));
     expect([403, 404], name).toContain(status);
   }
   expect(await readEverything()).toBe(before);

@@ -32,10 +32,10 @@ function requestBody({ body, form }: Endpoint): object | undefined {
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }
 
-function success({ method, answer, status }: Endpoint): object {
-  if (answer) {
-    const schema = jsonSchema(answer, 'output');
-    return { [status ?? 200]: { description: 'The answer', content: { 'application/json': { schema } } } };
+function success({ method, response, status }: Endpoint): object {
+  if (response) {
+    const schema = jsonSchema(response, 'output');
+    return { [status ?? 200]: { description: 'The response', content: { 'application/json': { schema } } } };
   }
   if (method === 'GET') return { '2XX': { description: 'The file', content: { 'image/*': {}, 'video/*': {} } } };
   return { 204: { description: 'Done' } };

@@ -17,14 +17,14 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-interface Surroundings {
+interface ServerOptions {
   clock?: Clock;
   logTo?: DestinationStream;
 }
 
 export async function startServer(
   settings: Settings,
-  { clock = () => new Date(), logTo }: Surroundings = {},
+  { clock = () => new Date(), logTo }: ServerOptions = {},
 ): Promise<RunningServer> {
   const services = await openServices(settings, createLog(settings, logTo), clock, JOBS);
   const app = createApp(services);

@@ -18,7 +18,7 @@ test.each(DATABASES)('commands work while the server runs, and after it is kille
 
   expect(await runAdmin(env, 'suspend', member.handle)).toMatchObject({ code: 0 });
   await closed;
-  expect((await member.refusal(api.getMe)).status).toBe(401);
+  expect((await member.callForError(api.getMe)).status).toBe(401);
   expect(await runAdmin(env, 'suspend', 'no_such_owner')).toEqual({ code: 1, output: expect.stringMatching(/^.+\n$/) });
 
   await server.stop('SIGKILL');

@@ -82,7 +82,7 @@ test('the log names routes, but no password, token, address, signature or place'
   const member = await signUpMember(server.url);
   const { email, token } = member;
   await listenAs(member);
-  await member.refusal(api.signUp, { body: { email, password: TEST_PASSWORD } });
+  await member.callForError(api.signUp, { body: { email, password: TEST_PASSWORD } });
   await member.call(api.listLostReports, { query: { lat: 48.137154, lng: 11.576124 } });
   const { url } = await uploadPhoto(member, (await member.addPet()).id);
   await (await fetch(server.url + url)).arrayBuffer();

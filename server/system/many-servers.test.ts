@@ -37,7 +37,7 @@ describe.skipIf(!hasPostgres())('two servers on one database', () => {
     expect((await follower.call(api.listNotifications)).items).toHaveLength(1);
 
     await at(one, follower).call(api.logOut);
-    expect((await follower.refusal(api.getMe)).status).toBe(401);
+    expect((await follower.callForError(api.getMe)).status).toBe(401);
     for (const { events, closed } of sockets) {
       await closed;
       expect(events).toMatchObject([{ type: 'notification.created', data: { refId: pet.id } }]);
@@ -47,7 +47,7 @@ describe.skipIf(!hasPostgres())('two servers on one database', () => {
   test('a rate limit counts the tries on both', async () => {
     const servers = await twoServers({ RATE_LIMITS: 'on' });
     const body = { email: 'a@example.test', password: 'a wrong guess' };
-    const guess = async (count) => (await new Client(servers[count % 2].url).refusal(api.logIn, { body })).status;
+    const guess = async (count) => (await new Client(servers[count % 2].url).callForError(api.logIn, { body })).status;
     for (let count = 0; count < PASSWORD_TRIES.allowed; count++) expect(await guess(count)).toBe(401);
     expect([await guess(0), await guess(1)]).toEqual([429, 429]);
   });

@@ -6,10 +6,10 @@ import { ProfileFields } from '@/components/owners/profile-fields';
 import { HomeAreaField } from '@/components/settings/home-area-field';
 import { logOut } from '@/hooks/leaving';
 import { finishSetup } from '@/lib/account';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 
 export default function OwnerSetupScreen(): ReactElement {
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: ownerSetup,
     defaultValues: { displayName: '', handle: '', bio: '', homeLat: null, homeLng: null },
     guarded: false,

@@ -1,4 +1,4 @@
-import { MEDIA_LIMITS, sizeComplaint } from '@pet-social/domain';
+import { MEDIA_LIMITS, sizeError } from '@pet-social/domain';
 import { widestWindow, type CropWindow, type PhotoSize } from '@/lib/crop-window';
 import { deviceFiles } from '@/lib/device/files';
 import { defineEdit, patchCache } from '@/lib/edits/define-edit';
@@ -24,7 +24,7 @@ export const removeAvatar = defineEdit('removeAvatar', {
 
 /** Rejects, with a message fit to show, for a file that is too large or cannot be opened. */
 export async function draftAvatar(uri: string): Promise<AvatarDraft> {
-  const complaint = sizeComplaint(await deviceFiles.size(uri), MEDIA_LIMITS.avatarBytes);
+  const complaint = sizeError(await deviceFiles.size(uri), MEDIA_LIMITS.avatarBytes);
   if (complaint) throw new Error(complaint);
   const { measurePhoto } = await import('@/lib/device/crop');
   const size = await measurePhoto(uri).catch((cause: unknown) => {

@@ -6,7 +6,7 @@ import { usePaged, type PagedRead } from '@/lib/queries/reads';
 import { steadyFeed } from '@/lib/steady-feed';
 import { seenCards } from './seen-cards';
 
-/** Changes that fold into a card send no push, so Home looks for them while it is in front. */
+/** Changes that join a card send no push, so Home looks for them while it is in front. */
 const POLL_MS = 60_000;
 
 interface Feed {

@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import { notificationDestination } from '@/lib/destinations';
 import { defineEdit } from '@/lib/edits/define-edit';
 import { changeRecord } from '@/lib/edits/patches';
-import type { Answer } from '@/lib/endpoints';
+import type { ApiResponse } from '@/lib/endpoints';
 import { queryClient, readsOf, refetchReads } from '@/lib/queries/cache';
 import { usePaged, type PagedRead } from '@/lib/queries/reads';
 import { useSocketEvent } from '@/lib/socket';
 
-const MOST_ON_BADGE = 99;
+const MAX_ON_BADGE = 99;
 
-type Notifications = Answer<'listNotifications'>;
+type Notifications = ApiResponse<'listNotifications'>;
 
 export function useNotifications(): PagedRead<OwnerNotification, Notifications> {
   return usePaged('listNotifications', {});
@@ -19,7 +19,7 @@ export function useNotifications(): PagedRead<OwnerNotification, Notifications> 
 export function useUnreadBadge(): string | undefined {
   const count = useNotifications().data?.unreadCount;
   if (!count) return undefined;
-  return count > MOST_ON_BADGE ? `${MOST_ON_BADGE}+` : String(count);
+  return count > MAX_ON_BADGE ? `${MAX_ON_BADGE}+` : String(count);
 }
 
 const markRead = defineEdit('markNotificationsRead', {
@@ -43,7 +43,7 @@ export function markOneRead({ id }: OwnerNotification): void {
 /** Names them when it can, so that an edit which waits offline spares whatever arrives meanwhile. */
 export function markAllRead({ items, unreadCount }: Notifications): void {
   const ids = items.filter(({ read }) => !read).map(({ id }) => id);
-  markRead.queue({ body: ids.length === unreadCount && ids.length <= MOST_ON_BADGE ? { ids } : {} });
+  markRead.queue({ body: ids.length === unreadCount && ids.length <= MAX_ON_BADGE ? { ids } : {} });
 }
 
 export function openNotification(notification: OwnerNotification): void {

@@ -1,6 +1,6 @@
 import type { ProblemDetails } from '@pet-social/domain';
 
-/** Why a call failed. Its `message` is fit to show. Status 0 means that no answer came. */
+/** Why a call failed. Its `message` is fit to show. Status 0 means that no response came. */
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
@@ -20,7 +20,7 @@ export class ApiError extends Error {
   }
 
   /** Whether the same call may work later. */
-  get isPassing(): boolean {
+  get isRetryable(): boolean {
     return this.status === 0 || this.status === 408 || this.status >= 500;
   }
 }

@@ -1,11 +1,11 @@
 import { api, endpointPath, problemDetails, type Endpoint } from '@pet-social/domain';
 import { ApiError } from './api-error';
 import { checkConnection } from './connection';
-import type { Answer, AnyInput, EndpointName, Input } from './endpoints';
+import type { ApiResponse, AnyInput, EndpointName, Input } from './endpoints';
 import { serverUrl } from './server-address';
 import { currentToken, endSession, setNeedsSetup } from './session';
 
-const ANSWER_WITHIN_MS = 20_000;
+const RESPONSE_TIMEOUT_MS = 20_000;
 
 export function endpointUrl(name: EndpointName, { params, query = {} }: AnyInput = {}): string {
   const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== null);
@@ -22,8 +22,8 @@ function parseBody(text: string): unknown {
   }
 }
 
-/** Turns what came back for `token` into the answer, or throws an `ApiError`. Uploads use it too. */
-export function readAnswer<Result>(status: number, text: string, token: string | undefined): Result {
+/** Turns what came back for `token` into the response, or throws an `ApiError`. Uploads use it too. */
+export function parseResponse<Result>(status: number, text: string, token: string | undefined): Result {
   const body = parseBody(text);
   if (status >= 200 && status < 300) return body as Result;
   const problem = problemDetails.safeParse(body);
@@ -38,12 +38,12 @@ export async function callApi<Name extends EndpointName>(
   name: Name,
   input: Input<Name>,
   sessionToken = currentToken(),
-): Promise<Answer<Name>> {
+): Promise<ApiResponse<Name>> {
   const { method, access }: Endpoint = api[name];
   const { body } = input as AnyInput;
   const token = access === 'visitor' ? undefined : sessionToken;
   const patience = new AbortController();
-  const timer = setTimeout(() => patience.abort(), ANSWER_WITHIN_MS);
+  const timer = setTimeout(() => patience.abort(), RESPONSE_TIMEOUT_MS);
   try {
     const response = await fetch(endpointUrl(name, input as AnyInput), {
       method,
@@ -54,10 +54,10 @@ export async function callApi<Name extends EndpointName>(
       body: body && JSON.stringify(body),
       signal: patience.signal,
     });
-    return readAnswer(response.status, await response.text(), token);
+    return parseResponse(response.status, await response.text(), token);
   } catch (error) {
     const failure = error instanceof ApiError ? error : ApiError.unanswered(error);
-    if (failure.isPassing) checkConnection();
+    if (failure.isRetryable) checkConnection();
     throw failure;
   } finally {
     clearTimeout(timer);

@@ -10,7 +10,7 @@ export interface CropWindow {
   side: number;
 }
 
-const MOST_ZOOM = 5;
+const MAX_ZOOM = 5;
 
 const clamp = (value: number, least: number, most: number): number => Math.min(Math.max(value, least), most);
 
@@ -31,7 +31,7 @@ export interface CropMove {
 export function moveWindow(window: CropWindow, photo: PhotoSize, move: CropMove): CropWindow {
   const { right = 0, down = 0, zoom = 1 } = move;
   const widest = widestWindow(photo).side;
-  const side = clamp(window.side / zoom, Math.ceil(widest / MOST_ZOOM), widest);
+  const side = clamp(window.side / zoom, Math.ceil(widest / MAX_ZOOM), widest);
   const inset = (window.side - side) / 2;
   return {
     side,

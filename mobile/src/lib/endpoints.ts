@@ -1,15 +1,15 @@
-import type { api, EndpointAnswer, EndpointInput, Page } from '@pet-social/domain';
+import type { api, EndpointResponse, EndpointInput, Page } from '@pet-social/domain';
 
 type Api = typeof api;
 
 export type EndpointName = keyof Api;
 export type Input<Name extends EndpointName> = EndpointInput<Api[Name]>;
-export type Answer<Name extends EndpointName> = EndpointAnswer<Api[Name]>;
+export type ApiResponse<Name extends EndpointName> = EndpointResponse<Api[Name]>;
 
 export type ReadName = { [Name in EndpointName]: Api[Name]['method'] extends 'GET' ? Name : never }[EndpointName];
 export type WriteName = Exclude<EndpointName, ReadName>;
-export type ListName = { [Name in ReadName]: Answer<Name> extends Page<unknown> ? Name : never }[ReadName];
-export type Item<Name extends ListName> = Answer<Name> extends Page<infer Each> ? Each : never;
+export type ListName = { [Name in ReadName]: ApiResponse<Name> extends Page<unknown> ? Name : never }[ReadName];
+export type Item<Name extends ListName> = ApiResponse<Name> extends Page<infer Each> ? Each : never;
 
 /** A read's input, in which a query with nothing required may be left out. */
 export type ReadInput<Name extends ReadName> =

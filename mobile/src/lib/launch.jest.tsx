@@ -16,7 +16,7 @@ jest.mock('expo-secure-store', () => {
 });
 
 const SIGNED_IN = { token: 'session-token', authUserId: 'user-1' };
-const ANSWERS = {
+const RESPONSES = {
   '/auth/login': SIGNED_IN,
   '/auth/magic-link/redeem': { ...SIGNED_IN, passwordRevoked: false },
   '/me': { id: 'owner-1', handle: 'mossfern', displayName: 'Moss', badges: [], notificationSwitches: {} },
@@ -32,8 +32,8 @@ global.WebSocket = class extends EventTarget {
   }
 };
 global.fetch = jest.fn(async (url) => {
-  const answer = ANSWERS[new URL(url).pathname] ?? { items: [], nextCursor: null, unreadCount: 0 };
-  return { status: 200, text: async () => JSON.stringify(answer) };
+  const response = RESPONSES[new URL(url).pathname] ?? { items: [], nextCursor: null, unreadCount: 0 };
+  return { status: 200, text: async () => JSON.stringify(response) };
 });
 
 afterEach(() => act(async () => useSession.setState({ session: null })));

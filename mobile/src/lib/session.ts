@@ -17,7 +17,7 @@ export function currentToken(): string | undefined {
   return useSession.getState().session?.token;
 }
 
-/** Both of these name the token, so that a late answer to an old session cannot touch a newer one. */
+/** Both of these name the token, so that a late response to an old session cannot touch a newer one. */
 export function endSession(token: string | undefined): void {
   if (token === currentToken()) useSession.setState({ session: null });
 }

@@ -2,7 +2,7 @@ import type { ChangeGroup, FeedCard } from '@pet-social/domain';
 
 interface SteadyFeed {
   cards: FeedCard[];
-  /** Whether the newest answer has cards, or changes to cards, that are being kept back. */
+  /** Whether the newest response has cards, or changes to cards, that are being kept back. */
   hasNews: boolean;
   /** News has pushed some of the cards beyond the loaded pages, so it isn't known yet whether they still stand. */
   needsMore: boolean;
@@ -24,7 +24,7 @@ function steadyCard(held: FeedCard, fresh: FeedCard): FeedCard {
   return fresh.updatedAt !== held.updatedAt && onlyGained ? { ...held, pet: fresh.pet } : fresh;
 }
 
-/** The newest answer, `fresh`, in the order of the cards that are being read. Older pages join at the end. */
+/** The newest response, `fresh`, in the order of the cards that are being read. Older pages join at the end. */
 export function steadyFeed(
   held: FeedCard[],
   { items: fresh, hasMore }: { items: FeedCard[]; hasMore: boolean },

@@ -26,6 +26,6 @@ export { Tag } from './parts/tag';
 export { Text } from './parts/text';
 export { TextField, type TextFieldProps } from './parts/text-field';
 export { palette, spacing, type Accent, type Tone } from './tokens';
-export { useGlide } from './use-glide';
+export { useAnimatedNumber } from './use-animated-number';
 export { useKeyboardIsOpen } from './use-keyboard-is-open';
 export { useReducedMotion } from './use-reduced-motion';

@@ -82,9 +82,9 @@ test('before the purge has run, the member is gone for everyone, and counts and 
   await owner.call(api.deleteMe);
   try {
     await closed;
-    expect((await owner.refusal(api.getMe)).status).toBe(401);
-    expect((await friend.refusal(api.getOwner, about(owner))).status).toBe(404);
-    expect((await friend.refusal(api.getPet, { params: { id: ids.pets } })).status).toBe(404);
+    expect((await owner.callForError(api.getMe)).status).toBe(401);
+    expect((await friend.callForError(api.getOwner, about(owner))).status).toBe(404);
+    expect((await friend.callForError(api.getPet, { params: { id: ids.pets } })).status).toBe(404);
     expect((await fetch(server.url + url)).status).toBe(404);
     expect(await friend.call(api.getMe)).toMatchObject({ vouchCount: 4, badges: [] });
     const lists = ['listFeed', 'listFollowing', 'listNotifications', 'listLostReports', 'listLinkRequests'];

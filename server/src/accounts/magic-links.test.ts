@@ -36,14 +36,14 @@ test('new and known addresses get the same answer and a link to the public addre
 test('a link makes an account for a new address, which goes on to Owner Setup', async () => {
   const { token, passwordRevoked } = await redeem(await mailedToken('first@example.test'));
   expect(passwordRevoked).toBe(false);
-  expect((await new Client(server.url, token).refusal(api.getMe)).code).toBe('setup_required');
+  expect((await new Client(server.url, token).callForError(api.getMe)).code).toBe('setup_required');
 });
 
 test('a link works once, even when it is redeemed from many places at once', async () => {
   const body = { token: await mailedToken('once@example.test') };
   const answers = await Promise.all([1, 2, 3, 4].map(() => server.visitor.send(api.redeemMagicLink, { body })));
   expect(answers.map(({ status }) => status).sort()).toEqual([200, 400, 400, 400]);
-  expect((await server.visitor.refusal(api.redeemMagicLink, { body })).detail).toMatch(/already used/);
+  expect((await server.visitor.callForError(api.redeemMagicLink, { body })).detail).toMatch(/already used/);
 });
 
 test('a link lasts ten minutes, and is then removed', async () => {
@@ -63,8 +63,8 @@ test('the first link revokes the password and sessions made before it, and later
   const proof = await redeem(await mailedToken(email));
   expect(proof.passwordRevoked).toBe(true);
   await closed;
-  expect((await squatter.refusal(api.getMe)).status).toBe(401);
-  expect((await server.visitor.refusal(api.logIn, { body: { email, password: TEST_PASSWORD } })).status).toBe(401);
+  expect((await squatter.callForError(api.getMe)).status).toBe(401);
+  expect((await server.visitor.callForError(api.logIn, { body: { email, password: TEST_PASSWORD } })).status).toBe(401);
 
   const owner = new Client(server.url, proof.token);
   await owner.call(api.setPassword, { body: { password: 'my very own words' } });
@@ -79,7 +79,9 @@ test('a link stands in for a forgotten password, but only for a while', async ()
   await back.call(api.setPassword, { body: { password: 'written down this time' } });
   await server.visitor.call(api.logIn, { body: { email, password: 'written down this time' } });
   server.skip(HOUR);
-  expect((await back.refusal(api.setPassword, { body: { password: 'a borrowed phone' } })).code).toBe('wrong_password');
+  expect((await back.callForError(api.setPassword, { body: { password: 'a borrowed phone' } })).code).toBe(
+    'wrong_password',
+  );
 });
 
 test('a link does not let a suspended member in', async () => {
@@ -91,12 +93,12 @@ test('a link does not let a suspended member in', async () => {
 test.each(['a@example.test\r\nBcc: b@example.test', 'a@example.test, b@example.test', 'A <a@example.test>'])(
   'the address %j cannot add a header or a recipient',
   async (email) => {
-    expect((await server.visitor.refusal(api.sendMagicLink, { body: { email } })).status).toBe(400);
+    expect((await server.visitor.callForError(api.sendMagicLink, { body: { email } })).status).toBe(400);
   },
 );
 
 test('an address that the mail server refuses is marked in the form', async () => {
-  const problem = await server.visitor.refusal(api.sendMagicLink, { body: { email: 'nobody@example.test' } });
+  const problem = await server.visitor.callForError(api.sendMagicLink, { body: { email: 'nobody@example.test' } });
   expect(problem.errors).toEqual({ email: 'Mail cannot be delivered to that address.' });
 });
 
@@ -104,7 +106,7 @@ test('a mail server that is down gets a clear message, and its password stays ou
   const down = await startMailServer();
   await down.stop();
   const { visitor, logLines } = await serverForTest({ SMTP_URL: down.url.replace('//', '//mailer:smtp-secret@') });
-  const problem = await visitor.refusal(api.sendMagicLink, { body: { email: 'a@example.test' } });
+  const problem = await visitor.callForError(api.sendMagicLink, { body: { email: 'a@example.test' } });
   expect(problem).toMatchObject({ status: 502, detail: expect.stringContaining('could not be sent') });
   expect(logLines.join()).not.toContain('smtp-secret');
 });

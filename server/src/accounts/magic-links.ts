@@ -1,7 +1,7 @@
 import type { SignedIn } from '@pet-social/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 import sql from 'sql-template-tag';
-import { Refusal } from '../lib/http/refusal';
+import { HttpError } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import { LINK_MINUTES } from './limits';
 import { endSessions, hashToken, newToken, openSession } from './sessions';
@@ -29,7 +29,7 @@ export function redeemMagicLink(outer: Services, token: string): Promise<SignedI
     const now = services.clock();
     const link = await tx.first<{ email: string }>(sql`
       delete from magic_links where token_hash = ${hashToken(token)} and expires_at > ${now} returning email`);
-    if (!link) throw new Refusal(400, 'link_spent', 'This link has expired or was already used. Ask for a new one.');
+    if (!link) throw new HttpError(400, 'link_spent', 'This link has expired or was already used. Ask for a new one.');
 
     // The update changes nothing, but locks and returns an account that already exists.
     const account = await tx.one<{ id: string; proven: boolean; hasPassword: boolean }>(sql`

@@ -30,7 +30,7 @@ test.each([
   ['common', 'password', /too common/],
   ['common, in capitals', 'QWERTYUIOP', /too common/],
 ])('a password that is %s is refused beside its field', async (_, password, message) => {
-  const problem = await server.visitor.refusal(api.signUp, { body: { email: 'weak@example.test', password } });
+  const problem = await server.visitor.callForError(api.signUp, { body: { email: 'weak@example.test', password } });
   expect(problem).toMatchObject({ status: 400, errors: { password: expect.stringMatching(message) } });
 });
 
@@ -43,10 +43,10 @@ test('any characters will do, and all 128 count however their accents were typed
 
 test('a wrong password and an unknown email get the same refusal', async () => {
   const { email } = await server.member();
-  const wrong = await server.visitor.refusal(api.logIn, { body: { email, password: NEW_PASSWORD } });
+  const wrong = await server.visitor.callForError(api.logIn, { body: { email, password: NEW_PASSWORD } });
   const body = { email: 'unknown@example.test', password: NEW_PASSWORD };
   expect(wrong.status).toBe(401);
-  expect(await server.visitor.refusal(api.logIn, { body })).toEqual(wrong);
+  expect(await server.visitor.callForError(api.logIn, { body })).toEqual(wrong);
 });
 
 test('passwords are stored as Argon2id, and tokens hashed', async () => {
@@ -63,7 +63,7 @@ test('log-out ends that session and its socket, and no other', async () => {
   const { closed } = await listenAs(phone);
   await phone.call(api.logOut);
   await closed;
-  expect((await phone.refusal(api.getMe)).status).toBe(401);
+  expect((await phone.callForError(api.getMe)).status).toBe(401);
   expect((await laptop.call(api.getMe)).id).toBe(phone.id);
 });
 
@@ -72,15 +72,17 @@ test('changing the password needs the current one, and signs the other devices o
   const laptop = await logIn(phone.email);
   const { closed } = await listenAs(laptop);
   for (const currentPassword of [undefined, 'not this one']) {
-    const problem = await phone.refusal(api.setPassword, { body: { password: NEW_PASSWORD, currentPassword } });
+    const problem = await phone.callForError(api.setPassword, { body: { password: NEW_PASSWORD, currentPassword } });
     expect(problem).toMatchObject({ status: 400, errors: { currentPassword: expect.any(String) } });
   }
-  const weak = await phone.refusal(api.setPassword, { body: { password: 'iloveyou', currentPassword: TEST_PASSWORD } });
+  const weak = await phone.callForError(api.setPassword, {
+    body: { password: 'iloveyou', currentPassword: TEST_PASSWORD },
+  });
   expect(weak.code).toBe('weak_password');
 
   await phone.call(api.setPassword, { body: { password: NEW_PASSWORD, currentPassword: TEST_PASSWORD } });
   await closed;
-  expect((await laptop.refusal(api.getMe)).status).toBe(401);
+  expect((await laptop.callForError(api.getMe)).status).toBe(401);
   expect((await phone.call(api.getMe)).id).toBe(phone.id);
   await expect(logIn(phone.email)).rejects.toThrow('wrong_credentials');
   await logIn(phone.email, NEW_PASSWORD);
@@ -90,7 +92,7 @@ test('a suspended member is told whom to contact, but only after giving the righ
   const { id, email } = await server.member();
   await server.services.db.run(sql`update owners set suspended_at = now() where id = ${id}`);
   await expect(logIn(email, NEW_PASSWORD)).rejects.toThrow('wrong_credentials');
-  expect(await server.visitor.refusal(api.logIn, { body: { email, password: TEST_PASSWORD } })).toMatchObject({
+  expect(await server.visitor.callForError(api.logIn, { body: { email, password: TEST_PASSWORD } })).toMatchObject({
     status: 403,
     code: 'suspended',
     detail: expect.stringContaining('help@example.test'),
@@ -102,7 +104,7 @@ test('a session ends after 90 days without use, and is then removed', async () =
   server.skip(89 * DAY);
   await regular.call(api.getMe);
   server.skip(2 * DAY);
-  expect((await idle.refusal(api.getMe)).status).toBe(401);
+  expect((await idle.callForError(api.getMe)).status).toBe(401);
 
   await removeStaleSignIns.run(server.services, {});
   expect(await server.services.db.run(sql`select from sessions`)).toBe(1);

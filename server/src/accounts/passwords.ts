@@ -2,7 +2,7 @@ import { hash, verify } from '@node-rs/argon2';
 import type { SignedIn } from '@pet-social/domain';
 import { subMinutes } from 'date-fns/subMinutes';
 import sql from 'sql-template-tag';
-import { againstRule, invalid, Refusal, signedOut } from '../lib/http/refusal';
+import { conflict, invalid, HttpError, signedOut } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import { endSessions, openSession, type Session } from './sessions';
 
@@ -28,12 +28,12 @@ export async function signUp(outer: Services, { email, password }: Credentials):
     const account = await services.db.first<{ id: string }>(sql`
       insert into accounts (email, password_hash, created_at) values (${email}, ${passwordHash}, ${services.clock()})
       on conflict do nothing returning id`);
-    if (!account) throw againstRule('email_taken', 'That email already has an account. Log in instead.', 'email');
+    if (!account) throw conflict('email_taken', 'That email already has an account. Log in instead.', 'email');
     return openSession(services, account.id);
   });
 }
 
-const noMatch = (): Refusal => new Refusal(401, 'wrong_credentials', 'That email and password do not match.');
+const noMatch = (): HttpError => new HttpError(401, 'wrong_credentials', 'That email and password do not match.');
 
 export async function logIn(outer: Services, { email, password }: Credentials): Promise<SignedIn> {
   const account = await outer.db.first<{ id: string; passwordHash: string | null }>(sql`

@@ -2,7 +2,7 @@ import type { SignedIn } from '@pet-social/domain';
 import DataLoader from 'dataloader';
 import { hash, randomBytes } from 'node:crypto';
 import sql, { raw } from 'sql-template-tag';
-import { Refusal } from '../lib/http/refusal';
+import { HttpError } from '../lib/http/errors';
 import type { Services } from '../lib/services';
 
 export const UNUSED_DAYS = 90;
@@ -27,7 +27,7 @@ export async function openSession(
 ): Promise<SignedIn> {
   if (await db.run(sql`select from owners where account_id = ${accountId} and suspended_at is not null`)) {
     const contact = settings.OPERATOR_CONTACT ?? 'the people who run this server';
-    throw new Refusal(403, 'suspended', `This account is suspended. To appeal, contact ${contact}.`);
+    throw new HttpError(403, 'suspended', `This account is suspended. To appeal, contact ${contact}.`);
   }
   const token = newToken();
   const now = clock();

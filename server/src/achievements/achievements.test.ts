@@ -33,11 +33,11 @@ test('the list is in date order, and others can read but not change it', async (
   expect(items.map(({ date }) => date)).toEqual(['2024-01-01', '2023-01-01', '2022-01-01']);
 
   const theirs = { id: items[0].id };
-  expect((await other.refusal(api.createAchievement, { params, body: BATH })).status).toBe(403);
-  expect((await other.refusal(api.updateAchievement, { params: theirs, body: BATH })).status).toBe(403);
-  expect((await other.refusal(api.deleteAchievement, { params: theirs })).status).toBe(403);
+  expect((await other.callForError(api.createAchievement, { params, body: BATH })).status).toBe(403);
+  expect((await other.callForError(api.updateAchievement, { params: theirs, body: BATH })).status).toBe(403);
+  expect((await other.callForError(api.deleteAchievement, { params: theirs })).status).toBe(403);
   await owner.call(api.blockOwner, { params: { id: other.id } });
-  expect((await other.refusal(api.listAchievements, { params })).status).toBe(404);
+  expect((await other.callForError(api.listAchievements, { params })).status).toBe(404);
 });
 
 test("its photo is one of the pet's gallery photos, and it outlives that photo", async () => {
@@ -48,7 +48,7 @@ test("its photo is one of the pet's gallery photos, and it outlives that photo",
     await uploadPhoto(owner, (await owner.addPet()).id),
   ];
   for (const { id } of unfit) {
-    const problem = await owner.refusal(api.createAchievement, { params, body: { ...BATH, mediaId: id } });
+    const problem = await owner.callForError(api.createAchievement, { params, body: { ...BATH, mediaId: id } });
     expect(problem.errors).toHaveProperty('mediaId');
   }
 
@@ -64,7 +64,7 @@ test('a title has at most 60 characters, and the date is real and not ahead', as
   const title = '👩‍👩‍👧'.repeat(60);
   expect((await owner.call(api.createAchievement, { params, body: { ...BATH, title } })).title).toBe(title);
   for (const bad of [{ title: `${title}!` }, { title: ' ' }, { date: '2023-02-29' }, { date: '2999-01-01' }]) {
-    const problem = await owner.refusal(api.createAchievement, { params, body: { ...BATH, ...bad } });
+    const problem = await owner.callForError(api.createAchievement, { params, body: { ...BATH, ...bad } });
     expect(Object.keys(problem.errors)).toEqual(Object.keys(bad));
   }
 });

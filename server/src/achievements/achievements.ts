@@ -2,7 +2,7 @@ import type { Achievement, AchievementPatch, NewAchievement, Page } from '@pet-s
 import { randomUUID } from 'node:crypto';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { found, idTaken } from '../lib/http/refusal';
+import { found, idTaken } from '../lib/http/errors';
 import type { Services } from '../lib/services';
 import { signedPicture } from '../lib/signed-picture';
 import { joinVisibleOwner, type Viewer } from '../lib/visibility';

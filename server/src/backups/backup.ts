@@ -21,7 +21,7 @@ async function writeRows(tx: Db, query: string, file: string): Promise<number> {
   let count = 0;
   async function* batches(): AsyncGenerator<string> {
     for (;;) {
-      const { rows } = await tx.query({ text: `fetch ${format.ROWS_AT_ONCE} from backup_rows` });
+      const { rows } = await tx.query({ text: `fetch ${format.ROW_BATCH_SIZE} from backup_rows` });
       if (rows.length === 0) return;
       count += rows.length;
       yield rows.map(({ line }) => `${line}\n`).join('');
@@ -58,7 +58,7 @@ async function copyFiles({ media, log }: Services, folder: string): Promise<{ co
 
   await Readable.from(format.linesOf(format.tableFile(folder, 'media')))
     .flatMap((line) => fileKeys(JSON.parse(line).storage_key))
-    .forEach(copy, { concurrency: format.FILES_AT_ONCE });
+    .forEach(copy, { concurrency: format.FILE_CONCURRENCY });
   return tally;
 }
 

@@ -24,8 +24,8 @@ export const recordsFolder = (folder: string): string => join(folder, 'records')
 export const tableFile = (folder: string, table: string): string => join(recordsFolder(folder), `${table}.jsonl`);
 export const mediaFolder = (folder: string): string => join(folder, 'media');
 
-export const ROWS_AT_ONCE = 2000;
-export const FILES_AT_ONCE = 8;
+export const ROW_BATCH_SIZE = 2000;
+export const FILE_CONCURRENCY = 8;
 
 export function describeContents({ rowCounts, fileCount }: Manifest): string {
   return `${rowCounts.owners} owners, ${rowCounts.pets} pets and ${fileCount} media files`;

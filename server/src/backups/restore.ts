@@ -41,7 +41,9 @@ async function restoreFiles(settings: Settings, folder: string, { fileCount }: f
   const keys = await readdir(source);
   if (keys.length < fileCount) throw damaged(`it has ${keys.length} of its ${fileCount} media files`);
   const media = await openMediaStore(settings);
-  await Readable.from(keys).forEach((key) => media.put(key, join(source, key)), { concurrency: format.FILES_AT_ONCE });
+  await Readable.from(keys).forEach((key) => media.put(key, join(source, key)), {
+    concurrency: format.FILE_CONCURRENCY,
+  });
 }
 
 async function* batchesOf(folder: string, table: string, { rowCounts }: format.Manifest): AsyncGenerator<string[]> {
@@ -49,7 +51,7 @@ async function* batchesOf(folder: string, table: string, { rowCounts }: format.M
   let count = 0;
   for await (const line of format.linesOf(format.tableFile(folder, table))) {
     count++;
-    if (batch.push(line) < format.ROWS_AT_ONCE) continue;
+    if (batch.push(line) < format.ROW_BATCH_SIZE) continue;
     yield batch;
     batch = [];
   }

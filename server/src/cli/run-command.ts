@@ -1,5 +1,5 @@
 import { AREAS } from '../areas';
-import { Refusal } from '../lib/http/refusal';
+import { HttpError } from '../lib/http/errors';
 import type { Services } from '../lib/services';
 import { StartupError } from '../lib/startup-error';
 
@@ -21,7 +21,7 @@ export async function runCommand(services: Services, { name, values }: CommandCa
     if (!command) throw new StartupError(`The running server has no command named ${name}. Restart it.`);
     return { succeeded: true, text: await command.run(services, ...values) };
   } catch (err) {
-    if (err instanceof StartupError || err instanceof Refusal) return { succeeded: false, text: err.message };
+    if (err instanceof StartupError || err instanceof HttpError) return { succeeded: false, text: err.message };
     services.log.error({ err, command: name }, 'An admin command failed');
     return { succeeded: false, text: `The command failed. ${String(err)}` };
   }

@@ -43,7 +43,7 @@ describe('links between your own pets', () => {
     await ann.call(api.addLink, linking(ash, 'parent', father));
     await ann.call(api.addLink, linking(ash, 'sibling', other));
     const why = async (input: ReturnType<typeof linking>) => {
-      const { status, detail } = await ann.refusal(api.addLink, input);
+      const { status, detail } = await ann.callForError(api.addLink, input);
       return `${status} ${detail}`;
     };
     expect(await why(linking(ash, 'parent', other))).toMatch(/^409 Ash already has two parents/);
@@ -59,7 +59,10 @@ describe('links between your own pets', () => {
     const id = randomUUID();
     const input = { ...at(ash), body: { id, petId: birch.id, relation: 'sibling' } };
     expect(await ann.call(api.addLink, input)).toEqual(await ann.call(api.addLink, input));
-    const taken = await bob.refusal(api.addLink, { ...at(birch), body: { id, petId: ash.id, relation: 'parent' } });
+    const taken = await bob.callForError(api.addLink, {
+      ...at(birch),
+      body: { id, petId: ash.id, relation: 'parent' },
+    });
     expect(taken.code).toBe('id_taken');
   });
 });
@@ -75,9 +78,9 @@ describe('requests', () => {
     for (const owner of [ann, bob]) expect((await owner.call(api.listLinkRequests)).items).toMatchObject([request]);
     expect((await stranger.call(api.listLinkRequests)).items).toEqual([]);
     expect((await bob.call(api.listNotifications)).items).toMatchObject([{ kind: 'link_request', refId: link.id }]);
-    expect((await stranger.refusal(api.acceptLink, at(link))).status).toBe(404);
-    expect((await ann.refusal(api.acceptLink, at(link))).status).toBe(403);
-    expect((await bob.refusal(api.addLink, linking(birch, 'sibling', ash))).detail).toMatch(/accept it in Alerts/);
+    expect((await stranger.callForError(api.acceptLink, at(link))).status).toBe(404);
+    expect((await ann.callForError(api.acceptLink, at(link))).status).toBe(403);
+    expect((await bob.callForError(api.addLink, linking(birch, 'sibling', ash))).detail).toMatch(/accept it in Alerts/);
 
     await bob.call(api.acceptLink, at(link));
     expect(await namesInTree(stranger, ash)).toEqual(['Ash 0', 'Birch 0']);
@@ -87,8 +90,8 @@ describe('requests', () => {
 
   it('can only be made for your own pet', async () => {
     const { ann, ash, birch } = await twoOwners();
-    expect((await ann.refusal(api.addLink, linking(birch, 'parent', ash))).status).toBe(403);
-    expect((await ann.refusal(api.addLink, linking(ash, 'parent', { id: randomUUID() }))).status).toBe(404);
+    expect((await ann.callForError(api.addLink, linking(birch, 'parent', ash))).status).toBe(403);
+    expect((await ann.callForError(api.addLink, linking(ash, 'parent', { id: randomUUID() }))).status).toBe(404);
   });
 
   it('reserve nothing, and are checked again on acceptance', async () => {
@@ -98,16 +101,16 @@ describe('requests', () => {
     for (const parent of [await ann.addPet(), await ann.addPet()]) {
       await ann.call(api.addLink, linking(ash, 'parent', parent));
     }
-    expect((await bob.refusal(api.acceptLink, at(waiting))).code).toBe('too_many_parents');
+    expect((await bob.callForError(api.acceptLink, at(waiting))).code).toBe('too_many_parents');
     await bob.call(api.acceptLink, at(reverse));
-    expect((await bob.refusal(api.acceptLink, at(waiting))).code).toBe('ancestor_loop');
+    expect((await bob.callForError(api.acceptLink, at(waiting))).code).toBe('ancestor_loop');
   });
 
   it('stay declined, and can be made afresh', async () => {
     const { ann, bob, ash, birch } = await twoOwners();
     const link = await ann.call(api.addLink, linking(ash, 'sibling', birch));
     expect((await bob.call(api.declineLink, at(link))).state).toBe('declined');
-    expect((await bob.refusal(api.acceptLink, at(link))).code).toBe('already_answered');
+    expect((await bob.callForError(api.acceptLink, at(link))).code).toBe('already_answered');
     expect((await ann.call(api.addLink, linking(ash, 'sibling', birch))).state).toBe('pending');
   });
 
@@ -123,7 +126,7 @@ describe('requests', () => {
     const { ann, bob, ash, birch } = await twoOwners();
     for (const remover of [ann, bob]) {
       const link = await bob.call(api.acceptLink, at(await ann.call(api.addLink, linking(ash, 'parent', birch))));
-      expect((await (await server.member()).refusal(api.removeLink, at(link))).status).toBe(403);
+      expect((await (await server.member()).callForError(api.removeLink, at(link))).status).toBe(403);
       await remover.call(api.removeLink, at(link));
       expect(await namesInTree(ann, ash)).toEqual(['Ash 0']);
     }
@@ -188,7 +191,7 @@ describe('the tree', () => {
 
     expect(await namesInTree(ann, ash)).toEqual(['Ash 0', 'Mother -1']);
     expect((await ann.call(api.listLinkRequests)).items).toEqual([]);
-    expect((await ann.refusal(api.getFamily, at(birch))).status).toBe(404);
+    expect((await ann.callForError(api.getFamily, at(birch))).status).toBe(404);
     expect((await ann.send(api.addLink, linking(ash, 'parent', other))).status).toBe(newParentStatus);
   });
 });

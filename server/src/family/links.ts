@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
-import { againstRule, found, idTaken, notYours, Refusal } from '../lib/http/refusal';
+import { conflict, found, idTaken, notYours, HttpError } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import { joinVisibleOwner, type Viewer } from '../lib/visibility';
 import { notify, toOwners } from '../notifications/notify';
@@ -32,7 +32,7 @@ export function addLink(outer: Services, viewer: Viewer, petId: string, input: N
     // Holds off the deletion of either pet.
     await tx.run(sql`select from pets where id in (${petId}, ${relativeId}) for key share`);
     if ((await requireVisiblePet(tx, viewer, petId)).ownerId !== viewer.id) throw notYours('pet');
-    if (relativeId === petId) throw againstRule('self_link', 'A pet cannot be linked to itself.');
+    if (relativeId === petId) throw conflict('self_link', 'A pet cannot be linked to itself.');
     const { ownerId } = await requireVisiblePet(tx, viewer, relativeId);
 
     await lockFamilies(tx);
@@ -66,7 +66,7 @@ async function lockOwnLink(tx: Db, viewer: Viewer, linkId: string): Promise<Fami
     where l.id = ${linkId} and ${seesBothEnds(viewer)} and (l.state = 'accepted' or ${ownsAnEnd})
     for no key update`);
   const { isOwn, ...link } = found(row, 'link');
-  if (!isOwn) throw new Refusal(403, 'not_yours', 'Only the owners of these two pets can change their link.');
+  if (!isOwn) throw new HttpError(403, 'not_yours', 'Only the owners of these two pets can change their link.');
   return link;
 }
 
@@ -79,9 +79,9 @@ export function answerRequest(
   return db.transaction(async (tx) => {
     await lockFamilies(tx);
     const link = await lockOwnLink(tx, viewer, linkId);
-    if (link.requestedBy === viewer.id) throw new Refusal(403, 'not_yours', 'Only the other owner can answer this.');
+    if (link.requestedBy === viewer.id) throw new HttpError(403, 'not_yours', 'Only the other owner can answer this.');
     if (link.state === state) return link;
-    if (link.state !== 'pending') throw againstRule('already_answered', `This request was already ${link.state}.`);
+    if (link.state !== 'pending') throw conflict('already_answered', `This request was already ${link.state}.`);
     if (state === 'accepted') await refuseImpossibleParent(tx, link);
     await tx.run(sql`update family_links set state = ${state} where id = ${linkId}`);
     return { ...link, state };

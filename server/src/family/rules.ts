@@ -1,7 +1,7 @@
 import { FAMILY_LIMITS, type FamilyLink, type LinkEnds } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { againstRule } from '../lib/http/refusal';
+import { conflict } from '../lib/http/errors';
 import { IS_PARENTAGE } from './columns';
 
 /** A deleted member's pets count for nothing. Blocked and suspended ones still do, because they can come back. */
@@ -29,8 +29,8 @@ export async function refuseDuplicate(tx: Db, viewerId: string, ends: LinkEnds):
       and ((from_pet_id = ${fromPetId} and to_pet_id = ${toPetId})
         or (from_pet_id = ${toPetId} and to_pet_id = ${fromPetId} and relation = 'sibling_of'))`);
   if (!twin) return;
-  if (twin.state === 'accepted') throw againstRule('duplicate_link', 'These two pets are already linked in this way.');
-  throw againstRule(
+  if (twin.state === 'accepted') throw conflict('duplicate_link', 'These two pets are already linked in this way.');
+  throw conflict(
     'duplicate_link',
     twin.requestedBy === viewerId
       ? 'You have already asked for this link. It is waiting for the other owner.'
@@ -49,8 +49,8 @@ export async function refuseImpossibleParent(tx: Db, { fromPetId, toPetId, relat
     select child.name, cardinality(array(${parentsOf(sql`child.id`)})) as "parentCount",
            exists (select from ancestors where id = child.id) as "isAncestor"
     from pets child where child.id = ${toPetId}`);
-  if (child?.isAncestor) throw againstRule('ancestor_loop', `That would make ${child.name} their own ancestor.`);
+  if (child?.isAncestor) throw conflict('ancestor_loop', `That would make ${child.name} their own ancestor.`);
   if (child && child.parentCount >= FAMILY_LIMITS.parents) {
-    throw againstRule('too_many_parents', `${child.name} already has two parents, and a pet cannot have more.`);
+    throw conflict('too_many_parents', `${child.name} already has two parents, and a pet cannot have more.`);
   }
 }

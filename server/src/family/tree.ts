@@ -1,7 +1,7 @@
 import { FAMILY_LIMITS, type Family, type TreeLink } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { notFound } from '../lib/http/refusal';
+import { notFound } from '../lib/http/errors';
 import { joinVisibleOwner, type Viewer } from '../lib/visibility';
 import { petSummaryColumns } from '../pets/columns';
 import { IS_PARENTAGE, LINK_COLUMNS } from './columns';

@@ -6,17 +6,17 @@ import type { Audience } from '../lib/visibility';
 import type { StoredPet } from '../pets/stored-pet';
 
 export const WINDOW = raw(`interval '${CHANGE_WINDOW_HOURS} hours'`);
-const MOST_SHOWN = raw('4');
+const MAX_SHOWN = raw('4');
 
 /** A card quotes captions and the first lines of a new bio. A notification is one sentence, with one picture. */
 const DETAIL = {
   card: {
-    mostPictures: MOST_SHOWN,
+    maxPictures: MAX_SHOWN,
     excerpts: sql`
       when ch.media_id is not null then (select caption from media where id = ch.media_id)
       when ch.kind = 'bio' then left(p.bio, 160)`,
   },
-  notification: { mostPictures: raw('1'), excerpts: sql`` },
+  notification: { maxPictures: raw('1'), excerpts: sql`` },
 };
 
 interface ChangeTimes {
@@ -27,8 +27,8 @@ interface ChangeTimes {
 /** A pet's changes and follows get strictly rising times, even from servers whose clocks differ. */
 export function changeTimes({ updatedAt, lastFollowedAt, cardOpenedAt }: StoredPet, now: Date): ChangeTimes {
   const changedAt = new Date(Math.max(+now, +updatedAt + 1, +(lastFollowedAt ?? 0) + 1));
-  const foldsIntoCard = cardOpenedAt && changedAt < addHours(cardOpenedAt, CHANGE_WINDOW_HOURS);
-  return { changedAt, cardOpenedAt: foldsIntoCard ? cardOpenedAt : changedAt };
+  const joinsCard = cardOpenedAt && changedAt < addHours(cardOpenedAt, CHANGE_WINDOW_HOURS);
+  return { changedAt, cardOpenedAt: joinsCard ? cardOpenedAt : changedAt };
 }
 
 /** The `with` queries that log a save's changes and open or lift its card. */
@@ -78,11 +78,11 @@ export function hasVisibleChanges(openedAt: Sql): Sql {
 
 /** The window's `ChangeGroup` list, or null if nothing in it is visible. Titles and photos are read as they are now. */
 export function changeGroups(viewer: Audience, openedAt: Sql, shownIn: keyof typeof DETAIL): Sql {
-  const { mostPictures, excerpts } = DETAIL[shownIn];
+  const { maxPictures, excerpts } = DETAIL[shownIn];
   return sql`(
     select json_agg(json_build_object(
-      'kind', kind, 'count', total, 'labels', coalesce(labels[:${MOST_SHOWN}], '{}'),
-      'pictures', array(select ${signedPicture(viewer, sql`photo`)} from unnest(photos[:${mostPictures}]) photo)))
+      'kind', kind, 'count', total, 'labels', coalesce(labels[:${MAX_SHOWN}], '{}'),
+      'pictures', array(select ${signedPicture(viewer, sql`photo`)} from unnest(photos[:${maxPictures}]) photo)))
     from (
       select kind, count(*) as total,
              array_agg(label order by last_at desc, label) filter (where label is not null) as labels,
@@ -100,7 +100,7 @@ export function changeGroups(viewer: Audience, openedAt: Sql, shownIn: keyof typ
       group by kind) kinds)`;
 }
 
-export function inTellingOrder(groups: ChangeGroup[] | null): ChangeGroup[] {
+export function sortByImportance(groups: ChangeGroup[] | null): ChangeGroup[] {
   const rank = ({ kind }: ChangeGroup): number => changeKind.options.indexOf(kind);
   return (groups ?? []).sort((one, other) => rank(one) - rank(other));
 }

@@ -27,7 +27,7 @@ test('a card gathers six hours of changes, and the next change opens another', a
   });
 });
 
-test('a folded change lifts its card, which keeps its id', async () => {
+test('a combined change lifts its card, which keeps its id', async () => {
   const { owner, follower, edit } = await followedPet(server);
   server.skip(HOUR);
   await follower.call(api.followPet, { params: { id: (await owner.addPet({ name: 'Moss' })).id } });

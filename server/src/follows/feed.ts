@@ -4,7 +4,7 @@ import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage, type PageClauses } from '../lib/database/paging';
 import { joinVisibleOwner, type Viewer } from '../lib/visibility';
 import { petMentionColumns } from '../pets/columns';
-import { changeGroups, inTellingOrder } from './change-log';
+import { changeGroups, sortByImportance } from './change-log';
 
 /**
  * The page's cards, bare. They can only be of the pets whose newest cards lead the page, so the work grows with the
@@ -36,7 +36,7 @@ export async function listFeed(db: Db, viewer: Viewer, cursor?: string): Promise
     ({ changes }) => changes !== null,
   );
   const cards = items.map((card) => {
-    const changes = inTellingOrder(card.changes);
+    const changes = sortByImportance(card.changes);
     return Object.assign(card, { changes, text: changeSentence(card.pet, changes) });
   });
   return { items: cards, nextCursor };

@@ -29,8 +29,8 @@ test('the count is right after simultaneous follows and unfollows', async () => 
 
 test('an owner cannot follow their own pet, and nobody can follow a missing one', async () => {
   const { owner, params } = await followedPet(server);
-  expect(await owner.refusal(api.followPet, { params })).toMatchObject({ status: 409, code: 'own_pet' });
-  expect(await owner.refusal(api.followPet, { params: { id: randomUUID() } })).toMatchObject({ status: 404 });
+  expect(await owner.callForError(api.followPet, { params })).toMatchObject({ status: 409, code: 'own_pet' });
+  expect(await owner.callForError(api.followPet, { params: { id: randomUUID() } })).toMatchObject({ status: 404 });
 });
 
 test('a mute outlasts a repeated follow, and ends with an unfollow', async () => {

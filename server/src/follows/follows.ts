@@ -2,7 +2,7 @@ import type { FollowedPet, FollowState, Page } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
-import { againstRule } from '../lib/http/refusal';
+import { conflict } from '../lib/http/errors';
 import { joinVisibleOwner, type Viewer } from '../lib/visibility';
 import { petSummaryColumns } from '../pets/columns';
 import { readPet, requireVisiblePet } from '../pets/read';
@@ -20,7 +20,7 @@ export function follow(db: Db, viewer: Viewer, petId: string, muted?: boolean): 
     await tx.run(sql`select from owners where id = ${viewer.id} for share`);
     await tx.run(sql`select from pets where id = ${petId} for no key update`);
     const { ownerId } = await requireVisiblePet(tx, viewer, petId);
-    if (ownerId === viewer.id) throw againstRule('own_pet', 'You cannot follow your own pet.');
+    if (ownerId === viewer.id) throw conflict('own_pet', 'You cannot follow your own pet.');
 
     const alreadyFollows = await tx.run(sql`
       update follows set muted = coalesce(${muted ?? null}, muted) where pet_id = ${petId} and owner_id = ${viewer.id}`);

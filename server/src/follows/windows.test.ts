@@ -24,7 +24,7 @@ test('the first change makes one notification and one push, which reaches every 
   expect(await notificationTexts(owner)).toEqual([]);
 });
 
-test('later changes fold in with no push, and read stays read', async () => {
+test('later changes join with no push, and read stays read', async () => {
   const pushesTo = countPushes(server);
   const { follower, edit } = await followedPet(server);
   await edit({ bio: 'Naps a lot.' });
@@ -39,7 +39,7 @@ test('later changes fold in with no push, and read stays read', async () => {
   expect(pushesTo(follower)).toBe(1);
 });
 
-test('a folded change writes no row for any follower', async () => {
+test('a combined change writes no row for any follower', async () => {
   const { pet, edit } = await followedPet(server);
   await edit({ bio: 'Naps a lot.' });
   const rowVersions = () =>

@@ -63,10 +63,10 @@ test('a private entry reaches another member by no route, and moves nothing but 
     [api.updateMedia, picture, {}],
     [api.deleteMedia, picture],
   ])
-    expect((await other.refusal(endpoint, { params: { id }, body })).status).toBe(404);
+    expect((await other.callForError(endpoint, { params: { id }, body })).status).toBe(404);
 
   const own = { id: (await other.addPet()).id };
-  const create = (fields) => other.refusal(api.createHealthEntry, { params: own, body: { ...JAB, ...fields } });
+  const create = (fields) => other.callForError(api.createHealthEntry, { params: own, body: { ...JAB, ...fields } });
   expect((await create({ id: entry.id })).code).toBe('id_taken');
   expect((await create({ afterMediaId: picture.id })).status).toBe(400);
 });
@@ -79,7 +79,7 @@ test("another member's old addresses stop working when an entry turns private", 
   expect((await fetch(server.url + afterMedia.url)).headers.get('cache-control')).toBe('no-store');
   expect(await statusOf(afterMedia.thumbnailUrl)).toBe(200);
   expect((await other.call(api.listGallery, { params })).items).toEqual([]);
-  expect((await other.refusal(api.deleteHealthEntry, { params: { id: entry.id } })).status).toBe(403);
+  expect((await other.callForError(api.deleteHealthEntry, { params: { id: entry.id } })).status).toBe(403);
 
   await edit(entry, { isPublic: false });
   expect([await statusOf(afterMedia.url), await statusOf(afterMedia.thumbnailUrl)]).toEqual([404, 404]);
@@ -112,7 +112,7 @@ test('the timeline pages by date, and filters by type', async () => {
 test('an entry takes only health photos, and they go when no entry uses them', async () => {
   const { owner, petId, params, add, edit, photo } = await timeline();
   const body = { ...JAB, beforeMediaId: (await uploadPhoto(owner, petId)).id };
-  expect((await owner.refusal(api.createHealthEntry, { params, body })).errors).toHaveProperty('beforeMediaId');
+  expect((await owner.callForError(api.createHealthEntry, { params, body })).errors).toHaveProperty('beforeMediaId');
   expect((await owner.call(api.listHealthEntries, { params })).items).toEqual([]);
 
   const [one, two] = [await photo(), await photo()];

@@ -1,7 +1,7 @@
 import type { HealthEntry, HealthEntryType, Page } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { found } from '../lib/http/refusal';
+import { found } from '../lib/http/errors';
 import { joinVisibleOwner, seesHealthEntry, type Viewer } from '../lib/visibility';
 import { nestedMedia } from '../media/read';
 import { latestDateFirst, readPartsPage } from '../pets/parts';

@@ -2,7 +2,7 @@ import type { HealthEntry, HealthEntryPatch, NewHealthEntry, PetChange } from '@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { idTaken, invalid } from '../lib/http/refusal';
+import { idTaken, invalid } from '../lib/http/errors';
 import type { Services } from '../lib/services';
 import { ENTRIES_WITH_PHOTO, type Viewer } from '../lib/visibility';
 import { queueFileSweep } from '../media/sweep';

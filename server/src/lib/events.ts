@@ -24,7 +24,7 @@ const CHANNEL = 'server_events';
 /** NOTIFY carries under 8,000 bytes, and a push is two ids. */
 const RECIPIENTS_PER_EVENT = 96;
 
-export function inEventSizedGroups<Recipient>(recipients: Recipient[]): Recipient[][] {
+export function chunkRecipients<Recipient>(recipients: Recipient[]): Recipient[][] {
   return Array.from({ length: Math.ceil(recipients.length / RECIPIENTS_PER_EVENT) }, (_, group) =>
     recipients.slice(group * RECIPIENTS_PER_EVENT, (group + 1) * RECIPIENTS_PER_EVENT),
   );
@@ -34,7 +34,7 @@ export function inEventSizedGroups<Recipient>(recipients: Recipient[]): Recipien
 export function sendToOwners(bus: EventBus, tx: Db, ownerIds: string[], event: SocketEvent): Promise<void> {
   return bus.publish(
     tx,
-    inEventSizedGroups(ownerIds).map((group) => ({ type: 'send', ownerIds: group, event })),
+    chunkRecipients(ownerIds).map((group) => ({ type: 'send', ownerIds: group, event })),
   );
 }
 

@@ -19,7 +19,7 @@ export interface JobQueue {
   stop(): Promise<void>;
 }
 
-const JOBS_AT_ONCE = 3;
+const JOB_CONCURRENCY = 3;
 const IDLE_POLL_MS = 2000;
 const DEFAULT_TIME_LIMIT_SECONDS = 15;
 /** About a week, to outlast an outage of the media store. */
@@ -62,7 +62,7 @@ export async function openJobQueue(db: Db, jobs: Job[], log: Logger): Promise<Jo
         wakers.set(job.name, wake);
         poll = setTimeout(wake, IDLE_POLL_MS);
       });
-      const batch = await boss.fetch<object>(job.name, { batchSize: JOBS_AT_ONCE, priority: false });
+      const batch = await boss.fetch<object>(job.name, { batchSize: JOB_CONCURRENCY, priority: false });
       await (batch.length > 0 ? Promise.all(batch.map((each) => attempt(services, job, each))) : woken);
       clearTimeout(poll);
     }

@@ -1,5 +1,5 @@
 import type { Transporter } from 'nodemailer';
-import { invalid, Refusal } from './http/refusal';
+import { invalid, HttpError } from './http/errors';
 import type { Settings } from './settings';
 import { writeToOutbox } from './outbox';
 
@@ -23,7 +23,7 @@ function explainFailure(cause: { code?: string; command?: string; responseCode?:
   if (command === 'RCPT TO' && responseCode >= 500) throw invalid('email', 'Mail cannot be delivered to that address.');
   const detail = 'The mail could not be sent. Try again in a few minutes, or log in with a password.';
   // The mail server's own words can quote the address, so only its codes are logged.
-  throw Object.assign(new Refusal(502, 'mail_failed', detail), { smtp: { code, command, responseCode } });
+  throw Object.assign(new HttpError(502, 'mail_failed', detail), { smtp: { code, command, responseCode } });
 }
 
 function smtpMailer(url: string, from: string): Mailer {

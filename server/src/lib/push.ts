@@ -1,5 +1,5 @@
 import type { Db } from './database/db';
-import { inEventSizedGroups, type EventBus } from './events';
+import { chunkRecipients, type EventBus } from './events';
 
 export interface Push {
   ownerId: string;
@@ -18,7 +18,7 @@ export function localPushChannel(events: EventBus): PushChannel {
     send: (tx, pushes) =>
       events.publish(
         tx,
-        inEventSizedGroups(pushes).map((group) => ({
+        chunkRecipients(pushes).map((group) => ({
           type: 'push',
           pushes: group.map(({ ownerId, notificationId }) => [ownerId, notificationId]),
         })),

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Db } from './database/db';
-import { Refusal } from './http/refusal';
+import { HttpError } from './http/errors';
 
 export interface RateLimit {
   name: string;
@@ -46,7 +46,7 @@ export function sharedRateLimiter(db: Db): RateLimiter {
       } catch (outcome) {
         if (!(outcome instanceof RateLimiterRes)) throw outcome;
         const retryAfterSeconds = Math.ceil(outcome.msBeforeNext / 1000);
-        throw new Refusal(429, 'rate_limited', limit.message, { retryAfterSeconds });
+        throw new HttpError(429, 'rate_limited', limit.message, { retryAfterSeconds });
       }
     },
   };

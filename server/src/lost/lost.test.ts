@@ -70,7 +70,7 @@ describe('marking lost', () => {
     expect([...statuses].sort()).toEqual([201, 409, 409]);
     const { activeReport } = await owner.call(api.getPet, at(pet));
     expect(await owner.call(api.markLost, tries[statuses.indexOf(201)])).toEqual(activeReport);
-    expect((await neighbour.refusal(api.markLost, at(pet, fields))).status).toBe(403);
+    expect((await neighbour.callForError(api.markLost, at(pet, fields))).status).toBe(403);
   });
 
   it.each([
@@ -80,7 +80,10 @@ describe('marking lost', () => {
     [{ lastSeenAt: 'yesterday' }, 'Last seen must be a real date and time.'],
   ])('refuses bad input with a clear message (%#)', async (wrong, detail) => {
     const { owner, pet, fields } = await town();
-    expect(await owner.refusal(api.markLost, at(pet, { ...fields, ...wrong }))).toMatchObject({ status: 400, detail });
+    expect(await owner.callForError(api.markLost, at(pet, { ...fields, ...wrong }))).toMatchObject({
+      status: 400,
+      detail,
+    });
   });
 });
 
@@ -98,7 +101,7 @@ describe('an active report', () => {
     await traveller.call(api.shareLocation, { body: pin });
     expect(await listed(traveller)).toMatchObject([{ id }]);
     for (const query of [{ lat: 1 }, { lat: '', lng: '' }, { lat: 95, lng: 0 }] as Record<string, string | number>[]) {
-      expect((await traveller.refusal(api.listLostReports, { query })).status).toBe(400);
+      expect((await traveller.callForError(api.listLostReports, { query })).status).toBe(400);
     }
   });
 
@@ -115,7 +118,7 @@ describe('an active report', () => {
     expect(moved).toEqual({ ...report, ...northOf(pin, 10) });
     for (const member of [neighbour, further]) expect(await toldOf(member, 'lost_nearby')).toHaveLength(1);
     for (const route of [api.updateLostReport, api.renewLostReport, api.markFound]) {
-      expect((await neighbour.refusal(route, at(report))).status).toBe(403);
+      expect((await neighbour.callForError(route, at(report))).status).toBe(403);
     }
   });
 
@@ -134,7 +137,7 @@ describe('an active report', () => {
       expect((await member.call(api.listSightings, at(report))).items).toEqual([sighting]);
     }
     expect((await (await server.member()).call(api.listSightings, at(report))).items).toEqual([]);
-    expect((await owner.refusal(api.reportSighting, at(report, pin))).code).toBe('own_pet');
+    expect((await owner.callForError(api.reportSighting, at(report, pin))).code).toBe('own_pet');
   });
 
   it('is hidden, with its alerts and sightings, by a block or a suspension', async () => {
@@ -146,13 +149,13 @@ describe('an active report', () => {
     await server.jobsDone();
     expect(await db.run(sql`select from notifications where owner_id = ${blocked.id}`)).toBe(0);
     expect((await blocked.call(api.listLostReports)).items).toEqual([]);
-    expect((await blocked.refusal(api.reportSighting, at(report, pin))).status).toBe(404);
+    expect((await blocked.callForError(api.reportSighting, at(report, pin))).status).toBe(404);
 
     await suspended.call(api.reportSighting, at(report, pin));
     await db.run(sql`update owners set suspended_at = now() where id = ${suspended.id}`);
     expect((await owner.call(api.listSightings, at(report))).items).toEqual([]);
     await db.run(sql`update owners set suspended_at = now() where id = ${owner.id}`);
-    expect((await neighbour.refusal(api.getLostReport, at(report))).status).toBe(404);
+    expect((await neighbour.callForError(api.getLostReport, at(report))).status).toBe(404);
     expect(await toldOf(neighbour, 'lost_nearby')).toEqual([]);
   });
 });
@@ -178,8 +181,8 @@ describe('closing', () => {
     expect((await neighbour.call(api.getMe)).badges).toEqual([]);
     expect((await owner.call(api.getLostReport, at(report))).contactNote).not.toBe('');
     expect((await neighbour.call(api.getLostReport, at(report))).contactNote).toBe('');
-    expect((await neighbour.refusal(api.reportSighting, at(report, pin))).code).toBe('report_closed');
-    expect((await owner.refusal(api.renewLostReport, at(report))).code).toBe('report_closed');
+    expect((await neighbour.callForError(api.reportSighting, at(report, pin))).code).toBe('report_closed');
+    expect((await owner.callForError(api.renewLostReport, at(report))).code).toBe('report_closed');
     expect((await markLost()).state).toBe('active');
   });
 
@@ -200,7 +203,7 @@ describe('closing', () => {
     expect(await stateAfter(0.2)).toBe('expired');
     expect(await owner.call(api.getPet, at(pet))).toMatchObject({ status: 'normal', activeReport: null, updatedAt });
     expect(await toldOf(neighbour, 'lost_nearby')).toEqual(['Quill was lost near you. The report has ended']);
-    expect((await owner.refusal(api.markFound, at(report))).code).toBe('report_closed');
+    expect((await owner.callForError(api.markFound, at(report))).code).toBe('report_closed');
     expect((await neighbour.call(api.getMe)).badges).toEqual([]);
   });
 });

@@ -11,7 +11,7 @@ it('limits lost reports and moved pins together, but never marking found', async
   const params = { id: (await owner.call(api.markLost, marking)).id };
   for (let lat = 1; lat < 20; lat++) await owner.call(api.updateLostReport, { params, body: { lat, lng: 0 } });
 
-  expect((await owner.refusal(api.updateLostReport, { params, body })).status).toBe(429);
+  expect((await owner.callForError(api.updateLostReport, { params, body })).status).toBe(429);
   expect((await owner.call(api.markFound, { params })).state).toBe('found');
-  expect((await owner.refusal(api.markLost, marking)).status).toBe(429);
+  expect((await owner.callForError(api.markLost, marking)).status).toBe(429);
 });

@@ -2,7 +2,7 @@ import type { NearbyQuery, NearbyReport, Page, ReportWithPet } from '@pet-social
 import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
-import { found } from '../lib/http/refusal';
+import { found } from '../lib/http/errors';
 import { joinVisibleOwner, type Viewer } from '../lib/visibility';
 import { ownerSummaryColumns } from '../owners/columns';
 import { petSummaryColumns } from '../pets/columns';

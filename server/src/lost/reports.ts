@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import sql from 'sql-template-tag';
-import { againstRule, idTaken } from '../lib/http/refusal';
+import { conflict, idTaken } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/visibility';
 import { savePet } from '../pets/save';
@@ -26,7 +26,7 @@ export function markLost(outer: Services, viewer: Viewer, petId: string, input: 
           sql`select pet_id as "petId" from lost_reports where id = ${id}`,
         );
         if (twin?.petId === petId) return { changes: [] };
-        throw twin ? idTaken() : againstRule('already_lost', `${pet.name} is already marked lost.`);
+        throw twin ? idTaken() : conflict('already_lost', `${pet.name} is already marked lost.`);
       }
       await tx.run(sql`update pets set status = 'lost' where id = ${petId}`);
       await jobs.enqueue(tx, alertNeighbours, { reportId: id });

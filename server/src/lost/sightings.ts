@@ -4,7 +4,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { sendToOwners } from '../lib/events';
-import { againstRule, idTaken } from '../lib/http/refusal';
+import { conflict, idTaken } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import { seesOwner, type Viewer } from '../lib/visibility';
 import { notify, toOwners } from '../notifications/notify';
@@ -52,7 +52,7 @@ export function reportSighting(
     // Closing waits for this lock, so a sighting is either refused or counted.
     await tx.run(sql`select from lost_reports where id = ${reportId} for share`);
     const { owner, petId, state } = await readReport(tx, viewer, reportId);
-    if (owner.id === viewer.id) throw againstRule('own_pet', 'You cannot report a sighting of your own pet.');
+    if (owner.id === viewer.id) throw conflict('own_pet', 'You cannot report a sighting of your own pet.');
 
     const created = await tx.run(sql`
       insert into sightings (id, report_id, reporter_id, lat, lng, note, created_at)

@@ -1,7 +1,7 @@
 import type { LostReport, PetChange } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { againstRule, notYours } from '../lib/http/refusal';
+import { conflict, notYours } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/visibility';
 import { savePet } from '../pets/save';
@@ -13,8 +13,8 @@ export function storedReport(tx: Db, reportId: string): Promise<LostReport> {
 }
 
 export function requireActive({ state }: Pick<LostReport, 'state'>): void {
-  if (state === 'found') throw againstRule('report_closed', 'This pet has been found, so the report is closed.');
-  if (state === 'expired') throw againstRule('report_closed', 'This report has ended.');
+  if (state === 'found') throw conflict('report_closed', 'This pet has been found, so the report is closed.');
+  if (state === 'expired') throw conflict('report_closed', 'This report has ended.');
 }
 
 /** Edits the viewer's own report as a save of its pet, whose lock keeps the report still meanwhile. */

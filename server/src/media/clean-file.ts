@@ -1,8 +1,8 @@
 import type { Media } from '@pet-social/domain';
 import { fileTypeFromFile } from 'file-type';
-import { invalid } from '../lib/http/refusal';
+import { invalid } from '../lib/http/errors';
 import { cleanPhoto } from './clean-photo';
-import { unsupportedFile } from './refusals';
+import { unsupportedFile } from './errors';
 
 const PHOTO_TYPES = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
 const VIDEO_TYPES = ['mp4', 'm4v', '3gp', 'mov', 'webm'];

@@ -1,12 +1,12 @@
 import { withCommas } from '@pet-social/domain';
 import { writeFile } from 'node:fs/promises';
 import type { ResizeOptions } from 'sharp';
-import { invalid } from '../lib/http/refusal';
+import { invalid } from '../lib/http/errors';
 import type { CleanFile, CleanPaths, MediaPurpose } from './clean-file';
-import { damagedFile, storageFailed } from './refusals';
+import { damagedFile, storageFailed } from './errors';
 
 /** All the frames of an animation count together. */
-const MOST_PIXELS = 64_000_000;
+const MAX_PIXELS = 64_000_000;
 const LONGEST_SIDE = 20_000;
 
 const within = (side: number): ResizeOptions => ({
@@ -32,8 +32,8 @@ export async function cleanPhoto(source: string, target: CleanPaths, purpose: Me
   const photo = sharp(source, { animated, autoOrient: true, failOn: 'error', limitInputPixels: false });
 
   const { width, height, pageHeight = height, format } = await photo.metadata().catch(refuseAsDamaged);
-  if (width * height > MOST_PIXELS || Math.max(width, pageHeight) > LONGEST_SIDE) {
-    const limits = `${MOST_PIXELS / 1_000_000} megapixels, and ${withCommas(LONGEST_SIDE)} pixels a side`;
+  if (width * height > MAX_PIXELS || Math.max(width, pageHeight) > LONGEST_SIDE) {
+    const limits = `${MAX_PIXELS / 1_000_000} megapixels, and ${withCommas(LONGEST_SIDE)} pixels a side`;
     throw invalid('file', `This picture is too large to open. It can be at most ${limits}.`, 'too_many_pixels');
   }
 

@@ -1,31 +1,31 @@
-import { lengthComplaint } from '@pet-social/domain';
+import { lengthError } from '@pet-social/domain';
 import { open, writeFile } from 'node:fs/promises';
-import { invalid, Refusal } from '../lib/http/refusal';
+import { invalid, HttpError } from '../lib/http/errors';
 import type { CleanFile, CleanPaths } from './clean-file';
 import { VIDEO_POSTER } from './poster';
-import { damagedFile, isSystemError, storageFailed } from './refusals';
+import { damagedFile, isSystemError, storageFailed } from './errors';
 import { readVideo, remux } from './remux';
 
 /** How far a header's length may lie beyond the last frame before the file counts as cut off. */
-const MOST_MISSING_SECONDS = 0.5;
+const MAX_MISSING_SECONDS = 0.5;
 
 export function cleanVideo(source: string, target: CleanPaths): Promise<CleanFile> {
   return readVideo<CleanFile>(source, async (input) => {
     // Counted from the frames, because a header can say anything.
     const seconds = await input.computeDuration();
-    const complaint = lengthComplaint(seconds);
+    const complaint = lengthError(seconds);
     if (complaint) throw invalid('file', complaint, 'video_too_long');
 
     const file = await open(target.path, 'w');
     const contentType = await remux(input, file).finally(() => file.close());
     const promised = Math.max(seconds, (await input.getDurationFromMetadata()) ?? 0);
     const copied = await readVideo(target.path, (copy) => copy.computeDuration());
-    if (copied === 0 || promised - copied > MOST_MISSING_SECONDS) throw damagedFile();
+    if (copied === 0 || promised - copied > MAX_MISSING_SECONDS) throw damagedFile();
 
     await writeFile(target.thumbnailPath, VIDEO_POSTER);
     return { ...target, kind: 'video', contentType, durationSec: Math.round(seconds) };
   }).catch((error: unknown) => {
     if (isSystemError(error)) storageFailed(error);
-    throw error instanceof Refusal ? error : damagedFile();
+    throw error instanceof HttpError ? error : damagedFile();
   });
 }

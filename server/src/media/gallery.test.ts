@@ -34,7 +34,7 @@ describe('the gallery', () => {
     ];
     expect(await pet()).toMatchObject({ coverMediaId: null, completeness: 15 });
     for (const { id } of others)
-      expect((await owner.refusal(api.updatePet, { params, body: { coverMediaId: id } })).status).toBe(400);
+      expect((await owner.callForError(api.updatePet, { params, body: { coverMediaId: id } })).status).toBe(400);
 
     const [first, second, third] = [
       await uploadPhoto(owner, petId),
@@ -69,8 +69,8 @@ describe('the gallery', () => {
     const { owner, petId } = await ownerWithPet(server);
     const params = { id: (await uploadPhoto(owner, petId)).id };
     const other = await server.member();
-    expect((await other.refusal(api.updateMedia, { params, body: { caption: 'Mine' } })).status).toBe(403);
-    expect((await other.refusal(api.deleteMedia, { params })).status).toBe(403);
+    expect((await other.callForError(api.updateMedia, { params, body: { caption: 'Mine' } })).status).toBe(403);
+    expect((await other.callForError(api.deleteMedia, { params })).status).toBe(403);
   });
 });
 
@@ -149,8 +149,8 @@ describe('avatars', () => {
 
   test('a large file or a video is refused', async () => {
     const member = await server.member();
-    const large = await member.refusal(api.setAvatar, { body: fileForm(Buffer.alloc(20_000_000)) });
+    const large = await member.callForError(api.setAvatar, { body: fileForm(Buffer.alloc(20_000_000)) });
     expect(large).toMatchObject({ status: 413, detail: 'This file is too large. It can be at most 10 MB.' });
-    expect((await member.refusal(api.setAvatar, { body: fileForm(await makeClip()) })).code).toBe('photo_needed');
+    expect((await member.callForError(api.setAvatar, { body: fileForm(await makeClip()) })).code).toBe('photo_needed');
   });
 });

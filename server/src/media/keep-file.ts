@@ -6,8 +6,8 @@ import type { Db } from '../lib/database/db';
 import type { Services } from '../lib/services';
 import type { CleanFile, MediaPurpose } from './clean-file';
 import { thumbnailKey } from './keys';
-import { storageFailed } from './refusals';
-import { LONGEST_UPLOAD_HOURS, queueFileSweep } from './sweep';
+import { storageFailed } from './errors';
+import { MAX_UPLOAD_HOURS, queueFileSweep } from './sweep';
 
 interface MediaRow {
   id: string;
@@ -46,7 +46,7 @@ export async function keepFile<Result>(
     return true;
   };
 
-  await db.run(sql`insert into discarded_files values (${key}, ${addHours(clock(), LONGEST_UPLOAD_HOURS)})`);
+  await db.run(sql`insert into discarded_files values (${key}, ${addHours(clock(), MAX_UPLOAD_HOURS)})`);
   try {
     await media.put(key, file.path).catch(storageFailed);
     await media.put(thumbnailKey(key), file.thumbnailPath).catch(storageFailed);

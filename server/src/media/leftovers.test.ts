@@ -66,7 +66,7 @@ test.each([
       .mockImplementationOnce(put)
       .mockRejectedValue(Object.assign(new Error('Store failed'), fault));
 
-    const problem = await owner.refusal(api.uploadMedia, { params, body: fileForm(await makePhoto()) });
+    const problem = await owner.callForError(api.uploadMedia, { params, body: fileForm(await makePhoto()) });
     expect(problem).toMatchObject({ status, code });
     expect((await owner.call(api.listGallery, { params })).items).toEqual([]);
     expect(await storedKeys(server)).toEqual([]);
@@ -82,7 +82,7 @@ test('an upload that dies between its file and its row is swept, and one under w
   vi.spyOn(media, 'put')
     .mockImplementationOnce(put)
     .mockImplementationOnce(() => new Promise((resolve) => (resume = resolve)));
-  const stalled = owner.refusal(api.uploadMedia, { params, body: fileForm(await makePhoto()) });
+  const stalled = owner.callForError(api.uploadMedia, { params, body: fileForm(await makePhoto()) });
   await expect.poll(() => resume, { timeout: 30_000 }).toBeDefined();
   await mkdir(join(folder, 'incoming', 'left-by-a-crash'));
 

@@ -2,7 +2,7 @@ import type { Media, Page } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst } from '../lib/database/paging';
-import { found } from '../lib/http/refusal';
+import { found } from '../lib/http/errors';
 import { signedAddress } from '../lib/signed-picture';
 import { seesMediaOfOwner, seesOwner, type Viewer } from '../lib/visibility';
 import { readPartsPage } from '../pets/parts';

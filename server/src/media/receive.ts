@@ -1,32 +1,32 @@
-import { inMegabytes } from '@pet-social/domain';
+import { formatMegabytes } from '@pet-social/domain';
 import type { FastifyRequest } from 'fastify';
 import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { invalid, Refusal } from '../lib/http/refusal';
-import { damagedFile, isSystemError, storageFailed } from './refusals';
+import { invalid, HttpError } from '../lib/http/errors';
+import { damagedFile, isSystemError, storageFailed } from './errors';
 import { freeSpentBuffers } from './spent-buffers';
 
 const FORM_LIMITS = { parts: 10, fieldSize: 32_000 };
 /** More than the text fields and part headers of a form can take. */
-const MOST_FORM_BYTES = 500_000;
+const MAX_FORM_BYTES = 500_000;
 
 interface ReceivedForm {
   path: string;
   fields: Record<string, unknown>;
 }
 
-const notOneFile = (): Refusal => invalid('file', 'Send one photo or video as the "file" part of a multipart form.');
+const notOneFile = (): HttpError => invalid('file', 'Send one photo or video as the "file" part of a multipart form.');
 
-function tooLarge(limit: number): Refusal {
-  const detail = `This file is too large. It can be at most ${inMegabytes(limit)}.`;
-  return new Refusal(413, 'too_large', detail, { errors: { file: detail } });
+function tooLarge(limit: number): HttpError {
+  const detail = `This file is too large. It can be at most ${formatMegabytes(limit)}.`;
+  return new HttpError(413, 'too_large', detail, { errors: { file: detail } });
 }
 
-async function readParts(request: FastifyRequest, folder: string, mostBytes: number): Promise<ReceivedForm> {
+async function readParts(request: FastifyRequest, folder: string, maxBytes: number): Promise<ReceivedForm> {
   const fields: ReceivedForm['fields'] = {};
   let path: string | undefined;
-  for await (const part of request.parts({ limits: { ...FORM_LIMITS, fileSize: mostBytes } })) {
+  for await (const part of request.parts({ limits: { ...FORM_LIMITS, fileSize: maxBytes } })) {
     if (part.type === 'field') {
       fields[part.fieldname] = part.value;
       continue;
@@ -34,8 +34,8 @@ async function readParts(request: FastifyRequest, folder: string, mostBytes: num
     if (path || part.fieldname !== 'file') throw notOneFile();
     path = join(folder, 'received');
     // An oversize file would otherwise just end early, and look whole.
-    if (part.file.truncated) throw tooLarge(mostBytes);
-    part.file.once('limit', () => part.file.destroy(tooLarge(mostBytes)));
+    if (part.file.truncated) throw tooLarge(maxBytes);
+    part.file.once('limit', () => part.file.destroy(tooLarge(maxBytes)));
     await pipeline(part.file.on('data', freeSpentBuffers('minor')), createWriteStream(path));
   }
   if (!path) throw notOneFile();
@@ -43,15 +43,15 @@ async function readParts(request: FastifyRequest, folder: string, mostBytes: num
 }
 
 /** Streams a form's file into `folder`. */
-export async function receiveForm(request: FastifyRequest, folder: string, mostBytes: number): Promise<ReceivedForm> {
+export async function receiveForm(request: FastifyRequest, folder: string, maxBytes: number): Promise<ReceivedForm> {
   if (!request.isMultipart()) throw notOneFile();
-  if (Number(request.headers['content-length']) > mostBytes + MOST_FORM_BYTES) throw tooLarge(mostBytes);
+  if (Number(request.headers['content-length']) > maxBytes + MAX_FORM_BYTES) throw tooLarge(maxBytes);
   // A sender who has already left would never be heard to leave.
   if (request.raw.destroyed) throw damagedFile();
-  return readParts(request, folder, mostBytes).catch((error: unknown) => {
+  return readParts(request, folder, maxBytes).catch((error: unknown) => {
     // The rest is read and dropped, because many clients hear no answer until they have sent it all.
     request.raw.unpipe().resume();
     if (isSystemError(error)) storageFailed(error);
-    throw error instanceof Refusal ? error : damagedFile();
+    throw error instanceof HttpError ? error : damagedFile();
   });
 }

@@ -20,7 +20,7 @@ import {
   type StreamTargetChunk,
 } from 'mediabunny';
 import type { FileHandle } from 'node:fs/promises';
-import { damagedFile, unknownCodec } from './refusals';
+import { damagedFile, unknownCodec } from './errors';
 import { freeSpentBuffers } from './spent-buffers';
 
 const CACHE_BYTES = 2 ** 20;
@@ -29,7 +29,7 @@ const CACHE_BYTES = 2 ** 20;
 Logging.level = LogLevel.Silent;
 
 /** One track on its way from the old container to the new. */
-interface Lane {
+interface TrackCopy {
   packets: EncodedPacketSink;
   next: EncodedPacket | null;
   write(packet: EncodedPacket): Promise<void>;
@@ -61,32 +61,32 @@ async function formatLike(input: Input): Promise<OutputFormat> {
   return container === QTFF ? new MovOutputFormat() : new Mp4OutputFormat();
 }
 
-async function openLane(track: InputTrack, write: Lane['write']): Promise<Lane> {
+async function openTrack(track: InputTrack, write: TrackCopy['write']): Promise<TrackCopy> {
   const packets = new EncodedPacketSink(track);
   return { packets, write, next: await packets.getFirstKeyPacket() };
 }
 
-async function pictureLane(input: Input, output: Output): Promise<Lane> {
+async function videoTrack(input: Input, output: Output): Promise<TrackCopy> {
   const track = await input.getPrimaryVideoTrack();
   if (!track) throw damagedFile();
   const [codec, decoderConfig] = [await track.getCodec(), await track.getDecoderConfig()];
   if (!codec || !decoderConfig) throw unknownCodec();
   const source = new EncodedVideoPacketSource(codec);
   output.addVideoTrack(source, { transformationMatrix: await track.getTransformationMatrix() });
-  return openLane(track, (packet) => source.add(packet, { decoderConfig }));
+  return openTrack(track, (packet) => source.add(packet, { decoderConfig }));
 }
 
-async function soundLane(input: Input, output: Output): Promise<Lane | undefined> {
+async function audioTrack(input: Input, output: Output): Promise<TrackCopy | undefined> {
   const track = await input.getPrimaryAudioTrack();
   if (!track) return undefined;
   const [codec, decoderConfig] = [await track.getCodec(), await track.getDecoderConfig()];
   if (!codec || !decoderConfig) throw unknownCodec();
   const source = new EncodedAudioPacketSource(codec);
   output.addAudioTrack(source);
-  return openLane(track, (packet) => source.add(packet, { decoderConfig }));
+  return openTrack(track, (packet) => source.add(packet, { decoderConfig }));
 }
 
-const dueAt = ({ next }: Lane): number => next?.timestamp ?? Infinity;
+const dueAt = ({ next }: TrackCopy): number => next?.timestamp ?? Infinity;
 
 /**
  * Copies the picture and the sound, undecoded, into a new container, and answers its content type. Tags and data
@@ -94,14 +94,14 @@ const dueAt = ({ next }: Lane): number => next?.timestamp ?? Infinity;
  */
 export async function remux(input: Input, file: FileHandle): Promise<string> {
   const output = new Output({ format: await formatLike(input), target: writingTo(file) });
-  const picture = await pictureLane(input, output);
-  const sound = await soundLane(input, output);
+  const picture = await videoTrack(input, output);
+  const sound = await audioTrack(input, output);
   await output.start();
   for (;;) {
-    const lane = sound && dueAt(sound) < dueAt(picture) ? sound : picture;
-    if (!lane.next) break;
-    await lane.write(lane.next);
-    lane.next = await lane.packets.getNextPacket(lane.next, { verifyKeyPackets: true });
+    const track = sound && dueAt(sound) < dueAt(picture) ? sound : picture;
+    if (!track.next) break;
+    await track.write(track.next);
+    track.next = await track.packets.getNextPacket(track.next, { verifyKeyPackets: true });
   }
   await output.finalize();
   return output.format.mimeType;

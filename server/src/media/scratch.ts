@@ -2,7 +2,7 @@ import { mkdir, mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Settings } from '../lib/settings';
-import { isSystemError, storageFailed } from './refusals';
+import { isSystemError, storageFailed } from './errors';
 
 const scratchRoot = ({ DATA_DIR }: Settings): string => join(DATA_DIR, 'incoming');
 

@@ -2,14 +2,14 @@ import type { MediaPass } from '@pet-social/domain';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
 import sql from 'sql-template-tag';
-import { found, Refusal } from '../lib/http/refusal';
+import { found, HttpError } from '../lib/http/errors';
 import type { ByteRange } from '../lib/media-store/store';
 import type { Services } from '../lib/services';
 import { SIGNING_KEY } from '../lib/signed-picture';
 import type { MediaPurpose } from './clean-file';
 import { thumbnailKey } from './keys';
 import { seesMedia } from './read';
-import { storageFailed } from './refusals';
+import { storageFailed } from './errors';
 
 interface StoredFile {
   key: string;
@@ -42,7 +42,7 @@ function requestedRange(reply: FastifyReply, size: number): ByteRange | undefine
   const ranges = header?.startsWith('bytes=') ? parseRange(size, header, { combine: true }) : undefined;
   if (ranges === -1) {
     reply.header('content-range', `bytes */${size}`);
-    throw new Refusal(416, 'invalid_range', 'That range lies outside the file.');
+    throw new HttpError(416, 'invalid_range', 'That range lies outside the file.');
   }
   return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }

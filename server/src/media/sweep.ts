@@ -9,7 +9,7 @@ import { clearStaleScratch } from './scratch';
 
 const FILES_PER_SWEEP = 100;
 /** An upload that has not ended after this long has crashed. */
-export const LONGEST_UPLOAD_HOURS = 1;
+export const MAX_UPLOAD_HOURS = 1;
 /** Time for a device that went offline between a health photo and its entry to come back. */
 const UNUSED_PHOTO_HOURS = 7 * 24;
 
@@ -58,7 +58,7 @@ export const sweepLeftovers: Job = {
   timeLimitSeconds: 600,
   async run(services) {
     const { db, settings, clock } = services;
-    await clearStaleScratch(settings, subHours(clock(), LONGEST_UPLOAD_HOURS));
+    await clearStaleScratch(settings, subHours(clock(), MAX_UPLOAD_HOURS));
     await db.run(sql`
       delete from media m
       where m.purpose = 'health' and m.created_at < ${subHours(clock(), UNUSED_PHOTO_HOURS)} and not exists (${ENTRIES_WITH_PHOTO})`);

@@ -12,10 +12,10 @@ const server = serverForSuite();
 const download = async (address) => Buffer.from(await (await fetch(server.url + address)).arrayBuffer());
 
 /** Also checks that the refusal left no row and no file. */
-async function refusalOf(body) {
+async function errorOf(body) {
   const { owner, params } = await ownerWithPet(server);
   const before = await storedKeys(server);
-  const problem = await owner.refusal(api.uploadMedia, { params, body });
+  const problem = await owner.callForError(api.uploadMedia, { params, body });
   expect((await owner.call(api.listGallery, { params })).items).toEqual([]);
   expect(await storedKeys(server)).toEqual(before);
   return problem;
@@ -64,7 +64,7 @@ describe('photos', () => {
 
   test.each(['jpeg', 'png', 'webp', 'gif', 'avif'])('a cut-off %s is refused', async (format) => {
     const whole = await noisyPhoto(format);
-    const problem = await refusalOf(fileForm(whole.subarray(0, whole.length / 2)));
+    const problem = await errorOf(fileForm(whole.subarray(0, whole.length / 2)));
     expect(problem).toMatchObject({ status: 400, code: 'damaged_file' });
   });
 
@@ -72,7 +72,7 @@ describe('photos', () => {
     [9000, 9000],
     [30_000, 2],
   ])('a picture of %i by %i pixels is refused', async (width, height) => {
-    const problem = await refusalOf(fileForm(await makePhoto({ width, height, format: 'png' })));
+    const problem = await errorOf(fileForm(await makePhoto({ width, height, format: 'png' })));
     expect(problem).toMatchObject({ status: 400, code: 'too_many_pixels' });
   });
 });
@@ -107,7 +107,7 @@ describe('videos', () => {
   test('length is rounded to whole seconds, and 60 is accepted', async () => {
     const { owner, petId } = await ownerWithPet(server);
     expect((await uploadFile(owner, petId, await makeClip({ seconds: 60.4 }))).durationSec).toBe(60);
-    const problem = await refusalOf(fileForm(await makeClip({ seconds: 60.6 })));
+    const problem = await errorOf(fileForm(await makeClip({ seconds: 60.6 })));
     expect(problem).toMatchObject({
       status: 400,
       code: 'video_too_long',
@@ -119,12 +119,12 @@ describe('videos', () => {
     const clip = await makeClip({ seconds: 75, container: 'mp4' });
     clip.writeUInt32BE(1, clip.indexOf('mvhd') + 20);
     clip.writeUInt32BE(1, clip.indexOf('mdhd') + 20);
-    expect((await refusalOf(fileForm(clip))).code).toBe('video_too_long');
+    expect((await errorOf(fileForm(clip))).code).toBe('video_too_long');
   });
 
   test.each(['mp4', 'mov', 'webm'])('a cut-off %s is refused', async (container) => {
     const whole = await makeClip({ seconds: 10, container, bytes: 200_000 });
-    expect((await refusalOf(fileForm(whole.subarray(0, whole.length / 2)))).code).toBe('damaged_file');
+    expect((await errorOf(fileForm(whole.subarray(0, whole.length / 2)))).code).toBe('damaged_file');
   });
 
   test('100,000,000 bytes are accepted, and one more is refused', async () => {
@@ -134,12 +134,12 @@ describe('videos', () => {
     padding.writeUInt32BE(padding.length);
     padding.write('free', 4);
     expect((await uploadFile(owner, petId, Buffer.concat([clip, padding]))).kind).toBe('video');
-    const problem = await refusalOf(fileForm(Buffer.concat([clip, padding], 100_000_001)));
+    const problem = await errorOf(fileForm(Buffer.concat([clip, padding], 100_000_001)));
     expect(problem).toMatchObject({ status: 413, detail: expect.stringContaining('100 MB') });
   });
 
   test('a video cannot be a health photo', async () => {
-    expect((await refusalOf(fileForm(await makeClip(), { purpose: 'health' }))).code).toBe('photo_needed');
+    expect((await errorOf(fileForm(await makeClip(), { purpose: 'health' }))).code).toBe('photo_needed');
   });
 });
 
@@ -160,14 +160,14 @@ describe('the form', () => {
     ['an empty file', Buffer.alloc(0)],
     ['a drawing with a script', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"><script/></svg>')],
   ])('%s is refused', async (_, bytes) => {
-    expect(await refusalOf(fileForm(bytes))).toMatchObject({ status: 400, code: 'unsupported_file' });
+    expect(await errorOf(fileForm(bytes))).toMatchObject({ status: 400, code: 'unsupported_file' });
   });
 
   test('it needs exactly one file and valid fields', async () => {
     const twoFiles = fileForm(await makePhoto());
     twoFiles.append('file', new Blob([await makePhoto()]));
-    for (const body of [{}, new FormData(), twoFiles]) expect((await refusalOf(body)).errors).toHaveProperty('file');
-    const problem = await refusalOf(fileForm(await makePhoto(), { caption: 'x'.repeat(301), purpose: 'avatar' }));
+    for (const body of [{}, new FormData(), twoFiles]) expect((await errorOf(body)).errors).toHaveProperty('file');
+    const problem = await errorOf(fileForm(await makePhoto(), { caption: 'x'.repeat(301), purpose: 'avatar' }));
     expect(Object.keys(problem.errors)).toEqual(['caption', 'purpose']);
   });
 
@@ -179,13 +179,13 @@ describe('the form', () => {
     expect(new Set(answers.map(({ storageKey }) => storageKey)).size).toBe(1);
     expect((await owner.call(api.listGallery, { params })).items.map((item) => item.id)).toEqual([id]);
     expect(await storedKeys(server)).toHaveLength(before.length + 2);
-    expect((await refusalOf(fileForm(await makePhoto(), { id }))).code).toBe('id_taken');
+    expect((await errorOf(fileForm(await makePhoto(), { id }))).code).toBe('id_taken');
   });
 
   test("only a pet's owner can upload to it", async () => {
     const { params } = await ownerWithPet(server);
     const body = fileForm(await makePhoto());
-    expect((await (await server.member()).refusal(api.uploadMedia, { params, body })).status).toBe(403);
-    expect((await server.visitor.refusal(api.uploadMedia, { params, body })).status).toBe(401);
+    expect((await (await server.member()).callForError(api.uploadMedia, { params, body })).status).toBe(403);
+    expect((await server.visitor.callForError(api.uploadMedia, { params, body })).status).toBe(401);
   });
 });

@@ -2,8 +2,8 @@ import { MEDIA_LIMITS, mediaForm, type Media, type MediaPatch } from '@pet-socia
 import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
-import { checked } from '../lib/http/problems';
-import { idTaken } from '../lib/http/refusal';
+import { parseInput } from '../lib/http/problems';
+import { idTaken } from '../lib/http/errors';
 import type { Services } from '../lib/services';
 import type { Viewer } from '../lib/visibility';
 import { addsOrAlters } from '../pets/parts';
@@ -26,7 +26,7 @@ export async function uploadMedia(
   await lockOwnPet(services.db, viewer, petId);
   return inScratchFolder(services.settings, async (folder) => {
     const { path, fields } = await receiveForm(request, folder, MEDIA_LIMITS.bytes);
-    const { id = randomUUID(), purpose, caption } = checked(mediaForm, fields);
+    const { id = randomUUID(), purpose, caption } = parseInput(mediaForm, fields);
     const file = await cleanFile(path, purpose);
     // An upload can take minutes, and followers are told of the moment it ended.
     const uploader = { ...viewer, now: services.clock() };

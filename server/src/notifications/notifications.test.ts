@@ -37,8 +37,10 @@ test("an empty list of ids marks nothing, and nobody can mark another member's",
 
 test('malformed ids and cursors are refused', async () => {
   const member = await server.member();
-  expect(await member.refusal(api.markNotificationsRead, { body: { ids: ['first'] } })).toMatchObject({ status: 400 });
+  expect(await member.callForError(api.markNotificationsRead, { body: { ids: ['first'] } })).toMatchObject({
+    status: 400,
+  });
   for (const list of [api.listNotifications, api.listFeed, api.listFollowing]) {
-    expect(await member.refusal(list, { query: { cursor: 'next' } })).toMatchObject({ status: 400 });
+    expect(await member.callForError(list, { query: { cursor: 'next' } })).toMatchObject({ status: 400 });
   }
 });

@@ -1,6 +1,6 @@
 import { notificationText, type NotificationFacts, type OwnerNotification, type Page } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
-import { changeGroups, hasVisibleChanges, inTellingOrder } from '../follows/change-log';
+import { changeGroups, hasVisibleChanges, sortByImportance } from '../follows/change-log';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { seesOwner, type Audience, type Viewer } from '../lib/visibility';
@@ -31,7 +31,7 @@ function notificationColumns(viewer: Audience): Sql {
 }
 
 function withText(row: NotificationFacts): OwnerNotification {
-  row.changes = inTellingOrder(row.changes);
+  row.changes = sortByImportance(row.changes);
   const picture = row.changes.find(({ pictures }) => pictures.length > 0)?.pictures[0] ?? null;
   // Copying each row would cost as much as writing the page's JSON.
   return Object.assign(row, { picture, text: notificationText(row) });

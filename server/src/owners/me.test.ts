@@ -15,13 +15,15 @@ async function newAccount() {
 describe('Owner Setup', () => {
   test('is needed first, tidies what is typed, and can be repeated', async () => {
     const account = await newAccount();
-    expect(await account.refusal(api.getMe)).toMatchObject({ status: 403, code: 'setup_required' });
+    expect(await account.callForError(api.getMe)).toMatchObject({ status: 403, code: 'setup_required' });
 
     const body = { handle: ' @Ada_1 ', displayName: '  Ade\u0301le ' };
     const me = await account.call(api.setUpMe, { body });
     expect(me).toMatchObject({ handle: 'ada_1', displayName: 'Adéle', bio: '', alertRadiusKm: 10, badges: [] });
     expect(await account.call(api.setUpMe, { body })).toEqual(me);
-    expect((await account.refusal(api.setUpMe, { body: { ...body, handle: 'ada_2' } })).code).toBe('already_set_up');
+    expect((await account.callForError(api.setUpMe, { body: { ...body, handle: 'ada_2' } })).code).toBe(
+      'already_set_up',
+    );
   });
 
   test('gives a handle that several ask for at once to one of them', async () => {
@@ -39,7 +41,7 @@ describe('a handle', () => {
       (await client.call(api.checkHandle, { params: { handle: '@Bramble' } })).available;
 
     expect(await Promise.all([holder, other, await newAccount()].map(isAvailable))).toEqual([true, false, false]);
-    expect(await other.refusal(api.updateMe, { body: { handle: 'BRAMBLE' } })).toMatchObject({
+    expect(await other.callForError(api.updateMe, { body: { handle: 'BRAMBLE' } })).toMatchObject({
       status: 409,
       errors: { handle: 'That handle is taken. Try another.' },
     });
@@ -49,7 +51,7 @@ describe('a handle', () => {
   });
 
   test.each(['ab', 'a'.repeat(21), 'two words', 'müller', 'a-b-c'])('cannot be %j', async (handle) => {
-    const { errors } = await (await server.member()).refusal(api.updateMe, { body: { handle } });
+    const { errors } = await (await server.member()).callForError(api.updateMe, { body: { handle } });
     expect(errors).toEqual({ handle: 'A handle is 3 to 20 characters: letters a–z, digits or _.' });
   });
 });
@@ -83,7 +85,7 @@ describe('a patch', () => {
     const member = await server.member();
     const bio = '👨‍👩‍👧'.repeat(500);
     expect((await member.call(api.updateMe, { body: { bio } })).bio).toBe(bio);
-    expect((await member.refusal(api.updateMe, { body: { bio: `${bio}!` } })).errors).toHaveProperty('bio');
+    expect((await member.callForError(api.updateMe, { body: { bio: `${bio}!` } })).errors).toHaveProperty('bio');
   });
 
   test.each([
@@ -93,7 +95,7 @@ describe('a patch', () => {
     { homeLat: 5 },
     { homeLat: 91, homeLng: 0 },
   ])('is refused as %j', async (body) => {
-    const { status, errors } = await (await server.member()).refusal(api.updateMe, { body });
+    const { status, errors } = await (await server.member()).callForError(api.updateMe, { body });
     expect([status, Object.keys(errors)]).toEqual([400, Object.keys(body).slice(0, 1)]);
   });
 });

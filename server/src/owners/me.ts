@@ -1,7 +1,7 @@
 import { HANDLE_TAKEN, type GeoPoint, type OwnerPatch, type OwnerSetup, type PrivateOwner } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { violates, type Db } from '../lib/database/db';
-import { againstRule } from '../lib/http/refusal';
+import { conflict } from '../lib/http/errors';
 import type { Viewer } from '../lib/visibility';
 import { ownerSummaryColumns } from './columns';
 
@@ -17,7 +17,7 @@ export function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
 }
 
 function explainTakenHandle(error: unknown): never {
-  if (violates(error, 'handle_taken')) throw againstRule('handle_taken', HANDLE_TAKEN, 'handle');
+  if (violates(error, 'handle_taken')) throw conflict('handle_taken', HANDLE_TAKEN, 'handle');
   throw error;
 }
 
@@ -31,7 +31,7 @@ export async function setUpOwner(db: Db, accountId: string, now: Date, setup: Ow
   await db.run(insert).catch(explainTakenHandle);
   const { id } = await db.one<{ id: string }>(sql`select id from owners where account_id = ${accountId}`);
   const owner = await readMe(db, { id, now });
-  if (owner.handle !== setup.handle) throw againstRule('already_set_up', `You are already set up as @${owner.handle}.`);
+  if (owner.handle !== setup.handle) throw conflict('already_set_up', `You are already set up as @${owner.handle}.`);
   return owner;
 }
 
@@ -56,7 +56,7 @@ export function updateMe(db: Db, viewer: Viewer, patch: OwnerPatch): Promise<Pri
 export async function saveLastLocation(db: Db, viewer: Viewer, { lat, lng }: GeoPoint): Promise<void> {
   const saved = await db.run(sql`
     update owners set last_lat = ${lat}, last_lng = ${lng} where id = ${viewer.id} and shares_location`);
-  if (!saved) throw againstRule('location_sharing_off', 'Location sharing is switched off in Settings.');
+  if (!saved) throw conflict('location_sharing_off', 'Location sharing is switched off in Settings.');
 }
 
 export async function eraseLastLocation(db: Db, viewer: Viewer): Promise<void> {

@@ -40,7 +40,7 @@ test('a profile opens by id or by handle, however the handle is typed', async ()
 test.each(['nobody_here', randomUUID(), 'x', '%', "o'neil", 'nul\0'])('%j names no owner', async (id) => {
   const viewer = await server.member();
   for (const endpoint of [api.getOwner, api.listOwnerPets, api.listVouches]) {
-    expect((await viewer.refusal(endpoint, { params: { id } })).status).toBe(404);
+    expect((await viewer.callForError(endpoint, { params: { id } })).status).toBe(404);
   }
 });
 

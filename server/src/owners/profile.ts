@@ -2,7 +2,7 @@ import { ownerHandle, recordId, type OwnerProfile, type Page, type PetSummary } 
 import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
-import { found, notFound } from '../lib/http/refusal';
+import { found, notFound } from '../lib/http/errors';
 import { seesOwner, type Viewer } from '../lib/visibility';
 import { petSummaryColumns } from '../pets/columns';
 import { knownVouches } from '../trust/known-vouches';

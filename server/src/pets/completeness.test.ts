@@ -31,9 +31,9 @@ test('only a gallery photo earns the cover, and the newest takes over from a del
   const pet = await owner.addPet();
   const clip = await uploadFile(owner, pet.id, await makeClip());
   const xRay = await uploadPhoto(owner, pet.id, { purpose: 'health' });
-  await owner.refusal(api.uploadMedia, { ...about(pet), body: fileForm(Buffer.from('not a photo')) });
+  await owner.callForError(api.uploadMedia, { ...about(pet), body: fileForm(Buffer.from('not a photo')) });
   for (const { id } of [clip, xRay, await uploadPhoto(owner, (await owner.addPet()).id)]) {
-    expect((await owner.refusal(api.updatePet, { ...about(pet), body: { coverMediaId: id } })).status).toBe(400);
+    expect((await owner.callForError(api.updatePet, { ...about(pet), body: { coverMediaId: id } })).status).toBe(400);
   }
   expect(await percentOf(pet)).toBe(15);
 

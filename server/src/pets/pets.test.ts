@@ -27,7 +27,7 @@ test('all 40 traits come at once, and any ten of them can be picked', async () =
   const traits = items.slice(30).map(({ key }) => key);
   expect(await owner.addPet({ traits })).toMatchObject({ traits });
   const body = { name: 'Quill', speciesName: 'Hedgehog', traits: [...traits, items[0].key] };
-  expect((await owner.refusal(api.createPet, { body })).errors).toEqual({ traits: expect.stringContaining('10') });
+  expect((await owner.callForError(api.createPet, { body })).errors).toEqual({ traits: expect.stringContaining('10') });
 });
 
 describe('limits', () => {
@@ -43,7 +43,7 @@ describe('limits', () => {
   ])('%s is taken at its limit and refused just over it', async (field, most, tooMuch) => {
     const pet = await owner.addPet({ [field]: most });
     expect(pet[field]).toEqual(most);
-    const refusal = await owner.refusal(api.updatePet, { ...about(pet), body: { [field]: tooMuch } });
+    const refusal = await owner.callForError(api.updatePet, { ...about(pet), body: { [field]: tooMuch } });
     expect(refusal).toMatchObject({ status: 400, errors: { [field]: expect.stringContaining('at most') } });
     expect((await owner.call(api.getPet, about(pet)))[field]).toEqual(most);
   });
@@ -63,7 +63,7 @@ describe('limits', () => {
     ['birthDate', `${new Date().getFullYear() + 2}-01-01`],
   ])('a bad %s is refused by name (%#)', async (field, value) => {
     const body = { name: 'Quill', speciesName: 'Hedgehog', [field]: value };
-    const { status, errors } = await owner.refusal(api.createPet, { body });
+    const { status, errors } = await owner.callForError(api.createPet, { body });
     expect([status, Object.keys(errors)]).toEqual([400, [field]]);
   });
 });
@@ -110,14 +110,14 @@ test('a create repeated under its id makes one pet, and nobody else can use that
   expect(answers).toMatchObject(Array(3).fill({ id, completeness: 15 }));
   expect((await keeper.call(api.getMe)).petCount).toBe(1);
   const body = { id, name: 'Copy', speciesName: 'Cat' };
-  expect(await other.refusal(api.createPet, { body })).toMatchObject({ status: 409, code: 'id_taken' });
+  expect(await other.callForError(api.createPet, { body })).toMatchObject({ status: 409, code: 'id_taken' });
 });
 
 test.each(['updatePet', 'celebratePet', 'deletePet'])('%s is for the owner of a pet that exists', async (name) => {
   const pet = await owner.addPet();
   const body = name === 'updatePet' ? { name: 'Mine' } : undefined;
-  expect((await other.refusal(api[name], { ...about(pet), body })).status).toBe(403);
-  expect((await owner.refusal(api[name], { ...about({ id: randomUUID() }), body })).status).toBe(404);
+  expect((await other.callForError(api[name], { ...about(pet), body })).status).toBe(403);
+  expect((await owner.callForError(api[name], { ...about({ id: randomUUID() }), body })).status).toBe(404);
   expect(await owner.call(api.getPet, about(pet))).toEqual(pet);
 });
 
@@ -129,7 +129,7 @@ test('a deleted pet is gone for everyone, with its parts and its follows', async
   await server.jobsDone();
   await keeper.call(api.deletePet, about(pet));
 
-  for (const member of [keeper, follower]) expect((await member.refusal(api.getPet, about(pet))).status).toBe(404);
+  for (const member of [keeper, follower]) expect((await member.callForError(api.getPet, about(pet))).status).toBe(404);
   expect((await fetch(new URL(photo.url, server.url))).status).toBe(404);
   expect((await keeper.call(api.getMe)).petCount).toBe(0);
   for (const list of [api.listFollowing, api.listFeed, api.listNotifications]) {

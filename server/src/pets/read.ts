@@ -2,7 +2,7 @@ import type { Page, PetProfile, PetSummary } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
-import { found } from '../lib/http/refusal';
+import { found } from '../lib/http/errors';
 import { joinVisibleOwner, type Viewer } from '../lib/visibility';
 import { petProfileColumns, petSummaryColumns } from './columns';
 

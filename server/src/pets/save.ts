@@ -1,4 +1,4 @@
-import { completenessOf, foldText, type PetChange, type PetProfile } from '@pet-social/domain';
+import { completenessOf, normalizeForSearch, type PetChange, type PetProfile } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { changeTimes, logChanges } from '../follows/change-log';
 import { queueDelivery } from '../follows/delivery';
@@ -9,7 +9,7 @@ import { petProfileColumns } from './columns';
 import { lockOwnPet, type PetFields, type StoredPet } from './stored-pet';
 
 /** Keeps a name built from stacked marks within what an index can hold. */
-const MOST_FOLDED_UNITS = 400;
+const MAX_SEARCH_KEY_LENGTH = 400;
 
 export interface PetEdit {
   /** What other members can now see that they could not before. Deletions and private entries add nothing. */
@@ -18,7 +18,8 @@ export interface PetEdit {
   fields?: Partial<PetFields>;
 }
 
-const searchKey = (text: string | null): string | null => text && foldText(text).slice(0, MOST_FOLDED_UNITS);
+const searchKey = (text: string | null): string | null =>
+  text && normalizeForSearch(text).slice(0, MAX_SEARCH_KEY_LENGTH);
 
 /** Reads the pet again after its parts were written. A pet with gallery photos always has a cover. */
 async function afterPartsChanged(tx: Db, viewer: Viewer, petId: string): Promise<StoredPet> {

@@ -1,7 +1,7 @@
 import type { PetPatch, PetProfile } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { notYours } from '../lib/http/refusal';
+import { notYours } from '../lib/http/errors';
 import type { Viewer } from '../lib/visibility';
 import { COUNT_COLUMNS, DETAIL_COLUMNS, BASIC_COLUMNS } from './columns';
 import { requireVisiblePet } from './read';

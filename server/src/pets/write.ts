@@ -2,7 +2,7 @@ import { profileChanges, type NewPet, type PetPatch, type PetProfile } from '@pe
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { idTaken, invalid } from '../lib/http/refusal';
+import { idTaken, invalid } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/visibility';
 import { requireListedSpecies } from '../species/catalog';

@@ -6,7 +6,7 @@ import type { Services } from '../lib/services';
 import { readForOwners } from '../notifications/read';
 
 /** A reader this far behind is dropped. It refetches when it reconnects. */
-const MOST_UNSENT_BYTES = 1024 * 1024;
+const MAX_UNSENT_BYTES = 1024 * 1024;
 const TRY_AGAIN_CLOSE_CODE = 1013;
 
 interface Listener {
@@ -76,7 +76,7 @@ export class Hub {
     const message = JSON.stringify(socketEvent.parse(event));
     for (const ownerId of ownerIds) {
       for (const { socket } of this.listeners.get(ownerId) ?? []) {
-        if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
+        if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
         else socket.send(message);
       }
     }

@@ -5,7 +5,7 @@ import type { ServerEvent } from '../lib/events';
 import { Client, TEST_PASSWORD, type Member } from '../testing/client';
 import { listenAs, openSocket } from '../testing/socket';
 import { serverForSuite } from '../testing/suite';
-import { HEARTBEAT_MS, MOST_MESSAGE_BYTES } from './routes';
+import { HEARTBEAT_MS, MAX_MESSAGE_BYTES } from './routes';
 
 const server = serverForSuite();
 afterEach(() => vi.useRealTimers());
@@ -55,7 +55,7 @@ test.each(['hello', 'null', '{}', '{"token":7}', '{"token":""}', '{"token":"unkn
 
 test('an oversize message closes the socket', async () => {
   const { socket, closed } = await listenAs(await server.member());
-  socket.send('x'.repeat(MOST_MESSAGE_BYTES + 1));
+  socket.send('x'.repeat(MAX_MESSAGE_BYTES + 1));
   expect(await closed).toBe(1009);
 });
 

@@ -4,7 +4,7 @@ import type { RawData, WebSocket } from 'ws';
 import type { Area } from '../lib/http/serve';
 import { askToReconnect, Hub } from './hub';
 
-export const MOST_MESSAGE_BYTES = 1024;
+export const MAX_MESSAGE_BYTES = 1024;
 const GREETING_TIMEOUT_MS = 5000;
 export const HEARTBEAT_MS = 30_000;
 const POLICY_CLOSE_CODE = 1008;
@@ -49,7 +49,7 @@ export const realtime: Area = {
 
     app.register(async (sockets) => {
       await sockets.register(websocket, {
-        options: { maxPayload: MOST_MESSAGE_BYTES },
+        options: { maxPayload: MAX_MESSAGE_BYTES },
         // ws has already begun to close the socket, with a code that names the client's fault.
         errorHandler: (err) => services.log.debug({ err }, 'A socket broke the protocol'),
         preClose(done) {

@@ -74,7 +74,7 @@ test.each([
   { q: 'zo', scope: 'bio' },
   { q: 'zo', cursor: 'x' },
 ])('%j is refused', async (query) => {
-  expect((await member.refusal(api.search, { query })).status).toBe(400);
+  expect((await member.callForError(api.search, { query })).status).toBe(400);
 });
 
 test('pages of equal names have no repeats, even after an insert ahead of the cursor', async () => {

@@ -1,4 +1,4 @@
-import { foldText, type FoundOwner, type Page, type PetSummary } from '@pet-social/domain';
+import { normalizeForSearch, type FoundOwner, type Page, type PetSummary } from '@pet-social/domain';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { readPage } from '../lib/database/paging';
@@ -6,23 +6,23 @@ import { joinVisibleOwner, seesOwner, type Viewer } from '../lib/visibility';
 import { ownerSummaryColumns } from '../owners/columns';
 import { petSummaryColumns } from '../pets/columns';
 
-const FOLDED_COLUMNS = { name: 'p.name_folded', breed: 'p.breed_folded' };
+const SEARCH_COLUMNS = { name: 'p.name_folded', breed: 'p.breed_folded' };
 const LAST_CODE_POINT = '\u{10ffff}';
 
 /** A range rather than `like`: it uses the index under any plan, and `%` and `_` mean nothing in it. */
 function startsWith(column: string, typed: string): Sql {
-  const prefix = foldText(typed);
+  const prefix = normalizeForSearch(typed);
   return sql`${raw(column)} >= ${prefix} and ${raw(column)} < ${prefix + LAST_CODE_POINT}`;
 }
 
 export function searchPets(
   db: Db,
   viewer: Viewer,
-  scope: keyof typeof FOLDED_COLUMNS,
+  scope: keyof typeof SEARCH_COLUMNS,
   typed: string,
   cursor?: string,
 ): Promise<Page<PetSummary>> {
-  const column = FOLDED_COLUMNS[scope];
+  const column = SEARCH_COLUMNS[scope];
   return readPage(
     db,
     { direction: 'asc', keys: { [column]: 'text', 'p.id': 'uuid' } },

@@ -1,5 +1,5 @@
 import type { Species } from '@pet-social/domain';
-import { invalid } from '../lib/http/refusal';
+import { invalid } from '../lib/http/errors';
 import { BIRDS } from './catalog/birds';
 import { FISH_AND_INVERTEBRATES } from './catalog/fish-and-invertebrates';
 import { MAMMALS } from './catalog/mammals';

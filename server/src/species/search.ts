@@ -1,8 +1,8 @@
-import { foldText, PAGE_SIZE, type Page, type Species } from '@pet-social/domain';
-import { invalid } from '../lib/http/refusal';
+import { normalizeForSearch, PAGE_SIZE, type Page, type Species } from '@pet-social/domain';
+import { invalid } from '../lib/http/errors';
 import { SPECIES } from './catalog';
 
-const words = (text: string): string => foldText(text).replaceAll('-', ' ').replaceAll("'", '');
+const words = (text: string): string => normalizeForSearch(text).replaceAll('-', ' ').replaceAll("'", '');
 
 /** Each kind's block of keys starts with its most kept animals, so a low place in a block breaks ties. */
 const placeInBlock = ({ key }: Species): number => key % 1000;

@@ -1,4 +1,4 @@
-import { animalKindOf, api, foldText } from '@pet-social/domain';
+import { animalKindOf, api, normalizeForSearch } from '@pet-social/domain';
 import { beforeAll, expect, test } from 'vitest';
 import { serverForSuite } from '../testing/suite';
 
@@ -17,7 +17,7 @@ test('the pages hold at least 300 animals, each once and each of a known kind', 
     page = await member.call(api.listSpecies, { query: { cursor: page.nextCursor } });
   }
   expect(all.length).toBeGreaterThanOrEqual(300);
-  expect(new Set(all.map(({ name }) => foldText(name))).size).toBe(all.length);
+  expect(new Set(all.map(({ name }) => normalizeForSearch(name))).size).toBe(all.length);
   expect(all.filter(({ key }) => animalKindOf(key) === 'other')).toEqual([]);
 });
 
@@ -52,7 +52,7 @@ test.each(['unicorn', '%', '.*'])('"%s" finds nothing', async (typed) => {
 });
 
 test('a foreign cursor is refused', async () => {
-  expect(await member.refusal(api.listSpecies, { query: { cursor: '-1' } })).toMatchObject({ status: 400 });
+  expect(await member.callForError(api.listSpecies, { query: { cursor: '-1' } })).toMatchObject({ status: 400 });
 });
 
 test('a pet takes a listed key or free text, and no other key', async () => {
@@ -60,8 +60,8 @@ test('a pet takes a listed key or free text, and no other key', async () => {
   const params = { id: pet.id };
   const refused = { status: 400, errors: { speciesKey: expect.any(String) } };
   const body = { name: 'Rex', speciesName: 'Dog', speciesKey: 999 };
-  expect(await member.refusal(api.createPet, { body })).toMatchObject(refused);
-  expect(await member.refusal(api.updatePet, { params, body })).toMatchObject(refused);
+  expect(await member.callForError(api.createPet, { body })).toMatchObject(refused);
+  expect(await member.callForError(api.updatePet, { params, body })).toMatchObject(refused);
   expect(await member.call(api.updatePet, { params, body: { bio: 'Good.' } })).toMatchObject({ speciesKey: 1001 });
   const freeText = { speciesName: 'Pet rock', speciesKey: null };
   expect(await member.call(api.updatePet, { params, body: { speciesName: 'Pet rock' } })).toMatchObject(freeText);

@@ -2,7 +2,7 @@ import {
   api,
   endpointPath,
   type Endpoint,
-  type EndpointAnswer,
+  type EndpointResponse,
   type NewPet,
   type OwnerSetup,
   type Page,
@@ -43,11 +43,11 @@ export class Client {
   }
 
   /** The answer of a call that must succeed. */
-  async call<E extends Endpoint>(endpoint: E, input?: TestInput): Promise<EndpointAnswer<E>> {
+  async call<E extends Endpoint>(endpoint: E, input?: TestInput): Promise<EndpointResponse<E>> {
     const response = await this.send(endpoint, input);
     const text = await response.text();
     if (!response.ok) throw new Error(`${endpoint.method} ${endpoint.path} answered ${text}`);
-    return text ? JSON.parse(text) : (undefined as EndpointAnswer<E>);
+    return text ? JSON.parse(text) : (undefined as EndpointResponse<E>);
   }
 
   /** Every item of a list, page after page. */
@@ -58,7 +58,7 @@ export class Client {
   }
 
   /** The problem details of a call that must fail. */
-  async refusal(endpoint: Endpoint, input?: TestInput): Promise<ProblemDetails> {
+  async callForError(endpoint: Endpoint, input?: TestInput): Promise<ProblemDetails> {
     const response = await this.send(endpoint, input);
     if (response.ok) throw new Error(`${endpoint.method} ${endpoint.path} was not refused`);
     return (await response.json()) as ProblemDetails;

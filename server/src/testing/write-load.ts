@@ -11,9 +11,9 @@ import { serverForTest } from './suite';
 
 const WRITERS = 6;
 const FOLLOWERS = 3;
-const MOST_PETS_EACH = 5000;
+const MAX_PETS_EACH = 5000;
 const RETRY_MS = 100;
-const MOST_TRIES = 1500;
+const MAX_TRIES = 1500;
 
 export const PATIENTLY = { timeout: 120_000, interval: 50 };
 
@@ -36,7 +36,7 @@ export async function startWriteLoad(url: string): Promise<WriteLoad> {
   let finishing = false;
 
   async function write({ token }: Member, endpoint: Endpoint, input: TestInput): Promise<void> {
-    for (let tries = 0; tries < MOST_TRIES; tries++) {
+    for (let tries = 0; tries < MAX_TRIES; tries++) {
       const answer = await new Client((await load.target).url, token)
         .send(endpoint, input)
         .then(async (response) => ({ status: response.status, text: await response.text() }))
@@ -50,7 +50,7 @@ export async function startWriteLoad(url: string): Promise<WriteLoad> {
   }
 
   async function keepWriting(owner: Member): Promise<void> {
-    for (let count = 0; count < MOST_PETS_EACH && !finishing; count++) {
+    for (let count = 0; count < MAX_PETS_EACH && !finishing; count++) {
       const params = { id: randomUUID() };
       await write(owner, api.createPet, { body: { ...params, name: 'Quill', speciesName: 'Hedgehog' } });
       for (const follower of followers) await write(follower, api.followPet, { params });

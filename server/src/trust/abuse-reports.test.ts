@@ -43,7 +43,7 @@ describe('an abuse report', () => {
     expect((await listing()).match(new RegExp(`@${owner.handle}: [^,]+`, 'g'))).toEqual([
       `@${owner.handle}: Something else`,
     ]);
-    expect((await reporter.refusal(api.reportAbuse, reportOf('owner', owner, { id: input.body.id }))).code).toBe(
+    expect((await reporter.callForError(api.reportAbuse, reportOf('owner', owner, { id: input.body.id }))).code).toBe(
       'id_taken',
     );
   });
@@ -51,7 +51,7 @@ describe('an abuse report', () => {
   test('is refused for oneself, for what is missing or private, and without a reason', async () => {
     const [reporter, owner] = await crowd(server, 2);
     const privatePhoto = await uploadPhoto(owner, (await owner.addPet()).id, { purpose: 'health' });
-    const statusOf = async (input) => (await reporter.refusal(api.reportAbuse, input)).status;
+    const statusOf = async (input) => (await reporter.callForError(api.reportAbuse, input)).status;
 
     expect(await statusOf(reportOf('owner', reporter))).toBe(409);
     expect(await statusOf(reportOf('pet', owner))).toBe(404);

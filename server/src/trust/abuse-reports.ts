@@ -3,7 +3,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import sql, { type Sql } from 'sql-template-tag';
 import { violates } from '../lib/database/db';
-import { againstRule, found, idTaken } from '../lib/http/refusal';
+import { conflict, found, idTaken } from '../lib/http/errors';
 import type { RateLimit } from '../lib/rate-limits';
 import type { Services } from '../lib/services';
 import { seesMediaOfOwner, type Viewer } from '../lib/visibility';
@@ -30,7 +30,7 @@ export async function reportAbuse(
   const owner = await db.first<{ id: string }>(sql`
     select id from owners where id = (${OWNER_OF[subject](subjectId, viewer)}) and not hidden`);
   const ownerId = found(owner, subject === 'media' ? 'photo' : subject).id;
-  if (ownerId === viewer.id) throw againstRule('own_profile', 'You cannot report yourself or what is yours.');
+  if (ownerId === viewer.id) throw conflict('own_profile', 'You cannot report yourself or what is yours.');
   await rateLimiter.spend(REPORT_LIMIT, viewer.id);
 
   const insert = sql`

@@ -24,9 +24,9 @@ test('a block hides two members and their pets from each other, and from nobody 
     [ben, ada, adasPet],
   ]) {
     for (const endpoint of [api.getOwner, api.listOwnerPets, api.listVouches, api.giveVouch]) {
-      expect((await viewer.refusal(endpoint, about(owner))).status).toBe(404);
+      expect((await viewer.callForError(endpoint, about(owner))).status).toBe(404);
     }
-    expect((await viewer.refusal(api.getPet, about(pet))).status).toBe(404);
+    expect((await viewer.callForError(api.getPet, about(pet))).status).toBe(404);
     expect(await onlooker.call(api.getOwner, about(owner))).toMatchObject({ petCount: 1, vouchCount: 0 });
   }
   expect(await notificationTexts(ben)).toEqual([]);
@@ -74,15 +74,15 @@ test('blocking and unblocking can be repeated, and each member lifts only their 
   expect((await ben.call(api.listBlocked)).items).toEqual([]);
 
   await ben.call(api.unblockOwner, about(ada));
-  expect((await ben.refusal(api.getOwner, about(ada))).status).toBe(404);
+  expect((await ben.callForError(api.getOwner, about(ada))).status).toBe(404);
 
   await ben.call(api.blockOwner, about(ada));
   for (let time = 0; time < 2; time++) await ada.call(api.unblockOwner, about(ben));
   expect((await ada.call(api.listBlocked)).items).toEqual([]);
-  expect((await ada.refusal(api.getOwner, about(ben))).status).toBe(404);
+  expect((await ada.callForError(api.getOwner, about(ben))).status).toBe(404);
 });
 
 test('nobody can block themselves', async () => {
   const member = await server.member();
-  expect(await member.refusal(api.blockOwner, about(member))).toMatchObject({ status: 409, code: 'own_profile' });
+  expect(await member.callForError(api.blockOwner, about(member))).toMatchObject({ status: 409, code: 'own_profile' });
 });

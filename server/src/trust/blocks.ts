@@ -2,7 +2,7 @@ import type { BlockedMember, Page } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
-import { againstRule, found } from '../lib/http/refusal';
+import { conflict, found } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/visibility';
 import { isOwner } from '../owners/profile';
@@ -32,7 +32,7 @@ export function block(outer: Services, viewer: Viewer, idOrHandle: string): Prom
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
     const memberId = await findMember(tx, idOrHandle);
-    if (memberId === viewer.id) throw againstRule('own_profile', 'You cannot block yourself.');
+    if (memberId === viewer.id) throw conflict('own_profile', 'You cannot block yourself.');
     await lockPair(tx, viewer, memberId);
     await tx.run(sql`
       insert into blocks (blocker_id, blocked_id, created_at) values (${viewer.id}, ${memberId}, ${viewer.now})

@@ -2,8 +2,8 @@ import sql from 'sql-template-tag';
 import * as z from 'zod';
 import type { AdminCommand } from '../lib/admin-command';
 import type { Db } from '../lib/database/db';
-import { checked } from '../lib/http/problems';
-import { Refusal } from '../lib/http/refusal';
+import { parseInput } from '../lib/http/problems';
+import { HttpError } from '../lib/http/errors';
 import type { Services } from '../lib/services';
 import { isOwner } from '../owners/profile';
 import { hideMember, liftSuspension } from './hiding';
@@ -23,7 +23,7 @@ async function findMember(db: Db, idOrHandle: string): Promise<Member> {
   const member = await db.first<Member>(sql`
     select o.id, o.handle, o.suspended_at is not null as suspended from owners o
     where ${isOwner(idOrHandle)} and o.deletion_requested_at is null`);
-  if (!member) throw new Refusal(404, 'not_found', `No member has the handle or id ${idOrHandle}.`);
+  if (!member) throw new HttpError(404, 'not_found', `No member has the handle or id ${idOrHandle}.`);
   return member;
 }
 
@@ -46,7 +46,7 @@ export const trustCommands: AdminCommand[] = [
     name: 'reports',
     summary: 'list abuse reports, and bursts of vouches from new accounts',
     arguments: [{ usage: '[days]', summary: `how far back to look (default: ${DEFAULT_DAYS})` }],
-    run: (services, days = String(DEFAULT_DAYS)) => describeReports(services, checked(dayCount, days)),
+    run: (services, days = String(DEFAULT_DAYS)) => describeReports(services, parseInput(dayCount, days)),
   },
   {
     name: 'suspend',

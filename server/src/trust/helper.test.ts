@@ -63,6 +63,6 @@ test('a report that expires or is deleted earns nothing', async () => {
   server.skip(31 * DAY);
   await expireReports.run(server.services, {});
 
-  expect((await owner.refusal(api.markFound, about(expired))).status).toBe(409);
+  expect((await owner.callForError(api.markFound, about(expired))).status).toBe(409);
   expect(await profileOf(reporter)).toMatchObject({ badges: [], helpedPetCount: 0 });
 });

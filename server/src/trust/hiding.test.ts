@@ -19,11 +19,11 @@ test('a suspended member is signed out, refused and hidden until they are restor
 
   expect(await closed).toBe(SESSION_ENDED_CLOSE_CODE);
   await expect(loggedInAgain(member)).rejects.toThrow('This account is suspended.');
-  expect((await viewer.refusal(api.getOwner, about(member))).status).toBe(404);
-  expect((await viewer.refusal(api.getPet, about(pet))).status).toBe(404);
+  expect((await viewer.callForError(api.getOwner, about(member))).status).toBe(404);
+  expect((await viewer.callForError(api.getPet, about(pet))).status).toBe(404);
 
   await restore(member);
-  expect((await member.refusal(api.getMe)).status).toBe(401);
+  expect((await member.callForError(api.getMe)).status).toBe(401);
   expect((await (await loggedInAgain(member)).call(api.getMe)).id).toBe(member.id);
   expect((await viewer.call(api.getOwner, about(member))).petCount).toBe(1);
 });

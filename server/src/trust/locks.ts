@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { notFound } from '../lib/http/refusal';
+import { notFound } from '../lib/http/errors';
 import type { Viewer } from '../lib/visibility';
 
 /**

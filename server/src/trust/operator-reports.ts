@@ -12,7 +12,7 @@ import type { Services } from '../lib/services';
 
 /** Enough to earn a badge in a day. */
 const BURST_SIZE = VOUCHES_NEEDED.vouched;
-const MOST_NAMED_VOUCHERS = 30;
+const MAX_NAMED_VOUCHERS = 30;
 
 interface Accused {
   handle: string;
@@ -63,7 +63,7 @@ function readBursts(db: Db, since: Date): Promise<Burst[]> {
     select ${ACCUSED_COLUMNS}, b.size, iso(b.ended_at) as "endedAt",
            array(select handle from fresh f
                  where f.owner_id = b.owner_id and f.created_at between b.ended_at - interval '24 hours' and b.ended_at
-                 order by f.created_at, handle limit ${MOST_NAMED_VOUCHERS}) as vouchers
+                 order by f.created_at, handle limit ${MAX_NAMED_VOUCHERS}) as vouchers
     from busiest b join owners o on o.id = b.owner_id and o.deletion_requested_at is null
     where b.size >= ${BURST_SIZE} order by b.size desc, o.handle`);
 }

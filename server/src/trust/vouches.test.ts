@@ -32,12 +32,12 @@ describe('vouching', () => {
 
   test('is refused for oneself, for nobody, and with an answer that is not on the list', async () => {
     const [owner, voucher] = await crowd(server, 2);
-    expect(await owner.refusal(api.giveVouch, { params: { id: owner.handle } })).toMatchObject({
+    expect(await owner.callForError(api.giveVouch, { params: { id: owner.handle } })).toMatchObject({
       status: 409,
       detail: 'You cannot vouch for yourself.',
     });
-    expect((await voucher.refusal(api.giveVouch, { params: { id: 'nobody_here' } })).status).toBe(404);
-    const { errors } = await voucher.refusal(api.giveVouch, { ...about(owner), body: { howKnown: 'my vet' } });
+    expect((await voucher.callForError(api.giveVouch, { params: { id: 'nobody_here' } })).status).toBe(404);
+    const { errors } = await voucher.callForError(api.giveVouch, { ...about(owner), body: { howKnown: 'my vet' } });
     expect(errors).toEqual({ howKnown: 'Choose one of the listed answers.' });
   });
 

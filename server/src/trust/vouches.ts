@@ -2,7 +2,7 @@ import { newAccountsBegin, VOUCHES_PER_DAY, type HowKnown, type OwnerProfile } f
 import { secondsInDay } from 'date-fns/constants';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { againstRule } from '../lib/http/refusal';
+import { conflict } from '../lib/http/errors';
 import type { RateLimit } from '../lib/rate-limits';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/visibility';
@@ -44,7 +44,7 @@ export async function giveVouch(
   howKnown?: HowKnown | null,
 ): Promise<OwnerProfile> {
   const { id: ownerId, yourVouch } = await readOwner(outer.db, viewer, idOrHandle);
-  if (ownerId === viewer.id) throw againstRule('own_profile', 'You cannot vouch for yourself.');
+  if (ownerId === viewer.id) throw conflict('own_profile', 'You cannot vouch for yourself.');
   if (!yourVouch) await outer.rateLimiter.spend(VOUCH_LIMIT, viewer.id);
 
   return inTransaction(outer, async (services) => {

@@ -10,7 +10,7 @@ import { NotificationRow } from '@/components/notifications/notification-row';
 import { markAllRead, useNotifications } from '@/hooks/notifications';
 import { useNow } from '@/hooks/now';
 import { refetchReads } from '@/lib/queries/cache';
-import { dayName } from '@/lib/date-words';
+import { dayName } from '@/lib/format-date';
 
 export default function AlertsScreen(): ReactElement {
   const list = useNotifications();

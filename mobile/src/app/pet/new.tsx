@@ -7,14 +7,14 @@ import { PetEditor } from '@/components/pet-editor/pet-editor';
 import { typedFields } from '@/components/pet-editor/pet-form';
 import { useMe } from '@/hooks/me';
 import { blankPet, createPet } from '@/hooks/pets';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 
 const TITLE = 'New pet';
 
 function NewPet({ owner }: { owner: OwnerSummary }): ReactElement {
   const [blank] = useState(() => blankPet(newId(), owner));
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: petFields,
     defaultValues: typedFields(blank),
     mode: 'onChange',

@@ -8,7 +8,7 @@ import { ReadState } from '@/components/common/read-state';
 import { HomeAreaField } from '@/components/settings/home-area-field';
 import { updateMe, useMe } from '@/hooks/me';
 import { changedFields } from '@/lib/forms/changed-fields';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 
 const TITLE = 'Home area and alerts';
 
@@ -22,7 +22,7 @@ const areaSettings = z.object({
 
 function AreaForm({ me }: { me: PrivateOwner }): ReactElement {
   const [before] = useState(me);
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: areaSettings,
     defaultValues: {
       homeLat: before.homeLat,

@@ -8,11 +8,11 @@ import { OwnerAvatar } from '@/components/owners/owner-avatar';
 import { ProfileFields } from '@/components/owners/profile-fields';
 import { updateMe, useMe } from '@/hooks/me';
 import { changedFields } from '@/lib/forms/changed-fields';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 
 function ProfileForm({ me }: { me: PrivateOwner }): ReactElement {
   const [before] = useState({ displayName: me.displayName, handle: me.handle, bio: me.bio });
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: profileFields,
     defaultValues: before,
     async save(values) {

@@ -3,10 +3,10 @@ import { Button, DateField, Notice, TextField, type DateFieldProps, type TextFie
 import type { ReactElement } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import type { Action } from '@/lib/forms/use-action';
-import type { CheckedForm } from '@/lib/forms/use-checked-form';
+import type { ValidatedForm } from '@/lib/forms/use-validated-form';
 
 interface Bound<Typed extends FieldValues, Checked extends FieldValues> {
-  form: CheckedForm<Typed, Checked>;
+  form: ValidatedForm<Typed, Checked>;
   name: Path<Typed>;
 }
 

@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { openStep } from './steps';
 
 /** By pet. The list is mounted anew with each section of the profile, so it cannot hold this itself. */
-const useFolded = create<Record<string, boolean>>(() => ({}));
+const useCollapsed = create<Record<string, boolean>>(() => ({}));
 
 const NOTES: Partial<Record<CompletenessPart, string>> = { health: 'A private entry counts, and stays private.' };
 
@@ -37,23 +37,23 @@ function Row({ petId, row }: { petId: string; row: ChecklistRow }): ReactElement
 }
 
 export function Checklist({ petId, rows }: { petId: string; rows: ChecklistRow[] }): ReactElement {
-  const folded = useFolded((pets) => pets[petId] ?? false);
+  const collapsed = useCollapsed((pets) => pets[petId] ?? false);
   const missingFirst = [...rows].sort((one, other) => Number(one.earned) - Number(other.earned));
   return (
     <View role="group" aria-label="Checklist" className="rounded-b-card border border-t-0 border-hairline">
       <Pressable
         role="button"
-        aria-expanded={!folded}
-        onPress={() => useFolded.setState({ [petId]: !folded })}
+        aria-expanded={!collapsed}
+        onPress={() => useCollapsed.setState({ [petId]: !collapsed })}
         className="min-h-11 flex-row items-center gap-2 px-4 py-2 active:bg-pressed"
       >
         <Text variant="label">Checklist</Text>
         <Text variant="note" tone="quiet" className="flex-1 text-right">
           Only you see this
         </Text>
-        <Icon name={folded ? 'chevron-down' : 'chevron-up'} size={18} tone="quiet" />
+        <Icon name={collapsed ? 'chevron-down' : 'chevron-up'} size={18} tone="quiet" />
       </Pressable>
-      {!folded && missingFirst.map((row) => <Row key={row.part} petId={petId} row={row} />)}
+      {!collapsed && missingFirst.map((row) => <Row key={row.part} petId={petId} row={row} />)}
     </View>
   );
 }

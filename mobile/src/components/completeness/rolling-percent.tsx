@@ -1,4 +1,4 @@
-import { Text, useGlide, type Accent } from '@pet-social/kit';
+import { Text, useAnimatedNumber, type Accent } from '@pet-social/kit';
 import { useEffect, useState, type ReactElement } from 'react';
 
 interface RollingPercentProps {
@@ -9,7 +9,7 @@ interface RollingPercentProps {
 
 /** The big number, which counts along with the bar. A screen reader gets the value from the bar instead. */
 export function RollingPercent({ percent, ...look }: RollingPercentProps): ReactElement {
-  const glide = useGlide(percent);
+  const glide = useAnimatedNumber(percent);
   const [shown, setShown] = useState(percent);
   useEffect(() => {
     const listener = glide.addListener(({ value }) => setShown(Math.round(value)));

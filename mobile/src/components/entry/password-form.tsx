@@ -2,7 +2,7 @@ import { api, PASSWORD_LENGTH } from '@pet-social/domain';
 import { showToast } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { callApi } from '@/lib/client';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { refetchReads } from '@/lib/queries/cache';
 import { FormSubmit } from '../common/form-parts';
 import { PasswordField } from './password-field';
@@ -13,7 +13,7 @@ interface PasswordFormProps {
 }
 
 export function PasswordForm({ asksCurrent, onSaved }: PasswordFormProps): ReactElement {
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: api.setPassword.body,
     defaultValues: { password: '', ...(asksCurrent && { currentPassword: '' }) },
     guarded: false,

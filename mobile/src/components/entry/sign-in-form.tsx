@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
 import { signIn } from '@/lib/account';
 import { callApi } from '@/lib/client';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { FormSubmit, FormText } from '../common/form-parts';
 import { PasswordField } from './password-field';
 
@@ -40,7 +40,7 @@ export function SignInForm({ startsWithLink }: { startsWithLink: boolean }): Rea
   const [way, setWay] = useState<keyof typeof WAYS>(startsWithLink ? 'sendMagicLink' : 'logIn');
   const [sent, setSent] = useState<{ email: string; sendsMail: boolean }>();
   const byLink = way === 'sendMagicLink';
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: WAYS[way].schema,
     defaultValues: { email: '', password: '' },
     guarded: false,

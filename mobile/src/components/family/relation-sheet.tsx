@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormSubmit } from '@/components/common/form-parts';
 import { addLink } from '@/hooks/family';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 
 const RELATIONS = { parent: 'Parent', sibling: 'Sibling', offspring: 'Offspring' };
@@ -18,7 +18,7 @@ interface RelationSheetProps {
 export function RelationSheet({ pet, relative, onClose }: RelationSheetProps): ReactElement {
   const [id] = useState(newId);
   const isOwn = relative.ownerId === pet.ownerId;
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: newLink,
     defaultValues: { id, petId: relative.id },
     guarded: false,

@@ -19,7 +19,7 @@ interface CardContents {
   details: CardDetail[];
 }
 
-const MOST_DETAILS = 3;
+const MAX_DETAILS = 3;
 const SHOWN_WITH_COVER: ChangeKind[] = ['joined', 'lost', 'found'];
 
 const DETAILS: Partial<Record<ChangeKind, [icon: IconName, one: string, many: string]>> = {
@@ -59,6 +59,6 @@ export function cardContents({ pet, changes, text: sentence }: FeedCard): CardCo
     pictures,
     pictureCount: Math.max(photos?.count ?? 0, pictures.length),
     caption: photos?.labels[0],
-    details: details.slice(0, MOST_DETAILS),
+    details: details.slice(0, MAX_DETAILS),
   };
 }

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Picture } from '@/components/media/picture';
 
-const MOST_TILES = 3;
+const MAX_TILES = 3;
 
 /** One photo fills a 4:3 frame, two share it, and a third makes a column beside the first. */
 export function Mosaic({ pictures, total }: { pictures: SignedPicture[]; total: number }): ReactElement | null {
-  const [lead, ...others] = pictures.slice(0, MOST_TILES);
+  const [lead, ...others] = pictures.slice(0, MAX_TILES);
   if (!lead) return null;
   const unshown = total - 1 - others.length;
   return (

@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 import { PetByline } from '@/components/follows/pet-byline';
 import { markSeen } from '@/hooks/seen-cards';
 import { changeDestination } from '@/lib/destinations';
-import { timeAgo } from '@/lib/date-words';
+import { timeAgo } from '@/lib/format-date';
 import { cardContents, type CardDetail } from './card-contents';
 import { Mosaic } from './mosaic';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { FormSubmit, FormText } from '@/components/common/form-parts';
 import { AudienceNote } from '@/components/follows/audience-note';
 import { updateMedia } from '@/hooks/gallery';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 
 interface CaptionSheetProps {
   pet: PetProfile;
@@ -13,7 +13,7 @@ interface CaptionSheetProps {
 }
 
 export function CaptionSheet({ pet, media, onClose }: CaptionSheetProps): ReactElement {
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: mediaPatch,
     defaultValues: { caption: media.caption ?? '' },
     guarded: false,

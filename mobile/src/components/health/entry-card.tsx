@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SlotPhoto } from '@/components/media/slot-photo';
 import { useSlotUpload } from '@/hooks/uploads';
-import { dayInWords } from '@/lib/date-words';
+import { formatDay } from '@/lib/format-date';
 import { ENTRY_TYPES } from './entry-types';
 
 function BeforeAndAfter({ entry }: { entry: HealthEntry }): ReactElement | null {
@@ -31,7 +31,7 @@ export function EntryCard({ entry, onEdit }: { entry: HealthEntry; onEdit?: () =
   const facts = Object.entries({
     Clinic: clinic,
     Vaccine: vaccine,
-    'Next due': nextDueDate && dayInWords(nextDueDate),
+    'Next due': nextDueDate && formatDay(nextDueDate),
   });
   const audience = isPublic ? (
     <Tag label="Public" icon="earth-outline" tone="action" />
@@ -39,7 +39,7 @@ export function EntryCard({ entry, onEdit }: { entry: HealthEntry; onEdit?: () =
     <Tag label="Private" icon="lock-closed-outline" />
   );
   return (
-    <Card label={dayInWords(date)} badge={onEdit && audience}>
+    <Card label={formatDay(date)} badge={onEdit && audience}>
       <View className="flex-row items-center gap-3">
         <IconDisc name={ENTRY_TYPES[type].icon} />
         <View className="flex-1">

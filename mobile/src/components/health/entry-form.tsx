@@ -11,7 +11,7 @@ import { confirmRemoval } from '@/components/pets/confirm-removal';
 import { BLANK_ENTRY, createHealthEntry, deleteHealthEntry, updateHealthEntry } from '@/hooks/health';
 import { fillSlot, useSlotUpload, wasDropped } from '@/hooks/uploads';
 import { changedFields } from '@/lib/forms/changed-fields';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 import { today } from '@/lib/timeline';
 import { discardUploads } from '@/lib/uploads/upload-queue';
@@ -56,7 +56,7 @@ export function EntryForm({ pet, saved }: EntryFormProps): ReactElement {
     before,
     after,
   }));
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema,
     defaultValues: opened,
     save: (values) => saveEntry(pet, id, values, saved && opened).then(goBack),

@@ -9,7 +9,7 @@ import { Picture } from '@/components/media/picture';
 import { speciesAndBreed } from '@/components/pets/pet-words';
 import { PinMap } from '@/components/places/pin-map';
 import { useMe } from '@/hooks/me';
-import { dayAndTime } from '@/lib/date-words';
+import { formatDateTime } from '@/lib/format-date';
 import type { Pin } from '@/lib/device/map-view';
 import { usePaged } from '@/lib/queries/reads';
 import { AlertArea } from './alert-area';
@@ -41,7 +41,7 @@ function LostCard({ report, isOwn }: { report: NearbyReport; isOwn: boolean }): 
         <Text variant="note" numberOfLines={1}>
           {speciesAndBreed(pet)}
         </Text>
-        <Text variant="note">Last seen {dayAndTime(lastSeenAt)}</Text>
+        <Text variant="note">Last seen {formatDateTime(lastSeenAt)}</Text>
         <Text variant="note" tone="alarm" className="font-semibold">
           {isOwn || distanceKm === null ? 'Your pet' : distanceInWords(distanceKm)}
         </Text>

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { renewReport } from '@/hooks/lost';
-import { dayAndTime } from '@/lib/date-words';
+import { formatDateTime } from '@/lib/format-date';
 
 export function OwnerControls({ report: { id, pet, expiresAt } }: { report: ReportWithPet }): ReactElement {
   function renew(): void {
@@ -14,7 +14,7 @@ export function OwnerControls({ report: { id, pet, expiresAt } }: { report: Repo
 
   return (
     <Card label="Your report">
-      <Text tone="soft">It ends on {dayAndTime(expiresAt)}, unless you renew it.</Text>
+      <Text tone="soft">It ends on {formatDateTime(expiresAt)}, unless you renew it.</Text>
       <View className="flex-row flex-wrap gap-3">
         <Button
           variant="outlined"

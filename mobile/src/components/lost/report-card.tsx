@@ -3,7 +3,7 @@ import { Card, Icon, Text } from '@pet-social/kit';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { PinMap } from '@/components/places/pin-map';
-import { dayAndTime } from '@/lib/date-words';
+import { formatDateTime } from '@/lib/format-date';
 import type { Pin } from '@/lib/device/map-view';
 
 interface ReportCardProps {
@@ -24,7 +24,7 @@ export function ReportCard({ petName, report, sightingPins, children }: ReportCa
           <Text variant="subhead" tone="alarm" role="heading" aria-level={2}>
             {petName} is lost
           </Text>
-          <Text variant="note">Last seen {dayAndTime(lastSeenAt)}</Text>
+          <Text variant="note">Last seen {formatDateTime(lastSeenAt)}</Text>
         </View>
       </View>
       {description !== '' && <Text>{description}</Text>}

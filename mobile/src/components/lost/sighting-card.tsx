@@ -3,7 +3,7 @@ import { Card, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { OwnerChip } from '@/components/owners/owner-chip';
-import { dayAndTime } from '@/lib/date-words';
+import { formatDateTime } from '@/lib/format-date';
 
 export function SightingCard({ sighting }: { sighting: Sighting }): ReactElement {
   return (
@@ -14,7 +14,7 @@ export function SightingCard({ sighting }: { sighting: Sighting }): ReactElement
         <Text variant="note" tone="bright" selectable>
           {formatCoordinates(sighting)}
         </Text>
-        <Text variant="note">Reported {dayAndTime(sighting.createdAt)}</Text>
+        <Text variant="note">Reported {formatDateTime(sighting.createdAt)}</Text>
       </View>
     </Card>
   );

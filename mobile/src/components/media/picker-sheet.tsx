@@ -1,4 +1,4 @@
-import { inMegabytes, MEDIA_LIMITS } from '@pet-social/domain';
+import { formatMegabytes, MEDIA_LIMITS } from '@pet-social/domain';
 import { MenuGroup, MenuRow, Notice, Sheet, Skeleton } from '@pet-social/kit';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
@@ -63,7 +63,7 @@ export function PickerSheet({ title, forGallery = false, onPicked, onClose, note
             <MenuRow
               icon="videocam-outline"
               label="Record a video"
-              caption={`Up to ${MEDIA_LIMITS.seconds} seconds and ${inMegabytes(MEDIA_LIMITS.bytes)}`}
+              caption={`Up to ${MEDIA_LIMITS.seconds} seconds and ${formatMegabytes(MEDIA_LIMITS.bytes)}`}
               onPress={() => pick({ from: 'camera', kinds: ['video'] })}
             />
           )}

@@ -9,7 +9,7 @@ import { confirmRemoval } from '@/components/pets/confirm-removal';
 import { createAchievement, deleteAchievement, updateAchievement, useAchievements } from '@/hooks/achievements';
 import { fillSlot, useSlotUpload, wasDropped } from '@/hooks/uploads';
 import { changedFields } from '@/lib/forms/changed-fields';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 import { today } from '@/lib/timeline';
 import { discardUploads } from '@/lib/uploads/upload-queue';
@@ -29,7 +29,7 @@ export function MilestoneForm({ pet, saved, suggestedTitle = '' }: MilestoneForm
   const upload = useSlotUpload(id, 'mediaId');
   const [firstPhoto] = useState(upload ?? saved?.media ?? null);
   const { items: earned } = useAchievements(pet.id);
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema,
     defaultValues: {
       title: saved?.title ?? suggestedTitle,

@@ -8,7 +8,7 @@ import { SlotPhoto } from '@/components/media/slot-photo';
 import type { SectionProps } from '@/components/pets/section-props';
 import { useAchievements } from '@/hooks/achievements';
 import { useSlotUpload } from '@/hooks/uploads';
-import { dayInWords } from '@/lib/date-words';
+import { formatDay } from '@/lib/format-date';
 import { Suggestions } from './suggestions';
 
 function openEditor(id: string, params: { achievementId?: string; title?: string } = {}): void {
@@ -29,7 +29,7 @@ function MilestoneCard({ milestone, editable }: { milestone: Achievement; editab
       )}
       <View className="flex-1">
         <Text variant="strong">{title}</Text>
-        <Text variant="note">{dayInWords(date)}</Text>
+        <Text variant="note">{formatDay(date)}</Text>
       </View>
       {editable && (
         <IconButton

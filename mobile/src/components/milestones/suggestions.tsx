@@ -1,4 +1,4 @@
-import { ACHIEVEMENT_SUGGESTIONS, foldText, type Achievement } from '@pet-social/domain';
+import { ACHIEVEMENT_SUGGESTIONS, normalizeForSearch, type Achievement } from '@pet-social/domain';
 import { Chip, ChipRow } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 
@@ -10,8 +10,8 @@ interface SuggestionsProps {
 }
 
 export function Suggestions({ earned, most, onChoose }: SuggestionsProps): ReactElement {
-  const titles = earned.map(({ title }) => foldText(title));
-  const fresh = ACHIEVEMENT_SUGGESTIONS.filter((title) => !titles.includes(foldText(title)));
+  const titles = earned.map(({ title }) => normalizeForSearch(title));
+  const fresh = ACHIEVEMENT_SUGGESTIONS.filter((title) => !titles.includes(normalizeForSearch(title)));
   return (
     <ChipRow>
       {fresh.slice(0, most).map((title) => (

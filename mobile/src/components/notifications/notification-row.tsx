@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Picture } from '@/components/media/picture';
 import { markOneRead, openNotification } from '@/hooks/notifications';
-import { timeOfDay } from '@/lib/date-words';
+import { timeOfDay } from '@/lib/format-date';
 import { lookOf } from './kinds';
 import { NotificationFace } from './notification-face';
 

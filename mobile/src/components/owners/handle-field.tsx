@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import type { CheckedForm } from '@/lib/forms/use-checked-form';
+import type { ValidatedForm } from '@/lib/forms/use-validated-form';
 import { useRecord } from '@/lib/queries/reads';
 
 const TYPING_PAUSE_MS = 300;
@@ -13,7 +13,7 @@ interface HandleFieldProps<Typed extends FieldValues, Checked extends FieldValue
   TextFieldProps,
   'onSubmitEditing'
 > {
-  form: CheckedForm<Typed, Checked>;
+  form: ValidatedForm<Typed, Checked>;
   /** The handle that the member has now, if any. */
   current?: string;
 }

@@ -2,28 +2,28 @@ import { newAccountsBegin, type OwnerProfile } from '@pet-social/domain';
 import { Tag, Text } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { monthInWords } from '@/lib/date-words';
+import { formatMonth } from '@/lib/format-date';
 import { OwnerAvatar } from './owner-avatar';
 
-/** A longer bio is folded, so that the badges stay on the first screen. */
-const FOLDED = { lines: 4, characters: 200 };
+/** A longer bio is collapsed, so that the badges stay on the first screen. */
+const COLLAPSED = { lines: 4, characters: 200 };
 const LONG_NAME = 24;
 
 function Bio({ text }: { text: string }): ReactElement {
-  const [unfolded, setUnfolded] = useState(false);
-  const long = text.length > FOLDED.characters || text.split('\n').length > FOLDED.lines;
+  const [expanded, setExpanded] = useState(false);
+  const long = text.length > COLLAPSED.characters || text.split('\n').length > COLLAPSED.lines;
   return (
     <View>
-      <Text numberOfLines={long && !unfolded ? FOLDED.lines : undefined}>{text}</Text>
+      <Text numberOfLines={long && !expanded ? COLLAPSED.lines : undefined}>{text}</Text>
       {long && (
         <Pressable
           role="button"
-          aria-expanded={unfolded}
+          aria-expanded={expanded}
           className="-mb-2.5 min-h-11 justify-center self-start active:opacity-70"
-          onPress={() => setUnfolded(!unfolded)}
+          onPress={() => setExpanded(!expanded)}
         >
           <Text variant="strong" tone="action">
-            {unfolded ? 'Show less' : 'Read more'}
+            {expanded ? 'Show less' : 'Read more'}
           </Text>
         </Pressable>
       )}
@@ -52,7 +52,7 @@ export function OwnerIdentity({ owner }: { owner: OwnerProfile }): ReactElement 
           <Text tone="soft">@{handle}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Text variant="note" tone="quiet">
-              Member since {monthInWords(createdAt)}
+              Member since {formatMonth(createdAt)}
             </Text>
             {isNew && <Tag label="New" />}
           </View>

@@ -2,11 +2,11 @@ import { OWNER_LIMITS } from '@pet-social/domain';
 import type { ReactElement } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { FormText } from '@/components/common/form-parts';
-import type { CheckedForm } from '@/lib/forms/use-checked-form';
+import type { ValidatedForm } from '@/lib/forms/use-validated-form';
 import { HandleField } from './handle-field';
 
 interface ProfileFieldsProps<Typed extends FieldValues, Checked extends FieldValues> {
-  form: CheckedForm<Typed, Checked>;
+  form: ValidatedForm<Typed, Checked>;
   currentHandle?: string;
 }
 

@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 import { blankPet } from '@/hooks/pets';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { queryClient } from '@/lib/queries/cache';
 import { PetEditor } from './pet-editor';
 import { typedFields } from './pet-form';
@@ -12,7 +12,7 @@ const owner = { id: 'owner-1', handle: 'mossfern', displayName: 'Moss', avatarUr
 const pet = { ...blankPet('pet-1', owner), name: 'Quill', speciesName: 'Hedgehog', completeness: 15, followerCount: 3 };
 
 function Editor() {
-  const form = useCheckedForm({ schema: petFields, defaultValues: typedFields(pet), mode: 'onChange', save() {} });
+  const form = useValidatedForm({ schema: petFields, defaultValues: typedFields(pet), mode: 'onChange', save() {} });
   return (
     <QueryClientProvider client={queryClient}>
       <PetEditor title="Edit Quill" form={form} pet={pet} focus="bio" />

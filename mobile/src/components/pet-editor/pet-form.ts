@@ -1,17 +1,17 @@
-import { tidyText, type CompletenessFacts, type petFields, type PetProfile } from '@pet-social/domain';
+import { cleanText, type CompletenessFacts, type petFields, type PetProfile } from '@pet-social/domain';
 import type * as z from 'zod';
-import type { CheckedForm } from '@/lib/forms/use-checked-form';
+import type { ValidatedForm } from '@/lib/forms/use-validated-form';
 
 export type TypedPet = z.input<typeof petFields>;
-export type CheckedPet = z.output<typeof petFields>;
-export type PetForm = CheckedForm<TypedPet, CheckedPet>;
+export type ParsedPet = z.output<typeof petFields>;
+export type PetForm = ValidatedForm<TypedPet, ParsedPet>;
 
 export function typedFields(pet: PetProfile): Required<TypedPet> {
   const { name, speciesName, speciesKey, breed, sex, birthDate, bio, traits, habits, tricks } = pet;
   return { name, speciesName, speciesKey, breed: breed ?? '', sex, birthDate, bio, traits, habits, tricks };
 }
 
-const filled = (phrases: string[] = []): string[] => phrases.filter((phrase) => tidyText(phrase) !== '');
+const filled = (phrases: string[] = []): string[] => phrases.filter((phrase) => cleanText(phrase) !== '');
 
 /** What the pet's facts would be if the form were saved as it stands. */
 export function draftFacts(pet: PetProfile, typed: Partial<TypedPet>): CompletenessFacts {
@@ -20,9 +20,9 @@ export function draftFacts(pet: PetProfile, typed: Partial<TypedPet>): Completen
     healthEntryCount: 0,
     ...pet.ownerOnly,
     coverMediaId: pet.coverMediaId,
-    name: tidyText(typed.name ?? ''),
-    speciesName: tidyText(typed.speciesName ?? ''),
-    bio: tidyText(typed.bio ?? ''),
+    name: cleanText(typed.name ?? ''),
+    speciesName: cleanText(typed.speciesName ?? ''),
+    bio: cleanText(typed.bio ?? ''),
     traits: typed.traits ?? [],
     habits: filled(typed.habits),
     tricks: filled(typed.tricks),

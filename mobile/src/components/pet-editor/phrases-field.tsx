@@ -1,4 +1,4 @@
-import { characterCount, foldText, PET_LIMITS } from '@pet-social/domain';
+import { characterCount, normalizeForSearch, PET_LIMITS } from '@pet-social/domain';
 import { Chip, ChipRow, Field, IconButton, TextField } from '@pet-social/kit';
 import { useRef, type ReactElement } from 'react';
 import { useController, type FieldError } from 'react-hook-form';
@@ -7,7 +7,7 @@ import type { PetForm } from './pet-form';
 import { useIdeas } from './use-ideas';
 
 const NOUNS = { habits: 'Habit', tricks: 'Trick' };
-const MOST_IDEAS = 4;
+const MAX_IDEAS = 4;
 
 interface PhrasesFieldProps {
   form: PetForm;
@@ -24,8 +24,8 @@ export function PhrasesField({ form, name, autoFocus }: PhrasesFieldProps): Reac
   const noun = NOUNS[name];
   const hasRoom = phrases.length < PET_LIMITS.phrases;
   const lines = hasRoom ? [...phrases, ''] : phrases;
-  const taken = phrases.map(foldText);
-  const ideas = useIdeas(form)[name].filter((idea) => hasRoom && !taken.includes(foldText(idea)));
+  const taken = phrases.map(normalizeForSearch);
+  const ideas = useIdeas(form)[name].filter((idea) => hasRoom && !taken.includes(normalizeForSearch(idea)));
   const firstRefused = lines.findIndex((_, index) => errors?.[index]);
 
   function write(index: number, text: string): void {
@@ -72,7 +72,7 @@ export function PhrasesField({ form, name, autoFocus }: PhrasesFieldProps): Reac
         />
       ))}
       <ChipRow>
-        {ideas.slice(0, MOST_IDEAS).map((idea) => (
+        {ideas.slice(0, MAX_IDEAS).map((idea) => (
           <Chip
             key={idea}
             icon="add"

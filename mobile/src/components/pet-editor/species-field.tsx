@@ -1,4 +1,4 @@
-import { foldText, PET_LIMITS, type Species } from '@pet-social/domain';
+import { normalizeForSearch, PET_LIMITS, type Species } from '@pet-social/domain';
 import { Chip, ChipRow } from '@pet-social/kit';
 import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -7,13 +7,13 @@ import { FormText } from '@/components/common/form-parts';
 import { useSpeciesMatches } from '@/hooks/species';
 import type { PetForm } from './pet-form';
 
-const MOST_OFFERED = 5;
+const MAX_OFFERED = 5;
 
 export function SpeciesField({ form }: { form: PetForm }): ReactElement {
   const { field: name, fieldState } = useController({ control: form.control, name: 'speciesName' });
   const { value: key, onChange: setKey } = useController({ control: form.control, name: 'speciesKey' }).field;
   const matches = useSpeciesMatches(name.value);
-  const typedInFull = matches.find((match) => foldText(match.name) === foldText(name.value))?.key;
+  const typedInFull = matches.find((match) => normalizeForSearch(match.name) === normalizeForSearch(name.value))?.key;
 
   // Typing a listed name in full is as good as picking it.
   useEffect(() => {
@@ -22,7 +22,7 @@ export function SpeciesField({ form }: { form: PetForm }): ReactElement {
 
   function type(text: string): void {
     name.onChange(text);
-    if (foldText(text) !== foldText(name.value)) setKey(null);
+    if (normalizeForSearch(text) !== normalizeForSearch(name.value)) setKey(null);
   }
 
   function pick(species: Species): void {
@@ -30,7 +30,7 @@ export function SpeciesField({ form }: { form: PetForm }): ReactElement {
     setKey(species.key);
   }
 
-  const offered = key ? [] : matches.slice(0, MOST_OFFERED);
+  const offered = key ? [] : matches.slice(0, MAX_OFFERED);
   return (
     <View className="gap-2">
       <FormText

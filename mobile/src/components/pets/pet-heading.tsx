@@ -3,12 +3,12 @@ import { Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FollowButton } from '@/components/follows/follow-button';
-import { ageInWords, speciesAndBreed } from './pet-words';
+import { formatAge, speciesAndBreed } from './pet-words';
 
 const SEXES = { male: 'Male', female: 'Female', unknown: null };
 
 export function PetHeading({ pet }: { pet: PetProfile }): ReactElement {
-  const details = [SEXES[pet.sex], pet.birthDate && ageInWords(pet.birthDate, new Date())].filter(Boolean).join(' · ');
+  const details = [SEXES[pet.sex], pet.birthDate && formatAge(pet.birthDate, new Date())].filter(Boolean).join(' · ');
   // An owner gets only the follower count, which fits beside the name.
   const layout = pet.ownerOnly ? 'flex-row flex-wrap items-baseline justify-between gap-x-3' : 'gap-4';
   return (

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { ageInWords } from './pet-words';
+import { formatAge } from './pet-words';
 
 test.each([
   ['2026-06-16', 'Born today'],
@@ -11,5 +11,5 @@ test.each([
   ['2025-06-15', '1 year old'],
   ['1946-01-01', '80 years old'],
 ])('a pet born on %s is "%s" on 15 June 2026', (birthDate, words) => {
-  expect(ageInWords(birthDate, new Date(2026, 5, 15, 0, 30))).toBe(words);
+  expect(formatAge(birthDate, new Date(2026, 5, 15, 0, 30))).toBe(words);
 });

@@ -10,7 +10,7 @@ export function speciesAndBreed({ speciesName, breed }: Pick<PetSummary, 'specie
 const old = (count: number, unit: string): string => `${counted(count, unit)} old`;
 
 /** In the largest unit that an owner would use. */
-export function ageInWords(birthDate: string, today: Date): string {
+export function formatAge(birthDate: string, today: Date): string {
   const born = parseISO(birthDate);
   const days = differenceInCalendarDays(today, born);
   const months = differenceInMonths(today, born);

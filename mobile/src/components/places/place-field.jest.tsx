@@ -4,7 +4,7 @@ import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testi
 import * as Location from 'expo-location';
 import { Linking, NativeModules } from 'react-native';
 import { FormSubmit } from '@/components/common/form-parts';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { NO_PLACE, PlaceField } from './place-field';
 
 jest.mock('expo-location', () => ({
@@ -30,7 +30,7 @@ const at = (lat, lng) => ({ geometry: { coordinates: [lng, lat] } });
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 function Form() {
-  const form = useCheckedForm({ schema: geoPoint, defaultValues: NO_PLACE, guarded: false, save });
+  const form = useValidatedForm({ schema: geoPoint, defaultValues: NO_PLACE, guarded: false, save });
   return (
     <QueryClientProvider client={client}>
       <PlaceField form={form} names={{ lat: 'lat', lng: 'lng' }} label="Where" hint="" />

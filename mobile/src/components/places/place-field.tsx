@@ -3,12 +3,12 @@ import { IconButton, TextField } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { View } from 'react-native';
-import type { CheckedForm } from '@/lib/forms/use-checked-form';
+import type { ValidatedForm } from '@/lib/forms/use-validated-form';
 import { LocateButton } from './locate-button';
 import { PinMap } from './pin-map';
 
 interface PlaceFieldProps<Typed extends FieldValues, Checked extends FieldValues> {
-  form: CheckedForm<Typed, Checked>;
+  form: ValidatedForm<Typed, Checked>;
   /** The two fields of the form that hold the place. Clearing it sets both to null. */
   names: Record<keyof GeoPoint, Path<Typed>>;
   label: string;

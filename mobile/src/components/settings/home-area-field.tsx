@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
-import type { CheckedForm } from '@/lib/forms/use-checked-form';
+import type { ValidatedForm } from '@/lib/forms/use-validated-form';
 import { PlaceField } from '../places/place-field';
 
 interface HomeArea {
@@ -9,7 +9,7 @@ interface HomeArea {
 }
 
 export function HomeAreaField<Typed extends HomeArea, Checked extends FieldValues>(props: {
-  form: CheckedForm<Typed, Checked>;
+  form: ValidatedForm<Typed, Checked>;
 }): ReactElement {
   return (
     <PlaceField

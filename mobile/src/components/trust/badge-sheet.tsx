@@ -2,17 +2,17 @@ import { BADGE_TITLES, badgeName, counted, type BadgeName, type OwnerProfile } f
 import { Button, Notice, Sheet, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { dayInWords } from '@/lib/date-words';
+import { formatDay } from '@/lib/format-date';
 import { BADGE_LOOKS, TrustBadge } from './trust-badge';
 import { Fact, VouchFacts } from './trust-facts';
-import { homecomingsSentence, HOW_EARNED } from './trust-wording';
+import { helpedSentence, HOW_EARNED } from './trust-wording';
 
 export type BadgeTopic = BadgeName | 'all';
 
 function BadgeStory({ badge, owner }: { badge: BadgeName; owner: OwnerProfile }): ReactElement {
   const since = owner.badgesSince[badge];
   // A badge that a waiting vouch brings has no date yet.
-  const earned = since ? `Earned on ${dayInWords(since)}` : 'Just earned';
+  const earned = since ? `Earned on ${formatDay(since)}` : 'Just earned';
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -29,7 +29,7 @@ function Evidence({ badge, owner }: { badge: BadgeName; owner: OwnerProfile }): 
   const vouchers = `${counted(owner.vouchCount, 'member vouches', 'members vouch')} for @${owner.handle}`;
   return (
     <View className="gap-2 rounded-inset bg-raised p-3">
-      <Fact icon={icon} tone={tone} text={badge === 'helper' ? homecomingsSentence(owner) : vouchers} />
+      <Fact icon={icon} tone={tone} text={badge === 'helper' ? helpedSentence(owner) : vouchers} />
       {badge !== 'helper' && <VouchFacts owner={owner} />}
     </View>
   );

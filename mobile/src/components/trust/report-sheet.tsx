@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormSubmit, FormText } from '@/components/common/form-parts';
 import { reportAbuse } from '@/hooks/safety';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 
 interface ReportSheetProps {
@@ -18,7 +18,7 @@ interface ReportSheetProps {
 
 function ReportForm({ subject, subjectId, name, onClose }: Omit<ReportSheetProps, 'open'>): ReactElement {
   const [id] = useState(newId);
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: newAbuseReport,
     defaultValues: { id, subject, subjectId, note: '' },
     guarded: false,

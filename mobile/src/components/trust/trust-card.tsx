@@ -6,7 +6,7 @@ import { BadgeProgress } from './badge-progress';
 import { BadgeSheet, type BadgeTopic } from './badge-sheet';
 import { TrustBadge } from './trust-badge';
 import { Fact, VouchFacts } from './trust-facts';
-import { homecomingsSentence } from './trust-wording';
+import { helpedSentence } from './trust-wording';
 
 interface TrustCardProps {
   owner: OwnerProfile;
@@ -56,7 +56,7 @@ export function TrustCard({ owner, onSeeVouches, children }: TrustCardProps): Re
         )}
       </View>
       <VouchFacts owner={owner} />
-      {owner.badges.includes('helper') && <Fact icon="home" tone="clay" text={homecomingsSentence(owner)} />}
+      {owner.badges.includes('helper') && <Fact icon="home" tone="clay" text={helpedSentence(owner)} />}
       {goal && <BadgeProgress badge={goal} vouchCount={owner.vouchCount} />}
       {children}
       {topic && (

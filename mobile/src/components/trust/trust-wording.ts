@@ -33,6 +33,6 @@ export function newAccountsSentence({ vouchCount, newAccountVouchCount }: OwnerP
   return `${share} ${all} came from ${newAccountVouchCount === 1 ? 'a new account' : 'new accounts'}`;
 }
 
-export function homecomingsSentence({ helpedPetCount, helpedOwnerCount }: OwnerProfile): string {
+export function helpedSentence({ helpedPetCount, helpedOwnerCount }: OwnerProfile): string {
   return `Helped ${counted(helpedPetCount, 'lost pet')} of ${counted(helpedOwnerCount, 'owner')} come home`;
 }

@@ -3,7 +3,7 @@ import { IconDisc, Tag, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { OwnerChip } from '@/components/owners/owner-chip';
-import { dayInWords } from '@/lib/date-words';
+import { formatDay } from '@/lib/format-date';
 import { HOW_KNOWN_TITLES } from './trust-wording';
 
 function HiddenVoucher(): ReactElement {
@@ -22,7 +22,7 @@ function HiddenVoucher(): ReactElement {
 
 export function VouchRow({ vouch }: { vouch: ListedVouch }): ReactElement {
   const { voucher, howKnown, byNewAccount, createdAt } = vouch;
-  const day = dayInWords(createdAt);
+  const day = formatDay(createdAt);
   return (
     <View className="gap-2.5 rounded-card border border-hairline bg-card px-4 py-3">
       {voucher ? <OwnerChip owner={voucher} /> : <HiddenVoucher />}

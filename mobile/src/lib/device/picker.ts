@@ -1,4 +1,4 @@
-import { lengthComplaint, MEDIA_LIMITS, sizeComplaint, type Media } from '@pet-social/domain';
+import { lengthError, MEDIA_LIMITS, sizeError, type Media } from '@pet-social/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
@@ -54,7 +54,7 @@ async function resize({ uri, mimeType }: ImagePicker.ImagePickerAsset): Promise<
 /** A length that the device cannot tell is left for the server to judge. */
 async function limitComplaint({ duration, fileSize, uri }: ImagePicker.ImagePickerAsset): Promise<string | undefined> {
   const seconds = Number.isFinite(duration) ? Number(duration) / DURATION_UNITS_PER_SECOND : 0;
-  return lengthComplaint(seconds) ?? sizeComplaint(fileSize ?? (await deviceFiles.size(uri)));
+  return lengthError(seconds) ?? sizeError(fileSize ?? (await deviceFiles.size(uri)));
 }
 
 /** Resolves to the file, or to the reason why it cannot be used. */

@@ -6,7 +6,7 @@ import type { StateStorage } from 'zustand/middleware';
 import { ApiError } from '../api-error';
 import { callApi } from '../client';
 import { isOnline, useConnection } from '../connection';
-import type { Answer, AnyInput, Input, ReadName, WriteName } from '../endpoints';
+import type { ApiResponse, AnyInput, Input, ReadName, WriteName } from '../endpoints';
 import { newId } from '../new-id';
 import { queryClient, readsOf, refetchReads, type CacheKey } from '../queries/cache';
 import { EditQueue, type QueuedEdit } from './edit-queue';
@@ -25,7 +25,7 @@ interface Edit<Name extends WriteName, Context> {
   /** For a tap. A refusal goes to the list of waiting changes. */
   queue: (input: Input<Name>, context: Context) => void;
   /** For a form. Resolves to the answer, or to undefined if the edit has to wait; a prompt refusal rejects. */
-  submit: (input: Input<Name>, context: Context) => Promise<Answer<Name> | undefined>;
+  submit: (input: Input<Name>, context: Context) => Promise<ApiResponse<Name> | undefined>;
 }
 
 const declared = new Map<WriteName, EditRules<never, never>>();
@@ -54,7 +54,7 @@ export function defineEdit<Name extends WriteName, Context = void>(
   });
   return {
     queue: (input, context) => void editQueue().put(describe(input, context)),
-    submit: (input, context) => editQueue().submit(describe(input, context)) as Promise<Answer<Name> | undefined>,
+    submit: (input, context) => editQueue().submit(describe(input, context)) as Promise<ApiResponse<Name> | undefined>,
   };
 }
 

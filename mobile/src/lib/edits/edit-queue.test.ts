@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { ApiError } from '../api-error';
-import { EditQueue, FORM_PATIENCE_MS } from './edit-queue';
+import { EditQueue, FORM_TIMEOUT_MS } from './edit-queue';
 
 const edit = (id) => ({ id, name: 'updateMe', input: { body: { bio: id } }, label: id });
 const failure = (status) => new ApiError({ status, code: 'test', detail: 'No.', errors: { bio: 'Too long.' } });
@@ -86,7 +86,7 @@ it('lets a form go at once when offline', async () => {
 });
 
 it('lets a form go when the server is slow, and keeps a late refusal', async () => {
-  const send = () => new Promise((_, reject) => setTimeout(reject, FORM_PATIENCE_MS * 2, failure(409)));
+  const send = () => new Promise((_, reject) => setTimeout(reject, FORM_TIMEOUT_MS * 2, failure(409)));
   const { queue } = await open({ send });
   const outcome = queue.submit(edit('typed'));
   await vi.runAllTimersAsync();

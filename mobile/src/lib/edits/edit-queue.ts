@@ -25,7 +25,7 @@ interface EditQueueOptions {
 const QUEUE_VERSION = 1;
 const RETRY_MS = { first: 1000, longest: 30_000 };
 /** How long a form waits for the server before it lets the member move on. */
-export const FORM_PATIENCE_MS = 4000;
+export const FORM_TIMEOUT_MS = 4000;
 
 /** One account's edits. They are stored before they are sent, and sent one at a time, in order. */
 export class EditQueue {
@@ -67,7 +67,7 @@ export class EditQueue {
   submit(edit: QueuedEdit): Promise<unknown> {
     return new Promise((resolve, reject) => {
       this.forms.set(edit.id, { resolve, reject });
-      setTimeout(() => this.release(edit.id), FORM_PATIENCE_MS);
+      setTimeout(() => this.release(edit.id), FORM_TIMEOUT_MS);
       this.put(edit).catch(reject);
     });
   }
@@ -107,9 +107,9 @@ export class EditQueue {
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       if (this.closed || error.status === 401) return false;
-      if (error.isPassing) this.retryLater();
+      if (error.isRetryable) this.retryLater();
       else this.refuse(edit, error);
-      return !error.isPassing;
+      return !error.isRetryable;
     }
     if (this.closed) return false;
     this.failures = 0;

@@ -1,6 +1,6 @@
 import type { Page } from '@pet-social/domain';
 import { partialMatchKey, type InfiniteData } from '@tanstack/react-query';
-import type { Answer, AnyInput, Input, Item, ListName, ReadName } from '../endpoints';
+import type { ApiResponse, AnyInput, Input, Item, ListName, ReadName } from '../endpoints';
 import type { CacheKey } from '../queries/cache';
 
 /** How an edit changes what one endpoint answers, until the server says so itself. */
@@ -18,7 +18,7 @@ type Where<Name extends ReadName> = { [Part in keyof Input<Name>]?: Partial<Inpu
 export function changeRecord<Name extends ReadName>(
   name: Name,
   where: Where<Name>,
-  change: (record: Answer<Name>) => Answer<Name>,
+  change: (record: ApiResponse<Name>) => ApiResponse<Name>,
 ): Patch {
   return { name, where: where as AnyInput, change };
 }
@@ -34,7 +34,7 @@ export function changeItems<Name extends ListName>(
 }
 
 /** Until the edit is sent, no read with these `params` asks the server, and such lists start empty. */
-export function addRecord<Name extends ReadName>(name: Name, where: Where<Name>, record: Answer<Name>): Patch {
+export function addRecord<Name extends ReadName>(name: Name, where: Where<Name>, record: ApiResponse<Name>): Patch {
   return { name, where: where as AnyInput, added: record };
 }
 

@@ -15,7 +15,7 @@ export const queryClient = new QueryClient({
     queries: {
       // What was viewed stays readable offline; the saved copy is trimmed by size instead.
       gcTime: Infinity,
-      retry: (failures, error) => error.isPassing && failures < 2,
+      retry: (failures, error) => error.isRetryable && failures < 2,
       retryDelay: 500,
     },
   },

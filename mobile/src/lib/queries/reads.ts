@@ -7,7 +7,7 @@ import { callApi } from '../client';
 import { checkConnection, isOnline, useConnection } from '../connection';
 import { useEdits } from '../edits/define-edit';
 import { applyPatches, isUnsent, joinPages } from '../edits/patches';
-import type { Answer, AnyInput, Item, ListName, ReadInput, ReadName } from '../endpoints';
+import type { ApiResponse, AnyInput, Item, ListName, ReadInput, ReadName } from '../endpoints';
 import { useSession } from '../session';
 import { isGone, queryClient, type CacheKey } from './cache';
 
@@ -83,17 +83,17 @@ export function useRecord<Name extends ReadName>(
   name: Name,
   input: ReadInput<Name>,
   readOptions: ReadOptions = {},
-): Read<Answer<Name>> {
+): Read<ApiResponse<Name>> {
   const { options } = useQueryOptions([name, input as AnyInput, 'record'], readOptions);
   const query = useQuery({ ...options, queryFn: (): Promise<unknown> => callApi(name, input as never) });
-  return useRead(options.queryKey, { error: query.error, isEnabled: query.isEnabled }, query.data as Answer<Name>);
+  return useRead(options.queryKey, { error: query.error, isEnabled: query.isEnabled }, query.data as ApiResponse<Name>);
 }
 
 export function usePaged<Name extends ListName>(
   name: Name,
   input: ReadInput<Name>,
   readOptions: ReadOptions = {},
-): PagedRead<Item<Name>, Answer<Name>> {
+): PagedRead<Item<Name>, ApiResponse<Name>> {
   const { params, query: filters } = input as AnyInput;
   const { options, unsent } = useQueryOptions([name, input as AnyInput, 'pages'], readOptions);
   const query = useInfiniteQuery({
@@ -109,7 +109,7 @@ export function usePaged<Name extends ListName>(
   const read = useRead(options.queryKey, { error, isEnabled }, data ?? (unsent ? NO_ITEMS : undefined));
   const moreError = isFetchNextPageError && !isFetchingNextPage ? error : null;
   return {
-    ...(read as Read<Answer<Name>>),
+    ...(read as Read<ApiResponse<Name>>),
     items: (read.data ?? NO_ITEMS).items as Item<Name>[],
     hasMore: hasNextPage && read.data !== undefined,
     moreError: isPaused ? NOT_SAVED_HERE : (moreError ?? undefined),

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { MOST_CACHE_CHARACTERS, trimCache } from './trim-cache';
+import { MAX_CACHE_CHARACTERS, trimCache } from './trim-cache';
 
 const query = (name, dataUpdatedAt, data, shape = 'record') => ({
   queryKey: [name, {}, shape],
@@ -8,7 +8,7 @@ const query = (name, dataUpdatedAt, data, shape = 'record') => ({
 const trim = (...queries) => trimCache({ clientState: { queries } }).clientState.queries;
 
 it('drops what was seen longest ago, but never the member’s own record', () => {
-  const large = 'x'.repeat(MOST_CACHE_CHARACTERS * 0.4);
+  const large = 'x'.repeat(MAX_CACHE_CHARACTERS * 0.4);
   const kept = trim(query('getMe', 1, large), query('old', 2, large), query('new', 3, large));
   expect(kept.map(({ queryKey }) => queryKey[0])).toEqual(['getMe', 'new']);
 });

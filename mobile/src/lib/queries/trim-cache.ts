@@ -2,7 +2,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 /** Android cannot read back a row over 2 MB, and a browser must keep room for the edit queue. */
-export const MOST_CACHE_CHARACTERS = 600_000;
+export const MAX_CACHE_CHARACTERS = 600_000;
 const KEPT_PAGES = 2;
 
 type SavedQuery = PersistedClient['clientState']['queries'][number];
@@ -17,7 +17,7 @@ function withFirstPages(query: SavedQuery): SavedQuery {
 /** Keeps the member's own record, then whatever was seen most recently and still fits. */
 export function trimCache(client: PersistedClient): PersistedClient {
   const worth = ({ queryKey, state }: SavedQuery): number => (queryKey[0] === 'getMe' ? Infinity : state.dataUpdatedAt);
-  let room = MOST_CACHE_CHARACTERS;
+  let room = MAX_CACHE_CHARACTERS;
   const queries = client.clientState.queries
     .map(withFirstPages)
     .sort((one, other) => worth(other) - worth(one))

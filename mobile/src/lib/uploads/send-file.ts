@@ -1,9 +1,9 @@
 import { api } from '@pet-social/domain';
 import { ApiError } from '../api-error';
-import { endpointUrl, readAnswer } from '../client';
+import { endpointUrl, parseResponse } from '../client';
 import type { FileRequest } from '../device/device-files';
 import { deviceFiles } from '../device/files';
-import type { Answer, AnyInput } from '../endpoints';
+import type { ApiResponse, AnyInput } from '../endpoints';
 import { currentToken } from '../session';
 
 type FileCall = Pick<AnyInput, 'params'> &
@@ -14,11 +14,11 @@ type FileCall = Pick<AnyInput, 'params'> &
 export async function sendFile<Name extends 'uploadMedia' | 'setAvatar'>(
   name: Name,
   { params, fields = {}, ...request }: FileCall,
-): Promise<Answer<Name>> {
+): Promise<ApiResponse<Name>> {
   const token = currentToken();
   const headers = { Authorization: `Bearer ${token}` };
   const { status, body } = await deviceFiles
     .send({ url: endpointUrl(name, { params }), method: api[name].method, headers, fields, ...request })
     .catch((error: unknown) => Promise.reject(ApiError.unanswered(error)));
-  return readAnswer(status, body, token);
+  return parseResponse(status, body, token);
 }

@@ -96,7 +96,7 @@ async function attempt(upload: Upload, signal: AbortSignal, onUploaded: OnUpload
     discardUploads((each) => each.id === id);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    if (owner === account) mark(id, error.isPassing || error.status === 429 ? 'failed' : 'refused', error.message);
+    if (owner === account) mark(id, error.isRetryable || error.status === 429 ? 'failed' : 'refused', error.message);
   }
 }
 

@@ -39,7 +39,7 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Create an account with a password',
     access: 'visitor',
     body: z.object({ email: emailAddress, password: newPassword }),
-    answer: signedIn,
+    response: signedIn,
     status: 201,
   },
   logIn: {
@@ -48,7 +48,7 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Sign in with a password',
     access: 'visitor',
     body: z.object({ email: emailAddress, password: typedPassword.min(1) }),
-    answer: signedIn,
+    response: signedIn,
   },
   sendMagicLink: {
     method: 'POST',
@@ -56,7 +56,7 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Mail a sign-in link',
     access: 'visitor',
     body: z.object({ email: emailAddress }),
-    answer: z.object({ sendsMail: z.boolean() }),
+    response: z.object({ sendsMail: z.boolean() }),
   },
   redeemMagicLink: {
     method: 'POST',
@@ -64,7 +64,7 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Sign in with the token of a mailed link',
     access: 'visitor',
     body: z.object({ token: z.string('This link is incomplete. Ask for a new one.').min(1).max(200) }),
-    answer: signedIn.extend({ passwordRevoked: z.boolean() }),
+    response: signedIn.extend({ passwordRevoked: z.boolean() }),
   },
   logOut: { method: 'POST', path: '/auth/logout', summary: 'End this session', access: 'account' },
   setPassword: {

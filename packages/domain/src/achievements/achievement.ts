@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { byId, pastDay, recordId } from '../common/fields';
 import { pageOf, pageQuery } from '../common/paging';
-import { typedText } from '../common/text';
+import { textField } from '../common/text';
 import { signedPicture } from '../media/picture';
 
 export const ACHIEVEMENT_TITLE_LIMIT = 60;
@@ -29,7 +29,7 @@ export const achievement = z.object({
 export type Achievement = z.infer<typeof achievement>;
 
 export const achievementFields = z.object({
-  title: typedText({ label: 'Title', max: ACHIEVEMENT_TITLE_LIMIT, required: true }),
+  title: textField({ label: 'Title', max: ACHIEVEMENT_TITLE_LIMIT, required: true }),
   date: pastDay('Date'),
   mediaId: recordId.nullish(),
 });
@@ -47,7 +47,7 @@ export const achievementEndpoints = defineEndpoints({
     summary: "A pet's achievements, latest date first",
     params: byId,
     query: pageQuery,
-    answer: pageOf(achievement),
+    response: pageOf(achievement),
   },
   createAchievement: {
     method: 'POST',
@@ -55,7 +55,7 @@ export const achievementEndpoints = defineEndpoints({
     summary: 'Add an achievement',
     params: byId,
     body: newAchievement,
-    answer: achievement,
+    response: achievement,
     status: 201,
   },
   updateAchievement: {
@@ -64,7 +64,7 @@ export const achievementEndpoints = defineEndpoints({
     summary: 'Change an achievement',
     params: byId,
     body: achievementPatch,
-    answer: achievement,
+    response: achievement,
   },
   deleteAchievement: { method: 'DELETE', path: '/achievements/:id', summary: 'Delete an achievement', params: byId },
 });

@@ -14,7 +14,7 @@ export interface Endpoint {
   /** The text fields of a multipart form, whose `file` part is the upload. */
   form?: z.ZodType;
   /** Left out, the route answers 204. */
-  answer?: z.ZodType;
+  response?: z.ZodType;
   status?: 201;
 }
 
@@ -28,9 +28,9 @@ type RequestPart = 'params' | 'query' | 'body';
 export type EndpointInput<E extends Endpoint> = { [Part in keyof E & RequestPart]: z.input<E[Part]> };
 
 /** What a handler receives, checked and tidied. */
-export type CheckedInput<E extends Endpoint> = { [Part in keyof E & RequestPart]: z.output<E[Part]> };
+export type ParsedInput<E extends Endpoint> = { [Part in keyof E & RequestPart]: z.output<E[Part]> };
 
-export type EndpointAnswer<E extends Endpoint> = E extends { answer: z.ZodType } ? z.output<E['answer']> : void;
+export type EndpointResponse<E extends Endpoint> = E extends { response: z.ZodType } ? z.output<E['response']> : void;
 
 export function endpointPath({ path }: Endpoint, params: Record<string, string> = {}): string {
   return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));

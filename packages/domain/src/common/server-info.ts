@@ -7,13 +7,13 @@ export const serverEndpoints = defineEndpoints({
     path: '/health',
     summary: 'Whether the server can reach its database',
     access: 'visitor',
-    answer: z.object({ status: z.literal('ok') }),
+    response: z.object({ status: z.literal('ok') }),
   },
   getAbout: {
     method: 'GET',
     path: '/about',
     summary: "The operator's contact and the address used in links",
     access: 'account',
-    answer: z.object({ operatorContact: z.string().nullable(), publicUrl: z.string() }),
+    response: z.object({ operatorContact: z.string().nullable(), publicUrl: z.string() }),
   },
 });

@@ -2,7 +2,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod';
 
 /** A joined emoji takes up to 15 UTF-16 units, so no honest text comes near this. */
-const MOST_UNITS_PER_CHARACTER = 20;
+const MAX_UNITS_PER_CHARACTER = 20;
 const BLANK = /[\s\u200b\u2060\u2800\u3164]/;
 const LINE_BREAKS = /[\t\n\r\u2028\u2029]+/g;
 const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
@@ -11,7 +11,7 @@ const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/
 export const characterCount: (text: string) => number = countGraphemes;
 
 /** Text as it is stored: in NFC, without the blank or invisible characters around it. */
-export function tidyText(typed: string): string {
+export function cleanText(typed: string): string {
   let start = 0;
   let end = typed.length;
   while (start < end && BLANK.test(typed.charAt(start))) start++;
@@ -22,9 +22,9 @@ export function tidyText(typed: string): string {
 const STROKED_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ħ: 'h', æ: 'ae', œ: 'oe', ς: 'σ' };
 
 /** The form in which two texts are compared: no letter case, accents, extra spaces or leading `@`. */
-export function foldText(typed: string): string {
+export function normalizeForSearch(typed: string): string {
   return (
-    tidyText(typed)
+    cleanText(typed)
       .normalize('NFKD')
       // The round trip through capitals turns ß into ss and ı into i.
       .toLowerCase()
@@ -52,12 +52,12 @@ interface TextRule {
 }
 
 /** Something that a member types. */
-export function typedText({ label, max, required = false, multiline = false }: TextRule): z.ZodString {
+export function textField({ label, max, required = false, multiline = false }: TextRule): z.ZodString {
   const tooLong = `${label} can be at most ${withCommas(max)} characters.`;
   return z
     .string({ error: ({ input }) => (input === undefined ? `${label} is required.` : `${label} must be text.`) })
-    .max(max * MOST_UNITS_PER_CHARACTER, { error: tooLong, abort: true })
-    .overwrite((typed) => tidyText(multiline ? typed : typed.replace(LINE_BREAKS, ' ')))
+    .max(max * MAX_UNITS_PER_CHARACTER, { error: tooLong, abort: true })
+    .overwrite((typed) => cleanText(multiline ? typed : typed.replace(LINE_BREAKS, ' ')))
     .refine((text) => !UNSTORABLE.test(text), `${label} has a control character that cannot be saved.`)
     .refine((text) => !required || text !== '', `${label} is required.`)
     .refine((text) => text.length <= max || characterCount(text) <= max, tooLong);
@@ -65,7 +65,7 @@ export function typedText({ label, max, required = false, multiline = false }: T
 
 /** Typed text that may be left out, or cleared with null or a blank. */
 export function clearableText(rule: Omit<TextRule, 'required'>): z.ZodOptional<z.ZodNullable<z.ZodString>> {
-  return typedText(rule)
+  return textField(rule)
     .nullable()
     .overwrite((text) => text || null)
     .optional();

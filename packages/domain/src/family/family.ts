@@ -51,7 +51,7 @@ export const familyEndpoints = defineEndpoints({
     path: '/pets/:id/family',
     summary: 'Three generations up and down, with siblings',
     params: byId,
-    answer: family,
+    response: family,
   },
   addLink: {
     method: 'POST',
@@ -59,7 +59,7 @@ export const familyEndpoints = defineEndpoints({
     summary: "Link a relative. Another owner's pet gets a request",
     params: byId,
     body: newLink,
-    answer: familyLink,
+    response: familyLink,
     status: 201,
   },
   listLinkRequests: {
@@ -67,21 +67,21 @@ export const familyEndpoints = defineEndpoints({
     path: '/family-links',
     summary: 'Your pending requests, sent and received',
     query: pageQuery,
-    answer: pageOf(linkRequest),
+    response: pageOf(linkRequest),
   },
   acceptLink: {
     method: 'POST',
     path: '/family-links/:id/accept',
     summary: 'Accept a request',
     params: byId,
-    answer: familyLink,
+    response: familyLink,
   },
   declineLink: {
     method: 'POST',
     path: '/family-links/:id/decline',
     summary: 'Decline a request',
     params: byId,
-    answer: familyLink,
+    response: familyLink,
   },
   removeLink: {
     method: 'DELETE',

@@ -6,7 +6,7 @@ type Told = Pick<ChangeGroup, 'kind' | 'count' | 'labels'>;
 type Phrase = [verb: string, rest: string];
 
 /** Beyond this many, a sentence is hard to follow when it is read aloud. */
-const MOST_PHRASES = 3;
+const MAX_PHRASES = 3;
 /** A longer trick is a sentence of its own, and needs quotation marks to be told from ours. */
 const SHORT_NAME = /^[\p{L}\p{M}\p{N}'’-]+( [\p{L}\p{M}\p{N}'’-]+){0,2}$/u;
 
@@ -65,7 +65,7 @@ export function changeSentence(pet: Pet, changes: Told[]): string {
   const phrases = newsworthy(pet, changes)
     .map((group) => PHRASES[group.kind](group))
     .filter(([, rest], index, all) => all.findIndex(([, other]) => other === rest) === index);
-  const told = phrases.slice(0, MOST_PHRASES);
+  const told = phrases.slice(0, MAX_PHRASES);
   const clauses = [...new Set(told.map(([verb]) => verb))].map(
     (verb) => `${verb} ${listed(told.filter(([each]) => each === verb).map(([, rest]) => rest))}`,
   );

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { byId, calendarDay, recordId } from '../common/fields';
 import { pageOf, pageQuery } from '../common/paging';
-import { clearableText, typedText } from '../common/text';
+import { clearableText, textField } from '../common/text';
 import { media } from '../media/media';
 
 export const HEALTH_LIMITS = { title: 100, notes: 2000, clinic: 100, vaccine: 100 } as const;
@@ -36,7 +36,7 @@ export const healthEntryFields = z.object({
   type: healthEntryType,
   /** May lie ahead, for a visit that is booked. */
   date: calendarDay('Date'),
-  title: typedText({ label: 'Title', max: HEALTH_LIMITS.title, required: true }),
+  title: textField({ label: 'Title', max: HEALTH_LIMITS.title, required: true }),
   notes: clearableText({ label: 'Notes', max: HEALTH_LIMITS.notes, multiline: true }),
   clinic: clearableText({ label: 'Clinic name', max: HEALTH_LIMITS.clinic }),
   vaccine: clearableText({ label: 'Vaccine name', max: HEALTH_LIMITS.vaccine }),
@@ -59,7 +59,7 @@ export const healthEndpoints = defineEndpoints({
     summary: "A pet's health entries, latest date first. Only its owner gets the private ones",
     params: byId,
     query: pageQuery.extend({ type: healthEntryType.optional() }),
-    answer: pageOf(healthEntry),
+    response: pageOf(healthEntry),
   },
   createHealthEntry: {
     method: 'POST',
@@ -67,7 +67,7 @@ export const healthEndpoints = defineEndpoints({
     summary: 'Add a health entry, private unless `isPublic`',
     params: byId,
     body: newHealthEntry,
-    answer: healthEntry,
+    response: healthEntry,
     status: 201,
   },
   updateHealthEntry: {
@@ -76,7 +76,7 @@ export const healthEndpoints = defineEndpoints({
     summary: 'Change a health entry',
     params: byId,
     body: healthEntryPatch,
-    answer: healthEntry,
+    response: healthEntry,
   },
   deleteHealthEntry: {
     method: 'DELETE',

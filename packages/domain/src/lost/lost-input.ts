@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { geoPoint, latitude, longitude, recordId } from '../common/fields';
 import { pageQuery } from '../common/paging';
-import { typedText } from '../common/text';
+import { textField } from '../common/text';
 
 export const LOST_LIMITS = { description: 1000, contactNote: 300, sightingNote: 500 } as const;
 export const REPORT_LIFETIME_DAYS = 30;
@@ -14,8 +14,8 @@ const reportFields = geoPoint.extend({
     .datetime({ offset: true, error: 'Last seen must be a real date and time.', abort: true })
     .refine((time) => Date.parse(time) >= 0, 'Last seen is too long ago.')
     .refine((time) => Date.parse(time) <= Date.now() + CLOCK_SLACK_MS, 'Last seen cannot be in the future.'),
-  description: typedText({ label: 'Description', max: LOST_LIMITS.description, multiline: true }).optional(),
-  contactNote: typedText({ label: 'Contact note', max: LOST_LIMITS.contactNote, multiline: true }).optional(),
+  description: textField({ label: 'Description', max: LOST_LIMITS.description, multiline: true }).optional(),
+  contactNote: textField({ label: 'Contact note', max: LOST_LIMITS.contactNote, multiline: true }).optional(),
 });
 
 const wholePin = z.refine<{ lat?: number; lng?: number }>(({ lat, lng }) => typeof lat === typeof lng, {
@@ -31,7 +31,7 @@ export type LostReportPatch = z.infer<typeof lostReportPatch>;
 
 export const newSighting = geoPoint.extend({
   id: recordId.optional(),
-  note: typedText({ label: 'Note', max: LOST_LIMITS.sightingNote, multiline: true }).optional(),
+  note: textField({ label: 'Note', max: LOST_LIMITS.sightingNote, multiline: true }).optional(),
 });
 export type NewSighting = z.infer<typeof newSighting>;
 

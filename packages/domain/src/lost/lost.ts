@@ -33,7 +33,7 @@ export const lostEndpoints = defineEndpoints({
     summary: 'Mark your pet lost, and alert members nearby',
     params: byId,
     body: newLostReport,
-    answer: lostReport,
+    response: lostReport,
     status: 201,
   },
   listLostReports: {
@@ -41,14 +41,14 @@ export const lostEndpoints = defineEndpoints({
     path: '/lost-reports',
     summary: 'Your active reports, and those in range of a point, your home area or your last location',
     query: nearbyQuery,
-    answer: pageOf(nearbyReport),
+    response: pageOf(nearbyReport),
   },
   getLostReport: {
     method: 'GET',
     path: '/lost-reports/:id',
     summary: 'A lost report',
     params: byId,
-    answer: reportWithPet,
+    response: reportWithPet,
   },
   updateLostReport: {
     method: 'PATCH',
@@ -56,21 +56,21 @@ export const lostEndpoints = defineEndpoints({
     summary: 'Correct a report. Moving its pin alerts those newly in range',
     params: byId,
     body: lostReportPatch,
-    answer: lostReport,
+    response: lostReport,
   },
   markFound: {
     method: 'POST',
     path: '/lost-reports/:id/found',
     summary: 'Mark the pet found',
     params: byId,
-    answer: lostReport,
+    response: lostReport,
   },
   renewLostReport: {
     method: 'POST',
     path: '/lost-reports/:id/renew',
     summary: 'Keep a report active for 30 days from now',
     params: byId,
-    answer: lostReport,
+    response: lostReport,
   },
   listSightings: {
     method: 'GET',
@@ -78,7 +78,7 @@ export const lostEndpoints = defineEndpoints({
     summary: "All sightings for the pet's owner, and your own for anyone else",
     params: byId,
     query: pageQuery,
-    answer: pageOf(sighting),
+    response: pageOf(sighting),
   },
   reportSighting: {
     method: 'POST',
@@ -86,7 +86,7 @@ export const lostEndpoints = defineEndpoints({
     summary: 'Tell the owner where you saw their pet',
     params: byId,
     body: newSighting,
-    answer: sighting,
+    response: sighting,
     status: 201,
   },
 });

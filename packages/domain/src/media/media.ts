@@ -47,7 +47,7 @@ export const mediaEndpoints = defineEndpoints({
     summary: "A pet's gallery, newest first",
     params: byId,
     query: pageQuery,
-    answer: pageOf(media),
+    response: pageOf(media),
   },
   uploadMedia: {
     method: 'POST',
@@ -55,17 +55,17 @@ export const mediaEndpoints = defineEndpoints({
     summary: 'Upload a photo or a video',
     params: byId,
     form: mediaForm,
-    answer: media,
+    response: media,
     status: 201,
   },
-  getMedia: { method: 'GET', path: '/media/:id', summary: 'One photo or video', params: byId, answer: media },
+  getMedia: { method: 'GET', path: '/media/:id', summary: 'One photo or video', params: byId, response: media },
   updateMedia: {
     method: 'PATCH',
     path: '/media/:id',
     summary: 'Change a caption',
     params: byId,
     body: mediaPatch,
-    answer: media,
+    response: media,
   },
   deleteMedia: { method: 'DELETE', path: '/media/:id', summary: 'Delete a photo or a video', params: byId },
   getMediaFile: {
@@ -89,7 +89,7 @@ export const mediaEndpoints = defineEndpoints({
     path: '/me/avatar',
     summary: 'Upload your avatar, which is cropped square',
     form: z.object({}),
-    answer: privateOwner,
+    response: privateOwner,
   },
   removeAvatar: { method: 'DELETE', path: '/me/avatar', summary: 'Remove your avatar' },
 });

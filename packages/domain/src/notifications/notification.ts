@@ -37,13 +37,13 @@ export const notificationEndpoints = defineEndpoints({
     path: '/notifications',
     summary: 'Your notifications',
     query: pageQuery,
-    answer: pageOf(ownerNotification).extend(unread.shape),
+    response: pageOf(ownerNotification).extend(unread.shape),
   },
   markNotificationsRead: {
     method: 'POST',
     path: '/notifications/read',
     summary: 'Mark some notifications read, or all of them',
     body: z.object({ ids: z.array(recordId).max(500).optional() }),
-    answer: unread,
+    response: unread,
   },
 });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { geoPoint, latitude, longitude } from '../common/fields';
-import { typedText } from '../common/text';
+import { textField } from '../common/text';
 import { notificationKind } from '../notifications/kinds';
 import { ownerSummary } from './owner';
 
@@ -38,8 +38,8 @@ export type PrivateOwner = z.infer<typeof privateOwner>;
 /** What an owner types into their public profile. */
 export const profileFields = z.object({
   handle: ownerHandle,
-  displayName: typedText({ label: 'Display name', max: OWNER_LIMITS.displayName, required: true }),
-  bio: typedText({ label: 'Bio', max: OWNER_LIMITS.bio, multiline: true }).optional(),
+  displayName: textField({ label: 'Display name', max: OWNER_LIMITS.displayName, required: true }),
+  bio: textField({ label: 'Bio', max: OWNER_LIMITS.bio, multiline: true }).optional(),
 });
 
 const setupFields = profileFields.extend({ homeLat: latitude.nullish(), homeLng: longitude.nullish() });
@@ -59,7 +59,7 @@ export const ownerPatch = setupFields
       .min(ALERT_RADIUS_KM.min)
       .max(ALERT_RADIUS_KM.max),
     sharesLocation: z.boolean(),
-    pushToken: typedText({ label: 'Push token', max: 500 }).nullable(),
+    pushToken: textField({ label: 'Push token', max: 500 }).nullable(),
     notificationSwitches: z.partialRecord(notificationKind, z.boolean()),
   })
   .partial()
@@ -73,16 +73,16 @@ export const meEndpoints = defineEndpoints({
     summary: 'Owner Setup',
     access: 'account',
     body: ownerSetup,
-    answer: privateOwner,
+    response: privateOwner,
     status: 201,
   },
-  getMe: { method: 'GET', path: '/me', summary: 'Your own record', answer: privateOwner },
+  getMe: { method: 'GET', path: '/me', summary: 'Your own record', response: privateOwner },
   updateMe: {
     method: 'PATCH',
     path: '/me',
     summary: 'Change your profile or settings',
     body: ownerPatch,
-    answer: privateOwner,
+    response: privateOwner,
   },
   shareLocation: { method: 'PUT', path: '/me/location', summary: 'Save your last location', body: geoPoint },
   eraseLocation: { method: 'DELETE', path: '/me/location', summary: 'Erase your last location' },

@@ -34,7 +34,7 @@ export const ownerEndpoints = defineEndpoints({
     path: '/owners/:id',
     summary: "An owner's public profile, by id or handle",
     params: byOwner,
-    answer: ownerProfile,
+    response: ownerProfile,
   },
   listOwnerPets: {
     method: 'GET',
@@ -42,7 +42,7 @@ export const ownerEndpoints = defineEndpoints({
     summary: "An owner's pets",
     params: byOwner,
     query: pageQuery,
-    answer: pageOf(petSummary),
+    response: pageOf(petSummary),
   },
   checkHandle: {
     method: 'GET',
@@ -50,6 +50,6 @@ export const ownerEndpoints = defineEndpoints({
     summary: 'Whether you can take a handle',
     access: 'account',
     params: z.object({ handle: ownerHandle }),
-    answer: z.object({ available: z.boolean() }),
+    response: z.object({ available: z.boolean() }),
   },
 });

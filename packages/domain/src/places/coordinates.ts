@@ -29,7 +29,7 @@ const ANGLE = new RegExp(
   `^(?:(LAT|LNG) )?(?:([NSEW]) )?([+-]?)(${NUMBER})(°?)(?: (${NUMBER})'?(?: (${NUMBER})"?)?)?(?: ([NSEW]))?$`,
 );
 /** Far beyond any pair of coordinates. */
-const MOST_CHARACTERS = 200;
+const MAX_CHARACTERS = 200;
 
 function normalise(typed: string): string {
   return typed
@@ -102,7 +102,7 @@ function pointOf(pair: [Angle, Angle]): CoordinateReading {
 /** Reads coordinates as people copy them. What could name two places is refused, never guessed. */
 export function readCoordinates(typed: string): CoordinateReading {
   if (typed.includes('://')) return { problem: PROBLEMS.link };
-  if (typed.length > MOST_CHARACTERS) return { problem: PROBLEMS.unreadable };
+  if (typed.length > MAX_CHARACTERS) return { problem: PROBLEMS.unreadable };
   const text = withDecimalPoints(normalise(typed));
   if (text === undefined) return { problem: PROBLEMS.comma };
   if (/(^|[^A-Z])O([^A-Z]|$)/.test(text)) return { problem: PROBLEMS.letterO };

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { pageOf, pageQuery } from '../common/paging';
-import { characterCount, foldText, typedText } from '../common/text';
+import { characterCount, normalizeForSearch, textField } from '../common/text';
 import { ownerSummary } from '../owners/owner';
 import { petSummary } from '../pets/pet';
 
@@ -11,7 +11,7 @@ const searchScope = z.enum(['name', 'breed', 'owner'], 'Scope is name, breed or 
 export type SearchScope = z.infer<typeof searchScope>;
 
 export function isLongEnoughToSearch(typed: string): boolean {
-  return characterCount(foldText(typed)) >= SEARCH_LENGTH.min;
+  return characterCount(normalizeForSearch(typed)) >= SEARCH_LENGTH.min;
 }
 
 const foundOwner = ownerSummary.extend({ petCount: z.number() });
@@ -23,12 +23,12 @@ export const searchEndpoints = defineEndpoints({
     path: '/search',
     summary: 'Pets by the start of their name or breed, or owners by the start of their handle',
     query: pageQuery.extend({
-      q: typedText({ label: 'A search', max: SEARCH_LENGTH.max }).refine(
+      q: textField({ label: 'A search', max: SEARCH_LENGTH.max }).refine(
         isLongEnoughToSearch,
         `Type at least ${SEARCH_LENGTH.min} characters to search.`,
       ),
       scope: searchScope.default('name'),
     }),
-    answer: pageOf(z.union([petSummary, foundOwner])),
+    response: pageOf(z.union([petSummary, foundOwner])),
   },
 });

@@ -24,6 +24,6 @@ export const speciesEndpoints = defineEndpoints({
     path: '/species',
     summary: 'Kept animals by name or everyday synonym, best match first',
     query: pageQuery.extend({ q: z.string().max(1200).optional() }),
-    answer: pageOf(species),
+    response: pageOf(species),
   },
 });

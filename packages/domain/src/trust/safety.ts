@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { recordId } from '../common/fields';
 import { pageOf, pageQuery } from '../common/paging';
-import { typedText } from '../common/text';
+import { textField } from '../common/text';
 import { ownerSummary } from '../owners/owner';
 import { byOwner } from '../owners/profile';
 
@@ -31,7 +31,7 @@ export const newAbuseReport = z.object({
   subject: abuseSubject,
   subjectId: recordId,
   reason: abuseReason,
-  note: typedText({ label: 'Details', max: ABUSE_NOTE_LIMIT, multiline: true }).optional(),
+  note: textField({ label: 'Details', max: ABUSE_NOTE_LIMIT, multiline: true }).optional(),
 });
 export type NewAbuseReport = z.infer<typeof newAbuseReport>;
 
@@ -59,14 +59,14 @@ export const safetyEndpoints = defineEndpoints({
     path: '/me/blocks',
     summary: 'The members whom you have blocked',
     query: pageQuery,
-    answer: pageOf(blockedMember),
+    response: pageOf(blockedMember),
   },
   reportAbuse: {
     method: 'POST',
     path: '/abuse-reports',
     summary: 'Report an owner, a pet or a media item to the operator',
     body: newAbuseReport,
-    answer: abuseReport,
+    response: abuseReport,
     status: 201,
   },
 });

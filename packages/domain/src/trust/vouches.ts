@@ -27,14 +27,14 @@ export const vouchEndpoints = defineEndpoints({
     summary: 'Vouch for an owner, or change how you know them',
     params: byOwner,
     body: z.object({ howKnown: howKnown.nullish() }),
-    answer: ownerProfile,
+    response: ownerProfile,
   },
   withdrawVouch: {
     method: 'DELETE',
     path: '/owners/:id/vouch',
     summary: 'Withdraw your vouch',
     params: byOwner,
-    answer: ownerProfile,
+    response: ownerProfile,
   },
   listVouches: {
     method: 'GET',
@@ -42,6 +42,6 @@ export const vouchEndpoints = defineEndpoints({
     summary: 'Who vouched for an owner',
     params: byOwner,
     query: pageQuery,
-    answer: pageOf(listedVouch),
+    response: pageOf(listedVouch),
   },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { palette, type Accent } from '../tokens';
-import { useGlide } from '../use-glide';
+import { useAnimatedNumber } from '../use-animated-number';
 
 interface ProgressBarProps {
   /** From 0 to 100. */
@@ -13,7 +13,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ percent, label, tone = 'action', height = 10 }: ProgressBarProps): ReactElement {
-  const shown = useGlide(percent);
+  const shown = useAnimatedNumber(percent);
   const width = shown.interpolate({ inputRange: [0, 100], outputRange: ['0%', '100%'], extrapolate: 'clamp' });
   return (
     <View

@@ -12,8 +12,8 @@ const postgres = await (folder ? openDurably(folder, options) : openInMemory(opt
 
 port.on('message', async (request: Uint8Array | null) => {
   if (request) {
-    const answer = postgres.execProtocolRawSync(request).slice();
-    if (answer.length > 0) port.postMessage(answer, [answer.buffer]);
+    const response = postgres.execProtocolRawSync(request).slice();
+    if (response.length > 0) port.postMessage(response, [response.buffer]);
   } else {
     await postgres.close();
     process.exit();

@@ -1,13 +1,13 @@
 import pg from 'pg';
 
 /** The database cannot be reached, or has no connection to spare. The same request may work in a moment. */
-export class DatabaseAway extends Error {}
+export class DatabaseUnavailable extends Error {}
 
 /** Connection failures, too many connections, and a server that is stopping or starting. */
 const OUTAGE_CODES = /^(08|53300|57P)/;
 
-/** Rethrows the driver's error, as `DatabaseAway` unless PostgreSQL itself refused the statement. */
+/** Rethrows the driver's error, as `DatabaseUnavailable` unless PostgreSQL itself refused the statement. */
 export function markOutage(error: Error & { code?: string }): never {
   if (error instanceof pg.DatabaseError && !OUTAGE_CODES.test(error.code ?? '')) throw error;
-  throw new DatabaseAway(error.message || error.code);
+  throw new DatabaseUnavailable(error.message || error.code);
 }

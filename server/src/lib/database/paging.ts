@@ -1,7 +1,7 @@
 import { PAGE_SIZE, type Page } from '@pet-social/domain';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import * as z from 'zod';
-import { invalid } from '../http/refusal';
+import { invalid } from '../http/errors';
 import type { Db } from './db';
 
 /** One row more than a page tells whether there is a next one. */

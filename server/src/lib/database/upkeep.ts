@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type { Job } from '../jobs';
 
 /** The embedded database has no autovacuum and no checkpointer. */
-export const tidyEmbeddedDatabase: Job = {
+export const vacuumEmbeddedDatabase: Job = {
   name: 'tidy-embedded-database',
   cron: '*/5 * * * *',
   timeLimitSeconds: 600,

@@ -1,9 +1,9 @@
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Services } from '../services';
 import { sendProblem } from './problems';
-import { notFound } from './refusal';
+import { notFound } from './errors';
 
-const MOST_JSON_BYTES = 256 * 1024;
+const MAX_JSON_BYTES = 256 * 1024;
 
 export function createApp({ log, settings }: Services): FastifyInstance {
   const app = Fastify({
@@ -11,7 +11,7 @@ export function createApp({ log, settings }: Services): FastifyInstance {
     childLoggerFactory: (logger) => logger,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
-    bodyLimit: MOST_JSON_BYTES,
+    bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: sendProblem,
   });
   app.setErrorHandler(sendProblem);

@@ -1,12 +1,12 @@
-import type { CheckedInput, Endpoint, EndpointAnswer } from '@pet-social/domain';
+import type { ParsedInput, Endpoint, EndpointResponse } from '@pet-social/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { FindSession, Session } from '../../accounts/sessions';
 import type { AdminCommand } from '../admin-command';
 import type { Job } from '../jobs';
 import type { Services } from '../services';
 import type { Viewer } from '../visibility';
-import { checked } from './problems';
-import { Refusal, signedOut } from './refusal';
+import { parseInput } from './problems';
+import { HttpError, signedOut } from './errors';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -20,9 +20,9 @@ type Caller<E extends Endpoint> = E extends { access: 'visitor' }
     ? { session: Session }
     : { session: Session; viewer: Viewer };
 
-type Call<E extends Endpoint> = CheckedInput<E> & Caller<E> & { request: FastifyRequest; reply: FastifyReply };
+type Call<E extends Endpoint> = ParsedInput<E> & Caller<E> & { request: FastifyRequest; reply: FastifyReply };
 
-export type Serve = <E extends Endpoint>(endpoint: E, handler: (call: Call<E>) => Promise<EndpointAnswer<E>>) => void;
+export type Serve = <E extends Endpoint>(endpoint: E, handler: (call: Call<E>) => Promise<EndpointResponse<E>>) => void;
 
 export interface RouteContext {
   serve: Serve;
@@ -40,7 +40,7 @@ export interface Area {
   commands?: AdminCommand[];
 }
 
-/** Binds handlers to endpoints: the caller and the request are checked first, and the answer is shaped last. */
+/** Binds handlers to endpoints: the caller and the request are checked first, and the response is shaped last. */
 export function createServe(app: FastifyInstance, { clock }: Services, findSession: FindSession): Serve {
   app.decorateRequest('session', null);
 
@@ -48,7 +48,8 @@ export function createServe(app: FastifyInstance, { clock }: Services, findSessi
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const session = token && (await findSession(token));
     if (!session) throw signedOut();
-    if (!access && !session.ownerId) throw new Refusal(403, 'setup_required', 'Finish setting up your profile first.');
+    if (!access && !session.ownerId)
+      throw new HttpError(403, 'setup_required', 'Finish setting up your profile first.');
     request.session = session;
   }
 
@@ -60,20 +61,20 @@ export function createServe(app: FastifyInstance, { clock }: Services, findSessi
       onRequest: endpoint.access === 'visitor' ? [] : (request) => requireSession(request, endpoint),
       async handler(request, reply) {
         const { session } = request;
-        const answer = await handler({
+        const response = await handler({
           request,
           reply,
           session,
           viewer: { id: session?.ownerId, now: clock() },
-          params: endpoint.params && checked(endpoint.params, request.params),
-          query: endpoint.query && checked(endpoint.query, request.query),
-          body: endpoint.body && checked(endpoint.body, request.body ?? {}),
+          params: endpoint.params && parseInput(endpoint.params, request.params),
+          query: endpoint.query && parseInput(endpoint.query, request.query),
+          body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
         } as unknown as Call<typeof endpoint>);
         // A handler that streams a file has answered by itself.
         if (reply.raw.headersSent) return reply;
         reply.header('cache-control', 'no-store');
-        if (!endpoint.answer) return reply.code(204).send();
-        return reply.code(endpoint.status ?? 200).send(endpoint.answer.parse(answer));
+        if (!endpoint.response) return reply.code(204).send();
+        return reply.code(endpoint.status ?? 200).send(endpoint.response.parse(response));
       },
     });
 }

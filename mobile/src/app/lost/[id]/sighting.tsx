@@ -7,7 +7,7 @@ import { ReadState } from '@/components/common/read-state';
 import { NO_PLACE, PlaceField } from '@/components/places/place-field';
 import { reportSighting, useReport } from '@/hooks/lost';
 import { useMe } from '@/hooks/me';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 
 const TITLE = 'Report a sighting';
@@ -15,7 +15,7 @@ const TITLE = 'Report a sighting';
 function SightingForm({ report, reporter }: { report: ReportWithPet; reporter: OwnerSummary }): ReactElement {
   const { pet, owner } = report;
   const [id] = useState(newId);
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: newSighting,
     defaultValues: { ...NO_PLACE, note: '' },
     async save(fields) {

@@ -3,14 +3,14 @@ import { askToConfirm, Button, showToast } from '@pet-social/kit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { PetEditor } from '@/components/pet-editor/pet-editor';
-import { draftFacts, typedFields, type CheckedPet } from '@/components/pet-editor/pet-form';
+import { draftFacts, typedFields, type ParsedPet } from '@/components/pet-editor/pet-form';
 import { OwnPet } from '@/components/pets/own-pet';
 import { deletePet, updatePet } from '@/hooks/pets';
 import { changedFields } from '@/lib/forms/changed-fields';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { discardUploads } from '@/lib/uploads/upload-queue';
 
-async function acceptsDrop(pet: PetProfile, changes: Partial<CheckedPet>): Promise<boolean> {
+async function acceptsDrop(pet: PetProfile, changes: Partial<ParsedPet>): Promise<boolean> {
   const saved = typedFields(pet);
   const message = dropWarning(draftFacts(pet, saved), draftFacts(pet, { ...saved, ...changes }));
   if (!message) return true;
@@ -26,7 +26,7 @@ function EditPet({ pet, focus }: { pet: PetProfile; focus?: string }): ReactElem
   // Changes are measured from what the form opened with, so that they never undo another device's.
   const [opened] = useState(pet);
   const params = { id: pet.id };
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: petFields,
     defaultValues: typedFields(opened),
     mode: 'onChange',

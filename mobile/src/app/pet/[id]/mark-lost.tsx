@@ -7,7 +7,7 @@ import { NO_PLACE, PlaceField } from '@/components/places/place-field';
 import { correctReport, markLost } from '@/hooks/lost';
 import { useConnection } from '@/lib/connection';
 import { changedFields } from '@/lib/forms/changed-fields';
-import { useCheckedForm } from '@/lib/forms/use-checked-form';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 
 const reportFields = newLostReport.omit({ id: true });
@@ -27,7 +27,7 @@ function ReportForm({ pet }: { pet: PetProfile }): ReactElement {
     goBack();
   }
 
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     schema: reportFields,
     defaultValues: report ?? { ...NO_PLACE, lastSeenAt: openedAt.toISOString(), description: '', contactNote: '' },
     save: send,

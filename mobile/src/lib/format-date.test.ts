@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { dayAndTime, dayInWords, dayName, timeAgo } from './date-words';
+import { formatDateTime, formatDay, dayName, timeAgo } from './format-date';
 
 const now = +new Date('2027-01-20T00:30');
 
@@ -15,6 +15,6 @@ test.each([
 });
 
 test('a day and an instant are written the same way', () => {
-  expect(dayInWords('2027-01-03')).toBe('Jan 3, 2027');
-  expect(dayAndTime(new Date('2027-01-03T23:30').toISOString())).toBe('Jan 3, 2027, 11:30 PM');
+  expect(formatDay('2027-01-03')).toBe('Jan 3, 2027');
+  expect(formatDateTime(new Date('2027-01-03T23:30').toISOString())).toBe('Jan 3, 2027, 11:30 PM');
 });

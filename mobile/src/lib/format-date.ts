@@ -8,7 +8,7 @@ const HOUR = 60;
 const DAY = 24 * HOUR;
 
 /** "Jan 3, 2027". A bare day is read as local midnight, so the day shown is the day stored in every time zone. */
-export function dayInWords(dayOrInstant: string): string {
+export function formatDay(dayOrInstant: string): string {
   return format(parseISO(dayOrInstant), 'PP');
 }
 
@@ -16,11 +16,11 @@ export function timeOfDay(instant: string): string {
   return format(instant, 'p');
 }
 
-export function dayAndTime(instant: string): string {
-  return `${dayInWords(instant)}, ${timeOfDay(instant)}`;
+export function formatDateTime(instant: string): string {
+  return `${formatDay(instant)}, ${timeOfDay(instant)}`;
 }
 
-export function monthInWords(instant: string): string {
+export function formatMonth(instant: string): string {
   return format(instant, 'MMM yyyy');
 }
 
@@ -31,12 +31,12 @@ export function timeAgo(instant: string, now: number): string {
   if (minutes < HOUR) return `${minutes} min`;
   if (minutes < DAY) return `${Math.floor(minutes / HOUR)} h`;
   if (minutes < 7 * DAY) return `${Math.floor(minutes / DAY)} d`;
-  return isSameYear(instant, now) ? format(instant, 'MMM d') : dayInWords(instant);
+  return isSameYear(instant, now) ? format(instant, 'MMM d') : formatDay(instant);
 }
 
 /** "Today", "Yesterday" or the date, by the device's calendar. */
 export function dayName(instant: string, now: number): string {
   const days = differenceInCalendarDays(now, instant);
   if (days <= 1) return days === 1 ? 'Yesterday' : 'Today';
-  return isSameYear(instant, now) ? format(instant, 'EEEE, MMM d') : dayInWords(instant);
+  return isSameYear(instant, now) ? format(instant, 'EEEE, MMM d') : formatDay(instant);
 }

@@ -27,16 +27,16 @@ interface CheckedFormOptions<Typed extends FieldValues, Checked extends FieldVal
   mode?: 'onChange';
 }
 
-export interface CheckedForm<Typed extends FieldValues, Checked extends FieldValues = Typed>
+export interface ValidatedForm<Typed extends FieldValues, Checked extends FieldValues = Typed>
   extends
     Action,
     Pick<UseFormReturn<Typed, unknown, Checked>, 'control' | 'getValues' | 'setValue' | 'setFocus' | 'reset'> {
   clearErrors: () => void;
 }
 
-export function useCheckedForm<Typed extends FieldValues, Checked extends FieldValues>(
+export function useValidatedForm<Typed extends FieldValues, Checked extends FieldValues>(
   options: CheckedFormOptions<Typed, Checked>,
-): CheckedForm<Typed, Checked> {
+): ValidatedForm<Typed, Checked> {
   const { schema, defaultValues, save, confirm, guarded = true, mode = 'onSubmit' } = options;
   const form = useForm<Typed, unknown, Checked>({ resolver: zodResolver(schema), defaultValues, mode });
   const { control, getValues, setValue, setFocus, reset } = form;

@@ -1,15 +1,15 @@
-import { invalid, Refusal } from '../lib/http/refusal';
+import { invalid, HttpError } from '../lib/http/errors';
 
-export function damagedFile(): Refusal {
+export function damagedFile(): HttpError {
   return invalid('file', 'This file is damaged or was cut off. Choose it again, or try another.', 'damaged_file');
 }
 
-export function unsupportedFile(): Refusal {
+export function unsupportedFile(): HttpError {
   const detail = 'Choose a JPEG, PNG, WebP, GIF or AVIF photo, or an MP4, MOV or WebM video.';
   return invalid('file', detail, 'unsupported_file');
 }
 
-export function unknownCodec(): Refusal {
+export function unknownCodec(): HttpError {
   const detail = 'This video is encoded in a way that the app cannot play. Convert it to H.264, HEVC, VP9 or AV1.';
   return invalid('file', detail, 'unsupported_file');
 }
@@ -23,7 +23,7 @@ export function isSystemError(error: unknown): error is NodeJS.ErrnoException {
 export function storageFailed(cause: unknown): never {
   const isFull = isSystemError(cause) && (cause.code === 'ENOSPC' || cause.code === 'EDQUOT');
   const refusal = isFull
-    ? new Refusal(507, 'storage_full', 'The server has no room for this file, so it was not saved. Try again later.')
-    : new Refusal(503, 'storage_unavailable', 'The server cannot reach its photos and videos. Try again later.');
+    ? new HttpError(507, 'storage_full', 'The server has no room for this file, so it was not saved. Try again later.')
+    : new HttpError(503, 'storage_unavailable', 'The server cannot reach its photos and videos. Try again later.');
   throw Object.assign(refusal, { cause });
 }
