@@ -1,5 +1,5 @@
 import { api } from '@pet-social/domain';
-import type { Member } from '../server/src/testing/client';
+import type { Member } from '../server/src/client/client';
 import { expect, expectAccessible, shown, test } from './support';
 import { button } from './support/pets';
 

@@ -1,5 +1,5 @@
 import { api } from '@pet-social/domain';
-import { TEST_PASSWORD } from '../server/src/testing/client';
+import { TEST_PASSWORD } from '../server/src/testing/members';
 import { expect, expectAccessible, shown, test } from './support';
 import { expectTabs, logIn } from './support/entry';
 

@@ -6,7 +6,7 @@ import { chromiumPath } from '../e2e/support/chromium';
 import { signedInStorage } from '../e2e/support/storage';
 import { DEMO_LOGIN } from '../server/src/demo/members';
 import { seedDemo } from '../server/src/demo/seed';
-import { Client } from '../server/src/testing/client';
+import { Client } from '../server/src/client/client';
 import { startTestServer } from '../server/src/testing/server';
 
 const FOLDER = 'docs/screenshots';

@@ -6,8 +6,9 @@ import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
 import { ROOT } from '../scripts/lib/run.js';
-import { signUpMember } from './src/testing/client';
-import { makeClip, uploadFile, uploadPhoto } from './src/testing/media';
+import { signUpMember } from './src/testing/members';
+import { uploadFile } from './src/client/uploads';
+import { makeClip, uploadPhoto } from './src/testing/media';
 import { folderForTest, processForTest } from './src/testing/storage';
 
 // Without what npm and the test runner add, as in an operator's shell.

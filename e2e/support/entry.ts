@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { TEST_PASSWORD } from '../../server/src/testing/client';
+import { TEST_PASSWORD } from '../../server/src/testing/members';
 
 async function enterCredentials(page: Page, email: string, password: string, button: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);

@@ -1,6 +1,6 @@
 import { api, type PetProfile } from '@pet-social/domain';
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { Member } from '../../server/src/testing/client';
+import type { Member } from '../../server/src/client/client';
 import { makePhoto, uploadPhoto } from '../../server/src/testing/media';
 
 export const button = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name, exact: true });

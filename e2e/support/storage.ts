@@ -1,6 +1,6 @@
 import { api } from '@pet-social/domain';
 import type { BrowserContextOptions } from '@playwright/test';
-import type { Client } from '../../server/src/testing/client';
+import type { Client } from '../../server/src/client/client';
 
 /** What a browser holds once `member` has signed in. */
 export async function signedInStorage(member: Client): Promise<BrowserContextOptions['storageState']> {

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import * as z from 'zod';
 import { ENDPOINTS, populate, validRequest } from './testing/every-route';
-import { fileForm, makeClip, makePhoto } from './testing/media';
+import { fileForm } from './client/uploads';
+import { makeClip, makePhoto } from './testing/media';
 import { mixedChanges, ODD_CURSORS, oddValues } from './testing/odd-values';
 import { serverForSuite } from './testing/suite';
 

@@ -1,6 +1,7 @@
 import { api } from '@pet-social/domain';
 import { describe, expect, test } from 'vitest';
-import { Client, TEST_PASSWORD } from './testing/client';
+import { TEST_PASSWORD } from './testing/members';
+import { Client } from './client/client';
 import { CALLED_BY_FRIEND, ENDPOINTS, populate, validRequest } from './testing/every-route';
 import { serverForSuite } from './testing/suite';
 

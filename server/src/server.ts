@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
-import { createSessionFinder } from './accounts/sessions';
+import { createSessionFinder } from './sessions/sessions';
 import { AREAS, JOBS } from './areas';
 import { createApp } from './lib/http/create-app';
 import { createServe } from './lib/http/serve';

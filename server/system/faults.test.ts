@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { once } from 'node:events';
 import { expect, test, vi } from 'vitest';
 import { bucketForTest, hasSeaweedFs } from '../src/testing/bucket';
-import { signUpMember } from '../src/testing/client';
+import { signUpMember } from '../src/testing/members';
 import { uploadPhoto } from '../src/testing/media';
 import { hasPostgres } from '../src/testing/postgres';
 import { listenAs } from '../src/testing/socket';

@@ -2,9 +2,9 @@ import sql, { raw } from 'sql-template-tag';
 import type { Job } from '../lib/jobs';
 import { discardMailTo } from '../lib/outbox';
 import { inTransaction, type Services } from '../lib/services';
-import { queueFileSweep } from '../media/sweep';
+import { queueFileSweep } from '../files/sweep';
 import { hideMember } from '../trust/hiding';
-import { endSessions } from './sessions';
+import { endSessions } from '../sessions/sessions';
 
 export const ROWS_PER_BATCH = 1000;
 

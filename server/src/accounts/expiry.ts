@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import type { Job } from '../lib/jobs';
 import { discardMailBefore } from '../lib/outbox';
 import { LINK_MINUTES } from './limits';
-import { UNUSED_DAYS } from './sessions';
+import { UNUSED_DAYS } from '../sessions/sessions';
 
 /** These stopped working when their time ran out. This only takes away what they left behind. */
 export const removeStaleSignIns: Job = {

@@ -1,6 +1,6 @@
 import { api } from '@pet-social/domain';
 import { afterAll, expect, test } from 'vitest';
-import { TEST_PASSWORD } from '../testing/client';
+import { TEST_PASSWORD } from '../testing/members';
 import { startMailServer } from '../testing/mail-server';
 import { serverForSuite, serverForTest } from '../testing/suite';
 import { LINKS_TO_ONE_ADDRESS, LOG_INS, PASSWORD_TRIES, SIGN_UPS } from './limits';

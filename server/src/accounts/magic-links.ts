@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { HttpError } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import { LINK_MINUTES } from './limits';
-import { endSessions, hashToken, newToken, openSession } from './sessions';
+import { endSessions, hashToken, newToken, openSession } from '../sessions/sessions';
 
 export async function sendMagicLink({ db, clock, mailer }: Services, publicUrl: string, email: string): Promise<void> {
   const token = newToken();

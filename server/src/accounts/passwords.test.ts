@@ -1,7 +1,8 @@
 import { api } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
-import { Client, TEST_PASSWORD } from '../testing/client';
+import { TEST_PASSWORD } from '../testing/members';
+import { Client } from '../client/client';
 import { DAY } from '../testing/server';
 import { listenAs } from '../testing/socket';
 import { serverForSuite } from '../testing/suite';

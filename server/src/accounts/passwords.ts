@@ -4,7 +4,8 @@ import { subMinutes } from 'date-fns/subMinutes';
 import sql from 'sql-template-tag';
 import { conflict, invalid, HttpError, signedOut } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
-import { endSessions, openSession, type Session } from './sessions';
+import type { Session } from '../lib/http/session';
+import { endSessions, openSession } from '../sessions/sessions';
 
 /** How long a magic link stands in for the current password. */
 const JUST_PROVEN_MINUTES = 15;

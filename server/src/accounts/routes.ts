@@ -5,7 +5,7 @@ import { removeStaleSignIns } from './expiry';
 import { LINK_REQUESTS, LINKS_TO_ONE_ADDRESS, LOG_INS, networkOf, PASSWORD_TRIES, SIGN_UPS } from './limits';
 import { redeemMagicLink, sendMagicLink } from './magic-links';
 import { logIn, setPassword, signUp } from './passwords';
-import { endSessions } from './sessions';
+import { endSessions } from '../sessions/sessions';
 
 export const accounts: Area = {
   jobs: [purgeOwner, removeStaleSignIns],

@@ -1,7 +1,8 @@
 import { api } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { makeClip, uploadFile, uploadPhoto } from '../testing/media';
+import { uploadFile } from '../client/uploads';
+import { makeClip, uploadPhoto } from '../testing/media';
 import { changesShown, ownerWithPet } from '../testing/pet-parts';
 import { serverForSuite } from '../testing/suite';
 

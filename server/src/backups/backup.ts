@@ -6,8 +6,8 @@ import type { Db } from '../lib/database/db';
 import type { Area } from '../lib/http/serve';
 import type { Services } from '../lib/services';
 import { StartupError } from '../lib/startup-error';
-import { fileKeys } from '../media/keys';
-import { withoutSweeping } from '../media/sweep';
+import { fileKeys } from '../files/keys';
+import { withoutSweeping } from '../files/sweep';
 import * as format from './format';
 import { appliedMigrations, listTables } from './tables';
 

@@ -3,10 +3,9 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import type { Logger } from 'pino';
 import sql from 'sql-template-tag';
-import { JOBS } from '../areas';
 import type { Db } from '../lib/database/db';
 import { openDatabase } from '../lib/database/open';
-import { openJobQueue, type JobQueue } from '../lib/jobs';
+import { openJobQueue, type Job, type JobQueue } from '../lib/jobs';
 import { openMediaStore } from '../lib/media-store/open';
 import type { Settings } from '../lib/settings';
 import { StartupError } from '../lib/startup-error';
@@ -77,10 +76,16 @@ async function restoreTables(tx: Db, folder: string, manifest: format.Manifest):
   for (const { add } of foreignKeys) await execute(add);
 }
 
-async function restoreJobs(tx: Db, queue: JobQueue, folder: string, manifest: format.Manifest): Promise<void> {
+async function restoreJobs(
+  tx: Db,
+  queue: JobQueue,
+  jobs: Job[],
+  folder: string,
+  manifest: format.Manifest,
+): Promise<void> {
   for await (const lines of batchesOf(folder, format.JOBS_TABLE, manifest)) {
     for (const { name, data } of lines.map((line) => JSON.parse(line))) {
-      const job = JOBS.find((each) => each.name === name);
+      const job = jobs.find((each) => each.name === name);
       if (!job) throw new StartupError(`The backup holds a job that this release cannot run: ${name}.`);
       await queue.enqueue(tx, job, data);
     }
@@ -91,17 +96,17 @@ async function restoreJobs(tx: Db, queue: JobQueue, folder: string, manifest: fo
  * Loads a backup into the schema that it was made from. The server's next start applies any later migrations.
  * The records are one transaction, so a restore that fails can be run again.
  */
-export async function restore(settings: Settings, log: Logger, folder: string): Promise<string> {
+export async function restore(settings: Settings, log: Logger, jobs: Job[], folder: string): Promise<string> {
   const manifest = await readManifest(folder);
   const { db, close } = await openDatabase(settings, log, manifest.migrations);
   let queue: JobQueue | undefined;
   try {
     await requireUnused(db, manifest);
     await restoreFiles(settings, folder, manifest);
-    const jobs = (queue = await openJobQueue(db, JOBS, log));
+    const opened = (queue = await openJobQueue(db, jobs, log));
     await db.transaction(async (tx) => {
       await restoreTables(tx, folder, manifest);
-      await restoreJobs(tx, jobs, folder, manifest);
+      await restoreJobs(tx, opened, jobs, folder, manifest);
     });
   } catch (cause) {
     throw cause instanceof StartupError ? cause : new StartupError(`The restore failed. ${String(cause)}`, { cause });

@@ -55,7 +55,7 @@ export function adminProgram(): Command {
     .argument('<folder>', 'the backup', typedPath)
     .action(async (folder) => {
       const settings = settingsOfStoredData();
-      console.log(await restore(settings, createLog(settings, process.stderr), folder));
+      console.log(await restore(settings, createLog(settings, process.stderr), JOBS, folder));
     });
   return admin;
 }

@@ -1,6 +1,6 @@
 import { api } from '@pet-social/domain';
 import { beforeAll, expect, test } from 'vitest';
-import { Client } from '../testing/client';
+import { Client } from '../client/client';
 import { serverForSuite } from '../testing/suite';
 import { DEMO_LOGIN } from './members';
 import { seedDemo } from './seed';

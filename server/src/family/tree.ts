@@ -2,8 +2,9 @@ import { FAMILY_LIMITS, type Family, type TreeLink } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { notFound } from '../lib/http/errors';
-import { joinVisibleOwner, type Viewer } from '../lib/visibility';
-import { petSummaryColumns } from '../pets/columns';
+import type { Viewer } from '../lib/viewer';
+import { joinVisibleOwner } from '../visibility/visibility';
+import { petSummaryColumns } from '../columns/pet';
 import { IS_PARENTAGE, LINK_COLUMNS } from './columns';
 
 const { generations, petsInTree } = FAMILY_LIMITS;

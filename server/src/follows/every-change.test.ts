@@ -1,7 +1,8 @@
 import { api, thumbnailUrlOf } from '@pet-social/domain';
 import { expect, test } from 'vitest';
 import { feedTexts, followedPet, notificationTexts } from '../testing/followers';
-import { makeClip, uploadFile, uploadPhoto } from '../testing/media';
+import { uploadFile } from '../client/uploads';
+import { makeClip, uploadPhoto } from '../testing/media';
 import { countPushes } from '../testing/pushes';
 import { HOUR } from '../testing/server';
 import { serverForSuite } from '../testing/suite';

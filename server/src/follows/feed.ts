@@ -2,9 +2,10 @@ import { changeSentence, type FeedCard, type Page } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage, type PageClauses } from '../lib/database/paging';
-import { joinVisibleOwner, type Viewer } from '../lib/visibility';
-import { petMentionColumns } from '../pets/columns';
-import { changeGroups, sortByImportance } from './change-log';
+import type { Viewer } from '../lib/viewer';
+import { joinVisibleOwner } from '../visibility/visibility';
+import { petMentionColumns } from '../columns/pet';
+import { changeGroups, sortByImportance } from '../change-log/change-log';
 
 /**
  * The page's cards, bare. They can only be of the pets whose newest cards lead the page, so the work grows with the

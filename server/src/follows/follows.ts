@@ -3,8 +3,9 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { conflict } from '../lib/http/errors';
-import { joinVisibleOwner, type Viewer } from '../lib/visibility';
-import { petSummaryColumns } from '../pets/columns';
+import type { Viewer } from '../lib/viewer';
+import { joinVisibleOwner } from '../visibility/visibility';
+import { petSummaryColumns } from '../columns/pet';
 import { readPet, requireVisiblePet } from '../pets/read';
 
 /** Updates the pets that gain a follower. A newcomer has no open window, so the next change must be delivered. */

@@ -1,7 +1,7 @@
 import { api, type ChangeGroup } from '@pet-social/domain';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import type { Member } from '../testing/client';
+import type { Member } from '../client/client';
 import { FollowerModel, type FollowerView } from '../testing/follower-model';
 import { countPushes } from '../testing/pushes';
 import { serverForSuite } from '../testing/suite';

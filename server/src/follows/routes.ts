@@ -1,6 +1,6 @@
 import { api } from '@pet-social/domain';
 import type { Area } from '../lib/http/serve';
-import { deliverChange } from './delivery';
+import { deliverChange } from '../delivery/delivery';
 import { listFeed } from './feed';
 import { follow, listFollowing, unfollow } from './follows';
 

@@ -2,7 +2,8 @@ import type { HealthEntry, HealthEntryType, Page } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { found } from '../lib/http/errors';
-import { joinVisibleOwner, seesHealthEntry, type Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
+import { joinVisibleOwner, seesHealthEntry } from '../visibility/visibility';
 import { nestedMedia } from '../media/read';
 import { latestDateFirst, readPartsPage } from '../pets/parts';
 

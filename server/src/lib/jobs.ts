@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
+import sql from 'sql-template-tag';
 import { prepared, type Db } from './database/db';
 import type { Services } from './services';
 
@@ -84,4 +86,10 @@ export async function openJobQueue(db: Db, jobs: Job[], log: Logger): Promise<Jo
       await boss.stop({ graceful: false });
     },
   };
+}
+
+/** Waits until every queued job has run. */
+export async function jobsDone(db: Db): Promise<void> {
+  const waiting = sql`select from pgboss.job where state <= 'active' and name not like '__pgboss__%' limit 1`;
+  while (await db.run(waiting)) await sleep(5);
 }

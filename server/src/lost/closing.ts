@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { sendToOwners } from '../lib/events';
 import type { Job } from '../lib/jobs';
 import type { Services } from '../lib/services';
-import type { Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
 import { notify, toOwners } from '../notifications/notify';
 import { savePet } from '../pets/save';
 import { awardHelpers } from '../trust/badges';

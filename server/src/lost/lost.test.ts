@@ -2,7 +2,7 @@ import { api, type GeoPoint } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
-import type { Member } from '../testing/client';
+import type { Member } from '../client/client';
 import { DAY, HOUR } from '../testing/server';
 import { listenAs } from '../testing/socket';
 import { serverForSuite } from '../testing/suite';

@@ -1,6 +1,7 @@
 import { ALERT_RADIUS_KM, type GeoPoint } from '@pet-social/domain';
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { seesOwner, type Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
+import { seesOwner } from '../visibility/visibility';
 
 /** Whether two columns lie in `box`, a row of `boxes_around`. An index on the pair answers this. */
 export function inBox(lat: Sql, lng: Sql): Sql {

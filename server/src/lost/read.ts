@@ -3,10 +3,11 @@ import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { found } from '../lib/http/errors';
-import { joinVisibleOwner, type Viewer } from '../lib/visibility';
-import { ownerSummaryColumns } from '../owners/columns';
-import { petSummaryColumns } from '../pets/columns';
-import { REPORT_COLUMNS } from './columns';
+import type { Viewer } from '../lib/viewer';
+import { joinVisibleOwner } from '../visibility/visibility';
+import { ownerSummaryColumns } from '../columns/owner';
+import { petSummaryColumns } from '../columns/pet';
+import { REPORT_COLUMNS } from '../columns/report';
 import { inBox } from './range';
 
 function selectVisibleReports(viewer: Viewer, moreColumns: Sql = sql``): Sql {

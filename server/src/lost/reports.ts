@@ -5,7 +5,7 @@ import { isDeepStrictEqual } from 'node:util';
 import sql from 'sql-template-tag';
 import { conflict, idTaken } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
-import type { Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
 import { savePet } from '../pets/save';
 import { alertNeighbours } from './alerts';
 import { requireActive, saveReport, storedReport } from './stored-report';

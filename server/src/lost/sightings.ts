@@ -6,9 +6,10 @@ import { newestFirst, readPage } from '../lib/database/paging';
 import { sendToOwners } from '../lib/events';
 import { conflict, idTaken } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
-import { seesOwner, type Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
+import { seesOwner } from '../visibility/visibility';
 import { notify, toOwners } from '../notifications/notify';
-import { ownerSummaryColumns } from '../owners/columns';
+import { ownerSummaryColumns } from '../columns/owner';
 import { readReport } from './read';
 import { requireActive } from './stored-report';
 

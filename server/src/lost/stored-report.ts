@@ -3,9 +3,9 @@ import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { conflict, notYours } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
-import type { Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
 import { savePet } from '../pets/save';
-import { REPORT_COLUMNS } from './columns';
+import { REPORT_COLUMNS } from '../columns/report';
 import { readReport } from './read';
 
 export function storedReport(tx: Db, reportId: string): Promise<LostReport> {

@@ -3,13 +3,13 @@ import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { inTransaction, type Services } from '../lib/services';
-import type { Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
 import { readMe } from '../owners/me';
 import { cleanFile } from './clean-file';
 import { keepFile } from './keep-file';
 import { receiveForm } from './receive';
-import { inScratchFolder } from './scratch';
-import { queueFileSweep } from './sweep';
+import { inScratchFolder } from '../files/scratch';
+import { queueFileSweep } from '../files/sweep';
 
 /** Inside a transaction, the owner's row stays locked, so two new avatars take turns. */
 export function removeAvatar(outer: Services, viewer: Viewer): Promise<void> {

@@ -3,7 +3,8 @@ import { writeFile } from 'node:fs/promises';
 import type { ResizeOptions } from 'sharp';
 import { invalid } from '../lib/http/errors';
 import type { CleanFile, CleanPaths, MediaPurpose } from './clean-file';
-import { damagedFile, storageFailed } from './errors';
+import { storageFailed } from '../files/errors';
+import { damagedFile } from './errors';
 
 /** All the frames of an animation count together. */
 const MAX_PIXELS = 64_000_000;

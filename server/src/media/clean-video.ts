@@ -3,7 +3,8 @@ import { open, writeFile } from 'node:fs/promises';
 import { invalid, HttpError } from '../lib/http/errors';
 import type { CleanFile, CleanPaths } from './clean-file';
 import { VIDEO_POSTER } from './poster';
-import { damagedFile, isSystemError, storageFailed } from './errors';
+import { isSystemError, storageFailed } from '../files/errors';
+import { damagedFile } from './errors';
 import { readVideo, remux } from './remux';
 
 /** How far a header's length may lie beyond the last frame before the file counts as cut off. */

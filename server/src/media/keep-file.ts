@@ -5,9 +5,9 @@ import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import type { Services } from '../lib/services';
 import type { CleanFile, MediaPurpose } from './clean-file';
-import { thumbnailKey } from './keys';
-import { storageFailed } from './errors';
-import { MAX_UPLOAD_HOURS, queueFileSweep } from './sweep';
+import { thumbnailKey } from '../files/keys';
+import { storageFailed } from '../files/errors';
+import { MAX_UPLOAD_HOURS, queueFileSweep } from '../files/sweep';
 
 interface MediaRow {
   id: string;

@@ -5,12 +5,13 @@ import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
-import { fileForm, makePhoto, uploadPhoto } from '../testing/media';
+import { fileForm } from '../client/uploads';
+import { makePhoto, uploadPhoto } from '../testing/media';
 import { ownerWithPet, storedKeys } from '../testing/pet-parts';
 import { DAY, HOUR } from '../testing/server';
 import { serverForSuite } from '../testing/suite';
 import { UPLOADS } from './routes';
-import { sweepLeftovers } from './sweep';
+import { sweepLeftovers } from '../files/sweep';
 
 const folder = await mkdtemp(join(tmpdir(), 'pet-social-media-'));
 afterAll(() => rm(folder, { recursive: true }));

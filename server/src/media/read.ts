@@ -3,8 +3,9 @@ import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst } from '../lib/database/paging';
 import { found } from '../lib/http/errors';
-import { signedAddress } from '../lib/signed-picture';
-import { seesMediaOfOwner, seesOwner, type Viewer } from '../lib/visibility';
+import { signedAddress } from '../columns/picture';
+import type { Viewer } from '../lib/viewer';
+import { seesMediaOfOwner, seesOwner } from '../visibility/visibility';
 import { readPartsPage } from '../pets/parts';
 
 const mediaColumns = (viewer: Viewer): Sql => sql`

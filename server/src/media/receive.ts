@@ -4,8 +4,8 @@ import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { invalid, HttpError } from '../lib/http/errors';
-import { damagedFile, isSystemError, storageFailed } from './errors';
-import { freeSpentBuffers } from './spent-buffers';
+import { isSystemError, storageFailed } from '../files/errors';
+import { damagedFile } from './errors';
 
 const FORM_LIMITS = { parts: 10, fieldSize: 32_000 };
 /** More than the text fields and part headers of a form can take. */
@@ -36,7 +36,7 @@ async function readParts(request: FastifyRequest, folder: string, maxBytes: numb
     // An oversize file would otherwise just end early, and look whole.
     if (part.file.truncated) throw tooLarge(maxBytes);
     part.file.once('limit', () => part.file.destroy(tooLarge(maxBytes)));
-    await pipeline(part.file.on('data', freeSpentBuffers('minor')), createWriteStream(path));
+    await pipeline(part.file, createWriteStream(path));
   }
   if (!path) throw notOneFile();
   return { path, fields };

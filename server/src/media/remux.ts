@@ -21,7 +21,6 @@ import {
 } from 'mediabunny';
 import type { FileHandle } from 'node:fs/promises';
 import { damagedFile, unknownCodec } from './errors';
-import { freeSpentBuffers } from './spent-buffers';
 
 const CACHE_BYTES = 2 ** 20;
 
@@ -44,12 +43,10 @@ export async function readVideo<Result>(path: string, use: (input: Input) => Pro
 
 /** Unlike the library's own file target, this notices when a full disk takes only part of a write. */
 function writingTo(file: FileHandle): StreamTarget {
-  const spend = freeSpentBuffers('full');
   const stream = new WritableStream<StreamTargetChunk>({
     async write({ data, position }) {
       for (let done = 0; done < data.length;)
         done += (await file.write(data, done, data.length - done, position + done)).bytesWritten;
-      spend(data);
     },
   });
   return new StreamTarget(stream);

@@ -5,7 +5,7 @@ import type { RateLimit } from '../lib/rate-limits';
 import { removeAvatar, setAvatar } from './avatar';
 import { listGallery, readMedia } from './read';
 import { sendFile, sendThumbnail } from './send-file';
-import { sweepFiles, sweepLeftovers } from './sweep';
+import { sweepFiles, sweepLeftovers } from '../files/sweep';
 import { deleteMedia, updateMedia, uploadMedia } from './write';
 
 export const UPLOADS: RateLimit = {

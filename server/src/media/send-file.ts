@@ -5,11 +5,11 @@ import sql from 'sql-template-tag';
 import { found, HttpError } from '../lib/http/errors';
 import type { ByteRange } from '../lib/media-store/store';
 import type { Services } from '../lib/services';
-import { SIGNING_KEY } from '../lib/signed-picture';
+import { SIGNING_KEY } from '../columns/picture';
 import type { MediaPurpose } from './clean-file';
-import { thumbnailKey } from './keys';
+import { thumbnailKey } from '../files/keys';
 import { seesMedia } from './read';
-import { storageFailed } from './errors';
+import { storageFailed } from '../files/errors';
 
 interface StoredFile {
   key: string;

@@ -3,7 +3,8 @@ import * as bunny from 'mediabunny';
 import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { fileForm, makeClip, makePhoto, uploadFile, uploadPhoto } from '../testing/media';
+import { fileForm, uploadFile } from '../client/uploads';
+import { makeClip, makePhoto, uploadPhoto } from '../testing/media';
 import { ownerWithPet, storedKeys } from '../testing/pet-parts';
 import { serverForSuite } from '../testing/suite';
 

@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { parseInput } from '../lib/http/problems';
 import { idTaken } from '../lib/http/errors';
 import type { Services } from '../lib/services';
-import type { Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
 import { addsOrAlters } from '../pets/parts';
 import { savePet } from '../pets/save';
 import { lockOwnPet } from '../pets/stored-pet';
@@ -13,8 +13,8 @@ import { cleanFile } from './clean-file';
 import { keepFile } from './keep-file';
 import { findMedia, readMedia } from './read';
 import { receiveForm } from './receive';
-import { inScratchFolder } from './scratch';
-import { queueFileSweep } from './sweep';
+import { inScratchFolder } from '../files/scratch';
+import { queueFileSweep } from '../files/sweep';
 
 export async function uploadMedia(
   services: Services,

@@ -1,11 +1,12 @@
 import { notificationText, type NotificationFacts, type OwnerNotification, type Page } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
-import { changeGroups, hasVisibleChanges, sortByImportance } from '../follows/change-log';
+import { changeGroups, hasVisibleChanges, sortByImportance } from '../change-log/change-log';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
-import { seesOwner, type Audience, type Viewer } from '../lib/visibility';
-import { ownerSummaryColumns } from '../owners/columns';
-import { petMentionColumns } from '../pets/columns';
+import type { Viewer } from '../lib/viewer';
+import { seesOwner, type Audience } from '../visibility/visibility';
+import { ownerSummaryColumns } from '../columns/owner';
+import { petMentionColumns } from '../columns/pet';
 
 const WITH_PETS = sql`notifications n left join pets p on p.id = n.pet_id`;
 

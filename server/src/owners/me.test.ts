@@ -2,7 +2,8 @@ import { api } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
-import { Client, TEST_PASSWORD } from '../testing/client';
+import { TEST_PASSWORD } from '../testing/members';
+import { Client } from '../client/client';
 import { serverForSuite } from '../testing/suite';
 
 const server = serverForSuite();

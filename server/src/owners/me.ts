@@ -2,8 +2,8 @@ import { HANDLE_TAKEN, type GeoPoint, type OwnerPatch, type OwnerSetup, type Pri
 import sql from 'sql-template-tag';
 import { violates, type Db } from '../lib/database/db';
 import { conflict } from '../lib/http/errors';
-import type { Viewer } from '../lib/visibility';
-import { ownerSummaryColumns } from './columns';
+import type { Viewer } from '../lib/viewer';
+import { ownerSummaryColumns } from '../columns/owner';
 
 export function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
   return db.one(sql`

@@ -1,6 +1,6 @@
 import { api, socketEvent } from '@pet-social/domain';
 import { expect, test } from 'vitest';
-import { TEST_PASSWORD } from '../testing/client';
+import { TEST_PASSWORD } from '../testing/members';
 import { CALLED_BY_FRIEND, ENDPOINTS, populate, PRIVATE, validRequest } from '../testing/every-route';
 import { listenAs } from '../testing/socket';
 import { serverForSuite } from '../testing/suite';

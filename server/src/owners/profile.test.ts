@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
 import { readOwner } from './profile';
-import { fileForm, makePhoto } from '../testing/media';
+import { fileForm } from '../client/uploads';
+import { makePhoto } from '../testing/media';
 import { serverForSuite } from '../testing/suite';
 import { about, crowd } from '../testing/trust';
 

@@ -3,10 +3,11 @@ import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { found, notFound } from '../lib/http/errors';
-import { seesOwner, type Viewer } from '../lib/visibility';
-import { petSummaryColumns } from '../pets/columns';
-import { knownVouches } from '../trust/known-vouches';
-import { ownerSummaryColumns } from './columns';
+import type { Viewer } from '../lib/viewer';
+import { seesOwner } from '../visibility/visibility';
+import { petSummaryColumns } from '../columns/pet';
+import { knownVouches } from './known-vouches';
+import { ownerSummaryColumns } from '../columns/owner';
 
 /** Picks `owners o` by id or by handle. No handle can look like an id. */
 export function isOwner(idOrHandle: string): Sql {

@@ -1,7 +1,8 @@
 import { api, completenessOf, TRAIT_KEYS } from '@pet-social/domain';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { fileForm, makeClip, makePhoto, uploadFile, uploadPhoto } from '../testing/media';
+import { fileForm, uploadFile } from '../client/uploads';
+import { makeClip, makePhoto, uploadPhoto } from '../testing/media';
 import { serverForSuite } from '../testing/suite';
 import { about } from '../testing/trust';
 

@@ -2,7 +2,8 @@ import type { Page } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { readPage, type PageOrder } from '../lib/database/paging';
-import { joinVisibleOwner, type Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
+import { joinVisibleOwner } from '../visibility/visibility';
 import { requireVisiblePet } from './read';
 
 interface PartsQuery {

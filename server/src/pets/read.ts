@@ -3,8 +3,9 @@ import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { found } from '../lib/http/errors';
-import { joinVisibleOwner, type Viewer } from '../lib/visibility';
-import { petProfileColumns, petSummaryColumns } from './columns';
+import type { Viewer } from '../lib/viewer';
+import { joinVisibleOwner } from '../visibility/visibility';
+import { petProfileColumns, petSummaryColumns } from '../columns/pet';
 
 export async function readPet(db: Db, viewer: Viewer, petId: string): Promise<PetProfile> {
   const pet = await db.first<PetProfile>(sql`

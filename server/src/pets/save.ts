@@ -1,11 +1,11 @@
 import { completenessOf, normalizeForSearch, type PetChange, type PetProfile } from '@pet-social/domain';
 import sql from 'sql-template-tag';
-import { changeTimes, logChanges } from '../follows/change-log';
-import { queueDelivery } from '../follows/delivery';
+import { changeTimes, logChanges } from '../change-log/change-log';
+import { queueDelivery } from '../delivery/delivery';
 import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';
-import type { Viewer } from '../lib/visibility';
-import { petProfileColumns } from './columns';
+import type { Viewer } from '../lib/viewer';
+import { petProfileColumns } from '../columns/pet';
 import { lockOwnPet, type PetFields, type StoredPet } from './stored-pet';
 
 /** Keeps a name built from stacked marks within what an index can hold. */

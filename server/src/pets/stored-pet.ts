@@ -2,8 +2,8 @@ import type { PetPatch, PetProfile } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { notYours } from '../lib/http/errors';
-import type { Viewer } from '../lib/visibility';
-import { COUNT_COLUMNS, DETAIL_COLUMNS, BASIC_COLUMNS } from './columns';
+import type { Viewer } from '../lib/viewer';
+import { COUNT_COLUMNS, DETAIL_COLUMNS, BASIC_COLUMNS } from '../columns/pet';
 import { requireVisiblePet } from './read';
 
 export type PetFields = Pick<PetProfile, keyof PetPatch>;

@@ -1,6 +1,6 @@
 import { SESSION_ENDED_CLOSE_CODE, socketEvent, type SocketEvent } from '@pet-social/domain';
 import type { WebSocket } from 'ws';
-import type { FindSession } from '../accounts/sessions';
+import type { FindSession } from '../lib/http/session';
 import type { ServerEvent } from '../lib/events';
 import type { Services } from '../lib/services';
 import { readForOwners } from '../notifications/read';

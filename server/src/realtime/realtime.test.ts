@@ -2,7 +2,8 @@ import { api, SESSION_ENDED_CLOSE_CODE, type SocketEvent } from '@pet-social/dom
 import { once } from 'node:events';
 import { afterEach, expect, test, vi } from 'vitest';
 import type { ServerEvent } from '../lib/events';
-import { Client, TEST_PASSWORD, type Member } from '../testing/client';
+import { TEST_PASSWORD } from '../testing/members';
+import { Client, type Member } from '../client/client';
 import { listenAs, openSocket } from '../testing/socket';
 import { serverForSuite } from '../testing/suite';
 import { HEARTBEAT_MS, MAX_MESSAGE_BYTES } from './routes';

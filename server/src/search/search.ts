@@ -2,9 +2,10 @@ import { normalizeForSearch, type FoundOwner, type Page, type PetSummary } from 
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { readPage } from '../lib/database/paging';
-import { joinVisibleOwner, seesOwner, type Viewer } from '../lib/visibility';
-import { ownerSummaryColumns } from '../owners/columns';
-import { petSummaryColumns } from '../pets/columns';
+import type { Viewer } from '../lib/viewer';
+import { joinVisibleOwner, seesOwner } from '../visibility/visibility';
+import { ownerSummaryColumns } from '../columns/owner';
+import { petSummaryColumns } from '../columns/pet';
 
 const SEARCH_COLUMNS = { name: 'p.name_folded', breed: 'p.breed_folded' };
 const LAST_CODE_POINT = '\u{10ffff}';

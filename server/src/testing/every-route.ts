@@ -1,6 +1,8 @@
 import { api, type Endpoint } from '@pet-social/domain';
-import { signUpMember, TEST_PASSWORD, type Member, type TestInput } from './client';
-import { fileForm, makePhoto, uploadFile } from './media';
+import { signUpMember, TEST_PASSWORD } from './members';
+import type { Member, TestInput } from '../client/client';
+import { fileForm, uploadFile } from '../client/uploads';
+import { makePhoto } from './media';
 
 export type EndpointName = keyof typeof api;
 export const ENDPOINTS = Object.entries(api) as [EndpointName, Endpoint][];

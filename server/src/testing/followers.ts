@@ -1,6 +1,6 @@
 import { api, type NewPet, type PetPatch, type PetProfile } from '@pet-social/domain';
 import sql from 'sql-template-tag';
-import type { Member } from './client';
+import type { Member } from '../client/client';
 import type { TestServer } from './server';
 
 export interface FollowedPetScene {

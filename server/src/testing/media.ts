@@ -1,7 +1,8 @@
-import { api, type Media } from '@pet-social/domain';
+import type { Media } from '@pet-social/domain';
 import * as bunny from 'mediabunny';
 import sharp, { type FormatEnum } from 'sharp';
-import type { Client } from './client';
+import type { Client } from '../client/client';
+import { uploadFile } from '../client/uploads';
 
 const CLIP_FORMATS = { webm: bunny.WebMOutputFormat, mp4: bunny.Mp4OutputFormat, mov: bunny.MovOutputFormat };
 const FRAME = { width: 320, height: 240 };
@@ -71,23 +72,6 @@ const SILENCE = {
     description: Buffer.from('4f707573486561640101000080bb0000000000', 'hex'),
   },
 };
-
-export function fileForm(file: Uint8Array, fields: Record<string, string> = {}): FormData {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.set(name, value);
-  form.set('file', new Blob([file as Uint8Array<ArrayBuffer>]), 'upload');
-  return form;
-}
-
-/** `fields` are the form's `id`, `caption` and `purpose`. */
-export function uploadFile(
-  member: Client,
-  petId: string,
-  file: Uint8Array,
-  fields?: Record<string, string>,
-): Promise<Media> {
-  return member.call(api.uploadMedia, { params: { id: petId }, body: fileForm(file, fields) });
-}
 
 export async function uploadPhoto(member: Client, petId: string, fields?: Record<string, string>): Promise<Media> {
   return uploadFile(member, petId, await makePhoto(), fields);

@@ -1,5 +1,5 @@
 import { api, type ChangeKind } from '@pet-social/domain';
-import type { Member } from './client';
+import type { Member } from '../client/client';
 import type { TestServer } from './server';
 
 interface OwnedPet {

@@ -4,8 +4,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readSettings } from '../lib/settings';
 import { startServer, type RunningServer } from '../server';
-import { Client, signUpMember, type Member } from './client';
-import { createScratchDatabase, jobsDone } from './database';
+import { signUpMember } from './members';
+import { Client, type Member } from '../client/client';
+import { jobsDone } from '../lib/jobs';
+import { createScratchDatabase } from './database';
 
 export interface TestServer extends RunningServer {
   visitor: Client;

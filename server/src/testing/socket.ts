@@ -1,7 +1,7 @@
 import type { SocketEvent } from '@pet-social/domain';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
-import type { Client } from './client';
+import type { Client } from '../client/client';
 
 export interface TestSocket {
   socket: WebSocket;

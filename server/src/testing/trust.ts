@@ -1,5 +1,6 @@
 import { api, type LostReport } from '@pet-social/domain';
-import { Client, Member, TEST_PASSWORD, type TestInput } from './client';
+import { TEST_PASSWORD } from './members';
+import { Client, Member, type TestInput } from '../client/client';
 import type { TestServer } from './server';
 
 /** The input of a route that names one record. */

@@ -3,9 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sql from 'sql-template-tag';
 import { expect, vi } from 'vitest';
-import { fileKeys } from '../media/keys';
-import { Client, signUpMember, type Member, type TestInput } from './client';
-import { fileForm, makePhoto } from './media';
+import { fileKeys } from '../files/keys';
+import { signUpMember } from './members';
+import { Client, type Member, type TestInput } from '../client/client';
+import { fileForm } from '../client/uploads';
+import { makePhoto } from './media';
 import { everyFile } from './stored-data';
 import { serverForTest } from './suite';
 

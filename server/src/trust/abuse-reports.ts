@@ -6,7 +6,8 @@ import { violates } from '../lib/database/db';
 import { conflict, found, idTaken } from '../lib/http/errors';
 import type { RateLimit } from '../lib/rate-limits';
 import type { Services } from '../lib/services';
-import { seesMediaOfOwner, type Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
+import { seesMediaOfOwner } from '../visibility/visibility';
 
 const REPORT_LIMIT: RateLimit = {
   name: 'abuse-reports',

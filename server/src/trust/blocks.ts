@@ -4,7 +4,7 @@ import type { Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { conflict, found } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
-import type { Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
 import { isOwner } from '../owners/profile';
 import { lockFollowedPets, lockPair } from './locks';
 import { removeVouch } from './vouches';

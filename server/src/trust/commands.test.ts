@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { signUpMember } from '../testing/client';
+import { signUpMember } from '../testing/members';
 import { runAdmin, spawnServer } from '../testing/process';
 import { about, loggedInAgain, vouchFor } from '../testing/trust';
 

@@ -1,5 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { endSessions } from '../accounts/sessions';
+import { endSessions } from '../sessions/sessions';
 import { markFollowed } from '../follows/follows';
 import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';

@@ -1,7 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { notFound } from '../lib/http/errors';
-import type { Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
 
 /**
  * Every change to a vouch, a block or a member's standing first locks the members it touches, as a follow does.

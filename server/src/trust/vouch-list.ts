@@ -2,10 +2,11 @@ import type { ListedVouch, Page } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
-import { seesOwner, type Viewer } from '../lib/visibility';
-import { ownerSummaryColumns } from '../owners/columns';
+import type { Viewer } from '../lib/viewer';
+import { seesOwner } from '../visibility/visibility';
+import { ownerSummaryColumns } from '../columns/owner';
 import { visibleOwnerId } from '../owners/profile';
-import { knownVouches } from './known-vouches';
+import { knownVouches } from '../owners/known-vouches';
 
 /** People whom the viewer has vouched for come first, then everyone else. Each group is newest first. */
 export async function listVouches(

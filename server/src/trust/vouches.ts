@@ -5,7 +5,7 @@ import type { Db } from '../lib/database/db';
 import { conflict } from '../lib/http/errors';
 import type { RateLimit } from '../lib/rate-limits';
 import { inTransaction, type Services } from '../lib/services';
-import type { Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
 import { notify, toOwners } from '../notifications/notify';
 import { readOwner, visibleOwnerId } from '../owners/profile';
 import { countVouches } from './badges';

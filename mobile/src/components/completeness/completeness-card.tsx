@@ -7,7 +7,7 @@ import { useGuide } from '@/hooks/completeness';
 import { Checklist } from './checklist';
 import { CoverUploadNotice } from './cover-upload-notice';
 import { RollingPercent } from './rolling-percent';
-import { percentTone } from './small-bar';
+import { percentTone } from '@/components/pets/small-bar';
 import { SpokenPercent } from './spoken-percent';
 import { openStep, stepIcon, stepLabel } from './steps';
 

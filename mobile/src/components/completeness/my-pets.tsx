@@ -9,7 +9,7 @@ import { useGuide } from '@/hooks/completeness';
 import { useMyPets } from '@/hooks/pets';
 import { Celebration } from './celebration';
 import { CoverUploadNotice } from './cover-upload-notice';
-import { SmallBar } from './small-bar';
+import { SmallBar } from '@/components/pets/small-bar';
 import { openStep, stepIcon, stepLabel } from './steps';
 
 function MyPet({ pet }: { pet: PetProfile }): ReactElement {

@@ -4,7 +4,7 @@ import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { TrustBadge } from '@/components/trust/trust-badge';
+import { TrustBadge } from './trust-badge';
 import { OwnerAvatar } from './owner-avatar';
 
 interface OwnerChipProps {

@@ -3,7 +3,7 @@ import { ProgressBar, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { percentTone } from '@/components/completeness/small-bar';
+import { percentTone } from '@/components/pets/small-bar';
 import { SpokenPercent } from '@/components/completeness/spoken-percent';
 import { draftFacts, type PetForm } from './pet-form';
 

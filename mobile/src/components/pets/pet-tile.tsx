@@ -3,7 +3,7 @@ import { Tag, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { SmallBar } from '@/components/completeness/small-bar';
+import { SmallBar } from './small-bar';
 import { Picture } from '@/components/media/picture';
 import { speciesAndBreed } from './pet-words';
 

@@ -2,7 +2,7 @@ import { BADGE_TITLES, VOUCHES_NEEDED, type VouchBadge } from '@pet-social/domai
 import { ProgressBar, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BADGE_LOOKS } from './trust-badge';
+import { BADGE_LOOKS } from '@/components/owners/trust-badge';
 
 export function BadgeProgress({ badge, vouchCount }: { badge: VouchBadge; vouchCount: number }): ReactElement {
   const needed = VOUCHES_NEEDED[badge];

@@ -3,7 +3,7 @@ import { Button, Notice, Sheet, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatDay } from '@/lib/format-date';
-import { BADGE_LOOKS, TrustBadge } from './trust-badge';
+import { BADGE_LOOKS, TrustBadge } from '@/components/owners/trust-badge';
 import { Fact, VouchFacts } from './trust-facts';
 import { helpedSentence, HOW_EARNED } from './trust-wording';
 

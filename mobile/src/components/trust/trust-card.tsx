@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { BadgeProgress } from './badge-progress';
 import { BadgeSheet, type BadgeTopic } from './badge-sheet';
-import { TrustBadge } from './trust-badge';
+import { TrustBadge } from '@/components/owners/trust-badge';
 import { Fact, VouchFacts } from './trust-facts';
 import { helpedSentence } from './trust-wording';
 

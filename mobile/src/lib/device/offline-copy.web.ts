@@ -1,7 +1,4 @@
-import { loadDeferredScreens } from '../deferred/load-screens';
-
 export function keepOfflineCopy(): void {
-  void loadDeferredScreens();
   // Browsers offer service workers only over HTTPS and on loopback.
   if (__DEV__ || !window.isSecureContext) return;
   navigator.serviceWorker

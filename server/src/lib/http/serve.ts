@@ -1,10 +1,10 @@
 import type { ParsedInput, Endpoint, EndpointResponse } from '@pet-social/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { FindSession, Session } from '../../accounts/sessions';
+import type { FindSession, Session } from './session';
 import type { AdminCommand } from '../admin-command';
 import type { Job } from '../jobs';
 import type { Services } from '../services';
-import type { Viewer } from '../visibility';
+import type { Viewer } from '../viewer';
 import { parseInput } from './problems';
 import { HttpError, signedOut } from './errors';
 

@@ -3,8 +3,8 @@ import { EmptyState, Notice, Screen, ScreenFrame, Skeleton } from '@pet-social/k
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ReadState } from '@/components/common/read-state';
-import { OwnerActions } from '@/components/owners/owner-actions';
-import { OwnerOverview } from '@/components/owners/owner-overview';
+import { OwnerActions } from '@/components/owner-profile/owner-actions';
+import { OwnerOverview } from '@/components/owner-profile/owner-overview';
 import { PetGrid } from '@/components/pets/pet-grid';
 import { BlockedNotice } from '@/components/trust/blocked-notice';
 import { useOwner, useOwnerParams } from '@/hooks/owners';

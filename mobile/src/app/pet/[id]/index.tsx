@@ -6,11 +6,11 @@ import { Celebration } from '@/components/completeness/celebration';
 import { CompletenessCard } from '@/components/completeness/completeness-card';
 import { LostBanner } from '@/components/lost/lost-banner';
 import { OwnerChip } from '@/components/owners/owner-chip';
-import { PetAbout } from '@/components/pets/pet-about';
-import { PetActions } from '@/components/pets/pet-actions';
-import { PetCover } from '@/components/pets/pet-cover';
-import { PetHeading } from '@/components/pets/pet-heading';
-import { PetSections } from '@/components/pets/pet-sections';
+import { PetAbout } from '@/components/pet-profile/pet-about';
+import { PetActions } from '@/components/pet-profile/pet-actions';
+import { PetCover } from '@/components/pet-profile/pet-cover';
+import { PetHeading } from '@/components/pet-profile/pet-heading';
+import { PetSections } from '@/components/pet-profile/pet-sections';
 import { usePet } from '@/hooks/pets';
 
 /** By about here the name has left the screen, and the title bar takes it over. */

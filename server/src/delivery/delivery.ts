@@ -3,11 +3,16 @@ import type { Db } from '../lib/database/db';
 import type { Job } from '../lib/jobs';
 import { inTransaction, type Services } from '../lib/services';
 import { notify } from '../notifications/notify';
-import type { StoredPet } from '../pets/stored-pet';
-import { WINDOW } from './change-log';
+import { WINDOW } from '../change-log/change-log';
 
 /** Short enough that requests on the embedded database's one connection never wait long. */
 export const FOLLOWERS_PER_BATCH = 2000;
+
+interface ChangedPet {
+  id: string;
+  followerCount: number;
+  quietUntil: Date | null;
+}
 
 interface Delivery {
   petId: string;
@@ -83,7 +88,7 @@ export const deliverChange: Job<{ petId: string }> = {
     }),
 };
 
-export async function queueDelivery({ db: tx, jobs }: Services, pet: StoredPet, changedAt: Date): Promise<void> {
+export async function queueDelivery({ db: tx, jobs }: Services, pet: ChangedPet, changedAt: Date): Promise<void> {
   if (pet.followerCount === 0 || (pet.quietUntil && changedAt < pet.quietUntil)) return;
   await tx.run(sql`
     insert into deliveries (pet_id, changed_at, earliest_window_at) values (${pet.id}, ${changedAt}, ${changedAt})`);

@@ -3,19 +3,11 @@ import DataLoader from 'dataloader';
 import { hash, randomBytes } from 'node:crypto';
 import sql, { raw } from 'sql-template-tag';
 import { HttpError } from '../lib/http/errors';
+import type { FindSession, Session } from '../lib/http/session';
 import type { Services } from '../lib/services';
 
 export const UNUSED_DAYS = 90;
 const UNUSED = raw(`interval '${UNUSED_DAYS} days'`);
-
-export interface Session {
-  tokenHash: Buffer;
-  accountId: string;
-  /** Null until Owner Setup. */
-  ownerId: string | null;
-}
-
-export type FindSession = (token: string) => Promise<Session | undefined>;
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
 export const hashToken = (token: string): Buffer => hash('sha256', token, 'buffer');
@@ -76,15 +68,6 @@ export function createSessionFinder({ db, clock }: Services): FindSession {
     });
   }
 
-  // A batch gathers while the one before it is out, so the busier the server, the fewer queries it makes.
-  let previous: Promise<unknown> = Promise.resolve();
-  const loader = new DataLoader(
-    (tokens: readonly string[]) => {
-      const batch = findAll(tokens);
-      previous = Promise.allSettled([batch]);
-      return batch;
-    },
-    { cache: false, maxBatchSize: 500, batchScheduleFn: (dispatch) => previous.then(() => setImmediate(dispatch)) },
-  );
+  const loader = new DataLoader(findAll, { cache: false, maxBatchSize: 500, batchScheduleFn: setImmediate });
   return (token) => loader.load(token);
 }

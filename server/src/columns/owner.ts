@@ -1,6 +1,6 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { signedAddress } from '../lib/signed-picture';
-import type { Audience } from '../lib/visibility';
+import { signedAddress } from './picture';
+import type { Audience } from '../visibility/visibility';
 
 /** An `OwnerSummary`, from the `owners` row with this alias. */
 export function ownerSummaryColumns(viewer: Audience, alias: string): Sql {

@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import type { Viewer } from '../lib/visibility';
+import type { Viewer } from '../lib/viewer';
 
 /**
  * An owner's vouches from people whom the viewer has vouched for. `offset 0` makes it start from the viewer's few

@@ -3,7 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import sql from 'sql-template-tag';
 import type { Job } from '../lib/jobs';
 import type { Services } from '../lib/services';
-import { ENTRIES_WITH_PHOTO } from '../lib/visibility';
+import { ENTRIES_WITH_PHOTO } from '../visibility/visibility';
 import { fileKeys } from './keys';
 import { clearStaleScratch } from './scratch';
 

@@ -1,5 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-import type { Audience } from './visibility';
+import type { Audience } from '../visibility/visibility';
 
 const HOUR_SECONDS = 60 * 60;
 const LIFETIME_HOURS = 24;

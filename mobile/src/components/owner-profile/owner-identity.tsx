@@ -3,7 +3,7 @@ import { Tag, Text } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { formatMonth } from '@/lib/format-date';
-import { OwnerAvatar } from './owner-avatar';
+import { OwnerAvatar } from '@/components/owners/owner-avatar';
 
 /** A longer bio is collapsed, so that the badges stay on the first screen. */
 const COLLAPSED = { lines: 4, characters: 200 };

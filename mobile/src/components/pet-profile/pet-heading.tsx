@@ -3,7 +3,7 @@ import { Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FollowButton } from '@/components/follows/follow-button';
-import { formatAge, speciesAndBreed } from './pet-words';
+import { formatAge, speciesAndBreed } from '@/components/pets/pet-words';
 
 const SEXES = { male: 'Male', female: 'Female', unknown: null };
 

@@ -1,9 +1,10 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { nested } from '../lib/database/db';
-import { signedPicture } from '../lib/signed-picture';
-import type { Audience, Viewer } from '../lib/visibility';
-import { REPORT_COLUMNS } from '../lost/columns';
-import { ownerSummaryColumns } from '../owners/columns';
+import { signedPicture } from './picture';
+import type { Viewer } from '../lib/viewer';
+import type { Audience } from '../visibility/visibility';
+import { REPORT_COLUMNS } from './report';
+import { ownerSummaryColumns } from './owner';
 
 export const BASIC_COLUMNS = sql`p.id, p.owner_id as "ownerId", p.name, p.species_name as "speciesName", p.breed`;
 

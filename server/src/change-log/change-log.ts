@@ -1,9 +1,8 @@
 import { CHANGE_WINDOW_HOURS, changeKind, type ChangeGroup, type PetChange } from '@pet-social/domain';
 import { addHours } from 'date-fns/addHours';
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { signedPicture } from '../lib/signed-picture';
-import type { Audience } from '../lib/visibility';
-import type { StoredPet } from '../pets/stored-pet';
+import { signedPicture } from '../columns/picture';
+import type { Audience } from '../visibility/visibility';
 
 export const WINDOW = raw(`interval '${CHANGE_WINDOW_HOURS} hours'`);
 const MAX_SHOWN = raw('4');
@@ -19,13 +18,19 @@ const DETAIL = {
   notification: { maxPictures: raw('1'), excerpts: sql`` },
 };
 
+interface PetTimes {
+  updatedAt: Date;
+  lastFollowedAt: Date | null;
+  cardOpenedAt: Date | null;
+}
+
 interface ChangeTimes {
   changedAt: Date;
   cardOpenedAt: Date;
 }
 
 /** A pet's changes and follows get strictly rising times, even from servers whose clocks differ. */
-export function changeTimes({ updatedAt, lastFollowedAt, cardOpenedAt }: StoredPet, now: Date): ChangeTimes {
+export function changeTimes({ updatedAt, lastFollowedAt, cardOpenedAt }: PetTimes, now: Date): ChangeTimes {
   const changedAt = new Date(Math.max(+now, +updatedAt + 1, +(lastFollowedAt ?? 0) + 1));
   const joinsCard = cardOpenedAt && changedAt < addHours(cardOpenedAt, CHANGE_WINDOW_HOURS);
   return { changedAt, cardOpenedAt: joinsCard ? cardOpenedAt : changedAt };

@@ -1,0 +1,20 @@
+// The folders of each program, lowest first. A folder imports only from those before it, and ESLint holds that.
+// prettier-ignore
+export const LAYERS = {
+  'server/src': [
+    'lib',
+    'visibility', 'columns', 'sessions', 'files', 'species',
+    'change-log', 'notifications', 'delivery',
+    'pets', 'owners',
+    'follows', 'media', 'achievements', 'health', 'family', 'search', 'trust', 'lost',
+    'accounts', 'realtime', 'backups',
+    'cli', 'client', 'demo', 'testing',
+  ],
+  'mobile/src': ['lib', 'hooks', 'components', 'app'],
+  'mobile/src/components': [
+    'common', 'media', 'places', 'owners', 'pets',
+    'trust', 'follows', 'completeness',
+    'gallery', 'milestones', 'health', 'family', 'lost', 'pet-editor', 'feed', 'notifications', 'explore',
+    'pet-profile', 'owner-profile', 'settings', 'entry', 'shell',
+  ],
+};
