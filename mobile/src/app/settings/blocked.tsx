@@ -1,4 +1,4 @@
-import type { BlockedMember } from '@pet-social/domain';
+import { initialOf, type BlockedMember } from '@pet-social/domain';
 import { Avatar, Button, Card, EmptyState, ScreenFrame, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ function BlockedRow({ member: { id, handle, displayName } }: { member: BlockedMe
   }
   return (
     <Card className="flex-row items-center">
-      <Avatar name={displayName} />
+      <Avatar initial={initialOf(displayName)} />
       <View className="flex-1">
         <Text variant="strong" numberOfLines={1}>
           {displayName}

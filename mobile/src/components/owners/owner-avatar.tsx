@@ -1,4 +1,4 @@
-import type { OwnerSummary } from '@pet-social/domain';
+import { initialOf, type OwnerSummary } from '@pet-social/domain';
 import { Avatar } from '@pet-social/kit';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
@@ -14,7 +14,7 @@ export function OwnerAvatar({ owner: { displayName, avatarUrl }, size }: OwnerAv
   // The signature in the address changes every hour, but the path names the picture for good.
   const cacheKey = avatarUrl?.split('?')[0];
   return (
-    <Avatar name={displayName} size={size}>
+    <Avatar initial={initialOf(displayName)} size={size}>
       {avatarUrl && (
         <Image
           source={{ uri: serverUrl(avatarUrl), cacheKey }}

@@ -3,14 +3,13 @@ import { View } from 'react-native';
 import { Text } from './text';
 
 interface AvatarProps {
-  name: string;
+  initial: string;
   size?: number;
-  /** A picture that fills the circle. Without one, the name's initial shows. */
+  /** A picture that fills the circle. Without one, the initial shows. */
   children?: ReactNode;
 }
 
-export function Avatar({ name, size = 40, children }: AvatarProps): ReactElement {
-  const [initial] = name.trim();
+export function Avatar({ initial, size = 40, children }: AvatarProps): ReactElement {
   return (
     <View
       aria-hidden
@@ -18,7 +17,7 @@ export function Avatar({ name, size = 40, children }: AvatarProps): ReactElement
       style={{ width: size, height: size }}
     >
       <Text variant="strong" tone="action" allowFontScaling={false} style={{ fontSize: size * 0.42, lineHeight: size }}>
-        {initial?.toUpperCase()}
+        {initial}
       </Text>
       <View className="absolute inset-0">{children}</View>
     </View>
