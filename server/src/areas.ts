@@ -43,3 +43,4 @@ export const AREAS: Area[] = [
 ];
 
 export const JOBS = AREAS.flatMap((area) => area.jobs ?? []);
+export const BACKFILLS = AREAS.flatMap((area) => area.backfills ?? []);

@@ -1,7 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { createSessionFinder } from './sessions/sessions';
-import { AREAS, JOBS } from './areas';
+import { AREAS, BACKFILLS, JOBS } from './areas';
+import { runBackfills } from './lib/database/backfills';
 import { createApp } from './lib/http/create-app';
 import { createServe } from './lib/http/serve';
 import { createLog } from './lib/log';
@@ -27,6 +28,7 @@ export async function startServer(
   { clock = () => new Date(), logTo }: ServerOptions = {},
 ): Promise<RunningServer> {
   const services = await openServices(settings, createLog(settings, logTo), clock, JOBS);
+  await runBackfills(services.db, BACKFILLS);
   const app = createApp(services);
   const findSession = createSessionFinder(services);
   const serve = createServe(app, services, findSession);

@@ -29,6 +29,8 @@ test.each(cases)('the data of release %s still opens: %s', async (release, datab
     completeness: 65,
     followerCount: 1,
   });
+  const hedgehogs = await friend.readAll(api.search, { query: { q: 'hedge', scope: 'breed' } });
+  expect(hedgehogs.map(({ name }) => name)).toEqual(['Moss', 'Quill', 'Quill']);
   expect((await friend.call(api.listFeed)).items).not.toEqual([]);
   expect((await owner.call(api.getFamily, { params })).links).toHaveLength(1);
   expect((await friend.call(api.listHealthEntries, { params })).items).toEqual([]);

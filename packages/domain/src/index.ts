@@ -33,6 +33,7 @@ export * from './pets/pet-input';
 export * from './pets/pet';
 export * from './pets/traits';
 export * from './search/search';
+export * from './search/words';
 export * from './species/ideas';
 export * from './species/species';
 export * from './trust/rules';

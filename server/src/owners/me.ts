@@ -4,6 +4,7 @@ import { violates, type Db } from '../lib/database/db';
 import { conflict } from '../lib/http/errors';
 import type { Viewer } from '../lib/viewer';
 import { ownerSummaryColumns } from '../columns/owner';
+import { ownerWords } from '../columns/search-words';
 
 export function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
   return db.one(sql`
@@ -24,8 +25,8 @@ function explainTakenHandle(error: unknown): never {
 /** Sent again with the same handle, it answers with the same owner. */
 export async function setUpOwner(db: Db, accountId: string, now: Date, setup: OwnerSetup): Promise<PrivateOwner> {
   const insert = sql`
-    insert into owners (account_id, handle, display_name, bio, home_lat, home_lng, created_at)
-    values (${accountId}, ${setup.handle}, ${setup.displayName}, ${setup.bio ?? ''},
+    insert into owners (account_id, handle, display_name, search_words, bio, home_lat, home_lng, created_at)
+    values (${accountId}, ${setup.handle}, ${setup.displayName}, ${ownerWords(setup)}, ${setup.bio ?? ''},
             ${setup.homeLat ?? null}, ${setup.homeLng ?? null}, ${now})
     on conflict (account_id) do nothing`;
   await db.run(insert).catch(explainTakenHandle);
@@ -41,7 +42,8 @@ export function updateMe(db: Db, viewer: Viewer, patch: OwnerPatch): Promise<Pri
     const owner = { ...(await readMe(tx, viewer)), ...patch };
     const update = sql`
       update owners set
-        handle = ${owner.handle}, display_name = ${owner.displayName}, bio = ${owner.bio},
+        handle = ${owner.handle}, display_name = ${owner.displayName}, search_words = ${ownerWords(owner)},
+        bio = ${owner.bio},
         home_lat = ${owner.homeLat}, home_lng = ${owner.homeLng}, alert_radius_km = ${owner.alertRadiusKm},
         push_token = ${owner.pushToken}, shares_location = ${owner.sharesLocation},
         last_lat = case when ${owner.sharesLocation} then last_lat end,

@@ -35,7 +35,7 @@ export function listRecentPets(db: Db, viewer: Viewer, cursor?: string): Promise
 export function listOwnPets(db: Db, viewer: Viewer, cursor?: string): Promise<Page<PetProfile>> {
   return readPage(
     db,
-    { direction: 'asc', keys: { 'p.completeness': 'integer', 'p.name_folded': 'text', 'p.id': 'uuid' } },
+    { direction: 'asc', keys: { 'p.completeness': 'integer', 'p.name_words': 'text', 'p.id': 'uuid' } },
     cursor,
     (page) => sql`
       select ${petProfileColumns(viewer)}, ${page.position}

@@ -1,4 +1,4 @@
-import { completenessOf, normalizeForSearch, type PetChange, type PetProfile } from '@pet-social/domain';
+import { completenessOf, type PetChange, type PetProfile } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { changeTimes, logChanges } from '../change-log/change-log';
 import { queueDelivery } from '../delivery/delivery';
@@ -6,10 +6,8 @@ import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { petProfileColumns } from '../columns/pet';
+import { breedWords, nameWords } from '../columns/search-words';
 import { lockOwnPet, type PetFields, type StoredPet } from './stored-pet';
-
-/** Keeps a name built from stacked marks within what an index can hold. */
-const MAX_SEARCH_KEY_LENGTH = 400;
 
 export interface PetEdit {
   /** What other members can now see that they could not before. Deletions and private entries add nothing. */
@@ -17,9 +15,6 @@ export interface PetEdit {
   /** New values for the pet's own fields. An edit that writes the pet's parts leaves this out. */
   fields?: Partial<PetFields>;
 }
-
-const searchKey = (text: string | null): string | null =>
-  text && normalizeForSearch(text).slice(0, MAX_SEARCH_KEY_LENGTH);
 
 /** Reads the pet again after its parts were written. A pet with gallery photos always has a cover. */
 async function afterPartsChanged(tx: Db, viewer: Viewer, petId: string): Promise<StoredPet> {
@@ -52,8 +47,8 @@ export function savePet(
     return tx.one<PetProfile>(sql`
       ${times ? sql`with ${logChanges(petId, times, changes)}` : sql``}
       update pets p set
-        name = ${pet.name}, name_folded = ${searchKey(pet.name)},
-        breed = ${pet.breed}, breed_folded = ${searchKey(pet.breed)},
+        name = ${pet.name}, name_words = ${nameWords(pet)},
+        breed = ${pet.breed}, breed_words = ${breedWords(pet)},
         species_name = ${pet.speciesName}, species_key = ${pet.speciesKey}, sex = ${pet.sex},
         birth_date = ${pet.birthDate}, bio = ${pet.bio}, traits = ${pet.traits}, habits = ${pet.habits},
         tricks = ${pet.tricks}, cover_media_id = ${pet.coverMediaId}, completeness = ${completenessOf(pet)},

@@ -1,4 +1,5 @@
 import { api } from '@pet-social/domain';
+import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { serverForSuite } from '../testing/suite';
 
@@ -27,15 +28,32 @@ beforeAll(async () => {
     'a_b',
     'abb',
     '🐾🐾 Pad',
+    'Mr. Biscuit',
+    'O’Malley',
+    '🐾 Luna',
+    '🐾Lunar',
+    'Bella Belle',
+    'a+(b)*[c]\\',
   ];
   for (const name of names) await member.addPet({ name });
   await member.addPet({ name: 'Rex', breed: 'Löwchen' });
 });
 
 test.each([
-  ['zo', ['Zoë', 'zorro']],
+  ['zo', ['Mister Zoom', 'Zoë', 'zorro']],
   ['  ZOE ', ['Zoë']],
-  ['zoom', []],
+  ['zoom', ['Mister Zoom']],
+  ['oom', []],
+  ['biscuit', ['Mr. Biscuit']],
+  ['mr bis', ['Mr. Biscuit']],
+  ['Mr.Biscuits', []],
+  ['omal', ['O’Malley']],
+  ["o'malley", ['O’Malley']],
+  ['luna', ['🐾 Luna', '🐾Lunar']],
+  ['bel', ['Bella Belle']],
+  ['a+(b)*[c', ['a+(b)*[c]\\']],
+  ['a+(b)*[c]\\', ['a+(b)*[c]\\']],
+  ['a+(b)*.*', []],
   ['mister  z', ['Mister Zoom']],
   ['STRASS', ['Straße']],
   ['ip', ['İpek']],
@@ -56,13 +74,40 @@ test('a scope searches its own field alone', async () => {
   expect([await find('low'), await find('re', 'breed')]).toEqual([[], []]);
 });
 
-test('owners are found by handle, with nothing private', async () => {
+test('Breed matches any word of the breed or the species, in order of breed and then name', async () => {
+  await member.addPet({ name: 'Pip', speciesName: 'Dog', breed: 'Golden Retriever' });
+  await member.addPet({ name: 'Ash', speciesName: 'Dog', breed: 'Golden Retriever' });
+  await member.addPet({ name: 'Tao', speciesName: 'Dog', breed: 'Shih-Tzu' });
+  await member.addPet({ name: 'Hop', speciesName: 'Rabbit' });
+  await member.addPet({ name: 'Lop', speciesName: 'Rabbit', breed: 'Lop rabbit' });
+  expect(await find('retriever', 'breed')).toEqual(['Ash', 'Pip']);
+  for (const q of ['shih tzu', 'shihtzu', 'Shih–Tzu', 'tzu']) expect(await find(q, 'breed')).toEqual(['Tao']);
+  expect(await find('rabbit', 'breed')).toEqual(['Lop', 'Hop']);
+});
+
+test('any name is found by any prefix of any of its words, once', async () => {
+  const word = fc.stringMatching(/^[qxéÑ]{2,8}$/);
+  for (const words of fc.sample(fc.array(word, { minLength: 1, maxLength: 4 }), { seed: 19, numRuns: 8 })) {
+    const { id } = await member.addPet({ name: words.join('-') });
+    for (const q of words.flatMap((each) => [each.slice(0, 2), each])) {
+      const ids = (await member.readAll(api.search, { query: { q } })).map((pet) => pet.id);
+      expect(
+        ids.filter((each) => each === id),
+        q,
+      ).toHaveLength(1);
+    }
+  }
+});
+
+test('owners are found by handle or display name, with nothing private', async () => {
   const owner = await server.member({ handle: 'mossfern', displayName: 'Fern', homeLat: 51, homeLng: 0 });
   await Promise.all([owner.addPet(), owner.addPet()]);
   expect((await member.call(api.search, { query: { q: '@MO', scope: 'owner' } })).items).toEqual([
     { id: owner.id, handle: 'mossfern', displayName: 'Fern', avatarUrl: null, badges: [], petCount: 2 },
   ]);
-  expect(await find('fern', 'owner')).toEqual([]);
+  expect(await find('fern', 'owner')).toEqual(['mossfern']);
+  await owner.call(api.updateMe, { body: { displayName: 'Ann Bracken' } });
+  expect([await find('fern', 'owner'), await find('brack', 'owner')]).toEqual([[], ['mossfern']]);
 });
 
 test.each([

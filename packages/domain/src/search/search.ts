@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { pageOf, pageQuery } from '../common/paging';
-import { characterCount, normalizeForSearch, textField } from '../common/text';
+import { characterCount, textField } from '../common/text';
 import { ownerSummary } from '../owners/owner';
 import { petSummary } from '../pets/pet';
+import { searchLetters } from './words';
 
 export const SEARCH_LENGTH = { min: 2, max: 100 } as const;
 
@@ -11,7 +12,7 @@ const searchScope = z.enum(['name', 'breed', 'owner'], 'Scope is name, breed or 
 export type SearchScope = z.infer<typeof searchScope>;
 
 export function isLongEnoughToSearch(typed: string): boolean {
-  return characterCount(normalizeForSearch(typed)) >= SEARCH_LENGTH.min;
+  return characterCount(searchLetters(typed)) >= SEARCH_LENGTH.min;
 }
 
 const foundOwner = ownerSummary.extend({ petCount: z.number() });
@@ -21,7 +22,7 @@ export const searchEndpoints = defineEndpoints({
   search: {
     method: 'GET',
     path: '/search',
-    summary: 'Pets by the start of their name or breed, or owners by the start of their handle',
+    summary: 'Pets by the start of a word in their name, breed or species, or owners by their handle or display name',
     query: pageQuery.extend({
       q: textField({ label: 'A search', max: SEARCH_LENGTH.max }).refine(
         isLongEnoughToSearch,

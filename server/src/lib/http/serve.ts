@@ -2,6 +2,7 @@ import type { ParsedInput, Endpoint, EndpointResponse } from '@pet-social/domain
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { FindSession, Session } from './session';
 import type { AdminCommand } from '../admin-command';
+import type { Backfill } from '../database/backfills';
 import type { Job } from '../jobs';
 import type { Services } from '../services';
 import type { Viewer } from '../viewer';
@@ -37,6 +38,7 @@ export interface RouteContext {
 export interface Area {
   routes?(context: RouteContext): void;
   jobs?: Job[];
+  backfills?: Backfill[];
   commands?: AdminCommand[];
 }
 
