@@ -18,7 +18,8 @@ export interface PostgresCluster {
 
 const programsFolder = (): string => spawnSync('pg_config', ['--bindir'], { encoding: 'utf8' }).stdout?.trim() ?? '';
 
-export const hasPostgres = (): boolean => existsSync(join(programsFolder(), 'initdb'));
+/** The everyday checks set `EMBEDDED_ONLY`, and leave the second database to the full run. */
+export const hasPostgres = (): boolean => !process.env.EMBEDDED_ONLY && existsSync(join(programsFolder(), 'initdb'));
 
 /** A throw-away PostgreSQL server on loopback, from the installation that `pg_config` names. */
 export async function startPostgres(settings: Record<string, string> = {}): Promise<PostgresCluster> {
