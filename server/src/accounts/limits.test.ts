@@ -50,10 +50,15 @@ test('one network cannot try account after account', async () => {
   expect(await statusesUpToOneTooMany(LOG_INS, guess)).toEqual(allowedThenRefused(LOG_INS, 401));
 });
 
-test('one network cannot sign up without end', async () => {
+test('a crowd of 300 can sign up on one network, and the next is told how long to wait', async () => {
   const signUp = (count) =>
     post(server, api.signUp, '203.0.113.11', { email: `${count}@example.test`, password: TEST_PASSWORD });
-  expect(await statusesUpToOneTooMany(SIGN_UPS, signUp)).toEqual(allowedThenRefused(SIGN_UPS, 201));
+  await server.services.rateLimiter.spend(SIGN_UPS, '203.0.113.11', 299);
+  expect((await signUp(300)).statusCode).toBe(201);
+  expect((await signUp(301)).json()).toMatchObject({
+    status: 429,
+    detail: expect.stringMatching(/in (1 hour|60 minutes)/),
+  });
 });
 
 test('strangers cannot flood an inbox, and what they sent still signs the member in', async () => {

@@ -5,9 +5,9 @@ import type { RateLimit } from '../lib/rate-limits';
 const MINUTE = 60;
 export const LINK_MINUTES = 10;
 
-const BUSY_NETWORK = 'There were too many tries from your network. Wait a while, then try again.';
+const BUSY_NETWORK = 'There were too many tries from your network.';
 
-export const SIGN_UPS: RateLimit = { name: 'sign-up', allowed: 60, perSeconds: 60 * MINUTE, message: BUSY_NETWORK };
+export const SIGN_UPS: RateLimit = { name: 'sign-up', allowed: 300, perSeconds: 60 * MINUTE, message: BUSY_NETWORK };
 
 export const LOG_INS: RateLimit = { name: 'log-in', allowed: 200, perSeconds: 10 * MINUTE, message: BUSY_NETWORK };
 
@@ -16,17 +16,17 @@ export const PASSWORD_TRIES: RateLimit = {
   name: 'password',
   allowed: 15,
   perSeconds: 10 * MINUTE,
-  message: 'That was too many tries. Wait ten minutes, or sign in with a magic link.',
+  message: 'That was too many tries. You can still sign in with a magic link.',
 };
 
-export const LINK_REQUESTS: RateLimit = { name: 'link', allowed: 60, perSeconds: 60 * MINUTE, message: BUSY_NETWORK };
+export const LINK_REQUESTS: RateLimit = { name: 'link', allowed: 300, perSeconds: 60 * MINUTE, message: BUSY_NETWORK };
 
 /** The period is a link's lifetime, so whoever uses this up has left the member links that still work. */
 export const LINKS_TO_ONE_ADDRESS: RateLimit = {
   name: 'link-to',
   allowed: 5,
   perSeconds: LINK_MINUTES * MINUTE,
-  message: 'Several links were just sent to that address. Use the newest one in your inbox.',
+  message: 'Several links were just sent to that address, and the newest one in your inbox works.',
 };
 
 /** The caller's IPv4 address, or the /64 of an IPv6 one, since one connection is given a whole /64. */

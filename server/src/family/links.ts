@@ -12,6 +12,7 @@ import { ownerSummaryColumns } from '../columns/owner';
 import { petSummaryColumns } from '../columns/pet';
 import { requireVisiblePet } from '../pets/read';
 import { LINK_COLUMNS } from './columns';
+import { FAMILY_REQUESTS, REQUEST_AFTER_DECLINE, requestKey } from './limits';
 import { lockFamilies, refuseDuplicate, refuseImpossibleParent } from './rules';
 
 /** The pets `p` at the ends of the link `l` that the viewer may see. */
@@ -27,7 +28,7 @@ export function addLink(outer: Services, viewer: Viewer, petId: string, input: N
   const { id = randomUUID(), petId: relativeId } = input;
   const ends = linkEnds(petId, input);
   return inTransaction(outer, async (services) => {
-    const { db: tx } = services;
+    const { db: tx, rateLimiter } = services;
     // A block locks the member, so it either sees this request or is seen by the checks below.
     await tx.run(sql`select from owners where id = ${viewer.id} for share`);
     // Holds off the deletion of either pet.
@@ -49,6 +50,8 @@ export function addLink(outer: Services, viewer: Viewer, petId: string, input: N
               ${ownerId === viewer.id ? 'accepted' : 'pending'}, ${viewer.id}, ${viewer.now})
       returning ${LINK_COLUMNS}`);
     if (link.state === 'pending') {
+      await rateLimiter.check(REQUEST_AFTER_DECLINE, requestKey(viewer.id, link));
+      await rateLimiter.spend(FAMILY_REQUESTS, viewer.id);
       await notify(
         services,
         { kind: 'link_request', refId: id, linkId: id, petId: relativeId, actorId: viewer.id, at: viewer.now },
@@ -72,18 +75,19 @@ async function lockOwnLink(tx: Db, viewer: Viewer, linkId: string): Promise<Fami
 }
 
 export function answerRequest(
-  db: Db,
+  services: Services,
   viewer: Viewer,
   linkId: string,
   state: 'accepted' | 'declined',
 ): Promise<FamilyLink> {
-  return db.transaction(async (tx) => {
+  return inTransaction(services, async ({ db: tx, rateLimiter }) => {
     await lockFamilies(tx);
     const link = await lockOwnLink(tx, viewer, linkId);
     if (link.requestedBy === viewer.id) throw new HttpError(403, 'not_yours', 'Only the other owner can answer this.');
     if (link.state === state) return link;
     if (link.state !== 'pending') throw conflict('already_answered', `This request was already ${link.state}.`);
     if (state === 'accepted') await refuseImpossibleParent(tx, link);
+    else await rateLimiter.exhaust(REQUEST_AFTER_DECLINE, requestKey(link.requestedBy, link));
     await tx.run(sql`update family_links set state = ${state} where id = ${linkId}`);
     return { ...link, state };
   });

@@ -9,8 +9,8 @@ export const family: Area = {
     serve(api.getFamily, ({ viewer, params }) => readFamily(db, viewer, params.id));
     serve(api.addLink, ({ viewer, params, body }) => addLink(services, viewer, params.id, body));
     serve(api.listLinkRequests, ({ viewer, query }) => listLinkRequests(db, viewer, query.cursor));
-    serve(api.acceptLink, ({ viewer, params }) => answerRequest(db, viewer, params.id, 'accepted'));
-    serve(api.declineLink, ({ viewer, params }) => answerRequest(db, viewer, params.id, 'declined'));
+    serve(api.acceptLink, ({ viewer, params }) => answerRequest(services, viewer, params.id, 'accepted'));
+    serve(api.declineLink, ({ viewer, params }) => answerRequest(services, viewer, params.id, 'declined'));
     serve(api.removeLink, ({ viewer, params }) => removeLink(db, viewer, params.id));
   },
 };

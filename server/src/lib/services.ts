@@ -8,7 +8,7 @@ import { createMailer, type Mailer } from './mail';
 import { openMediaStore } from './media-store/open';
 import type { MediaStore } from './media-store/store';
 import { localPushChannel, type PushChannel } from './push';
-import { noRateLimits, sharedRateLimiter, type RateLimiter } from './rate-limits';
+import { createRateLimiter, type RateLimiter } from './rate-limits';
 import type { Settings } from './settings';
 
 export type Clock = () => Date;
@@ -60,7 +60,7 @@ export async function openServices(
     mailer: createMailer(settings),
     media: await openMediaStore(settings),
     push: localPushChannel(events),
-    rateLimiter: settings.RATE_LIMITS ? sharedRateLimiter(db) : noRateLimits,
+    rateLimiter: createRateLimiter(settings, db),
     async close() {
       await jobs.stop();
       await events.close();
@@ -69,10 +69,12 @@ export async function openServices(
   };
 }
 
-/** Runs `work` with services whose `db` is one transaction, or the one that is already open. */
+/** Runs `work` with services whose `db` and `rateLimiter` use one transaction, or the one that is already open. */
 export function inTransaction<Result>(
   services: Services,
   work: (services: Services) => Promise<Result>,
 ): Promise<Result> {
-  return services.db.transaction((db) => work({ ...services, db }));
+  return services.db.transaction((db) =>
+    work({ ...services, db, rateLimiter: createRateLimiter(services.settings, db) }),
+  );
 }

@@ -8,6 +8,7 @@ import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { savePet } from '../pets/save';
 import { alertNeighbours } from './alerts';
+import { NEW_PINS } from './limits';
 import { requireActive, saveReport, storedReport } from './stored-report';
 
 const expiryFrom = (now: Date): Date => addHours(now, REPORT_LIFETIME_DAYS * 24);
@@ -15,7 +16,7 @@ const expiryFrom = (now: Date): Date => addHours(now, REPORT_LIFETIME_DAYS * 24)
 export function markLost(outer: Services, viewer: Viewer, petId: string, input: NewLostReport): Promise<LostReport> {
   const { id = randomUUID(), lat, lng, lastSeenAt, description = '', contactNote = '' } = input;
   return inTransaction(outer, async (services) => {
-    await savePet(services, viewer, petId, async ({ db: tx, jobs }, pet) => {
+    await savePet(services, viewer, petId, async ({ db: tx, jobs, rateLimiter }, pet) => {
       const created = await tx.run(sql`
         insert into lost_reports (id, pet_id, lat, lng, last_seen_at, description, contact_note, created_at, expires_at)
         values (${id}, ${petId}, ${lat}, ${lng}, ${new Date(lastSeenAt)}, ${description}, ${contactNote},
@@ -28,6 +29,7 @@ export function markLost(outer: Services, viewer: Viewer, petId: string, input: 
         if (twin?.petId === petId) return { changes: [] };
         throw twin ? idTaken() : conflict('already_lost', `${pet.name} is already marked lost.`);
       }
+      await rateLimiter.spend(NEW_PINS, viewer.id);
       await tx.run(sql`update pets set status = 'lost' where id = ${petId}`);
       await jobs.enqueue(tx, alertNeighbours, { reportId: id });
       return { changes: [{ kind: 'lost' }] };
@@ -42,7 +44,7 @@ export function correctReport(
   reportId: string,
   patch: LostReportPatch,
 ): Promise<LostReport> {
-  return saveReport(services, viewer, reportId, async ({ db: tx, jobs }, before) => {
+  return saveReport(services, viewer, reportId, async ({ db: tx, jobs, rateLimiter }, before) => {
     requireActive(before);
     const after = { ...before, ...patch, lastSeenAt: new Date(patch.lastSeenAt ?? before.lastSeenAt).toISOString() };
     if (isDeepStrictEqual(after, { ...before })) return [];
@@ -50,7 +52,10 @@ export function correctReport(
       update lost_reports set lat = ${after.lat}, lng = ${after.lng}, last_seen_at = ${after.lastSeenAt},
                               description = ${after.description}, contact_note = ${after.contactNote}
       where id = ${reportId}`);
-    if (after.lat !== before.lat || after.lng !== before.lng) await jobs.enqueue(tx, alertNeighbours, { reportId });
+    if (after.lat !== before.lat || after.lng !== before.lng) {
+      await rateLimiter.spend(NEW_PINS, viewer.id);
+      await jobs.enqueue(tx, alertNeighbours, { reportId });
+    }
     return [{ kind: 'lostEdit' }];
   });
 }

@@ -10,6 +10,7 @@ import type { Viewer } from '../lib/viewer';
 import { seesOwner } from '../visibility/visibility';
 import { notify, toOwners } from '../notifications/notify';
 import { ownerSummaryColumns } from '../columns/owner';
+import { SIGHTINGS, SIGHTINGS_OF_ONE_PET } from './limits';
 import { readReport } from './read';
 import { requireActive } from './stored-report';
 
@@ -49,7 +50,7 @@ export function reportSighting(
     select ${sightingColumns(viewer)} from ${WITH_REPORTERS}
     where s.id = ${id} and s.report_id = ${reportId} and a.id = ${viewer.id}`;
   return inTransaction(outer, async (services) => {
-    const { db: tx, events } = services;
+    const { db: tx, events, rateLimiter } = services;
     // Closing waits for this lock, so a sighting is either refused or counted.
     await tx.run(sql`select from lost_reports where id = ${reportId} for share`);
     const { owner, petId, state } = await readReport(tx, viewer, reportId);
@@ -61,6 +62,8 @@ export function reportSighting(
       on conflict do nothing`);
     if (created) {
       requireActive({ state });
+      await rateLimiter.spend(SIGHTINGS, viewer.id);
+      await rateLimiter.spend(SIGHTINGS_OF_ONE_PET, `${viewer.id} ${petId}`);
       const news = { kind: 'sighting', refId: id, reportId, petId, actorId: viewer.id, at: viewer.now } as const;
       await notify(services, news, toOwners([owner.id]));
       await sendToOwners(events, tx, [owner.id], { type: 'sighting.created', data: { id, reportId } });

@@ -27,7 +27,7 @@ export function setAvatar(outer: Services, viewer: Viewer, request: FastifyReque
     return keepFile(outer, await cleanFile(path, 'avatar'), (insertRow) =>
       inTransaction(outer, async (services) => {
         await removeAvatar(services, viewer);
-        await insertRow(services.db, { id, ownerId: viewer.id, petId: null, purpose: 'avatar' });
+        await insertRow(services, { id, ownerId: viewer.id, petId: null, purpose: 'avatar' });
         await services.db.run(sql`update owners set avatar_media_id = ${id} where id = ${viewer.id}`);
         return readMe(services.db, viewer);
       }),

@@ -2,9 +2,9 @@ import { addHours } from 'date-fns/addHours';
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
 import sql from 'sql-template-tag';
-import type { Db } from '../lib/database/db';
 import type { Services } from '../lib/services';
 import type { CleanFile, MediaPurpose } from './clean-file';
+import { inKilobytes, UPLOADED_KILOBYTES } from './limits';
 import { thumbnailKey } from '../files/keys';
 import { storageFailed } from '../files/errors';
 import { MAX_UPLOAD_HOURS, queueFileSweep } from '../files/sweep';
@@ -18,7 +18,7 @@ interface MediaRow {
 }
 
 /** Answers false if the id is taken. */
-type InsertRow = (tx: Db, row: MediaRow) => Promise<boolean>;
+type InsertRow = (inTransaction: Services, row: MediaRow) => Promise<boolean>;
 
 /**
  * Stores a file, then lets `record` insert its row. The file is listed as discarded until that row commits,
@@ -33,7 +33,7 @@ export async function keepFile<Result>(
   const key = randomUUID();
   const { size } = await stat(file.path);
 
-  const insertRow: InsertRow = async (tx, row) => {
+  const insertRow: InsertRow = async ({ db: tx, rateLimiter }, row) => {
     const inserted = await tx.run(sql`
       insert into media
         (id, owner_id, pet_id, purpose, kind, storage_key, content_type, size_bytes, duration_sec, caption, created_at)
@@ -41,6 +41,7 @@ export async function keepFile<Result>(
               ${size}, ${file.durationSec}, ${row.caption ?? null}, ${clock()})
       on conflict (id) do nothing`);
     if (!inserted) return false;
+    await rateLimiter.spend(UPLOADED_KILOBYTES, row.ownerId, inKilobytes(size));
     const claimed = await tx.run(sql`delete from discarded_files where storage_key = ${key} and due_at > ${clock()}`);
     if (!claimed) storageFailed(new Error('The store took so long that the file may have been swept'));
     return true;

@@ -10,7 +10,7 @@ import { makePhoto, uploadPhoto } from '../testing/media';
 import { ownerWithPet, storedKeys } from '../testing/pet-parts';
 import { DAY, HOUR } from '../testing/server';
 import { serverForSuite } from '../testing/suite';
-import { UPLOADS } from './routes';
+import { UPLOADS } from './limits';
 import { sweepLeftovers } from '../files/sweep';
 
 const folder = await mkdtemp(join(tmpdir(), 'pet-social-media-'));
@@ -114,7 +114,7 @@ test('a health photo that no entry uses is swept', async () => {
 
 test('uploads are rate-limited for each member', async () => {
   const { owner, petId, params } = await ownerWithPet(server);
-  for (let count = 1; count < UPLOADS.allowed; count++) await server.services.rateLimiter.spend(UPLOADS, owner.id);
+  await server.services.rateLimiter.spend(UPLOADS, owner.id, UPLOADS.allowed - 1);
   await uploadPhoto(owner, petId);
   const body = fileForm(await makePhoto());
   const refused = await owner.send(api.uploadMedia, { params, body });

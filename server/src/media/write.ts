@@ -31,8 +31,8 @@ export async function uploadMedia(
     // An upload can take minutes, and followers are told of the moment it ended.
     const uploader = { ...viewer, now: services.clock() };
     await keepFile(services, file, (insertRow) =>
-      savePet(services, uploader, petId, async ({ db }) => {
-        const isNew = await insertRow(db, { id, ownerId: viewer.id, petId, purpose, caption });
+      savePet(services, uploader, petId, async (saving) => {
+        const isNew = await insertRow(saving, { id, ownerId: viewer.id, petId, purpose, caption });
         return { changes: isNew && purpose === 'gallery' ? [{ kind: file.kind, mediaId: id }] : [] };
       }),
     );

@@ -1,8 +1,10 @@
 import { profileChanges, type NewPet, type PetPatch, type PetProfile } from '@pet-social/domain';
+import { secondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { idTaken, invalid } from '../lib/http/errors';
+import type { RateLimit } from '../lib/rate-limits';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { requireListedSpecies } from '../species/catalog';
@@ -10,6 +12,13 @@ import { queueFileSweep } from '../files/sweep';
 import { readPet } from './read';
 import { savePet } from './save';
 import { lockOwnPet } from './stored-pet';
+
+export const NEW_PETS: RateLimit = {
+  name: 'new-pets',
+  allowed: 100,
+  perSeconds: secondsInDay,
+  message: 'You have added a lot of pets today.',
+};
 
 export function createPet(
   outer: Services,
@@ -22,7 +31,10 @@ export function createPet(
       insert into pets (id, owner_id, name, species_name, created_at, updated_at)
       values (${id}, ${viewer.id}, ${fields.name}, ${fields.speciesName}, ${viewer.now}, ${viewer.now})
       on conflict do nothing`);
-    if (created) return savePet(services, viewer, id, async () => ({ fields, changes: [{ kind: 'joined' }] }));
+    if (created) {
+      await services.rateLimiter.spend(NEW_PETS, viewer.id);
+      return savePet(services, viewer, id, async () => ({ fields, changes: [{ kind: 'joined' }] }));
+    }
     if (!(await services.db.run(sql`select from pets where id = ${id} and owner_id = ${viewer.id}`))) throw idTaken();
     return readPet(services.db, viewer, id);
   });

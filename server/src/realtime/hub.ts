@@ -7,6 +7,7 @@ import { readForOwners } from '../notifications/read';
 
 /** A reader this far behind is dropped. It refetches when it reconnects. */
 const MAX_UNSENT_BYTES = 1024 * 1024;
+export const MAX_SOCKETS_PER_MEMBER = 20;
 const TRY_AGAIN_CLOSE_CODE = 1013;
 
 interface Listener {
@@ -35,6 +36,9 @@ export class Hub {
     const session = await this.findSession(token);
     if (socket.readyState !== socket.OPEN) return;
     if (!session?.ownerId) return socket.close(SESSION_ENDED_CLOSE_CODE, 'Sign in and finish Owner Setup first.');
+    if ((this.listeners.get(session.ownerId)?.size ?? 0) >= MAX_SOCKETS_PER_MEMBER) {
+      return socket.close(TRY_AGAIN_CLOSE_CODE, 'This member has too many sockets open.');
+    }
 
     const listener = { socket, token };
     for (const id of [session.ownerId, session.accountId]) {

@@ -13,7 +13,7 @@ const REPORT_LIMIT: RateLimit = {
   name: 'abuse-reports',
   allowed: 30,
   perSeconds: secondsInDay,
-  message: 'You have sent many reports today. Try again tomorrow.',
+  message: 'You have sent many reports today.',
 };
 
 const OWNER_OF: Record<AbuseSubject, (id: string, viewer: Viewer) => Sql> = {

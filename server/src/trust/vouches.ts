@@ -15,7 +15,7 @@ const VOUCH_LIMIT: RateLimit = {
   name: 'vouches',
   allowed: VOUCHES_PER_DAY,
   perSeconds: secondsInDay,
-  message: `You can give ${VOUCHES_PER_DAY} vouches a day, and you have reached that. Try again tomorrow.`,
+  message: `You can give ${VOUCHES_PER_DAY} vouches a day, and you have reached that.`,
 };
 
 const isVouch = (voucherId: string, ownerId: string): Sql => sql`voucher_id = ${voucherId} and owner_id = ${ownerId}`;
