@@ -40,10 +40,12 @@ const server = run(['tsx', 'watch', '--clear-screen=false', 'server/src/main.ts'
   env: { HOST: '127.0.0.1', PORT: String(serverPort), PUBLIC_URL: address },
   stdio: ['ignore', 'inherit', 'inherit'],
 });
-const expo = run(['expo', 'start', 'mobile', '--localhost', '--port', String(expoPort)], {
+const expo = run(['expo', 'start', '--localhost', '--port', String(expoPort)], {
+  cwd: 'mobile',
   // Headless keeps Expo from downloading its phone debugger.
   env: { EXPO_UNSTABLE_HEADLESS: '1' },
   stdio: ['ignore', 'inherit', 'inherit'],
 });
 // Neither is of use without the other. The signal reaches both through `run`.
-await Promise.race([server, expo]).finally(() => process.kill(process.pid));
+await Promise.race([server, expo]).catch((error) => console.error(error.message));
+process.kill(process.pid);

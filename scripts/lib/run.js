@@ -16,13 +16,13 @@ const SHARED_ENV = {
 };
 
 /**
- * Runs a program in the project's root, and takes it along if this process is told to stop.
+ * Runs a program in the project's root, or in `cwd` below it, and takes it along if this process is told to stop.
  * @param {string[]} command
- * @param {{ env?: NodeJS.ProcessEnv, stdio?: import('node:child_process').StdioOptions }} [options]
+ * @param {{ cwd?: string, env?: NodeJS.ProcessEnv, stdio?: import('node:child_process').StdioOptions }} [options]
  * @returns {Promise<void>}
  */
-export async function run([program = '', ...args], { env, stdio = 'inherit' } = {}) {
-  const child = spawn(program, args, { cwd: ROOT, stdio, env: { ...process.env, ...SHARED_ENV, ...env } });
+export async function run([program = '', ...args], { cwd = '.', env, stdio = 'inherit' } = {}) {
+  const child = spawn(program, args, { cwd: join(ROOT, cwd), stdio, env: { ...process.env, ...SHARED_ENV, ...env } });
   const stop = () => child.kill();
   process.on('SIGTERM', stop);
   const [code] = await once(child, 'exit').finally(() => process.off('SIGTERM', stop));
