@@ -35,7 +35,7 @@ createServer((request, response) => {
   .listen(PORT, HOST)
   .unref();
 
-console.log(`Open ${address}. The first page takes a minute to build.`);
+console.log(`Open ${address}, not the inner ports below. The first page takes a moment to build.`);
 const server = run(['tsx', 'watch', '--clear-screen=false', 'server/src/main.ts', ...process.argv.slice(2)], {
   env: { HOST: '127.0.0.1', PORT: String(serverPort), PUBLIC_URL: address },
   stdio: ['ignore', 'inherit', 'inherit'],
