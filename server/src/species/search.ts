@@ -7,20 +7,27 @@ const words = (text: string): string => normalizeForSearch(text).replaceAll('-',
 /** Each kind's block of keys starts with its most kept animals, so a low place in a block breaks ties. */
 const placeInBlock = ({ key }: Species): number => key % 1000;
 
+/** Every regular plural that a name could have. The wrong ones do no harm, because nobody types them. */
+const pluralsOf = (name: string): string[] => [`${name}s`, `${name}es`, name.replace(/y$/, 'ies').replace(/f$/, 'ves')];
+
 const ENTRIES = SPECIES.toSorted((one, other) => placeInBlock(one) - placeInBlock(other)).map((species) => ({
   species,
   name: words(species.name),
   synonyms: species.synonyms.map(words),
+  namePlurals: pluralsOf(words(species.name)),
+  plurals: [species.name, ...species.synonyms].map(words).flatMap(pluralsOf),
 }));
 
 type Match = (entry: (typeof ENTRIES)[number], typed: string) => boolean;
 
 const BEST_MATCH_FIRST: Match[] = [
   ({ name }, typed) => name === typed,
+  ({ namePlurals }, typed) => namePlurals.includes(typed),
   ({ synonyms }, typed) => synonyms.includes(typed),
+  ({ plurals }, typed) => plurals.includes(typed),
   ({ name }, typed) => name.startsWith(typed),
   ({ synonyms }, typed) => synonyms.some((synonym) => synonym.startsWith(typed)),
-  ({ name, synonyms }, typed) => [name, ...synonyms].some((text) => text.includes(` ${typed}`)),
+  ({ plurals }, typed) => plurals.some((plural) => plural.startsWith(typed) || plural.includes(` ${typed}`)),
 ];
 
 export function searchSpecies(query = '', cursor = '0'): Page<Species> {

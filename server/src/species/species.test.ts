@@ -24,6 +24,10 @@ test('the pages hold at least 300 animals, each once and each of a known kind', 
 test.each([
   ['dog', 'Dog', 1001, 'dog'],
   ['  KITTEN ', 'Cat', 2001, 'cat'],
+  ['dogs', 'Dog', 1001, 'dog'],
+  ['Puppies', 'Dog', 1001, 'dog'],
+  ['hamsters', 'Hamster', 3003, 'smallMammal'],
+  ['guinea pigs', 'Guinea pig', 3002, 'smallMammal'],
   ['bunny', 'Rabbit', 3001, 'smallMammal'],
   ['foal', 'Horse', 4001, 'horse'],
   ['lamb', 'Sheep', 5003, 'farm'],
@@ -45,6 +49,7 @@ test('a later word matches too, after the names that start with it', async () =>
   const names = (await search('gecko')).map(({ name }) => name);
   expect(names[0]).toBe('Gecko');
   expect(names).toContain('Leopard gecko');
+  expect((await search('geckos')).map(({ name }) => name)).toEqual(names);
 });
 
 test.each(['unicorn', '%', '.*'])('"%s" finds nothing', async (typed) => {
