@@ -1,4 +1,4 @@
-import type { OwnerSummary, PetProfile } from '@pet-social/domain';
+import { BLANK_PET_VALUES, type OwnerSummary, type PetProfile } from '@pet-social/domain';
 import { defineEdit } from '@/lib/edits/define-edit';
 import { addRecord, changeItems } from '@/lib/edits/patches';
 import { changePet, removePet, withPercent } from '@/lib/pet-patches';
@@ -28,18 +28,8 @@ export function blankPet(
     ownerId,
     ownerHandle: handle,
     owner: { id: ownerId, handle, displayName, avatarUrl, badges },
-    name: '',
-    speciesName: '',
-    speciesKey: null,
-    breed: null,
-    sex: 'unknown',
-    birthDate: null,
-    bio: '',
-    traits: [],
-    habits: [],
-    tricks: [],
+    ...BLANK_PET_VALUES,
     cover: null,
-    coverMediaId: null,
     status: 'normal',
     activeReport: null,
     completeness: 0,
@@ -47,7 +37,7 @@ export function blankPet(
     following: false,
     muted: false,
     updatedAt: new Date().toISOString(),
-    ownerOnly: { photoCount: 0, achievementCount: 0, healthEntryCount: 0, celebrated: false },
+    ownerOnly: { photoCount: 0, achievementCount: 0, healthEntryCount: 0, celebrated: false, skippedParts: [] },
   };
 }
 

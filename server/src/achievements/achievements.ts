@@ -7,9 +7,9 @@ import type { Services } from '../lib/services';
 import { signedPicture } from '../columns/picture';
 import type { Viewer } from '../lib/viewer';
 import { joinVisibleOwner } from '../visibility/visibility';
+import { requireGalleryPhoto } from '../pets/cover';
 import { addsOrAlters, latestDateFirst, readPartsPage } from '../pets/parts';
 import { savePet } from '../pets/save';
-import { requireGalleryPhoto } from '../pets/write';
 
 function achievementColumns(viewer: Viewer): Sql {
   return sql`
@@ -21,7 +21,7 @@ async function readAchievement(db: Db, viewer: Viewer, id: string): Promise<Achi
   const achievement = await db.first<Achievement>(sql`
     select ${achievementColumns(viewer)} from achievements a join pets p on p.id = a.pet_id ${joinVisibleOwner(viewer)}
     where a.id = ${id}`);
-  return found(achievement, 'achievement');
+  return found(achievement, 'milestone');
 }
 
 export function listAchievements(db: Db, viewer: Viewer, petId: string, cursor?: string): Promise<Page<Achievement>> {

@@ -1,24 +1,24 @@
+import { MENTIONED_FIELDS, PET_FIELD_NAMES } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import { nested } from '../lib/database/db';
+import { fieldColumns } from './pet-fields';
 import { signedPicture } from './picture';
 import type { Viewer } from '../lib/viewer';
 import type { Audience } from '../visibility/visibility';
 import { REPORT_COLUMNS } from './report';
 import { ownerSummaryColumns } from './owner';
 
-export const BASIC_COLUMNS = sql`p.id, p.owner_id as "ownerId", p.name, p.species_name as "speciesName", p.breed`;
+const MENTION_COLUMNS = sql`
+  p.id, p.owner_id as "ownerId", ${fieldColumns(PET_FIELD_NAMES.filter((field) => field in MENTIONED_FIELDS))}`;
+const DETAIL_COLUMNS = fieldColumns(PET_FIELD_NAMES.filter((field) => !(field in MENTIONED_FIELDS)));
 
-export const DETAIL_COLUMNS = sql`
-  p.species_key as "speciesKey", p.sex, p.birth_date as "birthDate", p.bio, to_json(p.traits) as traits,
-  to_json(p.habits) as habits, to_json(p.tricks) as tricks, p.cover_media_id as "coverMediaId"`;
-
-export const COUNT_COLUMNS = sql`
+export const OWNER_ONLY_COLUMNS = sql`
   p.photo_count as "photoCount", p.achievement_count as "achievementCount",
-  p.health_entry_count as "healthEntryCount", p.celebrated`;
+  p.health_entry_count as "healthEntryCount", p.celebrated, to_json(p.skipped_parts) as "skippedParts"`;
 
 /** A `PetMention`, from `pets p`. */
 export function petMentionColumns(viewer: Audience): Sql {
-  return sql`${BASIC_COLUMNS}, p.status, ${signedPicture(viewer, sql`p.cover_media_id`)} as cover`;
+  return sql`${MENTION_COLUMNS}, p.status, ${signedPicture(viewer, sql`p.cover_media_id`)} as cover`;
 }
 
 /** A `PetSummary`, from `pets p` and its owner `o`. */
@@ -37,5 +37,5 @@ export function petProfileColumns(viewer: Viewer): Sql {
     ${nested(REPORT_COLUMNS, sql`from lost_reports r where r.pet_id = p.id and r.state = 'active'`)} as "activeReport",
     exists (${follow}) as following,
     exists (${follow} and f.muted) as muted,
-    ${nested(COUNT_COLUMNS, sql`where p.owner_id = ${viewer.id}`)} as "ownerOnly"`;
+    ${nested(OWNER_ONLY_COLUMNS, sql`where p.owner_id = ${viewer.id}`)} as "ownerOnly"`;
 }

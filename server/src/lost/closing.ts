@@ -1,37 +1,19 @@
 import type { LostReport } from '@pet-social/domain';
 import sql from 'sql-template-tag';
-import { sendToOwners } from '../lib/events';
 import type { Job } from '../lib/jobs';
 import type { Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { notify, toOwners } from '../notifications/notify';
+import { closeReport } from '../pets/close-report';
 import { savePet } from '../pets/save';
 import { awardHelpers } from '../trust/badges';
 import { requireActive, saveReport, storedReport } from './stored-report';
-
-/** Closes the report, sets its pet back to normal, and tells the sockets of everyone who knows of it. */
-async function close(
-  { db: tx, events }: Services,
-  owner: Viewer,
-  { id, petId }: LostReport,
-  state: 'found' | 'expired',
-): Promise<void> {
-  await tx.run(sql`
-    with closed as (update lost_reports set state = ${state}, closed_at = ${owner.now} where id = ${id})
-    update pets set status = 'normal' where id = ${petId}`);
-  const { ids } = await tx.one<{ ids: string[] }>(sql`
-    select json_agg(id) as ids from (
-      select owner_id as id from notifications where report_id = ${id}
-      union select reporter_id from sightings where report_id = ${id}
-      union select ${owner.id}::uuid) concerned`);
-  await sendToOwners(events, tx, ids, { type: 'lost.closed', data: { id, petId, state } });
-}
 
 export function markFound(outer: Services, viewer: Viewer, reportId: string): Promise<LostReport> {
   return saveReport(outer, viewer, reportId, async (services, report) => {
     if (report.state === 'found') return [];
     requireActive(report);
-    await close(services, viewer, report, 'found');
+    await closeReport(services, viewer, report, 'found');
     const reporters = await services.db.all<{ id: string }>(sql`
       select distinct reporter_id as id from sightings where report_id = ${reportId}`);
     const reporterIds = reporters.map(({ id }) => id);
@@ -56,7 +38,7 @@ export const expireReports: Job = {
         // It may have been renewed or closed since the list was read.
         const report = await storedReport(services.db, id);
         if (report.state === 'active' && new Date(report.expiresAt) <= now)
-          await close(services, owner, report, 'expired');
+          await closeReport(services, owner, report, 'expired');
         return { changes: [] };
       });
     }

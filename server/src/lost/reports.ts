@@ -17,6 +17,7 @@ export function markLost(outer: Services, viewer: Viewer, petId: string, input: 
   const { id = randomUUID(), lat, lng, lastSeenAt, description = '', contactNote = '' } = input;
   return inTransaction(outer, async (services) => {
     await savePet(services, viewer, petId, async ({ db: tx, jobs, rateLimiter }, pet) => {
+      if (pet.diedOn) throw conflict('pet_died', 'A pet that has died cannot be marked lost.');
       const created = await tx.run(sql`
         insert into lost_reports (id, pet_id, lat, lng, last_seen_at, description, contact_note, created_at, expires_at)
         values (${id}, ${petId}, ${lat}, ${lng}, ${new Date(lastSeenAt)}, ${description}, ${contactNote},

@@ -1,7 +1,7 @@
 import type { Page, PetProfile, PetSummary } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { newestFirst, readPage } from '../lib/database/paging';
+import { newestFirst, readPage, type PageOrder } from '../lib/database/paging';
 import { found } from '../lib/http/errors';
 import type { Viewer } from '../lib/viewer';
 import { joinVisibleOwner } from '../visibility/visibility';
@@ -32,10 +32,20 @@ export function listRecentPets(db: Db, viewer: Viewer, cursor?: string): Promise
   );
 }
 
-export function listOwnPets(db: Db, viewer: Viewer, cursor?: string): Promise<Page<PetProfile>> {
+const BY_NAME = { 'p.name_words': 'text', 'p.id': 'uuid' } as const;
+const OWN_PET_ORDERS = {
+  completeness: { 'p.completeness': 'integer', ...BY_NAME },
+  name: { '(p.died_on is not null)': 'boolean', ...BY_NAME },
+} satisfies Record<string, PageOrder['keys']>;
+
+export function listOwnPets(
+  db: Db,
+  viewer: Viewer,
+  { cursor, order = 'completeness' }: { cursor?: string; order?: keyof typeof OWN_PET_ORDERS },
+): Promise<Page<PetProfile>> {
   return readPage(
     db,
-    { direction: 'asc', keys: { 'p.completeness': 'integer', 'p.name_words': 'text', 'p.id': 'uuid' } },
+    { direction: 'asc', keys: OWN_PET_ORDERS[order] },
     cursor,
     (page) => sql`
       select ${petProfileColumns(viewer)}, ${page.position}

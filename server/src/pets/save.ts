@@ -1,4 +1,4 @@
-import { completenessOf, type PetChange, type PetProfile } from '@pet-social/domain';
+import { completenessOf, type PetChange, type PetProfile, type PetValues } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { changeTimes, logChanges } from '../change-log/change-log';
 import { queueDelivery } from '../delivery/delivery';
@@ -6,24 +6,23 @@ import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { petProfileColumns } from '../columns/pet';
+import { fieldAssignments } from '../columns/pet-fields';
 import { breedWords, nameWords } from '../columns/search-words';
-import { lockOwnPet, type PetFields, type StoredPet } from './stored-pet';
+import { nextCoverId } from './cover';
+import { lockOwnPet, type StoredPet } from './stored-pet';
 
 export interface PetEdit {
   /** What other members can now see that they could not before. Deletions and private entries add nothing. */
   changes: PetChange[];
   /** New values for the pet's own fields. An edit that writes the pet's parts leaves this out. */
-  fields?: Partial<PetFields>;
+  fields?: Partial<PetValues>;
 }
 
 /** Reads the pet again after its parts were written. A pet with gallery photos always has a cover. */
 async function afterPartsChanged(tx: Db, viewer: Viewer, petId: string): Promise<StoredPet> {
   const pet = await lockOwnPet(tx, viewer, petId);
   if (pet.coverMediaId || pet.photoCount === 0) return pet;
-  const newest = await tx.one<{ id: string }>(sql`
-    select id from media where pet_id = ${petId} and purpose = 'gallery' and kind = 'photo'
-    order by created_at desc, id desc limit 1`);
-  return { ...pet, coverMediaId: newest.id };
+  return { ...pet, coverMediaId: await nextCoverId(tx, petId) };
 }
 
 /**
@@ -47,11 +46,8 @@ export function savePet(
     return tx.one<PetProfile>(sql`
       ${times ? sql`with ${logChanges(petId, times, changes)}` : sql``}
       update pets p set
-        name = ${pet.name}, name_words = ${nameWords(pet)},
-        breed = ${pet.breed}, breed_words = ${breedWords(pet)},
-        species_name = ${pet.speciesName}, species_key = ${pet.speciesKey}, sex = ${pet.sex},
-        birth_date = ${pet.birthDate}, bio = ${pet.bio}, traits = ${pet.traits}, habits = ${pet.habits},
-        tricks = ${pet.tricks}, cover_media_id = ${pet.coverMediaId}, completeness = ${completenessOf(pet)},
+        ${fieldAssignments(pet)},
+        name_words = ${nameWords(pet)}, breed_words = ${breedWords(pet)}, completeness = ${completenessOf(pet)},
         updated_at = ${times?.changedAt ?? pet.updatedAt}, card_opened_at = ${times?.cardOpenedAt ?? pet.cardOpenedAt}
       from owners o where p.id = ${petId} and o.id = p.owner_id
       returning ${petProfileColumns(viewer)}`);

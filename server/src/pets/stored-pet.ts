@@ -1,14 +1,13 @@
-import type { PetPatch, PetProfile } from '@pet-social/domain';
+import { PET_FIELD_NAMES, type PetProfile, type PetValues } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { notYours } from '../lib/http/errors';
 import type { Viewer } from '../lib/viewer';
-import { COUNT_COLUMNS, DETAIL_COLUMNS, BASIC_COLUMNS } from '../columns/pet';
+import { OWNER_ONLY_COLUMNS } from '../columns/pet';
+import { fieldColumns } from '../columns/pet-fields';
 import { requireVisiblePet } from './read';
 
-export type PetFields = Pick<PetProfile, keyof PetPatch>;
-
-export interface StoredPet extends PetFields, NonNullable<PetProfile['ownerOnly']> {
+export interface StoredPet extends PetValues, NonNullable<PetProfile['ownerOnly']> {
   id: string;
   ownerId: string;
   followerCount: number;
@@ -18,14 +17,15 @@ export interface StoredPet extends PetFields, NonNullable<PetProfile['ownerOnly'
   quietUntil: Date | null;
 }
 
+export const STORED_PET_COLUMNS = sql`
+  p.id, p.owner_id as "ownerId", ${fieldColumns(PET_FIELD_NAMES)}, ${OWNER_ONLY_COLUMNS},
+  p.follower_count as "followerCount", p.updated_at as "updatedAt",
+  p.card_opened_at as "cardOpenedAt", p.last_followed_at as "lastFollowedAt", p.quiet_until as "quietUntil"`;
+
 /** Locks the viewer's own pet until the transaction ends. Anyone else's is refused. */
 export async function lockOwnPet(tx: Db, viewer: Viewer, petId: string): Promise<StoredPet> {
   const pet = await tx.first<StoredPet>(sql`
-    select ${BASIC_COLUMNS}, ${DETAIL_COLUMNS}, ${COUNT_COLUMNS},
-           p.follower_count as "followerCount", p.updated_at as "updatedAt",
-           p.card_opened_at as "cardOpenedAt", p.last_followed_at as "lastFollowedAt", p.quiet_until as "quietUntil"
-    from pets p where p.id = ${petId} and p.owner_id = ${viewer.id}
-    for no key update`);
+    select ${STORED_PET_COLUMNS} from pets p where p.id = ${petId} and p.owner_id = ${viewer.id} for no key update`);
   if (pet) return pet;
   await requireVisiblePet(tx, viewer, petId);
   throw notYours('pet');

@@ -1,14 +1,25 @@
-import { profileChanges, type NewPet, type PetPatch, type PetProfile } from '@pet-social/domain';
+import {
+  BLANK_PET_VALUES,
+  DIED_BEFORE_BIRTH,
+  diedBeforeBirth,
+  profileChanges,
+  withPetPatch,
+  type NewPet,
+  type PetPatch,
+  type PetProfile,
+  type PetValues,
+} from '@pet-social/domain';
 import { secondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
-import type { Db } from '../lib/database/db';
 import { idTaken, invalid } from '../lib/http/errors';
 import type { RateLimit } from '../lib/rate-limits';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { requireListedSpecies } from '../species/catalog';
 import { queueFileSweep } from '../files/sweep';
+import { endActiveReport } from './close-report';
+import { requireGalleryPhoto } from './cover';
 import { readPet } from './read';
 import { savePet } from './save';
 import { lockOwnPet } from './stored-pet';
@@ -20,12 +31,20 @@ export const NEW_PETS: RateLimit = {
   message: 'You have added a lot of pets today.',
 };
 
+/** The pet's values after a patch, which is refused if they do not fit together. */
+function patched(pet: PetValues, patch: Partial<PetValues>): PetValues {
+  requireListedSpecies(patch.speciesKey);
+  const after = withPetPatch(pet, patch);
+  if (diedBeforeBirth(after)) throw invalid(patch.diedOn ? 'diedOn' : 'birthDate', DIED_BEFORE_BIRTH);
+  return after;
+}
+
 export function createPet(
   outer: Services,
   viewer: Viewer,
-  { id = randomUUID(), ...fields }: NewPet,
+  { id = randomUUID(), ...input }: NewPet,
 ): Promise<PetProfile> {
-  requireListedSpecies(fields.speciesKey);
+  const fields = patched(BLANK_PET_VALUES, input);
   return inTransaction(outer, async (services) => {
     const created = await services.db.run(sql`
       insert into pets (id, owner_id, name, species_name, created_at, updated_at)
@@ -40,29 +59,12 @@ export function createPet(
   });
 }
 
-/** Refuses an id that is not a photo in this pet's gallery, naming the field that held it. */
-export async function requireGalleryPhoto(db: Db, petId: string, mediaId: string, field: string): Promise<void> {
-  const photos = await db.run(sql`
-    select from media where id = ${mediaId} and pet_id = ${petId} and purpose = 'gallery' and kind = 'photo'`);
-  if (!photos) throw invalid(field, "Choose a photo from this pet's gallery.");
-}
-
-export function updatePet(services: Services, viewer: Viewer, petId: string, patch: PetPatch): Promise<PetProfile> {
-  return savePet(services, viewer, petId, async ({ db }, pet) => {
-    requireListedSpecies(patch.speciesKey);
-    if (patch.coverMediaId) await requireGalleryPhoto(db, petId, patch.coverMediaId, 'coverMediaId');
-    // A species typed as free text must not keep the key of the one before it.
-    const renamesSpecies = patch.speciesName !== undefined && patch.speciesName !== pet.speciesName;
-    const fields = renamesSpecies ? { speciesKey: null, ...patch } : patch;
-    return { fields, changes: profileChanges(pet, { ...pet, ...fields }) };
-  });
-}
-
-/** The app celebrates from queued edits too, so the percent may have moved on by the time this arrives. */
-export function celebratePet(outer: Services, viewer: Viewer, petId: string): Promise<void> {
-  return inTransaction(outer, async ({ db }) => {
-    await lockOwnPet(db, viewer, petId);
-    await db.run(sql`update pets set celebrated = true where id = ${petId}`);
+export function updatePet(outer: Services, viewer: Viewer, petId: string, patch: PetPatch): Promise<PetProfile> {
+  return savePet(outer, viewer, petId, async (services, pet) => {
+    const fields = patched(pet, patch);
+    if (patch.coverMediaId) await requireGalleryPhoto(services.db, petId, patch.coverMediaId, 'coverMediaId');
+    if (fields.diedOn && !pet.diedOn) await endActiveReport(services, viewer, petId);
+    return { fields, changes: profileChanges(pet, fields) };
   });
 }
 

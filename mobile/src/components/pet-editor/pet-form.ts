@@ -1,4 +1,4 @@
-import { cleanText, type CompletenessFacts, type petFields, type PetProfile } from '@pet-social/domain';
+import { cleanText, petValues, type CompletenessFacts, type petFields, type PetProfile } from '@pet-social/domain';
 import type * as z from 'zod';
 import type { ValidatedForm } from '@/lib/forms/use-validated-form';
 
@@ -7,8 +7,8 @@ export type ParsedPet = z.output<typeof petFields>;
 export type PetForm = ValidatedForm<TypedPet, ParsedPet>;
 
 export function typedFields(pet: PetProfile): Required<TypedPet> {
-  const { name, speciesName, speciesKey, breed, sex, birthDate, bio, traits, habits, tricks } = pet;
-  return { name, speciesName, speciesKey, breed: breed ?? '', sex, birthDate, bio, traits, habits, tricks };
+  const { coverMediaId: _chosenElsewhere, ...values } = petValues.parse(pet);
+  return { ...values, breed: values.breed ?? '' };
 }
 
 const filled = (phrases: string[] = []): string[] => phrases.filter((phrase) => cleanText(phrase) !== '');

@@ -1,31 +1,22 @@
-import type { PetProfile } from '../pets/pet';
-import type { PetPatch } from '../pets/pet-input';
-import type { ChangeKind, PetChange } from './changes';
+import { PET_FIELD_NAMES, PET_FIELDS, type PetField, type PetValues } from '../pets/pet-fields';
+import type { PetChange } from './changes';
 
-type Fields = Pick<PetProfile, Exclude<keyof PetPatch, 'speciesKey'>>;
+function fieldChanges(field: PetField, before: PetValues, after: PetValues): PetChange[] {
+  const { change: kind, blank } = PET_FIELDS[field];
+  const [old, value] = [before[field], after[field]];
+  if (kind === null) return [];
+  if (Array.isArray(old) && Array.isArray(value)) {
+    return value.filter((label) => !old.includes(label)).map((label) => ({ kind, label }));
+  }
+  if (value === old || value === blank) return [];
+  return [kind === 'cover' ? { kind, mediaId: String(value) } : { kind }];
+}
 
-const SINGLE_FIELDS = {
-  name: 'name',
-  species: 'speciesName',
-  breed: 'breed',
-  birthDate: 'birthDate',
-  bio: 'bio',
-} as const;
-const LIST_FIELDS = { trait: 'traits', habit: 'habits', trick: 'tricks' } as const;
-
-/** What followers are told of a profile edit: whatever was added or altered. Removing and reordering are silent. */
-export function profileChanges(before: Fields, after: Fields): PetChange[] {
-  const changes: PetChange[] = [];
-  for (const [kind, field] of Object.entries(SINGLE_FIELDS)) {
-    if (after[field] && after[field] !== before[field]) changes.push({ kind: kind as ChangeKind });
-  }
-  for (const [kind, field] of Object.entries(LIST_FIELDS)) {
-    const added = after[field].filter((label) => !before[field].includes(label));
-    changes.push(...added.map((label) => ({ kind: kind as ChangeKind, label })));
-  }
-  if (after.sex !== 'unknown' && after.sex !== before.sex) changes.push({ kind: 'sex' });
-  if (after.coverMediaId && after.coverMediaId !== before.coverMediaId) {
-    changes.push({ kind: 'cover', mediaId: after.coverMediaId });
-  }
-  return changes;
+/** What followers hear of a profile edit: whatever was added or altered. Removing and reordering are silent. */
+export function profileChanges(before: PetValues, after: PetValues): PetChange[] {
+  const changes = PET_FIELD_NAMES.flatMap((field) => fieldChanges(field, before, after));
+  // Two fields can share a kind, as a birth date and its precision do.
+  return changes.filter(
+    ({ kind, label }, index) => index === changes.findIndex((other) => other.kind === kind && other.label === label),
+  );
 }

@@ -1,4 +1,5 @@
-import { characterCount } from '../common/text';
+import * as z from 'zod';
+import { characterCount, isBlank, visibleText } from '../common/text';
 import type { PetProfile } from './pet';
 
 export interface CompletenessFacts {
@@ -19,19 +20,25 @@ interface PartRule {
   has: (pet: CompletenessFacts) => number;
 }
 
+const countFilled = (texts: readonly string[]): number => texts.filter((text) => !isBlank(text)).length;
+
 /** A part earns all its points once the pet has as many as it needs, and none before. */
 export const COMPLETENESS_PARTS = {
-  basics: { points: 15, needs: 2, has: (pet) => Number(pet.name !== '') + Number(pet.speciesName !== '') },
+  basics: { points: 15, needs: 2, has: (pet) => countFilled([pet.name, pet.speciesName]) },
   cover: { points: 15, needs: 1, has: (pet) => Number(pet.coverMediaId !== null) },
-  bio: { points: 15, needs: 20, has: (pet) => characterCount(pet.bio) },
+  bio: { points: 15, needs: 20, has: (pet) => characterCount(visibleText(pet.bio)) },
   traits: { points: 15, needs: 3, has: (pet) => pet.traits.length },
-  habits: { points: 10, needs: 1, has: (pet) => pet.habits.length },
-  tricks: { points: 10, needs: 1, has: (pet) => pet.tricks.length },
+  habits: { points: 10, needs: 1, has: (pet) => countFilled(pet.habits) },
+  tricks: { points: 10, needs: 1, has: (pet) => countFilled(pet.tricks) },
   achievements: { points: 10, needs: 1, has: (pet) => pet.achievementCount },
   health: { points: 10, needs: 1, has: (pet) => pet.healthEntryCount },
 } satisfies Record<string, PartRule>;
 
 export type CompletenessPart = keyof typeof COMPLETENESS_PARTS;
+export const completenessPart = z.enum(
+  Object.keys(COMPLETENESS_PARTS) as CompletenessPart[],
+  'That is not a part of the completeness bar.',
+);
 
 export function completenessOf(pet: CompletenessFacts): number {
   return Object.values(COMPLETENESS_PARTS).reduce(

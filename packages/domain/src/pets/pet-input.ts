@@ -1,50 +1,48 @@
-import * as z from 'zod';
-import { pastDay, recordId } from '../common/fields';
-import { clearableText, normalizeForSearch, textField } from '../common/text';
-import { traitKey } from './traits';
+import type * as z from 'zod';
+import { recordId } from '../common/fields';
+import { petInputs, type DatePrecision, type PetValues } from './pet-fields';
 
-export const PET_LIMITS = { name: 40, species: 60, breed: 60, bio: 1000, traits: 10, phrases: 20, phrase: 80 } as const;
-
-/** Blanks and repeats are dropped before a list is counted, so the raw list gets more room than its limit. */
-const MAX_RAW_ITEMS = 200;
-
-export const petSex = z.enum(['male', 'female', 'unknown'], 'Sex is male, female or unknown.');
-
-function withoutBlanksOrRepeats(items: string[]): string[] {
-  const keys = items.map(normalizeForSearch);
-  return items.filter((item, index) => item !== '' && keys.indexOf(normalizeForSearch(item)) === index);
-}
-
-function distinctList(item: z.ZodString, max: number, noun: string): z.ZodArray<z.ZodString> {
-  const tooMany = `A pet can have at most ${max} ${noun}.`;
-  return z
-    .array(item, `The ${noun} must be a list.`)
-    .max(MAX_RAW_ITEMS, { error: tooMany, abort: true })
-    .overwrite((items) => withoutBlanksOrRepeats(items.filter((each) => typeof each === 'string')))
-    .max(max, tooMany);
-}
-
-function phrases(label: string, noun: string): z.ZodArray<z.ZodString> {
-  return distinctList(textField({ label, max: PET_LIMITS.phrase }), PET_LIMITS.phrases, noun);
-}
-
-export const petFields = z.object({
-  name: textField({ label: 'Name', max: PET_LIMITS.name, required: true }),
-  speciesName: textField({ label: 'Species', max: PET_LIMITS.species, required: true }),
-  speciesKey: z.int32().positive().nullish(),
-  breed: clearableText({ label: 'Breed', max: PET_LIMITS.breed }),
-  sex: petSex.optional(),
-  birthDate: pastDay('Birth date').nullish(),
-  bio: textField({ label: 'Bio', max: PET_LIMITS.bio, multiline: true }).optional(),
-  traits: distinctList(z.string().trim().toLowerCase().max(40), PET_LIMITS.traits, 'traits')
-    .pipe(z.array(traitKey))
-    .optional(),
-  habits: phrases('A habit', 'habits').optional(),
-  tricks: phrases('A trick', 'tricks').optional(),
-});
+/** What the editor holds. A cover is chosen from the gallery, so a new pet cannot have one. */
+export const petFields = petInputs.omit({ coverMediaId: true });
 
 export const newPet = petFields.extend({ id: recordId.optional() });
 export type NewPet = z.infer<typeof newPet>;
 
-export const petPatch = petFields.extend({ coverMediaId: recordId }).partial();
+export const petPatch = petInputs.partial();
 export type PetPatch = z.infer<typeof petPatch>;
+
+/** A pet after a patch. A new species or birth date does not keep the key or the precision of the old one. */
+export function withPetPatch<Pet extends PetValues>(pet: Pet, patch: Partial<PetValues>): Pet {
+  const after = { ...pet, ...patch };
+  const keptKey = after.speciesName === pet.speciesName ? pet.speciesKey : null;
+  const keptPrecision = after.birthDate === pet.birthDate ? pet.birthDatePrecision : null;
+  return {
+    ...after,
+    speciesKey: patch.speciesKey === undefined ? keptKey : patch.speciesKey,
+    birthDatePrecision: after.birthDate === null ? null : (patch.birthDatePrecision ?? keptPrecision ?? 'day'),
+  };
+}
+
+const KNOWN_LENGTH: Record<DatePrecision, number> = { year: 4, month: 7, day: 10 };
+
+export const DIED_BEFORE_BIRTH = 'The date of death cannot be before the birth date.';
+
+/** Goes by the part of the birth date that is known. */
+export function diedBeforeBirth(pet: Partial<Pick<PetValues, 'birthDate' | 'birthDatePrecision' | 'diedOn'>>): boolean {
+  if (!pet.birthDate || !pet.diedOn) return false;
+  return pet.diedOn < pet.birthDate.slice(0, KNOWN_LENGTH[pet.birthDatePrecision ?? 'day']);
+}
+
+/** What littermates have in common, besides their parents. */
+export function litterValues({
+  speciesName,
+  speciesKey,
+  breed,
+  birthDate,
+  birthDatePrecision,
+}: PetValues): Pick<PetValues, 'speciesName' | 'speciesKey' | 'breed' | 'birthDate' | 'birthDatePrecision'> {
+  return { speciesName, speciesKey, breed, birthDate, birthDatePrecision };
+}
+
+export const newLittermate = newPet.pick({ id: true, name: true, sex: true });
+export type NewLittermate = z.infer<typeof newLittermate>;
