@@ -1,4 +1,4 @@
-import type { ChangeKind, OwnerNotification } from '@pet-social/domain';
+import { notificationPath, type ChangeKind, type OwnerNotification } from '@pet-social/domain';
 import type { Href } from 'expo-router';
 
 const SECTIONS: Partial<Record<ChangeKind, string>> = {
@@ -21,27 +21,5 @@ export function changeDestination(petId: string, kind: ChangeKind | undefined): 
   return section ? `/pet/${petId}?section=${section}` : `/pet/${petId}`;
 }
 
-export function notificationDestination({
-  kind,
-  refId,
-  ownerId,
-  pet,
-  actor,
-  report,
-  changes,
-}: OwnerNotification): Href {
-  switch (kind) {
-    case 'pet_updated':
-      return changeDestination(refId, changes[0]?.kind);
-    case 'lost_nearby':
-    case 'pet_found':
-    case 'sighting':
-      return `/lost/${report?.id ?? refId}`;
-    case 'link_request':
-      return `/pet/${pet?.id}?section=family`;
-    case 'vouch_received':
-      return `/owner/${actor?.handle}`;
-    case 'badge_earned':
-      return `/owner/${ownerId}`;
-  }
-}
+export const notificationDestination = (notification: OwnerNotification): Href =>
+  notificationPath(notification) as Href;

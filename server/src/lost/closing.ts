@@ -18,7 +18,7 @@ export function markFound(outer: Services, viewer: Viewer, reportId: string): Pr
       select distinct reporter_id as id from sightings where report_id = ${reportId}`);
     const reporterIds = reporters.map(({ id }) => id);
     const news = { kind: 'pet_found', refId: reportId, reportId, petId: report.petId, at: viewer.now } as const;
-    await notify(services, news, toOwners(reporterIds));
+    await notify(services, { ...news, details: { sighted: true } }, toOwners(reporterIds));
     await awardHelpers(services, reportId, viewer.now);
     return [{ kind: 'found' }];
   });

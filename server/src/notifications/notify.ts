@@ -1,4 +1,4 @@
-import type { BadgeName, NotificationKind } from '@pet-social/domain';
+import type { BadgeName, NotificationDetails, NotificationKind } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Push } from '../lib/push';
 import type { Services } from '../lib/services';
@@ -13,6 +13,7 @@ interface News {
   reportId?: string;
   linkId?: string;
   badge?: BadgeName;
+  details?: NotificationDetails;
 }
 
 /** Recipients for `notify`, from a list of owner ids. */
@@ -27,9 +28,10 @@ export function toOwners(ownerIds: string[]): Sql {
 export async function notify({ db: tx, push }: Services, news: News, recipients: Sql): Promise<string[]> {
   const { told } = await tx.one<{ told: (Push & { read: boolean })[] }>(sql`
     with stored as (
-      insert into notifications (owner_id, kind, ref_id, pet_id, actor_id, report_id, link_id, badge, created_at, read)
+      insert into notifications
+        (owner_id, kind, ref_id, pet_id, actor_id, report_id, link_id, badge, details, created_at, read)
       select o.id, ${news.kind}, ${news.refId}, ${news.petId ?? null}, ${news.actorId ?? null},
-             ${news.reportId ?? null}, ${news.linkId ?? null}, ${news.badge ?? null}, ${news.at},
+             ${news.reportId ?? null}, ${news.linkId ?? null}, ${news.badge ?? null}, ${news.details ?? null}, ${news.at},
              recipient.muted or o.notification_switches @> jsonb_build_object(${news.kind}::text, false)
       from (${recipients}) recipient (id, muted) join owners o using (id)
       ${news.kind === 'pet_updated' ? sql`` : sql`on conflict do nothing`}

@@ -1,4 +1,10 @@
-import { notificationText, type NotificationFacts, type OwnerNotification, type Page } from '@pet-social/domain';
+import {
+  notificationText,
+  type ChangeGroup,
+  type NotificationFacts,
+  type OwnerNotification,
+  type Page,
+} from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import { changeGroups, hasVisibleChanges, sortByImportance } from '../change-log/change-log';
 import { nested, type Db } from '../lib/database/db';
@@ -7,6 +13,8 @@ import type { Viewer } from '../lib/viewer';
 import { seesOwner, type Audience } from '../visibility/visibility';
 import { ownerSummaryColumns } from '../columns/owner';
 import { petMentionColumns } from '../columns/pet';
+
+type Row = Omit<NotificationFacts, 'changes'> & { changes: ChangeGroup[] };
 
 const WITH_PETS = sql`notifications n left join pets p on p.id = n.pet_id`;
 
@@ -22,7 +30,7 @@ const hasNews = ({ kind, changes }: NotificationFacts): boolean => kind !== 'pet
 
 function notificationColumns(viewer: Audience): Sql {
   return sql`
-    n.id, n.owner_id as "ownerId", n.kind, n.ref_id as "refId", n.read, n.badge, iso(n.created_at) as "createdAt",
+    n.id, n.owner_id as "ownerId", n.kind, n.ref_id as "refId", n.read, n.badge, n.details, iso(n.created_at) as "createdAt",
     case when p.id is not null then ${nested(petMentionColumns(viewer))} end as pet,
     case when n.actor_id is not null
       then ${nested(ownerSummaryColumns(viewer, 'a'), sql`from owners a where a.id = n.actor_id`)} end as actor,
@@ -31,7 +39,8 @@ function notificationColumns(viewer: Audience): Sql {
     case when n.kind = 'pet_updated' then ${changeGroups(viewer, sql`n.created_at`, 'notification')} end as changes`;
 }
 
-function withText(row: NotificationFacts): OwnerNotification {
+function withText(row: Row): OwnerNotification {
+  row.details ??= undefined;
   row.changes = sortByImportance(row.changes);
   const picture = row.changes.find(({ pictures }) => pictures.length > 0)?.pictures[0] ?? null;
   // Copying each row would cost as much as writing the page's JSON.
@@ -39,7 +48,7 @@ function withText(row: NotificationFacts): OwnerNotification {
 }
 
 export async function listNotifications(db: Db, viewer: Viewer, cursor?: string): Promise<Page<OwnerNotification>> {
-  const { items, nextCursor } = await readPage<NotificationFacts>(
+  const { items, nextCursor } = await readPage<Row>(
     db,
     newestFirst('n.created_at', 'n.id'),
     cursor,
@@ -51,17 +60,22 @@ export async function listNotifications(db: Db, viewer: Viewer, cursor?: string)
   return { items: items.map(withText), nextCursor };
 }
 
+/** Whether the notification aliased `n` is visible to its owner and unread, for news later than `since` if given. */
+export function isUnread(viewer: Audience, since?: Sql): Sql {
+  return sql`(not n.read ${since ? sql`and n.created_at > ${since}` : sql``} and (
+    select ${seesSubject(viewer)} and (n.kind <> 'pet_updated' or ${hasVisibleChanges(sql`n.created_at`)})
+    from (select) one left join pets p on p.id = n.pet_id))`;
+}
+
 export function countUnread(db: Db, viewer: Viewer): Promise<{ unreadCount: number }> {
   return db.one(sql`
-    select count(*) as "unreadCount" from ${WITH_PETS}
-    where n.owner_id = ${viewer.id} and not n.read and ${seesSubject(viewer)}
-      and (n.kind <> 'pet_updated' or ${hasVisibleChanges(sql`n.created_at`)})`);
+    select count(*) as "unreadCount" from notifications n where n.owner_id = ${viewer.id} and ${isUnread(viewer)}`);
 }
 
 /** Each notification as its own owner sees it. */
 export async function readForOwners(db: Db, now: Date, ids: string[]): Promise<OwnerNotification[]> {
   const eachOwner = { id: sql`n.owner_id`, now };
-  const rows = await db.all<NotificationFacts>(sql`
+  const rows = await db.all<Row>(sql`
     select ${notificationColumns(eachOwner)} from ${WITH_PETS} where n.id = any (${ids}) and ${seesSubject(eachOwner)}`);
   return rows.filter(hasNews).map(withText);
 }

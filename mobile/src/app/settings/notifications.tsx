@@ -1,4 +1,4 @@
-import { CHANGE_WINDOW_HOURS, type NotificationKind } from '@pet-social/domain';
+import { NOTIFICATION_KINDS, notificationKind, SWITCH_GROUPS, type NotificationKind } from '@pet-social/domain';
 import { Card, MenuGroup, MenuRow, Screen, SwitchRow, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -6,25 +6,8 @@ import { ReadState } from '@/components/common/read-state';
 import { SystemPermission } from '@/components/notifications/system-permission';
 import { updateMe, useMe } from '@/hooks/me';
 
-type Switch = [kind: NotificationKind, label: string, caption: string];
-
-const GROUPS: Record<string, Switch[]> = {
-  Pets: [
-    ['pet_updated', 'Pets you follow', `At most once per pet every ${CHANGE_WINDOW_HOURS} hours`],
-    ['link_request', 'Family requests', 'Someone asks to link their pet to yours'],
-  ],
-  'Lost and found': [
-    ['lost_nearby', 'Lost pets nearby', 'Within your alert radius'],
-    ['sighting', 'Sightings', 'Someone has seen your lost pet'],
-    ['pet_found', 'Pets found', 'A pet that you sighted is back home'],
-  ],
-  Community: [
-    ['vouch_received', 'Vouches', 'Someone vouches for you'],
-    ['badge_earned', 'Badges', 'You earn Vouched, Trusted or Helper'],
-  ],
-};
-
-function setSwitch([kind, label]: Switch, on: boolean): void {
+function setSwitch(kind: NotificationKind, on: boolean): void {
+  const { label } = NOTIFICATION_KINDS[kind].switch;
   updateMe.queue({ body: { notificationSwitches: { [kind]: on } } }, `Switch ${on ? 'on' : 'off'} “${label}”`);
 }
 
@@ -36,20 +19,20 @@ export default function NotificationSettingsScreen(): ReactElement {
       <SystemPermission />
       <Text tone="soft">What you switch off is still listed in Alerts, with no banner and no unread dot.</Text>
       {switches ? (
-        Object.entries(GROUPS).map(([name, group]) => (
-          <Card key={name} label={name}>
-            {group.map((each) => {
-              const [kind, label, caption] = each;
-              return (
+        SWITCH_GROUPS.map((group) => (
+          <Card key={group} label={group}>
+            {notificationKind.options
+              .map((kind) => ({ kind, ...NOTIFICATION_KINDS[kind].switch }))
+              .filter((each) => each.group === group)
+              .map(({ kind, label, caption }) => (
                 <SwitchRow
                   key={kind}
                   label={label}
                   caption={caption}
                   value={switches[kind]}
-                  onChange={(on) => setSwitch(each, on)}
+                  onChange={(on) => setSwitch(kind, on)}
                 />
-              );
-            })}
+              ))}
           </Card>
         ))
       ) : (

@@ -1,4 +1,4 @@
-import type { NotificationKind, OwnerNotification } from '@pet-social/domain';
+import { NOTIFICATION_KINDS, type NotificationKind, type OwnerNotification } from '@pet-social/domain';
 import type { Accent, IconName } from '@pet-social/kit';
 
 interface KindLook {
@@ -8,15 +8,7 @@ interface KindLook {
   title: string;
 }
 
-const KIND_LOOKS: Record<NotificationKind, KindLook> = {
-  pet_updated: { icon: 'paw', tone: 'action', title: 'Pet update' },
-  lost_nearby: { icon: 'warning', tone: 'alarm', title: 'Lost pet' },
-  sighting: { icon: 'eye', tone: 'caution', title: 'Sighting' },
-  pet_found: { icon: 'home', tone: 'good', title: 'Found' },
-  link_request: { icon: 'git-network', tone: 'action', title: 'Family request' },
-  vouch_received: { icon: 'thumbs-up', tone: 'action', title: 'Vouch' },
-  badge_earned: { icon: 'ribbon', tone: 'leaf', title: 'New badge' },
-};
+const KIND_LOOKS: Record<NotificationKind, KindLook> = NOTIFICATION_KINDS;
 
 /** Red is for a pet that is still lost, whichever kind of notification tells of it. */
 export function lookOf({ kind, report, pet, changes }: OwnerNotification): KindLook {

@@ -7,6 +7,7 @@ import { reportState } from '../lost/report';
 import { signedPicture } from '../media/picture';
 import { badgeName, ownerSummary } from '../owners/owner';
 import { petMention } from '../pets/pet';
+import { notificationDetails } from './details';
 import { notificationKind } from './kinds';
 
 export const ownerNotification = z.object({
@@ -26,6 +27,7 @@ export const ownerNotification = z.object({
   picture: signedPicture.nullable(),
   report: z.object({ id: z.string(), state: reportState }).nullable(),
   badge: badgeName.nullable(),
+  details: notificationDetails.optional(),
 });
 export type OwnerNotification = z.infer<typeof ownerNotification>;
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import type { OwnerNotification } from './notification';
-import { notificationText } from './notification-text';
+import { notificationText } from './kind-table';
 
 const about: Omit<OwnerNotification, 'text'> = {
   id: 'notification',
@@ -26,7 +26,7 @@ test.each<[Partial<OwnerNotification>, string]>([
   ],
   [{ kind: 'sighting' }, '@mossfern reported a sighting of Quill'],
   [{ kind: 'link_request' }, '@mossfern asked to add a relative to Quill’s family'],
-  [{ kind: 'pet_found' }, 'Quill has been found. Thank you for your sighting'],
+  [{ kind: 'pet_found', details: { sighted: true } }, 'Quill has been found. Thank you for your sighting'],
   [{ kind: 'vouch_received' }, '@mossfern vouched for you'],
   [{ kind: 'badge_earned', badge: 'helper' }, 'You earned the Helper badge'],
 ])('%j reads "%s"', (fields, text) => {
