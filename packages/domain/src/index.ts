@@ -16,6 +16,7 @@ export * from './followers/follows';
 export * from './followers/profile-changes';
 export * from './lost/lost-input';
 export * from './lost/lost';
+export * from './health/due';
 export * from './health/health-entry';
 export * from './lost/report';
 export * from './media/limits';

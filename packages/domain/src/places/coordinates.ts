@@ -1,4 +1,5 @@
 import { geoPoint, type GeoPoint } from '../common/fields';
+import { hasLink, readMapLink } from './map-links';
 
 type CoordinateReading = { point: GeoPoint; problem?: undefined } | { point?: undefined; problem: string };
 
@@ -14,7 +15,6 @@ interface Angle {
 
 const PROBLEMS = {
   unreadable: 'Give a latitude and a longitude, such as 48.8584, 2.2945.',
-  link: 'That is a link. Copy the coordinates themselves, such as 48.8584, 2.2945.',
   comma: 'A comma here could be a decimal mark or a separator. Put a space between latitude and longitude.',
   split: 'It isn’t clear where the latitude ends. Put a semicolon after it, and mark degrees with °.',
   letterO: 'O means east in some languages and west in others. Use E or W.',
@@ -31,7 +31,7 @@ const ANGLE = new RegExp(
 /** Far beyond any pair of coordinates. */
 const MAX_CHARACTERS = 200;
 
-function normalise(typed: string): string {
+function normalize(typed: string): string {
   return typed
     .replace(/[º˚]/g, '°')
     .replace(/[’‘′´]/g, "'")
@@ -41,7 +41,7 @@ function normalise(typed: string): string {
     .replace(/[−–]/g, '-')
     .replace(/LATITUDE/g, 'LAT')
     .replace(/LONGITUDE|LONG?/g, 'LNG')
-    .replace(/^GEO:|[()[\]:=\u200b-\u200f\u202a-\u202e]/g, ' ')
+    .replace(/[()[\]:=\u200b-\u200f\u202a-\u202e]/g, ' ')
     .replace(/\s+([°'"])/g, '$1')
     .trim();
 }
@@ -99,11 +99,14 @@ function pointOf(pair: [Angle, Angle]): CoordinateReading {
   return { problem: checked.error.issues.map(({ message }) => message).join(' ') };
 }
 
-/** Reads coordinates as people copy them. What could name two places is refused, never guessed. */
+/** Reads coordinates as people copy them, or from a map's link. What could name two places is refused, never guessed. */
 export function readCoordinates(typed: string): CoordinateReading {
-  if (typed.includes('://')) return { problem: PROBLEMS.link };
+  if (hasLink(typed)) {
+    const link = readMapLink(typed);
+    return 'problem' in link ? link : readCoordinates(link.coordinates);
+  }
   if (typed.length > MAX_CHARACTERS) return { problem: PROBLEMS.unreadable };
-  const text = withDecimalPoints(normalise(typed));
+  const text = withDecimalPoints(normalize(typed));
   if (text === undefined) return { problem: PROBLEMS.comma };
   if (/(^|[^A-Z])O([^A-Z]|$)/.test(text)) return { problem: PROBLEMS.letterO };
 
