@@ -69,7 +69,7 @@ test('the next-step button alone leads from 15% to 100%, and every drop back is 
   await button(page, 'Add “Gives a paw”').click();
   await save(page);
 
-  await takeStep(page, 'Add an achievement, +10%');
+  await takeStep(page, 'Add a milestone, +10%');
   await field(page, 'Title').fill('First bath');
   await save(page);
   await expectPercent(page, 90);

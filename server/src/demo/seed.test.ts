@@ -18,7 +18,7 @@ beforeAll(async () => {
 
 test('the printed account opens on something in every list', async () => {
   const { items: own } = await visitor.call(api.listMyPets);
-  expect(own.map(({ completeness }) => completeness)).toEqual([30, 70, 100]);
+  expect(own.map(({ completeness }) => completeness)).toEqual([30, 30, 30, 60, 70, 80, 100]);
   const params = { id: own.at(-1).id };
   for (const list of [
     api.listFeed,
@@ -31,6 +31,15 @@ test('the printed account opens on something in every list', async () => {
   }
   expect((await visitor.call(api.listNotifications)).unreadCount).toBeGreaterThan(1);
   expect((await visitor.call(api.getFamily, { params })).pets).toHaveLength(5);
+});
+
+test('it has a litter with a rough age, and a memorial', async () => {
+  const { items: own } = await visitor.call(api.listMyPets, { query: { order: 'name' } });
+  const plum = own.find(({ name }) => name === 'Plum');
+  expect(plum.birthDatePrecision).toBe('month');
+  const { pets } = await visitor.call(api.getFamily, { params: { id: plum.id } });
+  expect(pets.map(({ name }) => name)).toEqual(['Plum', 'Pip', 'Pudding']);
+  expect(own.at(-1)).toMatchObject({ name: 'Barley', diedOn: expect.any(String) });
 });
 
 test('pets of many species have pictures, and owners at every badge are marked as made up', async () => {

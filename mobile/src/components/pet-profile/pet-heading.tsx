@@ -1,14 +1,14 @@
-import type { PetProfile } from '@pet-social/domain';
+import { formatAge, type PetProfile } from '@pet-social/domain';
 import { Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FollowButton } from '@/components/follows/follow-button';
-import { formatAge, speciesAndBreed } from '@/components/pets/pet-words';
+import { speciesAndBreed } from '@/components/pets/pet-words';
 
 const SEXES = { male: 'Male', female: 'Female', unknown: null };
 
 export function PetHeading({ pet }: { pet: PetProfile }): ReactElement {
-  const details = [SEXES[pet.sex], pet.birthDate && formatAge(pet.birthDate, new Date())].filter(Boolean).join(' · ');
+  const details = [SEXES[pet.sex], formatAge(pet, new Date())].filter(Boolean).join(' · ');
   // An owner gets only the follower count, which fits beside the name.
   const layout = pet.ownerOnly ? 'flex-row flex-wrap items-baseline justify-between gap-x-3' : 'gap-4';
   return (

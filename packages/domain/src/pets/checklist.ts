@@ -1,73 +1,59 @@
-import { counted } from '../common/text';
+// What an owner is told about the completeness bar: each part's state, the steps that are left, and any drop.
+import { isolate } from '../common/text';
+import { PART_WORDING } from './checklist-wording';
 import { COMPLETENESS_PARTS, completenessOf, type CompletenessFacts, type CompletenessPart } from './completeness';
 
-interface PartWording {
-  title: string;
-  /** What to do, given how many the pet has and how many it needs. */
-  step: (has: number, needs: number) => string;
-  shortfall: (has: number, needs: number, pet: CompletenessFacts) => string;
+export interface ChecklistFacts extends CompletenessFacts {
+  skippedParts?: readonly CompletenessPart[];
+  diedOn?: string | null;
 }
-
-const more = (count: number, noun: string): string => counted(count, `more ${noun}`);
-
-/** From least effort to most, which is how parts of equal points are ranked for the next step. */
-const WORDING: Record<CompletenessPart, PartWording> = {
-  basics: {
-    title: 'Name and species',
-    step: () => 'Add a name and species',
-    shortfall: (has, _needs, { name }) => (has === 0 ? 'Name and species' : `${name ? 'Species' : 'Name'} is missing`),
-  },
-  cover: { title: 'Cover photo', step: () => 'Add a cover photo', shortfall: () => 'No photo yet' },
-  traits: {
-    title: 'Traits',
-    step: (has, needs) => (has === 0 ? `Pick ${needs} traits` : `Pick ${more(needs - has, 'trait')}`),
-    shortfall: (has, needs) => `${has} of ${needs} traits`,
-  },
-  bio: {
-    title: 'Bio',
-    step: (has) => (has === 0 ? 'Write a short bio' : 'Finish the bio'),
-    shortfall: (has, needs) => (has === 0 ? `${needs} characters or more` : more(needs - has, 'character')),
-  },
-  habits: { title: 'Habit', step: () => 'Add a habit', shortfall: () => 'None yet' },
-  tricks: { title: 'Trick', step: () => 'Add a trick', shortfall: () => 'None yet' },
-  achievements: { title: 'Achievement', step: () => 'Add an achievement', shortfall: () => 'None yet' },
-  health: { title: 'Health entry', step: () => 'Add a health entry', shortfall: () => 'None yet' },
-};
 
 export interface ChecklistRow {
   part: CompletenessPart;
   title: string;
   points: number;
   earned: boolean;
+  /** A skipped part that is filled in anyway is simply earned. */
+  skipped: boolean;
   /** Such as "Add a cover photo". */
   step: string;
   /** Such as "6 more characters". Null once the part is earned. */
   shortfall: string | null;
 }
 
-export function checklistRow(pet: CompletenessFacts, part: CompletenessPart): ChecklistRow {
+export function checklistRow(pet: ChecklistFacts, part: CompletenessPart): ChecklistRow {
   const { points, needs, has: count } = COMPLETENESS_PARTS[part];
-  const { title, step, shortfall } = WORDING[part];
+  const { title, step, shortfall } = PART_WORDING[part];
   const has = count(pet);
   const earned = has >= needs;
-  return { part, title, points, earned, step: step(has, needs), shortfall: earned ? null : shortfall(has, needs, pet) };
+  return {
+    part,
+    title,
+    points,
+    earned,
+    skipped: !earned && Boolean(pet.skippedParts?.includes(part)),
+    step: step(has, needs),
+    shortfall: earned ? null : shortfall(has, needs, pet),
+  };
 }
 
-export function checklistOf(pet: CompletenessFacts): ChecklistRow[] {
-  return (Object.keys(WORDING) as CompletenessPart[]).map((part) => checklistRow(pet, part));
+/** Most points first, then least effort. A pet that has died has no checklist. */
+export function checklistOf(pet: ChecklistFacts): ChecklistRow[] {
+  if (pet.diedOn) return [];
+  const rows = (Object.keys(PART_WORDING) as CompletenessPart[]).map((part) => checklistRow(pet, part));
+  return rows.sort((one, other) => other.points - one.points);
 }
 
-/** The missing part with the most points for the least effort, other than one already under way. */
-export function nextStepOf(pet: CompletenessFacts, underWay?: CompletenessPart): ChecklistRow | undefined {
-  const missing = checklistOf(pet).filter(({ earned, part }) => !earned && part !== underWay);
-  return missing.sort((one, other) => other.points - one.points)[0];
+/** The parts that are still suggested, in the order in which they are asked for. */
+export function stepsLeft(pet: ChecklistFacts): ChecklistRow[] {
+  return checklistOf(pet).filter(({ earned, skipped }) => !earned && !skipped);
 }
 
 /** What to tell an owner before a change that lowers the percent. Null for a change that does not. */
 export function dropWarning(before: CompletenessFacts, after: CompletenessFacts): string | null {
   const from = completenessOf(before);
   const to = completenessOf(after);
-  return to < from ? `This lowers ${before.name}’s profile by ${from - to}%, from ${from}% to ${to}%.` : null;
+  return to < from ? `This lowers ${isolate(before.name)}’s profile by ${from - to}%, from ${from}% to ${to}%.` : null;
 }
 
 export type Removal = 'photo' | 'achievement' | 'healthEntry';
@@ -77,4 +63,9 @@ export function afterRemoval<Pet extends CompletenessFacts & { photoCount: numbe
   const count = `${removal}Count` as const;
   const after = { ...pet, [count]: Math.max(0, pet[count] - 1) };
   return removal === 'photo' && after.photoCount === 0 ? { ...after, coverMediaId: null } : after;
+}
+
+/** The next step, other than a part that is already under way. */
+export function nextStepOf(pet: ChecklistFacts, underWay?: CompletenessPart): ChecklistRow | undefined {
+  return stepsLeft(pet).find(({ part }) => part !== underWay);
 }

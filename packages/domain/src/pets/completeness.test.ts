@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { afterRemoval, checklistOf, checklistRow, dropWarning, nextStepOf } from './checklist';
+import { afterRemoval, checklistOf, checklistRow, dropWarning, nextStepOf, stepsLeft } from './checklist';
 import { completenessOf } from './completeness';
 import golden from './completeness.golden.json';
 
@@ -81,6 +81,25 @@ describe('the next step', () => {
     const parts = ['basics'];
     for (let next; (next = nextStepOf(petWith(parts)));) parts.push(next.part);
     expect(parts).toEqual(['basics', 'cover', 'traits', 'bio', 'habits', 'tricks', 'achievements', 'health']);
+  });
+});
+
+describe('the bar knows when to stop', () => {
+  test('a skipped part earns nothing and is not suggested, until it is filled in anyway', () => {
+    for (const { parts, percent } of combinations) {
+      const pet = { ...petWith(parts), skippedParts: ['tricks', 'health'] };
+      expect(completenessOf(pet)).toBe(percent);
+      expect(
+        stepsLeft(pet)
+          .map(({ part }) => part)
+          .sort(),
+      ).toEqual(golden.parts.filter((part) => !parts.includes(part) && !pet.skippedParts.includes(part)).sort());
+      expect(checklistRow(pet, 'tricks').skipped).toBe(!parts.includes('tricks'));
+    }
+  });
+
+  test('a pet that has died gets no suggestions', () => {
+    expect(stepsLeft({ ...petWith(['basics']), diedOn: '2024-05-01' })).toEqual([]);
   });
 });
 

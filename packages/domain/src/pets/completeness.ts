@@ -48,6 +48,6 @@ export function completenessOf(pet: CompletenessFacts): number {
 }
 
 /** Only a pet's owner is sent the counts, so for anyone else there are no facts, only the percent. */
-export function completenessFacts(pet: PetProfile): (CompletenessFacts & { photoCount: number }) | null {
+export function completenessFacts(pet: PetProfile): (PetProfile & NonNullable<PetProfile['ownerOnly']>) | null {
   return pet.ownerOnly && { ...pet, ...pet.ownerOnly };
 }
