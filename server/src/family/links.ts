@@ -7,13 +7,14 @@ import { conflict, found, idTaken, notYours, HttpError } from '../lib/http/error
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { joinVisibleOwner } from '../visibility/visibility';
+import { markOutdated } from '../notifications/mark-read';
 import { notify, toOwners } from '../notifications/notify';
 import { ownerSummaryColumns } from '../columns/owner';
 import { petSummaryColumns } from '../columns/pet';
 import { requireVisiblePet } from '../pets/read';
 import { LINK_COLUMNS } from './columns';
 import { FAMILY_REQUESTS, REQUEST_AFTER_DECLINE, requestKey } from './limits';
-import { lockFamilies, refuseDuplicate, refuseImpossibleParent } from './rules';
+import { lockFamilies, refuseDuplicate, refuseImpossibleLink } from './rules';
 
 /** The pets `p` at the ends of the link `l` that the viewer may see. */
 function visibleEnds(viewer: Viewer): Sql {
@@ -42,7 +43,7 @@ export function addLink(outer: Services, viewer: Viewer, petId: string, input: N
     if (earlier?.requestedBy === viewer.id) return earlier;
     if (earlier) throw idTaken();
     await refuseDuplicate(tx, viewer.id, ends);
-    await refuseImpossibleParent(tx, ends);
+    await refuseImpossibleLink(tx, ends);
 
     const link = await tx.one<FamilyLink>(sql`
       insert into family_links as l (id, from_pet_id, to_pet_id, relation, state, requested_by, created_at)
@@ -74,21 +75,33 @@ async function lockOwnLink(tx: Db, viewer: Viewer, linkId: string): Promise<Fami
   return link;
 }
 
+async function tellRequester(services: Services, viewer: Viewer, link: FamilyLink): Promise<void> {
+  const { id, requestedBy } = link;
+  const pet = await services.db.one<{ id: string }>(sql`
+    select id from pets where id in (${link.fromPetId}, ${link.toPetId}) and owner_id = ${requestedBy}`);
+  const subject = { refId: id, linkId: id, petId: pet.id, actorId: viewer.id };
+  const details = { accepted: link.state === 'accepted' };
+  await markOutdated(services, { kind: 'link_request', refId: id });
+  await notify(services, { kind: 'link_answered', ...subject, details, at: viewer.now }, toOwners([requestedBy]));
+}
+
 export function answerRequest(
-  services: Services,
+  outer: Services,
   viewer: Viewer,
   linkId: string,
   state: 'accepted' | 'declined',
 ): Promise<FamilyLink> {
-  return inTransaction(services, async ({ db: tx, rateLimiter }) => {
+  return inTransaction(outer, async (services) => {
+    const { db: tx, rateLimiter } = services;
     await lockFamilies(tx);
     const link = await lockOwnLink(tx, viewer, linkId);
     if (link.requestedBy === viewer.id) throw new HttpError(403, 'not_yours', 'Only the other owner can answer this.');
     if (link.state === state) return link;
     if (link.state !== 'pending') throw conflict('already_answered', `This request was already ${link.state}.`);
-    if (state === 'accepted') await refuseImpossibleParent(tx, link);
+    if (state === 'accepted') await refuseImpossibleLink(tx, link);
     else await rateLimiter.exhaust(REQUEST_AFTER_DECLINE, requestKey(link.requestedBy, link));
     await tx.run(sql`update family_links set state = ${state} where id = ${linkId}`);
+    await tellRequester(services, viewer, { ...link, state });
     return { ...link, state };
   });
 }

@@ -1,16 +1,29 @@
 import { FAMILY_LIMITS, type FamilyLink, type LinkEnds } from '@pet-social/domain';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { conflict } from '../lib/http/errors';
-import { IS_PARENTAGE } from './columns';
+import { conflict, type HttpError } from '../lib/http/errors';
+import { IS_PARENTAGE, IS_SIBLING_LINK } from './columns';
 
 /** A deleted member's pets count for nothing. Blocked and suspended ones still do, because they can come back. */
-function parentsOf(petId: Sql): Sql {
+function counts(petId: Sql): Sql {
+  return sql`(select o.deletion_requested_at is null from pets p join owners o on o.id = p.owner_id where p.id = ${petId})`;
+}
+
+/** The ids of a pet's parents, or of its offspring. */
+function nextInLine(direction: 'up' | 'down', petId: Sql): Sql {
+  const [near, far] =
+    direction === 'up' ? [raw('l.to_pet_id'), raw('l.from_pet_id')] : [raw('l.from_pet_id'), raw('l.to_pet_id')];
+  return sql`select ${far} from family_links l where ${near} = ${petId} and ${IS_PARENTAGE} and ${counts(far)}`;
+}
+
+/** The ids of a pet and of all its ancestors, or of all its descendants. */
+function lineOf(direction: 'up' | 'down', petId: string): Sql {
   return sql`
-    select l.from_pet_id from family_links l
-    where l.to_pet_id = ${petId} and ${IS_PARENTAGE}
-      and (select o.deletion_requested_at is null from pets p join owners o on o.id = p.owner_id
-           where p.id = l.from_pet_id)`;
+    with recursive line (id) as (
+      select ${petId}::uuid
+      union
+      select unnest(array(${nextInLine(direction, sql`line.id`)})) from line)
+    select id from line`;
 }
 
 /**
@@ -38,19 +51,31 @@ export async function refuseDuplicate(tx: Db, viewerId: string, ends: LinkEnds):
   );
 }
 
-/** Refuses a third parent, and a link that would make a pet its own ancestor. */
-export async function refuseImpossibleParent(tx: Db, { fromPetId, toPetId, relation }: LinkEnds): Promise<void> {
-  if (relation !== 'parent_of') return;
-  const child = await tx.first<{ name: string; parentCount: number; isAncestor: boolean }>(sql`
-    with recursive ancestors (id) as (
-      select ${fromPetId}::uuid
-      union
-      select unnest(array(${parentsOf(sql`ancestors.id`)})) from ancestors)
-    select child.name, cardinality(array(${parentsOf(sql`child.id`)})) as "parentCount",
-           exists (select from ancestors where id = child.id) as "isAncestor"
+const siblingInLine = (): HttpError =>
+  conflict('sibling_in_line', 'Two pets cannot be siblings if one descends from the other.');
+
+async function refuseImpossibleParent(tx: Db, { fromPetId, toPetId }: LinkEnds): Promise<void> {
+  const child = await tx.first<{ name: string; parentCount: number; isAncestor: boolean; joinsSiblings: boolean }>(sql`
+    with above as (${lineOf('up', fromPetId)}), below as (${lineOf('down', toPetId)})
+    select child.name, cardinality(array(${nextInLine('up', sql`child.id`)})) as "parentCount",
+           child.id in (table above) as "isAncestor",
+           exists (select from above join family_links l on above.id in (l.from_pet_id, l.to_pet_id) and ${IS_SIBLING_LINK}
+                   where l.from_pet_id in (table below) or l.to_pet_id in (table below)) as "joinsSiblings"
     from pets child where child.id = ${toPetId}`);
-  if (child?.isAncestor) throw conflict('ancestor_loop', `That would make ${child.name} their own ancestor.`);
-  if (child && child.parentCount >= FAMILY_LIMITS.parents) {
+  if (!child) return;
+  if (child.isAncestor) throw conflict('ancestor_loop', `That would make ${child.name} their own ancestor.`);
+  if (child.parentCount >= FAMILY_LIMITS.parents) {
     throw conflict('too_many_parents', `${child.name} already has two parents, and a pet cannot have more.`);
   }
+  if (child.joinsSiblings) throw siblingInLine();
+}
+
+async function refuseImpossibleSibling(tx: Db, { fromPetId, toPetId }: LinkEnds): Promise<void> {
+  const inOneLine = sql`select where ${fromPetId} in (${lineOf('up', toPetId)}) or ${toPetId} in (${lineOf('up', fromPetId)})`;
+  if (await tx.run(inOneLine)) throw siblingInLine();
+}
+
+/** Refuses a third parent, and a link that would make a pet the ancestor of itself or of its sibling. */
+export function refuseImpossibleLink(tx: Db, ends: LinkEnds): Promise<void> {
+  return ends.relation === 'parent_of' ? refuseImpossibleParent(tx, ends) : refuseImpossibleSibling(tx, ends);
 }

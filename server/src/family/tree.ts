@@ -5,14 +5,13 @@ import { notFound } from '../lib/http/errors';
 import type { Viewer } from '../lib/viewer';
 import { joinVisibleOwner } from '../visibility/visibility';
 import { petSummaryColumns } from '../columns/pet';
-import { IS_PARENTAGE, LINK_COLUMNS } from './columns';
+import { IS_PARENTAGE, IS_SIBLING_LINK, LINK_COLUMNS } from './columns';
 
 const { generations, petsInTree } = FAMILY_LIMITS;
 
 /** The `with` queries that end in `kin`: the pet and its relatives, each once. No line runs through a hidden pet. */
 function kinOf(viewer: Viewer, petId: string): Sql {
   const isVisible = (id: Sql): Sql => sql`(select true from pets p ${joinVisibleOwner(viewer)} where p.id = ${id})`;
-  const isSiblingLink = sql`l.relation = 'sibling_of' and l.state = 'accepted'`;
   return sql`
     line (id, generation) as (
       select ${petId}::uuid, 0 where ${isVisible(sql`${petId}`)}
@@ -27,8 +26,8 @@ function kinOf(viewer: Viewer, petId: string): Sql {
     siblings (id) as (
       select l.to_pet_id from family_links l
       where l.from_pet_id = any (array(select id from line where generation = -1)) and ${IS_PARENTAGE}
-      union select l.to_pet_id from family_links l where l.from_pet_id = ${petId} and ${isSiblingLink}
-      union select l.from_pet_id from family_links l where l.to_pet_id = ${petId} and ${isSiblingLink}),
+      union select l.to_pet_id from family_links l where l.from_pet_id = ${petId} and ${IS_SIBLING_LINK}
+      union select l.from_pet_id from family_links l where l.to_pet_id = ${petId} and ${IS_SIBLING_LINK}),
     kin as (
       select distinct on (id) id, generation, remoteness from (
         select id, generation, abs(generation) * 2 as remoteness from line

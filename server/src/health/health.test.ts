@@ -1,5 +1,6 @@
 import { api } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { uploadPhoto } from '../testing/media';
 import { changesShown, ownerWithPet, storedKeys } from '../testing/pet-parts';
@@ -130,4 +131,17 @@ test('a repeated create makes one entry, and undoes no later edit', async () => 
   const [entry] = await Promise.all([add({ id, isPublic: true }), add({ id, isPublic: true })]);
   const edited = await edit(entry, { isPublic: false });
   expect(await add({ id, isPublic: true })).toEqual(edited);
+});
+
+test('a due date before its entry is refused, but one that is already stored can be edited', async () => {
+  const { owner, params, add, edit } = await timeline();
+  const early = { nextDueDate: '2024-02-29' };
+  const { errors } = await owner.callForError(api.createHealthEntry, { params, body: { ...JAB, ...early } });
+  expect(errors.nextDueDate).toMatch(/cannot be before/);
+  const entry = await add({ nextDueDate: '2024-04-01' });
+  await expect(edit(entry, { date: '2024-04-02' })).rejects.toThrow(/cannot be before/);
+  await server.services.db.run(
+    sql`update health_entries set next_due_date = ${early.nextDueDate} where id = ${entry.id}`,
+  );
+  expect(await edit(entry, { ...early, title: 'Booster' })).toMatchObject({ ...early, title: 'Booster' });
 });

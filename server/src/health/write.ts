@@ -1,4 +1,10 @@
-import type { HealthEntry, HealthEntryPatch, NewHealthEntry, PetChange } from '@pet-social/domain';
+import {
+  dueDateError,
+  type HealthEntry,
+  type HealthEntryPatch,
+  type NewHealthEntry,
+  type PetChange,
+} from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
@@ -42,6 +48,8 @@ async function applyPatch(
   const before = await readHealthEntry(services.db, viewer, id);
   await requireHealthPhotos(services.db, before.petId, patch);
   const entry = { ...before, ...patch };
+  const error = dueDateError(entry, before);
+  if (error) throw invalid('nextDueDate', error);
   await services.db.run(sql`
     update health_entries set
       type = ${entry.type}, date = ${entry.date}, title = ${entry.title}, notes = ${entry.notes},

@@ -1,7 +1,7 @@
 import type { NearbyQuery, NearbyReport, Page, ReportWithPet } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
-import { newestFirst, readPage } from '../lib/database/paging';
+import { readPage, type PageOrder } from '../lib/database/paging';
 import { found } from '../lib/http/errors';
 import type { Viewer } from '../lib/viewer';
 import { joinVisibleOwner } from '../visibility/visibility';
@@ -9,6 +9,11 @@ import { ownerSummaryColumns } from '../columns/owner';
 import { petSummaryColumns } from '../columns/pet';
 import { REPORT_COLUMNS } from '../columns/report';
 import { inBox } from './range';
+
+const NEAREST_FIRST: PageOrder = {
+  direction: 'asc',
+  keys: { 'coalesce(nearest.km * 1000, 0)::integer': 'integer', 'r.id': 'uuid' },
+};
 
 function selectVisibleReports(viewer: Viewer, moreColumns: Sql = sql``): Sql {
   return sql`
@@ -32,7 +37,7 @@ export function listNearbyReports(
   const distance = sql`great_circle_km(place.lat, place.lng, r.lat, r.lng)`;
   return readPage(
     db,
-    newestFirst('r.created_at', 'r.id'),
+    NEAREST_FIRST,
     cursor,
     (page) => sql`
       with place as (
@@ -41,7 +46,8 @@ export function listNearbyReports(
           (${lat ?? null}::double precision, ${lng ?? null}::double precision),
           (me.home_lat, me.home_lng), (me.last_lat, me.last_lng)) point (lat, lng)
         where me.id = ${viewer.id} and point.lat is not null)
-      ${selectVisibleReports(viewer, sql`, (select min(${distance}) from place) as "distanceKm", ${page.position}`)}
+      ${selectVisibleReports(viewer, sql`, nearest.km as "distanceKm", ${page.position}`)},
+      lateral (select min(${distance}) as km from place) nearest
       where r.id = any (array(
           select r.id from place, boxes_around(place.lat, place.lng, place.alert_radius_km) box, lost_reports r
           where r.state = 'active' and ${inBox(sql`r.lat`, sql`r.lng`)} and ${distance} <= place.alert_radius_km

@@ -9,6 +9,7 @@ import type { Viewer } from '../lib/viewer';
 import { savePet } from '../pets/save';
 import { alertNeighbours } from './alerts';
 import { NEW_PINS } from './limits';
+import { withdrawReminder } from './reminders';
 import { requireActive, saveReport, storedReport } from './stored-report';
 
 const expiryFrom = (now: Date): Date => addHours(now, REPORT_LIFETIME_DAYS * 24);
@@ -65,6 +66,7 @@ export function renewReport(services: Services, viewer: Viewer, reportId: string
   return saveReport(services, viewer, reportId, async ({ db }, report) => {
     requireActive(report);
     await db.run(sql`update lost_reports set expires_at = ${expiryFrom(viewer.now)} where id = ${reportId}`);
+    await withdrawReminder(db, reportId);
     return [];
   });
 }

@@ -3,11 +3,12 @@ import type { Area } from '../lib/http/serve';
 import { alertNeighbours } from './alerts';
 import { expireReports, markFound } from './closing';
 import { listNearbyReports, readReport } from './read';
+import { remindOfExpiry } from './reminders';
 import { correctReport, markLost, renewReport } from './reports';
 import { listSightings, reportSighting } from './sightings';
 
 export const lost: Area = {
-  jobs: [alertNeighbours, expireReports],
+  jobs: [alertNeighbours, expireReports, remindOfExpiry],
   routes({ serve, services }) {
     const { db } = services;
     serve(api.markLost, ({ viewer, params, body }) => markLost(services, viewer, params.id, body));

@@ -39,7 +39,7 @@ export const lostEndpoints = defineEndpoints({
   listLostReports: {
     method: 'GET',
     path: '/lost-reports',
-    summary: 'Your active reports, and those in range of a point, your home area or your last location',
+    summary: 'Your active reports, and those in range of a point, your home area or your last location, nearest first',
     query: nearbyQuery,
     response: pageOf(nearbyReport),
   },

@@ -54,7 +54,8 @@ export const LOST_KINDS = {
     tone: 'caution',
     urgent: false,
     switch: { group: 'Lost and found', label: 'Report reminders', caption: 'Your lost report is about to end' },
-    text: (facts) => `The lost report for ${petName(facts)} ends soon. Renew it if you are still looking`,
+    text: (facts) =>
+      `The lost report for ${petName(facts)} ${facts.report?.state === 'active' ? 'ends soon. Renew it if you are still looking' : 'has ended'}`,
     path: reportPath,
   },
 } as const satisfies Record<string, KindDefinition>;
