@@ -64,6 +64,17 @@ export default defineConfig(
     settings: { 'import/resolver': { typescript: { project: inProject('mobile/tsconfig.json') } } },
     rules: { 'import/no-restricted-paths': ['error', { basePath: inProject('.'), zones: ZONES }] },
   },
+  {
+    files: ['{mobile,packages/kit}/src/**'],
+    ignores: ['packages/kit/src/taps/**', '**/*.jest.*'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['Pressable', 'Modal'], message: 'Use the kit’s Pressable or Sheet.' },
+      ],
+    },
+    plugins: { '@typescript-eslint': typescript.plugin },
+  },
   mayNotImport(['mobile/**'], ['**/server/**']),
   mayNotImport(['server/**', 'packages/domain/**'], ['**/mobile/**']),
   mayNotImport(['packages/kit/**'], ['@pet-social/domain', '**/mobile/**', '**/server/**']),

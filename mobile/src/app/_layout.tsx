@@ -53,20 +53,19 @@ function Gates(): ReactElement {
         </Stack.Protected>
       </Stack>
       {stage === 'member' && <NearbyWatch />}
-      {stage === 'member' && <PushBanner />}
     </>
   );
 }
 
 export default function RootLayout(): ReactElement | null {
   const restored = useSession((state) => state.restored);
+  const isMember = useSession(({ session }) => session?.needsSetup === false);
   if (!restored) return null;
   return (
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={THEME}>
         <StatusBar style="light" />
-        <AppFrame>
-          <ConnectionBanner />
+        <AppFrame banner={<ConnectionBanner />} overlay={isMember && <PushBanner />}>
           <Gates />
         </AppFrame>
       </ThemeProvider>

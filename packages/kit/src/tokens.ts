@@ -27,3 +27,19 @@ export type Accent = Exclude<Tone, 'page' | 'bright' | 'quiet'>;
 export const TINT_OPACITY = 0.12;
 
 export const spacing = { gutter: 20, stack: 16, grid: 12, column: 672 } as const;
+
+export const REM = 16;
+
+/** In points at the default text size. `maxScale` limits growth, sooner for text that starts large. */
+export const TYPE_SCALE = {
+  hero: { size: 48, lineHeight: 54, letterSpacing: -1.2, maxScale: 1.25 },
+  heading: { size: 24, lineHeight: 30, letterSpacing: -0.4, maxScale: 1.5 },
+  subhead: { size: 18, lineHeight: 24, letterSpacing: 0, maxScale: 1.8 },
+  prose: { size: 16, lineHeight: 23, letterSpacing: 0, maxScale: 2 },
+  note: { size: 13, lineHeight: 18, letterSpacing: 0, maxScale: 2 },
+  label: { size: 12, lineHeight: 16, letterSpacing: 0.9, maxScale: 2 },
+} as const;
+
+/** A CSS length that follows a browser's font size as phones follow the system's, up to `maxScale`. */
+export const scaledLength = (points: number, maxScale: number): string =>
+  `min(${points / REM}rem, ${points * maxScale}px)`;

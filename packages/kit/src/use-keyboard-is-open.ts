@@ -1,7 +1,14 @@
+import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
-import { create } from 'zustand';
 
-export const useKeyboardIsOpen = create<boolean>(() => false);
+function subscribe(onChange: () => void): () => void {
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}
 
-Keyboard.addListener('keyboardDidShow', () => useKeyboardIsOpen.setState(true, true));
-Keyboard.addListener('keyboardDidHide', () => useKeyboardIsOpen.setState(false, true));
+export function useKeyboardIsOpen(): boolean {
+  return useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+}

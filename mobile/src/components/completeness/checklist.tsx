@@ -1,7 +1,7 @@
 import type { ChecklistRow, CompletenessPart } from '@pet-social/domain';
-import { Icon, Text } from '@pet-social/kit';
+import { Icon, Pressable, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { create } from 'zustand';
 import { openStep } from './steps';
 

@@ -1,8 +1,8 @@
 import type { PetProfile } from '@pet-social/domain';
-import { Button, EmptyState, Icon, Tag, Text } from '@pet-social/kit';
+import { Button, EmptyState, Icon, Pressable, Tag, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { PetAvatar } from '@/components/pets/pet-avatar';
 import { useGuide } from '@/hooks/completeness';

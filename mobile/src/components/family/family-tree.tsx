@@ -1,9 +1,9 @@
 import type { Family } from '@pet-social/domain';
-import { IconButton, palette, Text } from '@pet-social/kit';
+import { IconButton, palette, Pressable, Text } from '@pet-social/kit';
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -79,9 +79,9 @@ export default function FamilyTree({ family }: { family: Family }): ReactElement
         </View>
       </GestureDetector>
       <View className="absolute bottom-3 right-gutter flex-row rounded-full border border-hairline bg-raised">
-        <IconButton icon="remove" label="Zoom out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <IconButton icon="remove" label="Zoom out" repeatable onPress={() => zoomBy(1 / ZOOM_STEP)} />
         <IconButton icon="locate" label="Centre the tree" onPress={recentre} />
-        <IconButton icon="add" label="Zoom in" onPress={() => zoomBy(ZOOM_STEP)} />
+        <IconButton icon="add" label="Zoom in" repeatable onPress={() => zoomBy(ZOOM_STEP)} />
       </View>
     </GestureHandlerRootView>
   );

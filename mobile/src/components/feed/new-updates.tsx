@@ -1,6 +1,6 @@
-import { Icon, Text } from '@pet-social/kit';
+import { Icon, Pressable, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 /** Floats over the list, clear of a push's banner. Its empty frame stays, so that screen readers announce it. */
 export function NewUpdates({ offered, onPress }: { offered: boolean; onPress: () => void }): ReactElement {

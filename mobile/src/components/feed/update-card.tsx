@@ -1,9 +1,9 @@
 import type { ChangeKind, FeedCard } from '@pet-social/domain';
-import { Icon, Tag, Text } from '@pet-social/kit';
+import { Icon, Pressable, Tag, Text } from '@pet-social/kit';
 import { clsx } from 'clsx';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { PetByline } from '@/components/follows/pet-byline';
 import { markSeen } from '@/hooks/seen-cards';
 import { changeDestination } from '@/lib/destinations';

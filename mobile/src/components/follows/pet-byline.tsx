@@ -1,8 +1,8 @@
 import type { PetMention } from '@pet-social/domain';
-import { Text } from '@pet-social/kit';
+import { Pressable, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { PetAvatar } from '@/components/pets/pet-avatar';
 
 interface PetBylineProps {

@@ -1,7 +1,7 @@
 import type { Media } from '@pet-social/domain';
-import { Tag } from '@pet-social/kit';
+import { Pressable, Tag } from '@pet-social/kit';
 import type { ComponentProps, ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Picture } from '@/components/media/picture';
 
 export const MEDIA_COLUMNS = 3;

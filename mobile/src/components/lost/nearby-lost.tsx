@@ -1,8 +1,8 @@
 import type { NearbyReport } from '@pet-social/domain';
-import { Icon, Skeleton, Text } from '@pet-social/kit';
+import { Icon, Pressable, Skeleton, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { ReadState } from '@/components/common/read-state';
 import { useShortList } from '@/components/common/short-list';
 import { Picture } from '@/components/media/picture';

@@ -1,7 +1,7 @@
-import { Field, IconButton, Icon, Text } from '@pet-social/kit';
+import { Field, Icon, IconButton, Pressable, Text } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import * as z from 'zod';
 import type { PhotoValue } from '@/hooks/uploads';
 import { PickerSheet } from './picker-sheet';

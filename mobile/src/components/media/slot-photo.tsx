@@ -1,7 +1,7 @@
 import type { SignedPicture } from '@pet-social/domain';
+import { Pressable } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import type { Upload } from '@/lib/uploads/upload-queue';
 import { Picture } from './picture';
 import { UploadTile } from './upload-tile';

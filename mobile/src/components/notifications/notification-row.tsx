@@ -1,8 +1,8 @@
 import type { OwnerNotification } from '@pet-social/domain';
-import { Text } from '@pet-social/kit';
+import { Pressable, Text } from '@pet-social/kit';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Picture } from '@/components/media/picture';
 import { markOneRead, openNotification } from '@/hooks/notifications';
 import { timeOfDay } from '@/lib/format-date';

@@ -1,7 +1,7 @@
 import type { OwnerNotification } from '@pet-social/domain';
-import { IconButton, palette, Text, useReducedMotion } from '@pet-social/kit';
+import { IconButton, palette, Pressable, Text, useReducedMotion } from '@pet-social/kit';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, Platform, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openNotification, useLiveNotifications } from '@/hooks/notifications';
 import { pushChannel } from '@/lib/device/push';

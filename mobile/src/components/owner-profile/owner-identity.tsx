@@ -1,7 +1,7 @@
 import { newAccountsBegin, type OwnerProfile } from '@pet-social/domain';
-import { Tag, Text } from '@pet-social/kit';
+import { Pressable, Tag, Text } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { formatMonth } from '@/lib/format-date';
 import { OwnerAvatar } from '@/components/owners/owner-avatar';
 

@@ -1,9 +1,9 @@
 import { BADGE_TITLES, type OwnerSummary } from '@pet-social/domain';
-import { Icon, Text } from '@pet-social/kit';
+import { Icon, Pressable, Text } from '@pet-social/kit';
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { TrustBadge } from './trust-badge';
 import { OwnerAvatar } from './owner-avatar';
 

@@ -1,8 +1,8 @@
 import type { PetProfile } from '@pet-social/domain';
-import { IconButton } from '@pet-social/kit';
+import { IconButton, Pressable } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { openStep } from '@/components/completeness/steps';
 import { Picture } from '@/components/media/picture';
 

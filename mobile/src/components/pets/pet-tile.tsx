@@ -1,8 +1,8 @@
 import type { PetSummary } from '@pet-social/domain';
-import { Tag, Text } from '@pet-social/kit';
+import { Pressable, Tag, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { SmallBar } from './small-bar';
 import { Picture } from '@/components/media/picture';
 import { speciesAndBreed } from './pet-words';

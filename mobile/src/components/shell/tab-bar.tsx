@@ -1,7 +1,7 @@
-import { Icon, Text, type IconName } from '@pet-social/kit';
+import { Icon, Pressable, Text, useKeyboardIsOpen, type IconName } from '@pet-social/kit';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { AddSheet } from './add-sheet';
 
 const ICONS: Record<string, IconName> = {
@@ -26,6 +26,7 @@ function Tab({ label, icon, selected, badge, onPress }: TabProps): ReactElement 
       role="tab"
       aria-label={badge ? `${label}, ${badge} unread` : label}
       aria-selected={selected}
+      repeatable
       onPress={onPress}
       className="min-h-14 flex-1 items-center justify-center gap-0.5 active:bg-pressed"
     >
@@ -39,7 +40,7 @@ function Tab({ label, icon, selected, badge, onPress }: TabProps): ReactElement 
           </View>
         )}
       </View>
-      <Text variant="note" tone={tone} maxFontSizeMultiplier={1.3} className={selected ? 'font-bold' : 'font-medium'}>
+      <Text variant="note" tone={tone} maxFontSizeMultiplier={1.2} className={selected ? 'font-bold' : 'font-medium'}>
         {label}
       </Text>
     </Pressable>
@@ -48,6 +49,8 @@ function Tab({ label, icon, selected, badge, onPress }: TabProps): ReactElement 
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const [adding, setAdding] = useState(false);
+  // The bar would otherwise ride on top of the keyboard.
+  const display = useKeyboardIsOpen() ? 'none' : 'flex';
 
   const tabs = state.routes.map((route, index) => (
     <Tab
@@ -64,7 +67,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   ));
 
   return (
-    <View className="items-center border-t border-hairline bg-card" style={{ paddingBottom: insets.bottom }}>
+    <View className="items-center border-t border-hairline bg-card" style={{ display, paddingBottom: insets.bottom }}>
       <View role="tablist" aria-label="Main" className="w-full max-w-column flex-row">
         {tabs.slice(0, 2)}
         <View className="flex-1" />

@@ -1,7 +1,7 @@
 import { BADGE_TITLES, nextVouchBadge, type OwnerProfile } from '@pet-social/domain';
-import { Card, IconButton, Text } from '@pet-social/kit';
+import { Card, IconButton, Pressable, Text } from '@pet-social/kit';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { BadgeProgress } from './badge-progress';
 import { BadgeSheet, type BadgeTopic } from './badge-sheet';
 import { TrustBadge } from '@/components/owners/trust-badge';

@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../parts/button';
 import { Text } from '../parts/text';
+import { useLargeText } from '../use-large-text';
+import { useBottomInset } from './use-bottom-inset';
 
 export interface ScreenFrameProps {
   title?: string;
+  /** Left out under large text, where the content needs the room. */
   caption?: string;
   back?: boolean;
   /** Controls opposite the title. */
@@ -36,7 +38,8 @@ export function ScreenFrame({
   footer,
   children,
 }: ScreenFrameProps): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const largeText = useLargeText();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   return (
     <View className="flex-1 items-center bg-page" style={{ paddingBottom: aboveTabBar ? 0 : bottom }}>
@@ -55,7 +58,7 @@ export function ScreenFrame({
                   {title}
                 </Text>
               )}
-              {caption !== undefined && <Text variant="note">{caption}</Text>}
+              {caption !== undefined && !largeText && <Text variant="note">{caption}</Text>}
             </View>
             {actions}
           </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
+import { ScrollArea } from './scroll-area';
 import { useRefreshControl } from './use-refresh-control';
 
 interface ScreenProps extends ScreenFrameProps {
@@ -13,9 +14,9 @@ export function Screen({ onRefresh, scrollRef, children, ...frame }: ScreenProps
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScreenFrame {...frame}>
-      <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
-        <View className="gap-4 px-gutter pb-8 pt-1">{children}</View>
-      </ScrollView>
+      <ScrollArea ref={scrollRef} refreshControl={refreshControl} className="gap-4 px-gutter pb-8 pt-1">
+        {children}
+      </ScrollArea>
     </ScreenFrame>
   );
 }

@@ -1,47 +1,33 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../parts/button';
-import { Text } from '../parts/text';
-import { useReducedMotion } from '../use-reduced-motion';
+import { useIsFocused, useNavigation, usePreventRemove } from 'expo-router/react-navigation';
+import { useReducer, type ReactElement } from 'react';
+import { askToDiscard } from './question';
+import type { SheetContent } from './sheet-panel';
+import { SheetPortal } from './sheet-stack';
+import { UnsavedTextContext } from './unsaved-text';
 
-interface SheetProps {
-  open: boolean;
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
+function OpenSheet({ title, onClose, children }: SheetContent): ReactElement {
+  const navigation = useNavigation();
+  const [unsavedFields, addToCount] = useReducer((count: number, change: number) => count + change, 0);
+
+  usePreventRemove(unsavedFields > 0, async ({ data }) => {
+    if (await askToDiscard()) navigation.dispatch(data.action);
+  });
+
+  async function dismiss(): Promise<void> {
+    if (unsavedFields === 0 || (await askToDiscard())) onClose();
+  }
+
+  return (
+    <SheetPortal title={title} onClose={dismiss} hidden={!useIsFocused()}>
+      <UnsavedTextContext value={addToCount}>{children}</UnsavedTextContext>
+    </SheetPortal>
+  );
 }
 
-export function Sheet({ open, title, onClose, children }: SheetProps): ReactElement | null {
-  const insets = useSafeAreaInsets();
-  const animation = useReducedMotion() ? 'none' : 'fade';
-  // Mounted only while open, so that the newest sheet is always the one on top.
-  if (!open) return null;
-  return (
-    <Modal transparent statusBarTranslucent aria-label={title} animationType={animation} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1 justify-end bg-black/60">
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          className="grow web:outline-none"
-          style={{ minHeight: insets.top + 24 }}
-        />
-        <View
-          className="w-full max-w-column shrink self-center rounded-t-sheet border border-b-0 border-hairline bg-card"
-          style={{ paddingBottom: insets.bottom }}
-        >
-          <View className="flex-row items-center gap-2 py-2 pl-gutter pr-2">
-            <Text variant="subhead" role="heading" aria-level={2} className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" tone="soft" onPress={onClose} />
-          </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-gutter pb-gutter">
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
-  );
+/**
+ * Asks before the member dismisses it with text typed in a `TextField`, and steps aside while another screen is in
+ * front of its own. Its children are drawn by `AppFrame`, so they get no context from the screen.
+ */
+export function Sheet({ open, ...sheet }: SheetContent & { open: boolean }): ReactElement | null {
+  return open ? <OpenSheet {...sheet} /> : null;
 }

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
+import { ActivityIndicator } from 'react-native';
+import { Pressable, type PressableProps } from '../taps/pressable';
 import { palette, type Tone } from '../tokens';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '../taps/pressable';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -33,6 +34,7 @@ export function Chip({ label, icon, onPress, selected, ...props }: ChipProps): R
     <Pressable
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
+      repeatable={selected !== undefined}
       onPress={onPress}
       className={clsx(
         SHAPE,

@@ -1,7 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { Pressable } from '../taps/pressable';
 import { palette } from '../tokens';
 import { IconButton } from './button';
 import { toDateValue, type DateFieldProps } from './date-value';
@@ -54,7 +55,9 @@ export function DateField(props: DateFieldProps): ReactElement {
             className="flex-1 flex-row items-center gap-3 self-stretch rounded-control px-3 active:bg-pressed"
           >
             <Icon name="calendar-outline" />
-            <Text tone={shown ? 'bright' : 'quiet'}>{shown ?? 'Choose a date'}</Text>
+            <Text tone={shown ? 'bright' : 'quiet'} className="shrink">
+              {shown ?? 'Choose a date'}
+            </Text>
           </Pressable>
         )}
         {optional && date && <IconButton icon="close" label={`Clear ${field.label}`} onPress={() => onChange(null)} />}

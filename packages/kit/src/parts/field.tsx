@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -15,10 +15,10 @@ export interface FieldProps {
 }
 
 /** The label above a control, and its hint, error and counter below. */
-export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
-  const { label, hideLabel, hint, error, counter, children } = props;
+export function Field(props: FieldProps & { children: ReactNode; ref?: Ref<View> }): ReactElement {
+  const { label, hideLabel, hint, error, counter, children, ref } = props;
   return (
-    <View className="gap-1.5">
+    <View ref={ref} collapsable={false} className="gap-1.5">
       {!hideLabel && (
         <Text variant="note" className="font-semibold">
           {label}

@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '../taps/pressable';
+import { useLargeText } from '../use-large-text';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -11,8 +13,9 @@ interface Figure {
 }
 
 export function FigureTiles({ figures }: { figures: readonly Figure[] }): ReactElement {
+  const stacked = useLargeText();
   return (
-    <View className="flex-row gap-3">
+    <View className={clsx('gap-3', !stacked && 'flex-row')}>
       {figures.map(({ label, value, onPress }) => {
         const Tile = onPress ? Pressable : View;
         return (
@@ -23,7 +26,8 @@ export function FigureTiles({ figures }: { figures: readonly Figure[] }): ReactE
             aria-label={`${value} ${label}`}
             onPress={onPress}
             className={clsx(
-              'flex-1 flex-row items-center rounded-inset border border-hairline bg-card p-3',
+              'flex-row items-center rounded-inset border border-hairline bg-card p-3',
+              !stacked && 'flex-1',
               onPress && 'active:bg-pressed',
             )}
           >

@@ -1,7 +1,9 @@
 import { clsx } from 'clsx';
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '../taps/pressable';
 import type { Accent } from '../tokens';
+import { useLargeText } from '../use-large-text';
 import { Icon, IconDisc, type IconName } from './icon';
 import { Text } from './text';
 
@@ -18,13 +20,14 @@ interface MenuRowProps {
 }
 
 export function MenuRow({ label, caption, icon, tone, leading, trailing, onPress }: MenuRowProps): ReactElement {
+  const largeText = useLargeText();
   return (
     <Pressable
       role="button"
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 px-4 py-3 active:bg-pressed"
     >
-      {icon ? <IconDisc name={icon} tone={tone} /> : leading}
+      {!largeText && (icon ? <IconDisc name={icon} tone={tone} /> : leading)}
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
         {caption !== undefined && <Text variant="note">{caption}</Text>}

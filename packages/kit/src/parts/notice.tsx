@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TINTS } from '../tones';
+import { useLargeText } from '../use-large-text';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import type { Offer } from './states';
@@ -24,18 +25,21 @@ export interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'action', icon, action, className }: NoticeProps): ReactElement {
+  const stacked = useLargeText();
   return (
     <View
       role={tone === 'alarm' ? 'alert' : 'status'}
       aria-live="polite"
-      className={clsx('flex-row items-center gap-3 rounded-inset pl-3', !action && 'pr-3', TINTS[tone], className)}
+      className={clsx('rounded-inset', !stacked && 'flex-row items-center gap-3', TINTS[tone], className)}
     >
-      <Icon name={icon ?? ICONS[tone]} tone={tone} />
-      <View className="flex-1 py-3">
-        {title !== undefined && <Text variant="strong">{title}</Text>}
-        <Text variant="note" tone="bright">
-          {message}
-        </Text>
+      <View className={clsx('flex-row items-center gap-3 pl-3', !stacked && 'flex-1', (stacked || !action) && 'pr-3')}>
+        <Icon name={icon ?? ICONS[tone]} tone={tone} />
+        <View className={clsx('flex-1 pt-3', !(stacked && action) && 'pb-3')}>
+          {title !== undefined && <Text variant="strong">{title}</Text>}
+          <Text variant="note" tone="bright">
+            {message}
+          </Text>
+        </View>
       </View>
       {action && <Button variant="plain" compact {...action} />}
     </View>

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '../taps/pressable';
 import { Text } from './text';
 
 interface SegmentsProps<Value extends string> {

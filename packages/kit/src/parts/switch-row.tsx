@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, Switch, View } from 'react-native';
+import { Platform, Switch, View } from 'react-native';
+import { Pressable } from '../taps/pressable';
 import { palette } from '../tokens';
 import { Text } from './text';
 
