@@ -5,6 +5,7 @@ import { inTransaction, type Services } from '../lib/services';
 import { queueFileSweep } from '../files/sweep';
 import { hideMember } from '../trust/hiding';
 import { endSessions } from '../sessions/sessions';
+import { spendUnusedLinks } from './passwords';
 
 export const ROWS_PER_BATCH = 1000;
 
@@ -51,7 +52,7 @@ export function deleteAccount(outer: Services, accountId: string): Promise<void>
       await jobs.enqueue(tx, purgeOwner, { ownerId: owner.id });
     }
     await endSessions(services, accountId);
-    await tx.run(sql`delete from magic_links where email = ${account.email}`);
+    await spendUnusedLinks(tx, accountId);
     await tx.run(sql`delete from accounts where id = ${accountId}`);
     await discardMailTo(settings, account.email);
   });

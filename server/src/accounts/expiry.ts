@@ -1,9 +1,9 @@
+import { CONFIRMATION_LINK_HOURS } from '@pet-social/domain';
 import { subDays } from 'date-fns/subDays';
-import { subMinutes } from 'date-fns/subMinutes';
+import { subHours } from 'date-fns/subHours';
 import sql from 'sql-template-tag';
 import type { Job } from '../lib/jobs';
 import { discardMailBefore } from '../lib/outbox';
-import { LINK_MINUTES } from './limits';
 import { UNUSED_DAYS } from '../sessions/sessions';
 
 /** These stopped working when their time ran out. This only takes away what they left behind. */
@@ -15,6 +15,7 @@ export const removeStaleSignIns: Job = {
     const now = clock();
     await db.run(sql`delete from sessions where last_used_at <= ${subDays(now, UNUSED_DAYS)}`);
     await db.run(sql`delete from magic_links where expires_at <= ${now}`);
-    await discardMailBefore(settings, subMinutes(now, LINK_MINUTES));
+    await db.run(sql`delete from confirmation_links where expires_at <= ${now}`);
+    await discardMailBefore(settings, subHours(now, CONFIRMATION_LINK_HOURS));
   },
 };

@@ -69,3 +69,14 @@ test('strangers cannot flood an inbox, and what they sent still signs the member
   const token = mail.linkFor(email).split('#token=')[1];
   expect((await post(server, api.redeemMagicLink, '198.51.100.1', { token })).statusCode).toBe(200);
 });
+
+test('a mail that failed uses up no limit', async () => {
+  const ask = () => post(server, api.sendMagicLink, '192.0.2.200', { email: 'nobody@example.test' });
+  expect(new Set(await statusesUpToOneTooMany(LINKS_TO_ONE_ADDRESS, ask))).toEqual(new Set([400]));
+});
+
+test("a domain's two spellings share one limit", async () => {
+  const spellings = ['lee@müller.example', 'lee@xn--mller-kva.example'];
+  const ask = (count) => post(server, api.sendMagicLink, '192.0.2.201', { email: spellings[count % 2] });
+  expect((await statusesUpToOneTooMany(LINKS_TO_ONE_ADDRESS, ask)).at(-1)).toBe(429);
+});

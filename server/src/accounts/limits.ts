@@ -1,9 +1,9 @@
+import { MAGIC_LINK_MINUTES } from '@pet-social/domain';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import type { RateLimit } from '../lib/rate-limits';
 
 const MINUTE = 60;
-export const LINK_MINUTES = 10;
 
 const BUSY_NETWORK = 'There were too many tries from your network.';
 
@@ -25,8 +25,14 @@ export const LINK_REQUESTS: RateLimit = { name: 'link', allowed: 300, perSeconds
 export const LINKS_TO_ONE_ADDRESS: RateLimit = {
   name: 'link-to',
   allowed: 5,
-  perSeconds: LINK_MINUTES * MINUTE,
+  perSeconds: MAGIC_LINK_MINUTES * MINUTE,
   message: 'Several links were just sent to that address, and the newest one in your inbox works.',
+};
+
+export const CONFIRMATION_LINKS: RateLimit = {
+  ...LINKS_TO_ONE_ADDRESS,
+  name: 'confirmation-to',
+  perSeconds: 60 * MINUTE,
 };
 
 /** The caller's IPv4 address, or the /64 of an IPv6 one, since one connection is given a whole /64. */

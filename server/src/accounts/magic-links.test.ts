@@ -18,8 +18,8 @@ const mail = await startMailServer();
 afterAll(mail.stop);
 const server = serverForSuite({ SMTP_URL: mail.url, PUBLIC_URL: 'https://pets.example.test/' });
 
-async function mailedToken(email) {
-  await server.visitor.call(api.sendMagicLink, { body: { email } });
+async function mailedToken(email, wish = {}) {
+  await server.visitor.call(api.sendMagicLink, { body: { email, ...wish } });
   return mail.linkFor(email).split('#token=')[1];
 }
 
@@ -85,6 +85,23 @@ test('a link stands in for a forgotten password, but only for a while', async ()
   );
 });
 
+test('a link carries the screen that was asked for, and that a password was forgotten', async () => {
+  const email = 'returning@example.test';
+  expect(await redeem(await mailedToken(email))).toMatchObject({ returnTo: null, resetsPassword: false });
+  const wish = { returnTo: '/owner/mossfern?vouch=1', resetsPassword: true };
+  expect(await redeem(await mailedToken(email, wish))).toMatchObject(wish);
+  for (const returnTo of ['//evil.example', 'https://evil.example', '/\\evil.example', '/\t/evil.example']) {
+    expect((await server.visitor.callForError(api.sendMagicLink, { body: { email, returnTo } })).status).toBe(400);
+  }
+});
+
+test('a password change spends the links that were not used', async () => {
+  const member = await server.member();
+  const token = await mailedToken(member.email);
+  await member.call(api.setPassword, { body: { password: 'changed in a hurry', currentPassword: TEST_PASSWORD } });
+  await expect(redeem(token)).rejects.toThrow('has expired');
+});
+
 test('a link does not let a suspended member in', async () => {
   const { id, email } = await server.member();
   await server.services.db.run(sql`update owners set suspended_at = now() where id = ${id}`);
@@ -121,7 +138,7 @@ test('without a mail server the link is left in the outbox until it is stale', a
   expect(file).toMatch(/\.eml$/);
   await visitor.call(api.redeemMagicLink, { body: { token } });
 
-  skip(HOUR);
+  skip(25 * HOUR);
   await removeStaleSignIns.run(services, {});
   expect(await readdir(outbox)).toEqual([]);
 });

@@ -1,16 +1,23 @@
-import type { SignedIn } from '@pet-social/domain';
+import { MAGIC_LINK_MINUTES, type MagicLinkRequest, type RedeemedLink } from '@pet-social/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 import sql from 'sql-template-tag';
 import { HttpError } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
-import { LINK_MINUTES } from './limits';
+import { resolveEmail } from './addresses';
 import { endSessions, hashToken, newToken, openSession } from '../sessions/sessions';
 
-export async function sendMagicLink({ db, clock, mailer }: Services, publicUrl: string, email: string): Promise<void> {
+export async function sendMagicLink(
+  { db, clock, mailer }: Services,
+  publicUrl: string,
+  request: MagicLinkRequest,
+): Promise<void> {
+  const { returnTo = null, resetsPassword = false } = request;
+  const email = await resolveEmail(db, request.email);
   const token = newToken();
   await db.run(sql`
-    insert into magic_links (token_hash, email, expires_at)
-    values (${hashToken(token)}, ${email}, ${addMinutes(clock(), LINK_MINUTES)})`);
+    insert into magic_links (token_hash, email, return_to, resets_password, expires_at)
+    values (${hashToken(token)}, ${email}, ${returnTo}, ${resetsPassword},
+            ${addMinutes(clock(), MAGIC_LINK_MINUTES)})`);
   await mailer.send({
     to: email,
     subject: 'Sign in to Pet Social Profile',
@@ -18,17 +25,22 @@ export async function sendMagicLink({ db, clock, mailer }: Services, publicUrl: 
     text: [
       'Open this link to sign in to Pet Social Profile:',
       `${publicUrl}/app/magic#token=${token}`,
-      `It works once, for ${LINK_MINUTES} minutes. If you did not ask for it, ignore this mail.\n`,
+      `It works once, for ${MAGIC_LINK_MINUTES} minutes. If you did not ask for it, ignore this mail.\n`,
     ].join('\n\n'),
   });
 }
 
-export function redeemMagicLink(outer: Services, token: string): Promise<SignedIn & { passwordRevoked: boolean }> {
+export function redeemMagicLink(outer: Services, token: string): Promise<RedeemedLink> {
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
     const now = services.clock();
-    const link = await tx.first<{ email: string }>(sql`
-      delete from magic_links where token_hash = ${hashToken(token)} and expires_at > ${now} returning email`);
+    // The account is locked before its link, as in a password change or a deletion.
+    await tx.run(sql`
+      select from accounts where email = (select email from magic_links where token_hash = ${hashToken(token)})
+      for no key update`);
+    const link = await tx.first<{ email: string } & Pick<RedeemedLink, 'returnTo' | 'resetsPassword'>>(sql`
+      delete from magic_links where token_hash = ${hashToken(token)} and expires_at > ${now}
+      returning email, return_to as "returnTo", resets_password as "resetsPassword"`);
     if (!link) throw new HttpError(400, 'link_spent', 'This link has expired or was already used. Ask for a new one.');
 
     // The update changes nothing, but locks and returns an account that already exists.
@@ -42,6 +54,11 @@ export function redeemMagicLink(outer: Services, token: string): Promise<SignedI
       await endSessions(services, account.id);
     }
     const signedIn = await openSession(services, account.id, true);
-    return { ...signedIn, passwordRevoked: !account.proven && account.hasPassword };
+    return {
+      ...signedIn,
+      returnTo: link.returnTo,
+      resetsPassword: link.resetsPassword,
+      passwordRevoked: !account.proven && account.hasPassword,
+    };
   });
 }

@@ -2,10 +2,12 @@ import { hash, verify } from '@node-rs/argon2';
 import type { SignedIn } from '@pet-social/domain';
 import { subMinutes } from 'date-fns/subMinutes';
 import sql from 'sql-template-tag';
+import type { Db } from '../lib/database/db';
 import { conflict, invalid, HttpError, signedOut } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import type { Session } from '../lib/http/session';
 import { endSessions, openSession } from '../sessions/sessions';
+import { resolveEmail } from './addresses';
 
 /** How long a magic link stands in for the current password. */
 const JUST_PROVEN_MINUTES = 15;
@@ -27,7 +29,8 @@ export async function signUp(outer: Services, { email, password }: Credentials):
   const passwordHash = await hashNewPassword(password);
   return inTransaction(outer, async (services) => {
     const account = await services.db.first<{ id: string }>(sql`
-      insert into accounts (email, password_hash, created_at) values (${email}, ${passwordHash}, ${services.clock()})
+      insert into accounts (email, password_hash, created_at)
+      values (${await resolveEmail(services.db, email)}, ${passwordHash}, ${services.clock()})
       on conflict do nothing returning id`);
     if (!account) throw conflict('email_taken', 'That email already has an account. Log in instead.', 'email');
     return openSession(services, account.id);
@@ -38,7 +41,7 @@ const noMatch = (): HttpError => new HttpError(401, 'wrong_credentials', 'That e
 
 export async function logIn(outer: Services, { email, password }: Credentials): Promise<SignedIn> {
   const account = await outer.db.first<{ id: string; passwordHash: string | null }>(sql`
-    select id, password_hash as "passwordHash" from accounts where email = ${email}`);
+    select id, password_hash as "passwordHash" from accounts where email = ${await resolveEmail(outer.db, email)}`);
   if (!account?.passwordHash || !(await verify(account.passwordHash, password))) throw noMatch();
   return inTransaction(outer, async (services) => {
     // The password may have been changed or revoked while it was being checked.
@@ -59,6 +62,11 @@ async function requireCurrentPassword({ db, clock }: Services, session: Session,
   throw invalid('currentPassword', `${problem} If you forgot it, sign in with a magic link.`, 'wrong_password');
 }
 
+export async function spendUnusedLinks(tx: Db, accountId: string): Promise<void> {
+  await tx.run(sql`delete from confirmation_links where account_id = ${accountId}`);
+  await tx.run(sql`delete from magic_links where email = (select email from accounts where id = ${accountId})`);
+}
+
 export async function setPassword(
   outer: Services,
   session: Session,
@@ -71,5 +79,6 @@ export async function setPassword(
     // The update waited for whatever else was changing the account, which may have ended this session.
     if (!(await services.db.run(sql`select from sessions where token_hash = ${session.tokenHash}`))) throw signedOut();
     await endSessions(services, session.accountId, { except: session });
+    await spendUnusedLinks(services.db, session.accountId);
   });
 }

@@ -1,5 +1,7 @@
 import { api } from '@pet-social/domain';
 import type { Area } from '../lib/http/serve';
+import { normalizeEmail } from './addresses';
+import { redeemConfirmationLink, sendConfirmationLink } from './confirmation';
 import { deleteAccount, purgeOwner } from './deletion';
 import { removeStaleSignIns } from './expiry';
 import { LINK_REQUESTS, LINKS_TO_ONE_ADDRESS, LOG_INS, networkOf, PASSWORD_TRIES, SIGN_UPS } from './limits';
@@ -20,14 +22,23 @@ export const accounts: Area = {
     serve(api.logIn, async ({ request, body }) => {
       const network = networkOf(request);
       await rateLimiter.spend(LOG_INS, network);
-      await rateLimiter.spend(PASSWORD_TRIES, `${network} ${body.email}`);
+      await rateLimiter.spend(PASSWORD_TRIES, `${network} ${normalizeEmail(body.email)}`);
       return logIn(services, body);
     });
 
     serve(api.sendMagicLink, async ({ request, body }) => {
-      await rateLimiter.spend(LINK_REQUESTS, networkOf(request));
-      await rateLimiter.spend(LINKS_TO_ONE_ADDRESS, body.email);
-      await sendMagicLink(services, publicUrl(), body.email);
+      await rateLimiter.spendOn(LINK_REQUESTS, networkOf(request), () =>
+        rateLimiter.spendOn(LINKS_TO_ONE_ADDRESS, normalizeEmail(body.email), () =>
+          sendMagicLink(services, publicUrl(), body),
+        ),
+      );
+      return { sendsMail: mailer.delivers };
+    });
+
+    serve(api.sendConfirmationLink, async ({ request, session }) => {
+      await rateLimiter.spendOn(LINK_REQUESTS, networkOf(request), () =>
+        sendConfirmationLink(services, publicUrl(), session.accountId),
+      );
       return { sendsMail: mailer.delivers };
     });
 
@@ -37,6 +48,9 @@ export const accounts: Area = {
     });
 
     serve(api.redeemMagicLink, ({ body }) => redeemMagicLink(services, body.token));
+    serve(api.redeemConfirmationLink, ({ session, body }) =>
+      redeemConfirmationLink(services, session.accountId, body.token),
+    );
     serve(api.logOut, ({ session }) => endSessions(services, session.accountId, { only: session }));
     serve(api.deleteMe, ({ session }) => deleteAccount(services, session.accountId));
   },

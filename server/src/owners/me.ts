@@ -9,6 +9,7 @@ import { ownerWords } from '../columns/search-words';
 export function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
   return db.one(sql`
     select ${ownerSummaryColumns(viewer, 'o')}, a.id as "authUserId", a.email,
+           a.email_proven_at is not null as "emailConfirmed",
            a.password_hash is not null as "hasPassword", o.bio, o.home_lat as "homeLat", o.home_lng as "homeLng",
            o.alert_radius_km as "alertRadiusKm", o.shares_location as "sharesLocation", o.push_token as "pushToken",
            o.notification_switches as "notificationSwitches", o.pet_count as "petCount",

@@ -88,6 +88,7 @@ function details({ owner, friend, sparePetId, photo, mediaPass }: World): Partia
     logIn: { body: { email: owner.email, password: TEST_PASSWORD } },
     sendMagicLink: { body: { email: owner.email } },
     redeemMagicLink: { body: { token: 'never-sent' } },
+    redeemConfirmationLink: { body: { token: 'never-sent' } },
     setPassword: { body: { password: `new ${TEST_PASSWORD}`, currentPassword: TEST_PASSWORD } },
     setUpMe: { body: { handle: owner.handle, displayName: 'Again' } },
     updateMe: { body: { bio: 'Keeps hedgehogs' } },
@@ -119,7 +120,7 @@ function details({ owner, friend, sparePetId, photo, mediaPass }: World): Partia
 /** Routes that make sense only on somebody else's record, so that the friend is their rightful caller. */
 export const CALLED_BY_FRIEND: EndpointName[] = ['followPet', 'unfollowPet', 'reportSighting'];
 
-/** A request that the endpoint accepts from its rightful caller in a fresh world, apart from `redeemMagicLink`. */
+/** A request that the endpoint accepts from its rightful caller in a fresh world, unless it needs a mailed token. */
 export function validRequest(world: World, name: EndpointName): TestInput & { caller: Member } {
   const [, resource = ''] = api[name].path.split('/');
   const caller = CALLED_BY_FRIEND.includes(name) ? world.friend : world.owner;

@@ -4,6 +4,7 @@ import { characterCount } from '../common/text';
 
 export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
 export const MAGIC_LINK_MINUTES = 10;
+export const CONFIRMATION_LINK_HOURS = 24;
 
 const NOT_AN_EMAIL = 'Enter an email address, such as name@example.com.';
 const PASSWORD_TOO_LONG = `A password can be at most ${PASSWORD_LENGTH.max} characters.`;
@@ -32,6 +33,31 @@ export const newPassword = typedPassword
 const signedIn = z.object({ token: z.string(), authUserId: z.string() });
 export type SignedIn = z.infer<typeof signedIn>;
 
+/** A screen of the app with its query, such as `/owner/mossfern?vouch=1`. It can never name another site. */
+export const appPath = z
+  .string('That is not a screen of the app.')
+  .max(500, { abort: true })
+  .regex(/^\/(?!\/)[^\s\p{C}\\]*$/u);
+
+const magicLinkRequest = z.object({
+  email: emailAddress,
+  /** The screen that the visitor asked for. */
+  returnTo: appPath.optional(),
+  /** Asked for through Forgot your password. */
+  resetsPassword: z.boolean().optional(),
+});
+export type MagicLinkRequest = z.infer<typeof magicLinkRequest>;
+
+const redeemedLink = signedIn.extend({
+  passwordRevoked: z.boolean(),
+  returnTo: z.string().nullable(),
+  resetsPassword: z.boolean(),
+});
+export type RedeemedLink = z.infer<typeof redeemedLink>;
+
+const linkSent = z.object({ sendsMail: z.boolean() });
+const linkToken = z.object({ token: z.string('This link is incomplete. Ask for a new one.').min(1).max(200) });
+
 export const accountEndpoints = defineEndpoints({
   signUp: {
     method: 'POST',
@@ -55,16 +81,30 @@ export const accountEndpoints = defineEndpoints({
     path: '/auth/magic-link',
     summary: 'Mail a sign-in link',
     access: 'visitor',
-    body: z.object({ email: emailAddress }),
-    response: z.object({ sendsMail: z.boolean() }),
+    body: magicLinkRequest,
+    response: linkSent,
   },
   redeemMagicLink: {
     method: 'POST',
     path: '/auth/magic-link/redeem',
     summary: 'Sign in with the token of a mailed link',
     access: 'visitor',
-    body: z.object({ token: z.string('This link is incomplete. Ask for a new one.').min(1).max(200) }),
-    response: signedIn.extend({ passwordRevoked: z.boolean() }),
+    body: linkToken,
+    response: redeemedLink,
+  },
+  sendConfirmationLink: {
+    method: 'POST',
+    path: '/auth/confirm-email',
+    summary: 'Mail a link that confirms your address',
+    access: 'account',
+    response: linkSent,
+  },
+  redeemConfirmationLink: {
+    method: 'POST',
+    path: '/auth/confirm-email/redeem',
+    summary: 'Confirm your address with the token of a mailed link',
+    access: 'account',
+    body: linkToken,
   },
   logOut: { method: 'POST', path: '/auth/logout', summary: 'End this session', access: 'account' },
   setPassword: {

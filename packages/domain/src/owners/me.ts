@@ -21,6 +21,7 @@ export const ownerHandle = z
 export const privateOwner = ownerSummary.extend({
   authUserId: z.string(),
   email: z.string(),
+  emailConfirmed: z.boolean(),
   hasPassword: z.boolean(),
   bio: z.string(),
   homeLat: z.number().nullable(),
