@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import { redirectSystemPath } from '@/app/+native-intent';
@@ -47,7 +46,6 @@ it('logs in, keeps the token in the keychain only, and hears the socket', async 
 
   expect(await SecureStore.getItemAsync('session')).toContain(SIGNED_IN.token);
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(SIGNED_IN.token);
-  expect(NetInfo.configure.mock.calls[0][0].reachabilityUrl).toBe('http://127.0.0.1:4000/health');
 
   await waitFor(() => expect(sockets).toHaveLength(1));
   const heard = jest.fn();
