@@ -6,6 +6,7 @@ import { DarkTheme, Stack, ThemeProvider, useSitemap } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { NearbyWatch } from '@/components/lost/nearby-watch';
+import { RecoveredFilesNotice } from '@/components/media/recovered-files';
 import { PushBanner } from '@/components/notifications/push-banner';
 import { ConnectionBanner } from '@/components/shell/connection-banner';
 import { CrashScreen } from '@/components/shell/crash-screen';
@@ -24,6 +25,9 @@ const THEME = {
   colors: { ...DarkTheme.colors, primary: palette.action, background: palette.page, card: palette.card },
 };
 
+// From iOS 26 a drag anywhere would go back, and take the drag from the photo viewer, the cropper and the tree.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** Every route but the entry screens needs a member, so a new screen is guarded without being listed. */
 function useMemberRoutes(): string[] {
   const files = useSitemap()?.children.map(({ contextKey }) => contextKey) ?? [];
@@ -38,7 +42,7 @@ function Gates(): ReactElement {
   useLiveBadges();
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen}>
+      <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={CrashScreen}>
         <Stack.Protected guard={stage === 'member'}>
           <Stack.Screen name="(tabs)" />
           {memberRoutes.map((name) => (
@@ -53,6 +57,7 @@ function Gates(): ReactElement {
         </Stack.Protected>
       </Stack>
       {stage === 'member' && <NearbyWatch />}
+      {stage === 'member' && <RecoveredFilesNotice />}
     </>
   );
 }

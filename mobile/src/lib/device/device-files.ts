@@ -20,7 +20,7 @@ export interface DeviceFiles {
   /** Where a held file is now: an update of the app can move its folder. */
   locate(account: string, uri: string): string;
   release(uri: string): void;
-  /** Erases an account's held files, and the pictures that it has viewed. */
+  /** Erases an account's held files, what was picked, and the pictures that were viewed. */
   forget(account: string): Promise<void>;
   send(request: FileRequest): Promise<{ status: number; body: string }>;
 }

@@ -2,6 +2,9 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { DeviceFiles } from './device-files';
 
+/** Where expo-image-picker and expo-image-manipulator leave their files, in the cache folder. */
+const PICKED_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+
 const folderOf = (account: string): Directory => new Directory(Paths.document, 'uploads', account);
 
 function remove(entry: File | Directory): void {
@@ -22,6 +25,7 @@ export const deviceFiles: DeviceFiles = {
   release: (uri) => remove(new File(uri)),
   async forget(account) {
     remove(folderOf(account));
+    for (const name of PICKED_FOLDERS) remove(new Directory(Paths.cache, name));
     await Image.clearDiskCache();
   },
   send: ({ uri, url, method, headers, fields, signal, onProgress }) =>

@@ -1,16 +1,10 @@
-import { lengthError, MEDIA_LIMITS, sizeError, type Media } from '@pet-social/domain';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { Media } from '@pet-social/domain';
 import * as ImagePicker from 'expo-image-picker';
-import { Platform } from 'react-native';
-import { newId } from '../new-id';
 import { deviceFiles } from './files';
+import { kindOf, prepareFile, type PickedFile } from './prepare-file';
+import { MAX_RECORDING_SECONDS } from './recording-limit';
 
-/** A file on the device that is fit to upload. Its id will be its media id. */
-export interface PickedFile {
-  id: string;
-  kind: Media['kind'];
-  uri: string;
-}
+export type { PickedFile };
 
 export interface PickRequest {
   from: 'library' | 'camera';
@@ -18,71 +12,64 @@ export interface PickRequest {
   several?: boolean;
 }
 
-export interface PickOutcome {
+export interface PickResult {
   files: PickedFile[];
-  /** Why each of the other files was turned away. */
-  complaints: string[];
+  /** Why each of the other files cannot be used. */
+  errors: string[];
   denied?: PickRequest['from'];
 }
 
-const LONGEST_SIDE = 2048;
-const JPEG_QUALITY = 0.85;
-/** The picker gives a length in seconds in a browser, and in milliseconds on a phone. */
-const DURATION_UNITS_PER_SECOND = Platform.OS === 'web' ? 1 : 1000;
-
 const SOURCES = {
-  library: { ask: ImagePicker.requestMediaLibraryPermissionsAsync, launch: ImagePicker.launchImageLibraryAsync },
-  camera: { ask: ImagePicker.requestCameraPermissionsAsync, launch: ImagePicker.launchCameraAsync },
+  library: {
+    ask: ImagePicker.requestMediaLibraryPermissionsAsync,
+    launch: ImagePicker.launchImageLibraryAsync,
+    failure: 'What you chose couldn’t be opened. If it is kept in the cloud, check your connection and try again.',
+  },
+  camera: {
+    ask: ImagePicker.requestCameraPermissionsAsync,
+    launch: ImagePicker.launchCameraAsync,
+    failure: 'The camera couldn’t be used. Try again, or choose from your library.',
+  },
 };
 
-/** Also turns any format that the device can open, HEIC included, into one that the server takes. */
-async function resize({ uri, mimeType }: ImagePicker.ImagePickerAsset): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  // Measured once upright, because the picker's own figures can be those of a photo on its side.
-  const upright = await context.renderAsync();
-  const { width, height } = upright;
-  const isLarge = Math.max(width, height) > LONGEST_SIDE;
-  const side = width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
-  const image = isLarge ? await context.resize(side).renderAsync() : upright;
-  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
-  const saved = await image.saveAsync({ format, compress: JPEG_QUALITY });
-  // Decoded photos are large, and a whole batch would not fit in memory.
-  for (const held of new Set([context, upright, image])) held.release();
-  return saved.uri;
-}
+const VIDEO_OPTIONS: ImagePicker.ImagePickerOptions = {
+  videoMaxDuration: MAX_RECORDING_SECONDS,
+  // The rest are for iOS. Left alone, it hands over HEVC, which many browsers cannot show, and fails on a video
+  // that is kept in iCloud.
+  videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
+  shouldDownloadFromNetwork: true,
+  // The best recording quality at which a full minute fits: the larger ones keep every frame whole, or are 1080p.
+  videoQuality: ImagePicker.UIImagePickerControllerQualityType.VGA640x480,
+};
 
-/** A length that the device cannot tell is left for the server to judge. */
-async function limitComplaint({ duration, fileSize, uri }: ImagePicker.ImagePickerAsset): Promise<string | undefined> {
-  const seconds = Number.isFinite(duration) ? Number(duration) / DURATION_UNITS_PER_SECOND : 0;
-  return lengthError(seconds) ?? sizeError(fileSize ?? (await deviceFiles.size(uri)));
-}
-
-/** Resolves to the file, or to the reason why it cannot be used. */
-async function prepare(asset: ImagePicker.ImagePickerAsset, { kinds }: PickRequest): Promise<PickedFile | string> {
-  const file: PickedFile = { id: newId(), kind: asset.type === 'video' ? 'video' : 'photo', uri: asset.uri };
-  if (!kinds.includes(file.kind)) return `Choose a ${kinds.join(' or ')} here.`;
-  // A GIF goes as it is, because resizing would keep only its first frame.
-  if (file.kind === 'video' || asset.mimeType === 'image/gif') return (await limitComplaint(asset)) ?? file;
-  return resize(asset).then(
-    (uri) => ({ ...file, uri }),
-    () => 'This photo can’t be opened. Try another.',
-  );
-}
-
-export async function pickFiles(request: PickRequest): Promise<PickOutcome> {
-  const { ask, launch } = SOURCES[request.from];
-  if (!(await ask()).granted) return { files: [], complaints: [], denied: request.from };
-  const { assets } = await launch({
-    mediaTypes: request.kinds.map((kind) => (kind === 'photo' ? 'images' : 'videos')),
-    allowsMultipleSelection: request.several,
-    videoMaxDuration: MEDIA_LIMITS.seconds,
-  });
-
-  const outcome: PickOutcome = { files: [], complaints: [] };
-  for (const asset of assets ?? []) {
-    const prepared = await prepare(asset, request);
-    if (typeof prepared !== 'string') outcome.files.push(prepared);
-    else outcome.complaints.push(asset.fileName ? `${asset.fileName}: ${prepared}` : prepared);
+async function prepareAll(assets: ImagePicker.ImagePickerAsset[], kinds: Media['kind'][]): Promise<PickResult> {
+  const result: PickResult = { files: [], errors: [] };
+  for (const asset of assets) {
+    const prepared = await prepareFile(asset, kinds);
+    if (typeof prepared !== 'string') result.files.push(prepared);
+    else result.errors.push(asset.fileName ? `${asset.fileName}: ${prepared}` : prepared);
+    // The picker's copy of the original still says where it was taken.
+    if (typeof prepared === 'string' || prepared.uri !== asset.uri) deviceFiles.release(asset.uri);
   }
-  return outcome;
+  return result;
+}
+
+export async function pickFiles({ from, kinds, several }: PickRequest): Promise<PickResult> {
+  const { ask, launch, failure } = SOURCES[from];
+  if (!(await ask()).granted) return { files: [], errors: [], denied: from };
+  const { assets } = await launch({
+    mediaTypes: kinds.map((kind) => (kind === 'photo' ? 'images' : 'videos')),
+    allowsMultipleSelection: several,
+    ...VIDEO_OPTIONS,
+  }).catch((cause: unknown) => {
+    throw new Error(failure, { cause });
+  });
+  return prepareAll(assets ?? [], kinds);
+}
+
+/** What was picked while Android, short of memory, had closed the app. */
+export async function recoverFiles(): Promise<PickedFile[]> {
+  const pending = await ImagePicker.getPendingResultAsync();
+  const assets = (pending && 'assets' in pending && pending.assets) || [];
+  return (await prepareAll(assets, assets.map(kindOf))).files;
 }
