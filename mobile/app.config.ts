@@ -1,9 +1,17 @@
 import 'tsx/cjs';
 import { palette } from '@pet-social/kit/src/tokens';
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 import { APP_SCHEME } from './src/lib/app-scheme';
 
 const APP_ID = 'app.petsocial.profile';
+
+/** expo-notifications asks for remote push, which the app doesn't use and a free Apple ID cannot sign. */
+const withoutPushEntitlement: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
 
 const config: ExpoConfig = {
   name: 'Pet Social Profile',
@@ -14,7 +22,10 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: palette.page,
-  ios: { bundleIdentifier: APP_ID },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: { NSLocalNetworkUsageDescription: 'Reach a server that runs on your own network.' },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: {
@@ -31,6 +42,8 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: palette.page },
   experiments: { baseUrl: '/app', typedRoutes: true, reactCompiler: true },
   plugins: [
+    // A build for iOS 27 crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: palette.page }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -55,4 +68,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutPushEntitlement(config);

@@ -1,5 +1,6 @@
 import { Argument, program } from 'commander';
 import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { readSettings } from '../server/src/lib/settings';
 import { run } from './lib/run.js';
@@ -16,7 +17,7 @@ function localAddress(): string {
   return address ?? program.error('This computer is on no network that a phone could reach.');
 }
 
-/** Answers with its address. */
+/** Returns its address. */
 function startServer(): string {
   const env = { ...process.env, HOST: process.env.HOST ?? localAddress(), LOG_LEVEL: 'warn' };
   const { HOST, PORT, PUBLIC_URL } = readSettings(env);
@@ -29,4 +30,12 @@ function startServer(): string {
 }
 
 const EXPO_PUBLIC_SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL ?? startServer();
-await run(['expo', 'start', 'mobile'], { env: { EXPO_PUBLIC_SERVER_URL } });
+const sdk = parseInt(createRequire(import.meta.url)('expo/package.json').version);
+console.log(`
+In a phone's browser, with nothing to install:  ${EXPO_PUBLIC_SERVER_URL}/app
+
+The QR code below needs Expo Go for SDK ${sdk}. The one in the stores may be for another SDK.
+  Android   https://expo.dev/go
+  iPhone    https://sign.expo.dev
+`);
+await run(['expo', 'start', '--go'], { cwd: 'mobile', env: { EXPO_PUBLIC_SERVER_URL } });

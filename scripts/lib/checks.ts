@@ -38,6 +38,7 @@ export const CHECKS = {
     await installBrowser(context);
     await context.tool(context.full ? 'playwright test' : 'playwright test --project phone');
   },
+  phones: ({ tool }) => tool('tsx scripts/check-phones.ts'),
   packaging: ({ tool }) => tool('vitest run --project packaging'),
   faults: ({ tool }) => tool('vitest run --project system --no-file-parallelism faults sockets', { FAULT_RUN: 'full' }),
 } satisfies Record<string, Check>;
@@ -46,4 +47,4 @@ export type CheckName = keyof typeof CHECKS;
 
 /** The longest come first, so that no core is left idle at the end. */
 export const EVERYDAY: CheckName[] = ['browser', 'unit', 'system', 'native', 'lint', 'types', 'format'];
-export const FULL: CheckName[] = [...EVERYDAY, 'packaging', 'postgres'];
+export const FULL: CheckName[] = [...EVERYDAY, 'packaging', 'phones', 'postgres'];
