@@ -3,6 +3,8 @@ import { program } from 'commander';
 import { description, name, version } from '../../package.json';
 import { adminProgram } from './cli/admin';
 import { serve } from './cli/serve';
+import { isOutOfSpace } from './lib/database/outage';
+import { NO_ROOM_TO_START } from './lib/disk';
 import { readSettings } from './lib/settings';
 import { StartupError } from './lib/startup-error';
 
@@ -20,6 +22,7 @@ program.addCommand(adminProgram());
 try {
   await program.parseAsync();
 } catch (error) {
+  if (isOutOfSpace(error)) program.error(NO_ROOM_TO_START);
   if (!(error instanceof StartupError)) throw error;
   program.error(error.message);
 }

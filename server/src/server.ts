@@ -3,6 +3,7 @@ import type { DestinationStream } from 'pino';
 import { createSessionFinder } from './sessions/sessions';
 import { AREAS, BACKFILLS, JOBS } from './areas';
 import { runBackfills } from './lib/database/backfills';
+import { LONG_WORK_SECONDS } from './lib/database/db';
 import { createApp } from './lib/http/create-app';
 import { createServe } from './lib/http/serve';
 import { createLog } from './lib/log';
@@ -28,7 +29,7 @@ export async function startServer(
   { clock = () => new Date(), logTo }: ServerOptions = {},
 ): Promise<RunningServer> {
   const services = await openServices(settings, createLog(settings, logTo), clock, JOBS);
-  await runBackfills(services.db, BACKFILLS);
+  await runBackfills(services.db.allowingSeconds(LONG_WORK_SECONDS), BACKFILLS);
   const app = createApp(services);
   const findSession = createSessionFinder(services);
   const serve = createServe(app, services, findSession);
@@ -46,6 +47,6 @@ export async function startServer(
     await stop();
     throw new StartupError(`Cannot listen on ${settings.HOST}:${settings.PORT}. ${String(cause)}`, { cause });
   }
-  services.jobs.startWorking(services);
+  await services.jobs.startWorking(services);
   return { url: app.listeningOrigin, app, services, stop };
 }

@@ -1,9 +1,11 @@
 import { api } from '@pet-social/domain';
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import sql from 'sql-template-tag';
 import { expect, test, vi } from 'vitest';
 import { backUp } from '../src/backups/backup';
+import { readFromCopies } from '../src/backups/snapshot';
 import { deliverChange } from '../src/delivery/delivery';
 import { bucketForTest, hasSeaweedFs } from '../src/testing/bucket';
 import { signUpMember } from '../src/testing/members';
@@ -31,7 +33,7 @@ async function restored(backup, database, settings) {
 }
 
 async function contentsOf({ services }) {
-  const { migrations, ...rows } = await everyRow(services.db, 'public');
+  const { migrations, recurring_jobs, ...rows } = await everyRow(services.db, 'public');
   return { rows, files: await everyFile(services.media) };
 }
 
@@ -148,4 +150,17 @@ test('nothing is overwritten, a damaged backup is refused, and a failed restore 
 
   await rm(join(source.DATA_DIR, 'media', file));
   expect(await runAdmin(source, 'backup')).toEqual(failure('1 media files could not be read'));
+});
+
+test('members are served, and their writes left out, while the embedded database is written to a backup', async () => {
+  const server = await serverForTest(await storage.fresh('embedded'));
+  const owner = await server.member();
+  await owner.addPet();
+  const tables = {};
+  await readFromCopies(server.services.db, async (table, batches) => {
+    await owner.addPet();
+    tables[table] = (await Readable.from(batches).toArray()).flat();
+  });
+  expect(tables.pets).toHaveLength(1);
+  expect(await server.services.db.run(sql`select from pg_class where relpersistence = 't'`)).toBe(0);
 });

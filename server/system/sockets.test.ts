@@ -20,7 +20,10 @@ const storage = storageForSuite();
 
 /** Gives the pet its followers while the server is stopped. Each one's token is their account's id. */
 async function signInCrowd(env, petId) {
-  const { db, close } = await openDatabase(readSettings(env), pino({ level: 'silent' }));
+  const { db, close } = await openDatabase(
+    readSettings({ ...env, DATABASE_TIMEOUT_SECONDS: '600' }),
+    pino({ level: 'silent' }),
+  );
   await addCrowd({ services: { db, clock: () => new Date() } }, petId, SOCKETS);
   const sessions = await db.all(sql`
     insert into sessions (token_hash, account_id, created_at, last_used_at)

@@ -1,56 +1,43 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import type { Db } from '../lib/database/db';
+import { freeBytes, RESERVE_BYTES } from '../lib/disk';
 import type { Area } from '../lib/http/serve';
 import type { Services } from '../lib/services';
+import type { Settings } from '../lib/settings';
 import { StartupError } from '../lib/startup-error';
 import { fileKeys } from '../files/keys';
 import { withoutSweeping } from '../files/sweep';
 import * as format from './format';
-import { appliedMigrations, listTables } from './tables';
+import { readFromCopies, readInTransaction } from './snapshot';
+import { JSON_BYTES_PER_STORED_BYTE, measureData, requireSpace } from './space';
+import { appliedMigrations } from './tables';
 
-/** Scheduled jobs come round again by themselves. */
-const UNFINISHED_JOBS = `
-  select name, data from pgboss.job
-  where state <= 'active' and name not like '__pgboss__%' and name not in (select name from pgboss.schedule)`;
-
-/** Answers how many rows it wrote. */
-async function writeRows(tx: Db, query: string, file: string): Promise<number> {
-  let count = 0;
-  async function* batches(): AsyncGenerator<string> {
-    for (;;) {
-      const { rows } = await tx.query({ text: `fetch ${format.ROW_BATCH_SIZE} from backup_rows` });
-      if (rows.length === 0) return;
-      count += rows.length;
-      yield rows.map(({ line }) => `${line}\n`).join('');
+/** Returns how many rows of each table it wrote. */
+async function writeRecords(db: Db, folder: string, read: typeof readFromCopies): Promise<Record<string, number>> {
+  const rowCounts: Record<string, number> = {};
+  await read(db, async (table, batches) => {
+    let count = 0;
+    async function* text(): AsyncGenerator<string> {
+      for await (const lines of batches) {
+        requireSpace(folder, 0);
+        count += lines.length;
+        yield lines.map((line) => `${line}\n`).join('');
+      }
     }
-  }
-
-  await tx.query({ text: `declare backup_rows cursor for select row_to_json(r.*)::text as line from (${query}) r` });
-  await writeFile(file, batches(), { flush: true });
-  await tx.query({ text: 'close backup_rows' });
-  return count;
-}
-
-/** Every table is read as it stood at one moment. */
-function writeRecords(db: Db, folder: string): Promise<Pick<format.Manifest, 'migrations' | 'rowCounts'>> {
-  return db.transaction(async (tx) => {
-    await tx.query({ text: 'set transaction isolation level repeatable read, read only' });
-    const rowCounts: Record<string, number> = {};
-    for (const { name, columns } of await listTables(tx)) {
-      rowCounts[name] = await writeRows(tx, `select ${columns} from ${name}`, format.tableFile(folder, name));
-    }
-    rowCounts[format.JOBS_TABLE] = await writeRows(tx, UNFINISHED_JOBS, format.tableFile(folder, format.JOBS_TABLE));
-    return { migrations: await appliedMigrations(tx), rowCounts };
+    await writeFile(format.tableFile(folder, table), text(), { flush: true });
+    rowCounts[table] = count;
   });
+  return rowCounts;
 }
 
 /** Copies the files of the media rows in the backup. One that the store has lost does not stop the rest. */
 async function copyFiles({ media, log }: Services, folder: string): Promise<{ copied: number; unread: number }> {
   const tally = { copied: 0, unread: 0 };
   async function copy(key: string): Promise<void> {
+    requireSpace(folder, 0);
     const bytes = await media.read(key).catch((err) => log.warn({ err, key }, 'A file could not be backed up'));
     if (bytes) await writeFile(join(format.mediaFolder(folder), key), bytes, { flush: true });
     tally[bytes ? 'copied' : 'unread']++;
@@ -62,25 +49,51 @@ async function copyFiles({ media, log }: Services, folder: string): Promise<{ co
   return tally;
 }
 
-export async function backUp(services: Services, chosenFolder?: string): Promise<string> {
-  const createdAt = services.clock().toISOString();
-  const folder = chosenFolder ?? join(services.settings.DATA_DIR, 'backups', createdAt.replaceAll(':', '-'));
-  if (existsSync(folder) && (await readdir(folder)).length > 0) {
-    throw new StartupError(`${folder} is not empty. Name a new folder for the backup.`);
-  }
+/** Where the embedded database's disk has no room for copies, a backup to another disk matters more than requests. */
+function usesCopies({ DATABASE_URL, DATA_DIR }: Settings, tableBytes: number): boolean {
+  return !DATABASE_URL && freeBytes(DATA_DIR) - tableBytes >= RESERVE_BYTES;
+}
+
+async function writeBackup(
+  services: Services,
+  folder: string,
+  createdAt: string,
+): Promise<[format.Manifest, unread: number]> {
+  const { db, settings } = services;
+  const { tableBytes, mediaBytes } = await measureData(db);
+  const copies = usesCopies(settings, tableBytes);
+  requireSpace(folder, tableBytes * JSON_BYTES_PER_STORED_BYTE + Math.max(mediaBytes, copies ? tableBytes : 0));
   for (const part of [format.recordsFolder(folder), format.mediaFolder(folder)]) {
     await mkdir(part, { recursive: true, mode: 0o700 });
   }
+  const migrations = await appliedMigrations(db);
+  const rowCounts = await writeRecords(db, folder, copies ? readFromCopies : readInTransaction);
+  const { copied, unread } = await copyFiles(services, folder);
+  const manifest = { createdAt, migrations, rowCounts, fileCount: copied };
+  await writeFile(format.manifestFile(folder), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true });
+  return [manifest, unread];
+}
 
-  return withoutSweeping(services, async () => {
-    const records = await writeRecords(services.db, folder);
-    const { copied, unread } = await copyFiles(services, folder);
-    const manifest: format.Manifest = { createdAt, ...records, fileCount: copied };
-    await writeFile(format.manifestFile(folder), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true });
-    const report = `Backed up ${format.describeContents(manifest)} to ${folder}`;
-    if (unread > 0) throw new StartupError(`${report}, but ${unread} media files could not be read and are missing.`);
-    return report;
-  });
+export async function backUp(services: Services, chosenFolder?: string): Promise<string> {
+  const createdAt = services.clock().toISOString();
+  const folder = chosenFolder ?? join(services.settings.DATA_DIR, 'backups', createdAt.replaceAll(':', '-'));
+  const existed = existsSync(folder);
+  if (existed && (await readdir(folder)).length > 0) {
+    throw new StartupError(`${folder} is not empty. Name a new folder for the backup.`);
+  }
+
+  const [manifest, unread] = await withoutSweeping(services, () =>
+    writeBackup(services, folder, createdAt).catch(async (cause) => {
+      // A folder that the operator made stays, since it may be a mount point.
+      const parts = [format.recordsFolder, format.mediaFolder, format.manifestFile].map((part) => part(folder));
+      for (const path of existed ? parts : [folder]) await rm(path, { recursive: true, force: true, maxRetries: 3 });
+      if (cause instanceof StartupError) throw cause;
+      throw new StartupError(`The backup failed, and what it wrote was removed. ${String(cause)}`, { cause });
+    }),
+  );
+  const report = `Backed up ${format.describeContents(manifest)} to ${folder}`;
+  if (unread > 0) throw new StartupError(`${report}, but ${unread} media files could not be read and are missing.`);
+  return report;
 }
 
 export const backups: Area = {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import type { Logger } from 'pino';
 import sql from 'sql-template-tag';
-import type { Db } from '../lib/database/db';
+import { LONG_WORK_SECONDS, type Db } from '../lib/database/db';
 import { openDatabase } from '../lib/database/open';
 import { openJobQueue, type Job, type JobQueue } from '../lib/jobs';
 import { openMediaStore } from '../lib/media-store/open';
@@ -104,7 +104,7 @@ export async function restore(settings: Settings, log: Logger, jobs: Job[], fold
     await requireUnused(db, manifest);
     await restoreFiles(settings, folder, manifest);
     const opened = (queue = await openJobQueue(db, jobs, log));
-    await db.transaction(async (tx) => {
+    await db.allowingSeconds(LONG_WORK_SECONDS).transaction(async (tx) => {
       await restoreTables(tx, folder, manifest);
       await restoreJobs(tx, opened, jobs, folder, manifest);
     });

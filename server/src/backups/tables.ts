@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 
 /** These describe the server that wrote them, not its members. */
-const NOT_KEPT = ['migrations', 'rate_limits', 'sweep_pauses'];
+const NOT_KEPT = ['migrations', 'rate_limits', 'recurring_jobs', 'sweep_pauses'];
 
 export interface Table {
   name: string;

@@ -1,4 +1,5 @@
 import { AREAS } from '../areas';
+import { LONG_WORK_SECONDS } from '../lib/database/db';
 import { HttpError } from '../lib/http/errors';
 import type { Services } from '../lib/services';
 import { StartupError } from '../lib/startup-error';
@@ -19,7 +20,8 @@ export async function runCommand(services: Services, { name, values }: CommandCa
   try {
     const command = ADMIN_COMMANDS.find((each) => each.name === name);
     if (!command) throw new StartupError(`The running server has no command named ${name}. Restart it.`);
-    return { succeeded: true, text: await command.run(services, ...values) };
+    const db = services.db.allowingSeconds(LONG_WORK_SECONDS);
+    return { succeeded: true, text: await command.run({ ...services, db }, ...values) };
   } catch (err) {
     if (err instanceof StartupError || err instanceof HttpError) return { succeeded: false, text: err.message };
     services.log.error({ err, command: name }, 'An admin command failed');

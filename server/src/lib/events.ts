@@ -5,6 +5,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import sql from 'sql-template-tag';
 import type { Db } from './database/db';
+import { withDeadline } from './database/stalls';
 
 /** What every server's sockets must hear of. */
 export type ServerEvent =
@@ -47,17 +48,29 @@ export function inProcessEventBus(): EventBus {
   };
 }
 
-export async function postgresEventBus(connectionString: string, log: Logger): Promise<EventBus> {
+export async function postgresEventBus(
+  connectionString: string,
+  log: Logger,
+  timeoutSeconds: number,
+): Promise<EventBus> {
+  const timeoutMs = timeoutSeconds * 1000;
   const emitter = new EventEmitter();
   const closing = new AbortController();
 
   async function listen(): Promise<pg.Client> {
-    const client = new pg.Client({ connectionString, keepAlive: true, keepAliveInitialDelayMillis: 10_000 });
+    const client = new pg.Client({ connectionString, connectionTimeoutMillis: timeoutMs });
     client.on('error', (err) => log.warn({ err }, 'Lost the connection that listens for events'));
     client.on('notification', ({ payload = '' }) => emitter.emit(CHANNEL, JSON.parse(payload)));
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    const ask = (statement: string): Promise<unknown> => withDeadline(client, client.query(statement), timeoutMs);
+    await ask(`listen ${CHANNEL}`).catch((error) => client.end().then(() => Promise.reject(error)));
+    // A stalled connection sounds like a quiet one until it is asked something. Its failure is logged above.
+    let heartbeat: NodeJS.Timeout | undefined;
+    const beat = (): void =>
+      void (heartbeat = setTimeout(() => ask('select').then(beat, () => undefined), timeoutMs / 2));
+    beat();
     return client.once('end', () => {
+      clearTimeout(heartbeat);
       if (!closing.signal.aborted) listener = listenAgain();
     });
   }

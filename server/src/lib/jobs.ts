@@ -3,11 +3,14 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import sql from 'sql-template-tag';
 import { prepared, type Db } from './database/db';
+import { findFailingJobs, RETRIES, retryFailedJobs, type FailingJobs } from './job-failures';
+import { queueDueJobs } from './job-schedule';
 import type { Services } from './services';
 
 /** Durable work. Each job has a queue of its own, and may run more than once, so it must be safe to repeat. */
 export interface Job<Data extends object = object> {
   name: string;
+  /** In UTC. Times that passed while the server was off are made up by one run. */
   cron?: string;
   /** After this long it is taken for crashed, and runs again. */
   timeLimitSeconds?: number;
@@ -17,15 +20,17 @@ export interface Job<Data extends object = object> {
 export interface JobQueue {
   /** Queued with the transaction `tx`, and started when that commits. */
   enqueue<Data extends object>(tx: Db, job: Job<Data>, data: Data): Promise<void>;
-  startWorking(services: Services): void;
+  startWorking(services: Services): Promise<void>;
+  /** The jobs that the operator should look into, as of the last few seconds. */
+  failing(): FailingJobs[];
   stop(): Promise<void>;
 }
 
 const JOB_CONCURRENCY = 3;
 const IDLE_POLL_MS = 2000;
 const DEFAULT_TIME_LIMIT_SECONDS = 15;
-/** About a week, to outlast an outage of the media store. */
-const RETRIES = { retryDelay: 5, retryLimit: 120_000 };
+/** A job that was given up stays, for the operator to see and for a restart to try. */
+const KEEP_FAILED_SECONDS = 365 * 24 * 60 * 60;
 
 function forBoss(db: Db): PgBoss.Db {
   // Its statements without values are scripts, which cannot be prepared.
@@ -33,52 +38,76 @@ function forBoss(db: Db): PgBoss.Db {
 }
 
 export async function openJobQueue(db: Db, jobs: Job[], log: Logger): Promise<JobQueue> {
-  const boss = new PgBoss({ db: forBoss(db), maintenanceIntervalSeconds: 5 });
+  const boss = new PgBoss({
+    db: forBoss(db),
+    maintenanceIntervalSeconds: 5,
+    schedule: false,
+    archiveFailedAfterSeconds: KEEP_FAILED_SECONDS,
+  });
   boss.on('error', (err) => log.warn({ err }, 'Job upkeep failed'));
   await boss.start();
-  for (const { name, cron, timeLimitSeconds = DEFAULT_TIME_LIMIT_SECONDS } of jobs) {
-    await boss.createQueue(name, { name, expireInSeconds: timeLimitSeconds, ...(!cron && RETRIES) });
-    if (cron) await boss.schedule(name, cron);
-  }
+  for (const { name } of jobs) await boss.createQueue(name);
 
-  const wakers = new Map<string, () => void>();
+  const wakers = new Map<string | symbol, () => void>();
   let workers: Promise<void>[] = [];
+  let failing: FailingJobs[] = [];
   let stopped = false;
 
-  async function attempt(services: Services, job: Job, { id, data }: PgBoss.Job<object>): Promise<void> {
+  async function attempt(services: Services, job: Job, queued: PgBoss.JobWithMetadata<object>): Promise<void> {
+    const { id, data, retryCount, retryLimit } = queued;
     try {
-      await job.run(services, data);
+      await job.run({ ...services, db: db.allowingSeconds(job.timeLimitSeconds ?? 0) }, data);
       await boss.deleteJob(job.name, id);
     } catch (err) {
-      log.error({ err, job: job.name }, 'A job failed and will be tried again');
+      const outcome = retryCount < retryLimit ? 'will be tried again' : 'was given up';
+      log.error({ err, job: job.name, tries: retryCount + 1 }, `A job failed and ${outcome}`);
       // If this fails too, the job comes back when its time limit passes.
       await boss.fail(job.name, id).catch((err) => log.warn({ err, job: job.name }, 'A failure was not recorded'));
     }
   }
 
-  // pg-boss's own worker sleeps between full batches, and ends the process if the database drops while it finishes one.
-  async function work(services: Services, job: Job): Promise<void> {
+  /** Runs `step` until the queue stops. Unless it returns true, the next one waits for a poll or a wake-up. */
+  async function repeat(name: string | symbol, step: () => Promise<boolean | void>): Promise<void> {
     while (!stopped) {
-      let poll: NodeJS.Timeout | undefined;
-      const woken = new Promise<void>((wake) => {
-        wakers.set(job.name, wake);
-        poll = setTimeout(wake, IDLE_POLL_MS);
-      });
-      const batch = await boss.fetch<object>(job.name, { batchSize: JOB_CONCURRENCY, priority: false });
-      await (batch.length > 0 ? Promise.all(batch.map((each) => attempt(services, job, each))) : woken);
+      const woken = new Promise<void>((wake) => wakers.set(name, wake));
+      if (await step()) continue;
+      const poll = setTimeout(() => wakers.get(name)?.(), IDLE_POLL_MS);
+      await woken;
       clearTimeout(poll);
     }
   }
 
-  return {
-    async enqueue(tx, { name }, data) {
-      const id = await boss.send(name, data, { db: forBoss(tx) });
+  // pg-boss's own worker sleeps between full batches, and ends the process if the database drops while it finishes one.
+  async function runBatch(services: Services, job: Job): Promise<boolean> {
+    const options = { batchSize: JOB_CONCURRENCY, priority: false, includeMetadata: true } as const;
+    const batch = await boss.fetch<object>(job.name, options);
+    await Promise.all(batch.map((each) => attempt(services, job, each)));
+    return batch.length > 0;
+  }
+
+  async function supervise({ disk }: Services): Promise<void> {
+    try {
+      // Logs a filling disk even while no request comes.
+      disk.level();
+      failing = await findFailingJobs(db);
+      await queueDueJobs(db, queue, jobs, new Date());
+    } catch (err) {
+      log.warn({ err }, 'Job upkeep failed');
+    }
+  }
+
+  const queue: JobQueue = {
+    async enqueue(tx, { name, timeLimitSeconds = DEFAULT_TIME_LIMIT_SECONDS }, data) {
+      const id = await boss.send(name, data, { ...RETRIES, expireInSeconds: timeLimitSeconds, db: forBoss(tx) });
       if (!id) throw new Error(`The job ${name} is not listed in any area`);
       tx.afterCommit(() => wakers.get(name)?.());
     },
-    startWorking(services) {
-      workers = jobs.map((job) => work(services, job));
+    async startWorking(services) {
+      await retryFailedJobs(db).catch((err) => log.warn({ err }, 'Job upkeep failed'));
+      workers = jobs.map((job) => repeat(job.name, () => runBatch(services, job)));
+      workers.push(repeat(Symbol('supervisor'), () => supervise(services)));
     },
+    failing: () => failing,
     async stop() {
       stopped = true;
       for (const wake of wakers.values()) wake();
@@ -86,6 +115,7 @@ export async function openJobQueue(db: Db, jobs: Job[], log: Logger): Promise<Jo
       await boss.stop({ graceful: false });
     },
   };
+  return queue;
 }
 
 /** Waits until every queued job has run. */

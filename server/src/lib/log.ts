@@ -4,7 +4,14 @@ import type { Settings } from './settings';
 /** A write for each request would cost a good part of what the request does. */
 const BUFFERED = { sync: false, minLength: 8192, periodicFlush: 250 };
 
-export function createLog(settings: Settings, to: DestinationStream = pino.destination(BUFFERED)): Logger {
+const MAX_UNWRITTEN_BYTES = 4 * 1024 * 1024;
+
+/** When the log's own disk is full, lines wait and are then dropped. An unheard error would end the server. */
+function standardOutput(): DestinationStream {
+  return pino.destination({ ...BUFFERED, maxLength: MAX_UNWRITTEN_BYTES }).on('error', () => undefined);
+}
+
+export function createLog(settings: Settings, to: DestinationStream = standardOutput()): Logger {
   // A database error's detail quotes the row, and its client holds the connection's password.
   return pino({ level: settings.LOG_LEVEL, base: null, redact: ['err.detail', 'err.client'] }, to);
 }

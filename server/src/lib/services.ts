@@ -1,7 +1,8 @@
 import type { Logger } from 'pino';
 import sql from 'sql-template-tag';
-import type { Db } from './database/db';
-import { openDatabase } from './database/open';
+import { LONG_WORK_SECONDS, type Db } from './database/db';
+import { openDatabase, timeoutSecondsOf } from './database/open';
+import { watchDisk, type Disk } from './disk';
 import { inProcessEventBus, postgresEventBus, type EventBus } from './events';
 import { openJobQueue, type Job, type JobQueue } from './jobs';
 import { createMailer, type Mailer } from './mail';
@@ -19,6 +20,7 @@ export interface Services {
   log: Logger;
   clock: Clock;
   db: Db;
+  disk: Disk;
   jobs: JobQueue;
   events: EventBus;
   mailer: Mailer;
@@ -33,7 +35,7 @@ export interface OpenServices extends Services {
 
 /** Servers that start together would deadlock while creating the job queues. */
 function oneServerAtATime<Result>(db: Db, work: () => Promise<Result>): Promise<Result> {
-  return db.transaction(async (lockHolder) => {
+  return db.allowingSeconds(LONG_WORK_SECONDS).transaction(async (lockHolder) => {
     await lockHolder.run(sql`select pg_advisory_xact_lock(hashtext('starting'))`);
     return work();
   });
@@ -49,12 +51,15 @@ export async function openServices(
   const { db } = database;
   const openJobs = (): Promise<JobQueue> => openJobQueue(db, jobList, log);
   const jobs = await (settings.DATABASE_URL ? oneServerAtATime(db, openJobs) : openJobs());
-  const events = settings.DATABASE_URL ? await postgresEventBus(settings.DATABASE_URL, log) : inProcessEventBus();
+  const events = settings.DATABASE_URL
+    ? await postgresEventBus(settings.DATABASE_URL, log, timeoutSecondsOf(settings))
+    : inProcessEventBus();
   return {
     settings,
     log,
     clock,
     db,
+    disk: watchDisk(settings, log),
     jobs,
     events,
     mailer: createMailer(settings),

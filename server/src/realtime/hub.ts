@@ -1,4 +1,5 @@
 import { SESSION_ENDED_CLOSE_CODE, socketEvent, type SocketEvent } from '@pet-social/domain';
+import pRetry from 'p-retry';
 import type { WebSocket } from 'ws';
 import type { FindSession } from '../lib/http/session';
 import type { ServerEvent } from '../lib/events';
@@ -9,6 +10,7 @@ import { readForOwners } from '../notifications/read';
 const MAX_UNSENT_BYTES = 1024 * 1024;
 export const MAX_SOCKETS_PER_MEMBER = 20;
 const TRY_AGAIN_CLOSE_CODE = 1013;
+const READ_RETRIES = { retries: 1, minTimeout: 200, randomize: true, unref: true };
 
 interface Listener {
   socket: WebSocket;
@@ -25,9 +27,10 @@ export class Hub {
     private readonly findSession: FindSession,
   ) {
     services.events.subscribe((event) => {
-      this.hear(event).catch((err) => {
+      // Only those whom the event was for have missed anything.
+      pRetry(() => this.hear(event), READ_RETRIES).catch((err) => {
         services.log.error({ err }, 'An event could not be delivered');
-        this.askAllToReconnect();
+        this.askToReconnect(this.audienceOf(event));
       });
     });
   }
@@ -64,7 +67,7 @@ export class Hub {
         await Promise.all([...(this.listeners.get(event.accountId) ?? [])].map((each) => this.closeIfEnded(each)));
         return;
       case 'eventsMissed':
-        return this.askAllToReconnect();
+        return this.askToReconnect(this.audienceOf(event));
     }
   }
 
@@ -90,8 +93,22 @@ export class Hub {
     if (!(await this.findSession(token))) socket.close(SESSION_ENDED_CLOSE_CODE, 'This session has ended.');
   }
 
-  private askAllToReconnect(): void {
-    for (const filed of this.listeners.values()) for (const { socket } of filed) askToReconnect(socket);
+  /** The owners or accounts that an event concerns. */
+  private audienceOf(event: ServerEvent): string[] {
+    switch (event.type) {
+      case 'send':
+        return event.ownerIds;
+      case 'push':
+        return event.pushes.map(([ownerId]) => ownerId);
+      case 'sessionsEnded':
+        return [event.accountId];
+      case 'eventsMissed':
+        return [...this.listeners.keys()];
+    }
+  }
+
+  private askToReconnect(ids: string[]): void {
+    for (const id of ids) for (const { socket } of this.listeners.get(id) ?? []) askToReconnect(socket);
   }
 }
 

@@ -104,6 +104,16 @@ test("logging out closes that session's socket, and not another device's", async
   await expect.poll(() => staying.events).toEqual([news('after')]);
 });
 
+test('an event that cannot be read disturbs only the member whom it was for', async () => {
+  const [member, bystander] = await Promise.all([server.member(), server.member()]);
+  const [missing, other] = [await listenAs(member), await listenAs(bystander)];
+  vi.spyOn(console, 'error').mockReturnValueOnce();
+  await publish({ type: 'push', pushes: [[member.id, 'not an id']] });
+  expect(await missing.closed).toBe(1013);
+  await publish(to(bystander, news('after')));
+  await expect.poll(() => other.events, { timeout: 10_000 }).toEqual([news('after')]);
+});
+
 test('when the server may have missed events, sockets are asked to reconnect and refetch', async () => {
   const { closed } = await listenAs(await server.member());
   await publish({ type: 'eventsMissed' });

@@ -36,7 +36,9 @@ export async function startTestServer(env: NodeJS.ProcessEnv = {}): Promise<Test
     if (line.startsWith('{"level":50')) console.error(line);
   }
 
-  const settings = readSettings({ PORT: '0', RATE_LIMITS: 'off', DATA_DIR: folder, ...storage, ...env });
+  // Tests and benchmarks fill tables in single statements, on busy machines.
+  const lenient = { RATE_LIMITS: 'off', DATABASE_TIMEOUT_SECONDS: '600' };
+  const settings = readSettings({ PORT: '0', ...lenient, DATA_DIR: folder, ...storage, ...env });
   const server = await startServer(settings, { clock: () => new Date(Date.now() + skipped), logTo: { write } });
   return {
     ...server,

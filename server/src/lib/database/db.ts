@@ -1,7 +1,9 @@
-import pRetry from 'p-retry';
 import pg from 'pg';
+import type { Logger } from 'pino';
 import sql, { type Sql } from 'sql-template-tag';
+import { isDeadlock, retryDeadlocks } from './deadlocks';
 import { markOutage } from './outage';
+import { deadlineForPool } from './stalls';
 
 /** The database, or one transaction in it. */
 export interface Db {
@@ -9,7 +11,7 @@ export interface Db {
   first<Row>(query: Sql): Promise<Row | undefined>;
   /** For a query that always has a row. */
   one<Row>(query: Sql): Promise<Row>;
-  /** Answers how many rows the statement touched. */
+  /** Returns how many rows the statement touched. */
   run(query: Sql): Promise<number>;
   /** For libraries that bring their own SQL. */
   query(config: pg.QueryConfig): Promise<pg.QueryResult>;
@@ -19,9 +21,13 @@ export interface Db {
    */
   transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
   afterCommit(action: () => void): void;
+  /** The same database, for statements that may take this long. A transaction keeps the timeout that it began with. */
+  allowingSeconds(seconds: number): Db;
 }
 
-const DEADLOCK = '40P01';
+/** For the operator's commands and for upgrades, which take as long as the data is large. */
+export const LONG_WORK_SECONDS = 24 * 60 * 60;
+
 const statementNames = new Map<string, string>();
 
 /** Named statements are planned once per connection, which is most of the cost of a short query. */
@@ -31,7 +37,7 @@ export function prepared({ text, values }: Pick<Sql, 'text' | 'values'>): pg.Que
   return { name, text, values };
 }
 
-function readers(query: Db['query']): Omit<Db, 'transaction' | 'afterCommit'> {
+function readers(query: Db['query']): Omit<Db, 'transaction' | 'afterCommit' | 'allowingSeconds'> {
   return {
     query,
     all: async (statement) => (await query(prepared(statement))).rows,
@@ -45,13 +51,26 @@ function readers(query: Db['query']): Omit<Db, 'transaction' | 'afterCommit'> {
   };
 }
 
-async function runTransaction<Result>(client: pg.PoolClient, work: (tx: Db) => Promise<Result>): Promise<Result> {
+/** This fails only on a lost connection, which has rolled back anyway. */
+const rollBack = (query: Db['query']): Promise<unknown> => query({ text: 'rollback' }).catch(() => undefined);
+
+/** A library's script can fail between its own `begin` and `commit`, which would spoil the connection for good. */
+async function runScript(query: Db['query'], script: pg.QueryConfig): Promise<pg.QueryResult> {
+  try {
+    return await query(script);
+  } catch (error) {
+    await rollBack(query);
+    throw error;
+  }
+}
+
+async function runTransaction<Result>(query: Db['query'], work: (tx: Db) => Promise<Result>): Promise<Result> {
   const afterCommit: (() => void)[] = [];
-  const query: Db['query'] = (config) => client.query(config).catch(markOutage);
   const tx: Db = {
     ...readers(query),
     transaction: (inner) => inner(tx),
     afterCommit: (action) => afterCommit.push(action),
+    allowingSeconds: () => tx,
   };
   await query({ text: 'begin' });
   try {
@@ -60,7 +79,7 @@ async function runTransaction<Result>(client: pg.PoolClient, work: (tx: Db) => P
     for (const action of afterCommit) action();
     return result;
   } catch (error) {
-    await query({ text: 'rollback' });
+    await rollBack(query);
     throw error;
   }
 }
@@ -78,17 +97,32 @@ export async function withClient<Result>(
   }
 }
 
-export function createDb(pool: pg.Pool): Db {
-  return {
-    ...readers((config) => withClient(pool, (client) => client.query(config).catch(markOutage))),
-    transaction: (work) =>
-      pRetry(() => withClient(pool, (client) => runTransaction(client, work)), {
-        retries: 5,
-        minTimeout: 10,
-        shouldRetry: ({ error }) => error instanceof pg.DatabaseError && error.code === DEADLOCK,
-      }),
-    afterCommit: (action) => action(),
-  };
+/** A statement with no response after `timeoutSeconds` fails as an outage, and its connection is replaced. */
+export function createDb(pool: pg.Pool, log: Logger, timeoutSeconds: number): Db {
+  const withDeadline = deadlineForPool(pool);
+
+  function allowing(seconds: number): Db {
+    const connected = <Result>(use: (query: Db['query']) => Promise<Result>): Promise<Result> =>
+      withClient(pool, (client) =>
+        use((config) => withDeadline(client, client.query(config), seconds * 1000).catch(markOutage)),
+      );
+    const runAlone: Db['query'] = (config) =>
+      connected((query) => (config.values ? query(config) : runScript(query, config)));
+    return {
+      ...readers((config) =>
+        // Reads come this way too, so retrying is set up only once it is needed.
+        runAlone(config).catch((error) => {
+          if (!isDeadlock(error)) throw error;
+          return retryDeadlocks(log, () => runAlone(config));
+        }),
+      ),
+      transaction: (work) => retryDeadlocks(log, () => connected((query) => runTransaction(query, work))),
+      afterCommit: (action) => action(),
+      allowingSeconds: (longer) => allowing(Math.max(timeoutSeconds, longer)),
+    };
+  }
+
+  return allowing(timeoutSeconds);
 }
 
 /** Nests a list of columns as one JSON object, or null when `source` (a from or where clause) has no row. */

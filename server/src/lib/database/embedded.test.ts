@@ -6,7 +6,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { folderForTest } from '../../testing/storage';
 import { serverForTest } from '../../testing/suite';
 import { openDurably } from './pglite';
-import { vacuumEmbeddedDatabase } from './upkeep';
+import { tidyDatabase } from './upkeep';
 
 describe.skipIf(process.env.TEST_DATABASE_URL)('the embedded database', () => {
   test('flushes its log to disk before each commit is answered', async () => {
@@ -29,14 +29,14 @@ describe.skipIf(process.env.TEST_DATABASE_URL)('the embedded database', () => {
   test('is vacuumed on a schedule, so that edits reuse the space of old rows', async () => {
     const { services, member } = await serverForTest();
     const { db } = services;
-    expect(await db.run(sql`select from pgboss.schedule where name = ${vacuumEmbeddedDatabase.name}`)).toBe(1);
+    await expect.poll(() => db.run(sql`select from recurring_jobs where name = ${tidyDatabase.name}`)).toBe(1);
     const owner = await member();
     await owner.addPet();
     await db.query({ text: `do $$ begin for n in 1..2000 loop update pets set bio = n; end loop; end $$` });
     const size = async () => (await db.one(sql`select pg_relation_size('pets') as bytes`)).bytes;
     const bloated = await size();
 
-    await vacuumEmbeddedDatabase.run(services, {});
+    await tidyDatabase.run(services, {});
     await db.query({ text: `do $$ begin for n in 1..1000 loop update pets set bio = n; end loop; end $$` });
     expect(await size()).toBeLessThanOrEqual(bloated);
     expect(await db.one(sql`select reltuples from pg_class where relname = 'pets'`)).toEqual({ reltuples: 1 });

@@ -36,6 +36,14 @@ export function conflict(code: string, detail: string, field?: string): HttpErro
   return new HttpError(409, code, detail, { errors: field ? { [field]: detail } : undefined });
 }
 
+export function diskFull(thing: string): HttpError {
+  return new HttpError(
+    507,
+    'storage_full',
+    `The server has no room for ${thing}, so it was not saved. Try again later.`,
+  );
+}
+
 /** A client-made id that already names another record. */
 export function idTaken(): HttpError {
   return conflict('id_taken', 'That id already belongs to another record.', 'id');

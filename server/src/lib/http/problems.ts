@@ -2,8 +2,8 @@ import type { ProblemDetails } from '@pet-social/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { STATUS_CODES } from 'node:http';
 import type * as z from 'zod';
-import { DatabaseUnavailable } from '../database/outage';
-import { HttpError } from './errors';
+import { DatabaseUnavailable, isOutOfSpace } from '../database/outage';
+import { diskFull, HttpError } from './errors';
 
 /** Checks and tidies one part of a request. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
@@ -20,6 +20,7 @@ function toHttpError(error: FastifyError | HttpError): HttpError {
     const detail = 'The server cannot reach its database. Try again in a moment.';
     return new HttpError(503, 'database_unavailable', detail, { retryAfterSeconds: 2 });
   }
+  if (isOutOfSpace(error)) return diskFull('this change');
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new HttpError(413, 'too_large', 'That request is too large.');
   if (statusCode < 500) return new HttpError(statusCode, 'invalid', error.message);

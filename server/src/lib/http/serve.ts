@@ -6,6 +6,7 @@ import type { Backfill } from '../database/backfills';
 import type { Job } from '../jobs';
 import type { Services } from '../services';
 import type { Viewer } from '../viewer';
+import { requireRoom } from './disk-guard';
 import { parseInput } from './problems';
 import { HttpError, signedOut } from './errors';
 
@@ -43,7 +44,7 @@ export interface Area {
 }
 
 /** Binds handlers to endpoints: the caller and the request are checked first, and the response is shaped last. */
-export function createServe(app: FastifyInstance, { clock }: Services, findSession: FindSession): Serve {
+export function createServe(app: FastifyInstance, { clock, disk }: Services, findSession: FindSession): Serve {
   app.decorateRequest('session', null);
 
   async function requireSession(request: FastifyRequest, { access }: Endpoint): Promise<void> {
@@ -60,7 +61,10 @@ export function createServe(app: FastifyInstance, { clock }: Services, findSessi
       method: endpoint.method,
       url: endpoint.path,
       // Before the body is read, so that a visitor cannot make the server take an upload.
-      onRequest: endpoint.access === 'visitor' ? [] : (request) => requireSession(request, endpoint),
+      async onRequest(request, reply) {
+        if (endpoint.access !== 'visitor') await requireSession(request, endpoint);
+        requireRoom(disk, endpoint, request, reply);
+      },
       async handler(request, reply) {
         const { session } = request;
         const response = await handler({
