@@ -3,6 +3,7 @@ export * from './achievements/achievement';
 export * from './api';
 export * from './common/endpoint';
 export * from './common/fields';
+export * from './common/merge';
 export * from './common/paging';
 export * from './common/problem';
 export * from './common/server-info';

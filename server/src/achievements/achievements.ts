@@ -1,8 +1,15 @@
-import type { Achievement, AchievementPatch, NewAchievement, Page } from '@pet-social/domain';
+import {
+  achievementPatch,
+  type Achievement,
+  type AchievementPatch,
+  type NewAchievement,
+  type Page,
+} from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { found, idTaken } from '../lib/http/errors';
+import { mergeOrReject } from '../lib/http/merge';
 import type { Services } from '../lib/services';
 import { signedPicture } from '../columns/picture';
 import type { Viewer } from '../lib/viewer';
@@ -56,11 +63,12 @@ export async function updateAchievement(
   services: Services,
   viewer: Viewer,
   id: string,
-  patch: AchievementPatch,
+  input: AchievementPatch,
 ): Promise<Achievement> {
   const { petId } = await readAchievement(services.db, viewer, id);
   await savePet(services, viewer, petId, async ({ db }) => {
     const before = await readAchievement(db, viewer, id);
+    const patch = mergeOrReject(achievementPatch, before, input);
     if (patch.mediaId) await requireGalleryPhoto(db, petId, patch.mediaId, 'mediaId');
     const { title, date, mediaId } = { ...before, ...patch };
     await db.run(sql`update achievements set title = ${title}, date = ${date}, media_id = ${mediaId} where id = ${id}`);

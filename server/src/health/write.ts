@@ -1,5 +1,6 @@
 import {
   dueDateError,
+  healthEntryPatch,
   type HealthEntry,
   type HealthEntryPatch,
   type NewHealthEntry,
@@ -9,6 +10,7 @@ import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { idTaken, invalid } from '../lib/http/errors';
+import { mergeOrReject } from '../lib/http/merge';
 import type { Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { ENTRIES_WITH_PHOTO } from '../visibility/visibility';
@@ -43,9 +45,10 @@ async function applyPatch(
   services: Services,
   viewer: Viewer,
   id: string,
-  patch: HealthEntryPatch,
+  input: HealthEntryPatch,
 ): Promise<PetChange[]> {
   const before = await readHealthEntry(services.db, viewer, id);
+  const patch = mergeOrReject(healthEntryPatch, before, input);
   await requireHealthPhotos(services.db, before.petId, patch);
   const entry = { ...before, ...patch };
   const error = dueDateError(entry, before);

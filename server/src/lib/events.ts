@@ -11,6 +11,7 @@ import { withDeadline } from './database/stalls';
 export type ServerEvent =
   | { type: 'send'; ownerIds: string[]; event: SocketEvent }
   | { type: 'push'; pushes: [ownerId: string, notificationId: string][] }
+  | { type: 'wrote'; ownerId: string; clientId?: string }
   | { type: 'sessionsEnded'; accountId: string }
   | { type: 'eventsMissed' };
 

@@ -1,7 +1,15 @@
-import { HANDLE_TAKEN, type GeoPoint, type OwnerPatch, type OwnerSetup, type PrivateOwner } from '@pet-social/domain';
+import {
+  HANDLE_TAKEN,
+  ownerPatch,
+  type GeoPoint,
+  type OwnerPatch,
+  type OwnerSetup,
+  type PrivateOwner,
+} from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { violates, type Db } from '../lib/database/db';
 import { conflict } from '../lib/http/errors';
+import { mergeOrReject } from '../lib/http/merge';
 import type { Viewer } from '../lib/viewer';
 import { ownerSummaryColumns } from '../columns/owner';
 import { ownerWords } from '../columns/search-words';
@@ -40,7 +48,8 @@ export async function setUpOwner(db: Db, accountId: string, now: Date, setup: Ow
 export function updateMe(db: Db, viewer: Viewer, patch: OwnerPatch): Promise<PrivateOwner> {
   return db.transaction(async (tx) => {
     await tx.run(sql`select from owners where id = ${viewer.id} for no key update`);
-    const owner = { ...(await readMe(tx, viewer)), ...patch };
+    const before = await readMe(tx, viewer);
+    const owner = { ...before, ...mergeOrReject(ownerPatch, before, patch) };
     const update = sql`
       update owners set
         handle = ${owner.handle}, display_name = ${owner.displayName}, search_words = ${ownerWords(owner)},

@@ -2,6 +2,7 @@ import {
   BLANK_PET_VALUES,
   DIED_BEFORE_BIRTH,
   diedBeforeBirth,
+  petPatch,
   profileChanges,
   withPetPatch,
   type NewPet,
@@ -13,6 +14,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { idTaken, invalid } from '../lib/http/errors';
+import { mergeOrReject } from '../lib/http/merge';
 import type { RateLimit } from '../lib/rate-limits';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
@@ -59,8 +61,9 @@ export function createPet(
   });
 }
 
-export function updatePet(outer: Services, viewer: Viewer, petId: string, patch: PetPatch): Promise<PetProfile> {
+export function updatePet(outer: Services, viewer: Viewer, petId: string, input: PetPatch): Promise<PetProfile> {
   return savePet(outer, viewer, petId, async (services, pet) => {
+    const patch = mergeOrReject(petPatch, pet, input);
     const fields = patched(pet, patch);
     if (patch.coverMediaId) await requireGalleryPhoto(services.db, petId, patch.coverMediaId, 'coverMediaId');
     if (fields.diedOn && !pet.diedOn) await endActiveReport(services, viewer, petId);

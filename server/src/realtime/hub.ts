@@ -1,4 +1,4 @@
-import { SESSION_ENDED_CLOSE_CODE, socketEvent, type SocketEvent } from '@pet-social/domain';
+import { SESSION_ENDED_CLOSE_CODE, socketEvent, type SocketEvent, type SocketGreeting } from '@pet-social/domain';
 import pRetry from 'p-retry';
 import type { WebSocket } from 'ws';
 import type { FindSession } from '../lib/http/session';
@@ -12,9 +12,8 @@ export const MAX_SOCKETS_PER_MEMBER = 20;
 const TRY_AGAIN_CLOSE_CODE = 1013;
 const READ_RETRIES = { retries: 1, minTimeout: 200, randomize: true, unref: true };
 
-interface Listener {
+interface Listener extends SocketGreeting {
   socket: WebSocket;
-  token: string;
 }
 
 /** The signed-in sockets of this server, and what each is sent. */
@@ -35,15 +34,15 @@ export class Hub {
     });
   }
 
-  async admit(socket: WebSocket, token: string): Promise<void> {
-    const session = await this.findSession(token);
+  async admit(socket: WebSocket, greeting: SocketGreeting): Promise<void> {
+    const session = await this.findSession(greeting.token);
     if (socket.readyState !== socket.OPEN) return;
     if (!session?.ownerId) return socket.close(SESSION_ENDED_CLOSE_CODE, 'Sign in and finish Owner Setup first.');
     if ((this.listeners.get(session.ownerId)?.size ?? 0) >= MAX_SOCKETS_PER_MEMBER) {
       return socket.close(TRY_AGAIN_CLOSE_CODE, 'This member has too many sockets open.');
     }
 
-    const listener = { socket, token };
+    const listener = { socket, ...greeting };
     for (const id of [session.ownerId, session.accountId]) {
       const filed = this.listeners.get(id) ?? new Set();
       this.listeners.set(id, filed.add(listener));
@@ -63,6 +62,12 @@ export class Hub {
         return this.send(event.ownerIds, event.event);
       case 'push':
         return this.push(event.pushes.filter(([ownerId]) => this.listeners.has(ownerId)).map(([, id]) => id));
+      case 'wrote':
+        return this.send(
+          [event.ownerId],
+          { type: 'changed' },
+          ({ clientId }) => !!clientId && clientId !== event.clientId,
+        );
       case 'sessionsEnded':
         await Promise.all([...(this.listeners.get(event.accountId) ?? [])].map((each) => this.closeIfEnded(each)));
         return;
@@ -79,10 +84,10 @@ export class Hub {
     }
   }
 
-  private send(ownerIds: string[], event: SocketEvent): void {
+  private send(ownerIds: string[], event: SocketEvent, wants: (listener: Listener) => boolean = () => true): void {
     const message = JSON.stringify(socketEvent.parse(event));
     for (const ownerId of ownerIds) {
-      for (const { socket } of this.listeners.get(ownerId) ?? []) {
+      for (const { socket } of [...(this.listeners.get(ownerId) ?? [])].filter(wants)) {
         if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
         else socket.send(message);
       }
@@ -100,6 +105,8 @@ export class Hub {
         return event.ownerIds;
       case 'push':
         return event.pushes.map(([ownerId]) => ownerId);
+      case 'wrote':
+        return [event.ownerId];
       case 'sessionsEnded':
         return [event.accountId];
       case 'eventsMissed':

@@ -1,4 +1,4 @@
-import { api, SESSION_ENDED_CLOSE_CODE, type SocketEvent } from '@pet-social/domain';
+import { api, HEARTBEAT_MS, SESSION_ENDED_CLOSE_CODE, type SocketEvent } from '@pet-social/domain';
 import { once } from 'node:events';
 import { afterEach, expect, test, vi } from 'vitest';
 import type { ServerEvent } from '../lib/events';
@@ -6,7 +6,7 @@ import { TEST_PASSWORD } from '../testing/members';
 import { Client, type Member } from '../client/client';
 import { listenAs, openSocket } from '../testing/socket';
 import { serverForSuite } from '../testing/suite';
-import { HEARTBEAT_MS, MAX_MESSAGE_BYTES } from './routes';
+import { MAX_MESSAGE_BYTES } from './routes';
 
 const server = serverForSuite();
 afterEach(() => vi.useRealTimers());

@@ -1,17 +1,22 @@
 import websocket from '@fastify/websocket';
-import { SESSION_ENDED_CLOSE_CODE, socketGreeting } from '@pet-social/domain';
+import {
+  HEARTBEAT_MS,
+  SESSION_ENDED_CLOSE_CODE,
+  socketGreeting,
+  type SocketEvent,
+  type SocketGreeting,
+} from '@pet-social/domain';
 import type { RawData, WebSocket } from 'ws';
 import type { Area } from '../lib/http/serve';
 import { askToReconnect, Hub } from './hub';
 
 export const MAX_MESSAGE_BYTES = 1024;
 const GREETING_TIMEOUT_MS = 5000;
-export const HEARTBEAT_MS = 30_000;
 const POLICY_CLOSE_CODE = 1008;
 
-function tokenOf(greeting: RawData): string | undefined {
+function parseGreeting(message: RawData): SocketGreeting | undefined {
   try {
-    return socketGreeting.parse(JSON.parse(String(greeting))).token;
+    return socketGreeting.parse(JSON.parse(String(message)));
   } catch {
     return undefined;
   }
@@ -28,6 +33,15 @@ function keepAlive(socket: WebSocket): void {
   socket.on('pong', () => (answered = true)).once('close', () => clearInterval(heartbeat));
 }
 
+/** An app cannot see pings, so it needs a message by which to notice a dead socket. */
+function sendHeartbeats(socket: WebSocket): void {
+  const heartbeat = setInterval(
+    () => socket.send(JSON.stringify({ type: 'heartbeat' } satisfies SocketEvent)),
+    HEARTBEAT_MS,
+  );
+  socket.once('close', () => clearInterval(heartbeat));
+}
+
 export const realtime: Area = {
   routes({ app, services, findSession }) {
     const hub = new Hub(services, findSession);
@@ -35,11 +49,13 @@ export const realtime: Area = {
     function greet(socket: WebSocket): void {
       const silence = setTimeout(() => socket.close(POLICY_CLOSE_CODE, 'No token was sent.'), GREETING_TIMEOUT_MS);
       socket.once('close', () => clearTimeout(silence));
-      socket.once('message', (greeting) => {
+      socket.once('message', (message) => {
         clearTimeout(silence);
-        const token = tokenOf(greeting);
-        if (!token) return socket.close(SESSION_ENDED_CLOSE_CODE, 'The first message must be {"token": "…"}.');
-        hub.admit(socket, token).catch((err) => {
+        const greeting = parseGreeting(message);
+        if (!greeting?.token)
+          return socket.close(SESSION_ENDED_CLOSE_CODE, 'The first message must be {"token": "…"}.');
+        if (greeting.clientId) sendHeartbeats(socket);
+        hub.admit(socket, greeting).catch((err) => {
           services.log.warn({ err }, 'A socket could not be checked');
           askToReconnect(socket);
         });

@@ -21,9 +21,9 @@ export async function openSocket(url: string): Promise<TestSocket> {
 }
 
 /** A signed-in socket. */
-export async function listenAs({ url, token }: Client): Promise<TestSocket> {
+export async function listenAs({ url, token }: Client, clientId?: string): Promise<TestSocket> {
   const listening = await openSocket(url);
-  listening.socket.send(JSON.stringify({ token }));
+  listening.socket.send(JSON.stringify({ token, clientId }));
   await once(listening.socket, 'message');
   listening.events.shift();
   return listening;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { byId, pastDay, recordId } from '../common/fields';
+import { patchBase } from '../common/merge';
 import { pageOf, pageQuery } from '../common/paging';
 import { textField } from '../common/text';
 import { signedPicture } from '../media/picture';
@@ -37,7 +38,7 @@ export const achievementFields = z.object({
 const newAchievement = achievementFields.extend({ id: recordId.optional() });
 export type NewAchievement = z.infer<typeof newAchievement>;
 
-const achievementPatch = achievementFields.partial();
+export const achievementPatch = achievementFields.partial().extend(patchBase);
 export type AchievementPatch = z.infer<typeof achievementPatch>;
 
 export const achievementEndpoints = defineEndpoints({

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { byId, calendarDay, recordId } from '../common/fields';
+import { patchBase } from '../common/merge';
 import { pageOf, pageQuery } from '../common/paging';
 import { clearableText, textField } from '../common/text';
 import { media } from '../media/media';
@@ -49,7 +50,7 @@ export const healthEntryFields = z.object({
 const newHealthEntry = healthEntryFields.extend({ id: recordId.optional() });
 export type NewHealthEntry = z.infer<typeof newHealthEntry>;
 
-const healthEntryPatch = healthEntryFields.partial();
+export const healthEntryPatch = healthEntryFields.partial().extend(patchBase);
 export type HealthEntryPatch = z.infer<typeof healthEntryPatch>;
 
 export const healthEndpoints = defineEndpoints({

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { geoPoint, latitude, longitude } from '../common/fields';
+import { patchBase } from '../common/merge';
 import { textField } from '../common/text';
 import { notificationKind } from '../notifications/kinds';
 import { ownerSummary } from './owner';
@@ -62,6 +63,7 @@ export const ownerPatch = setupFields
     sharesLocation: z.boolean(),
     pushToken: textField({ label: 'Push token', max: 500 }).nullable(),
     notificationSwitches: z.partialRecord(notificationKind, z.boolean()),
+    ...patchBase,
   })
   .partial()
   .check(wholeHomeArea);

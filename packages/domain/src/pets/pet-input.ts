@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import { recordId } from '../common/fields';
+import { patchBase } from '../common/merge';
 import { petInputs, type DatePrecision, type PetValues } from './pet-fields';
 
 /** What the editor holds. A cover is chosen from the gallery, so a new pet cannot have one. */
@@ -8,7 +9,7 @@ export const petFields = petInputs.omit({ coverMediaId: true });
 export const newPet = petFields.extend({ id: recordId.optional() });
 export type NewPet = z.infer<typeof newPet>;
 
-export const petPatch = petInputs.partial();
+export const petPatch = petInputs.partial().extend(patchBase);
 export type PetPatch = z.infer<typeof petPatch>;
 
 /** A pet after a patch. A new species or birth date does not keep the key or the precision of the old one. */

@@ -1,4 +1,10 @@
-import type { ParsedInput, Endpoint, EndpointResponse } from '@pet-social/domain';
+import {
+  CLIENT_ID_HEADER,
+  socketClientId,
+  type Endpoint,
+  type EndpointResponse,
+  type ParsedInput,
+} from '@pet-social/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { FindSession, Session } from './session';
 import type { AdminCommand } from '../admin-command';
@@ -44,7 +50,11 @@ export interface Area {
 }
 
 /** Binds handlers to endpoints: the caller and the request are checked first, and the response is shaped last. */
-export function createServe(app: FastifyInstance, { clock, disk }: Services, findSession: FindSession): Serve {
+export function createServe(
+  app: FastifyInstance,
+  { clock, db, disk, events }: Services,
+  findSession: FindSession,
+): Serve {
   app.decorateRequest('session', null);
 
   async function requireSession(request: FastifyRequest, { access }: Endpoint): Promise<void> {
@@ -54,6 +64,14 @@ export function createServe(app: FastifyInstance, { clock, disk }: Services, fin
     if (!access && !session.ownerId)
       throw new HttpError(403, 'setup_required', 'Finish setting up your profile first.');
     request.session = session;
+  }
+
+  /** Tells the member's other devices of a write. It has committed, so the response neither waits nor fails with this. */
+  function announceWrite({ headers, log }: FastifyRequest, ownerId: string): void {
+    const clientId = socketClientId.safeParse(headers[CLIENT_ID_HEADER]).data;
+    events
+      .publish(db, [{ type: 'wrote', ownerId, clientId }])
+      .catch((err) => log.warn({ err }, "A member's other devices could not be told of a write"));
   }
 
   return (endpoint, handler) =>
@@ -76,6 +94,7 @@ export function createServe(app: FastifyInstance, { clock, disk }: Services, fin
           query: endpoint.query && parseInput(endpoint.query, request.query),
           body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
         } as unknown as Call<typeof endpoint>);
+        if (endpoint.method !== 'GET' && session?.ownerId) announceWrite(request, session.ownerId);
         // A handler that streams a file has answered by itself.
         if (reply.raw.headersSent) return reply;
         reply.header('cache-control', 'no-store');
