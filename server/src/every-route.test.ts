@@ -16,6 +16,8 @@ const OPEN_TO_VISITORS = [
   'getHealth',
   'getMediaFile',
   'getMediaThumbnail',
+  'getMediaTile',
+  'getMediaSmall',
 ];
 const guarded = ENDPOINTS.filter(([name]) => !OPEN_TO_VISITORS.includes(name));
 

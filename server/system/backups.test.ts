@@ -115,7 +115,7 @@ test('a photo deleted during a backup is whole in it, and leaves the store after
     await (deleting ??= member.call(api.deleteMedia, about(photo)).then(server.jobsDone));
     return read(key);
   });
-  expect(await backUp(server.services, await folderForTest())).toContain('2 media files');
+  expect(await backUp(server.services, await folderForTest())).toContain('4 media files');
   await server.jobsDone();
   expect(await everyFile(media)).toEqual({});
 });
@@ -137,7 +137,7 @@ test('nothing is overwritten, a damaged backup is refused, and a failed restore 
   const damages = {
     'does not hold a finished backup': (copy) => rm(join(copy, 'manifest.json')),
     'A newer release': (copy) => writeFile(join(copy, 'manifest.json'), manifest.replace('[', '["2099_later",')),
-    '1 of its 2 media files': (copy) => rm(join(copy, 'media', file)),
+    '3 of its 4 media files': (copy) => rm(join(copy, 'media', file)),
     'pets has 0 of its 1 rows': (copy) => writeFile(join(copy, 'records', 'pets.jsonl'), ''),
   };
   for (const [message, damage] of Object.entries(damages)) {

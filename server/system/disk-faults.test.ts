@@ -93,5 +93,5 @@ test('a backup checks for room first, and one that runs out of it leaves nothing
   expect(existsSync(folder)).toBe(false);
 
   disk.leave(10);
-  expect(await backUp(services, await folderForTest())).toContain('1 pets and 2 media files');
+  expect(await backUp(services, await folderForTest())).toContain('1 pets and 4 media files');
 });

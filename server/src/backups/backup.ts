@@ -8,7 +8,7 @@ import type { Area } from '../lib/http/serve';
 import type { Services } from '../lib/services';
 import type { Settings } from '../lib/settings';
 import { StartupError } from '../lib/startup-error';
-import { fileKeys } from '../files/keys';
+import { writtenKeys } from '../files/keys';
 import { withoutSweeping } from '../files/sweep';
 import * as format from './format';
 import { readFromCopies, readInTransaction } from './snapshot';
@@ -44,7 +44,7 @@ async function copyFiles({ media, log }: Services, folder: string): Promise<{ co
   }
 
   await Readable.from(format.linesOf(format.tableFile(folder, 'media')))
-    .flatMap((line) => fileKeys(JSON.parse(line).storage_key))
+    .flatMap((line) => writtenKeys(JSON.parse(line)))
     .forEach(copy, { concurrency: format.FILE_CONCURRENCY });
   return tally;
 }

@@ -2,7 +2,7 @@ import { MENTIONED_FIELDS, PET_FIELD_NAMES } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import { nested } from '../lib/database/db';
 import { fieldColumns } from './pet-fields';
-import { signedPicture } from './picture';
+import { coverPicture } from './picture';
 import type { Viewer } from '../lib/viewer';
 import type { Audience } from '../visibility/visibility';
 import { REPORT_COLUMNS } from './report';
@@ -18,7 +18,7 @@ export const OWNER_ONLY_COLUMNS = sql`
 
 /** A `PetMention`, from `pets p`. */
 export function petMentionColumns(viewer: Audience): Sql {
-  return sql`${MENTION_COLUMNS}, p.status, ${signedPicture(viewer, sql`p.cover_media_id`)} as cover`;
+  return sql`${MENTION_COLUMNS}, p.status, ${coverPicture(viewer)} as cover`;
 }
 
 /** A `PetSummary`, from `pets p` and its owner `o`. */

@@ -1,4 +1,4 @@
-import { api, thumbnailUrlOf } from '@pet-social/domain';
+import { api, addressAtSize } from '@pet-social/domain';
 import { expect, test } from 'vitest';
 import { feedTexts, followedPet, notificationTexts } from '../testing/followers';
 import { uploadFile } from '../client/uploads';
@@ -41,7 +41,7 @@ test('photos and a trick make one card, with pictures that the follower can load
 
   const { pictures } = (await follower.call(api.listFeed)).items[0]!.changes[0]!;
   expect(pictures.map(({ id }) => id)).toEqual(photos.map(({ id }) => id));
-  expect((await fetch(server.url + thumbnailUrlOf(pictures[0]!))).status).toBe(200);
+  expect((await fetch(server.url + addressAtSize(pictures[0]!.url, 'thumbnail'))).status).toBe(200);
 });
 
 test('a deleted photo or video drops out, and the cover that takes its place is no news', async () => {

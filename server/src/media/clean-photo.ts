@@ -5,6 +5,8 @@ import { invalid } from '../lib/http/errors';
 import type { CleanFile, CleanPaths, MediaPurpose } from './clean-file';
 import { storageFailed } from '../files/errors';
 import { damagedFile } from './errors';
+import { writePreviews } from './previews';
+import { loadSharp } from './sharp';
 
 /** All the frames of an animation count together. */
 const MAX_PIXELS = 64_000_000;
@@ -17,8 +19,8 @@ const within = (side: number): ResizeOptions => ({
   withoutEnlargement: true,
 });
 const square = (side: number): ResizeOptions => ({ width: side, height: side, fit: 'cover' });
-const PHOTO_SIZES = { full: within(4096), thumbnail: within(720) };
-const AVATAR_SIZES = { full: square(512), thumbnail: square(256) };
+const PHOTO_SIZES = { full: within(4096) };
+const AVATAR_SIZES = { full: square(512) };
 
 function refuseAsDamaged(): never {
   throw damagedFile();
@@ -26,9 +28,7 @@ function refuseAsDamaged(): never {
 
 /** Encoding the pixels afresh leaves every kind of metadata behind. */
 export async function cleanPhoto(source: string, target: CleanPaths, purpose: MediaPurpose): Promise<CleanFile> {
-  // Loaded on first use, to keep an idle server small.
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
+  const sharp = await loadSharp();
   const animated = purpose !== 'avatar';
   const photo = sharp(source, { animated, autoOrient: true, failOn: 'error', limitInputPixels: false });
 
@@ -42,8 +42,7 @@ export async function cleanPhoto(source: string, target: CleanPaths, purpose: Me
   // AVIF takes many seconds to encode, and WebP can hold all that it can.
   const storedFormat = format === 'heif' ? 'webp' : format;
   const full = await photo.resize(sizes.full).toFormat(storedFormat).toBuffer().catch(refuseAsDamaged);
-  const thumbnail = await sharp(full).resize(sizes.thumbnail).webp().toBuffer().catch(refuseAsDamaged);
   await writeFile(target.path, full).catch(storageFailed);
-  await writeFile(target.thumbnailPath, thumbnail).catch(storageFailed);
-  return { ...target, kind: 'photo', contentType: `image/${storedFormat}`, durationSec: null };
+  const blur = await writePreviews(sharp(full), target.folder);
+  return { ...target, kind: 'photo', contentType: `image/${storedFormat}`, durationSec: null, blur };
 }

@@ -1,10 +1,12 @@
 import { lengthError } from '@pet-social/domain';
-import { open, writeFile } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { invalid, HttpError } from '../lib/http/errors';
 import type { CleanFile, CleanPaths } from './clean-file';
 import { VIDEO_POSTER } from './poster';
 import { isSystemError, storageFailed } from '../files/errors';
 import { damagedFile } from './errors';
+import { writePreviews } from './previews';
+import { loadSharp } from './sharp';
 import { readVideo, remux } from './remux';
 
 /** How far a header's length may lie beyond the last frame before the file counts as cut off. */
@@ -23,8 +25,8 @@ export function cleanVideo(source: string, target: CleanPaths): Promise<CleanFil
     const copied = await readVideo(target.path, (copy) => copy.computeDuration());
     if (copied === 0 || promised - copied > MAX_MISSING_SECONDS) throw damagedFile();
 
-    await writeFile(target.thumbnailPath, VIDEO_POSTER);
-    return { ...target, kind: 'video', contentType, durationSec: Math.round(seconds) };
+    const blur = await writePreviews((await loadSharp())(VIDEO_POSTER), target.folder);
+    return { ...target, kind: 'video', contentType, durationSec: Math.round(seconds), blur };
   }).catch((error: unknown) => {
     if (isSystemError(error)) storageFailed(error);
     throw error instanceof HttpError ? error : damagedFile();

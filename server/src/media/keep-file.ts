@@ -1,3 +1,4 @@
+import { PREVIEW_SIZES } from '@pet-social/domain';
 import { addHours } from 'date-fns/addHours';
 import { randomUUID } from 'node:crypto';
 import { stat } from 'node:fs/promises';
@@ -5,7 +6,8 @@ import sql from 'sql-template-tag';
 import type { Services } from '../lib/services';
 import type { CleanFile, MediaPurpose } from './clean-file';
 import { inKilobytes, UPLOADED_KILOBYTES } from './limits';
-import { thumbnailKey } from '../files/keys';
+import { previewPath } from './previews';
+import { previewKey } from '../files/keys';
 import { storageFailed } from '../files/errors';
 import { MAX_UPLOAD_HOURS, queueFileSweep } from '../files/sweep';
 
@@ -17,12 +19,12 @@ interface MediaRow {
   caption?: string | null;
 }
 
-/** Answers false if the id is taken. */
+/** Returns false if the id is taken. */
 type InsertRow = (inTransaction: Services, row: MediaRow) => Promise<boolean>;
 
 /**
  * Stores a file, then lets `record` insert its row. The file is listed as discarded until that row commits,
- * so neither a refusal nor a crash can leave it behind.
+ * so neither an error nor a crash can leave it behind.
  */
 export async function keepFile<Result>(
   services: Services,
@@ -36,9 +38,10 @@ export async function keepFile<Result>(
   const insertRow: InsertRow = async ({ db: tx, rateLimiter }, row) => {
     const inserted = await tx.run(sql`
       insert into media
-        (id, owner_id, pet_id, purpose, kind, storage_key, content_type, size_bytes, duration_sec, caption, created_at)
+        (id, owner_id, pet_id, purpose, kind, storage_key, content_type, size_bytes, duration_sec, blur, caption,
+         created_at)
       values (${row.id}, ${row.ownerId}, ${row.petId}, ${row.purpose}, ${file.kind}, ${key}, ${file.contentType},
-              ${size}, ${file.durationSec}, ${row.caption ?? null}, ${clock()})
+              ${size}, ${file.durationSec}, ${file.blur}, ${row.caption ?? null}, ${clock()})
       on conflict (id) do nothing`);
     if (!inserted) return false;
     await rateLimiter.spend(UPLOADED_KILOBYTES, row.ownerId, inKilobytes(size));
@@ -50,7 +53,8 @@ export async function keepFile<Result>(
   await db.run(sql`insert into discarded_files values (${key}, ${addHours(clock(), MAX_UPLOAD_HOURS)})`);
   try {
     await media.put(key, file.path).catch(storageFailed);
-    await media.put(thumbnailKey(key), file.thumbnailPath).catch(storageFailed);
+    for (const preview of PREVIEW_SIZES)
+      await media.put(previewKey(key, preview), previewPath(file.folder, preview)).catch(storageFailed);
     return await record(insertRow);
   } finally {
     const unclaimed = await db.run(sql`update discarded_files set due_at = default where storage_key = ${key}`);

@@ -11,6 +11,7 @@ import { ownerWithPet, storedKeys } from '../testing/pet-parts';
 import { DAY, HOUR } from '../testing/server';
 import { serverForSuite } from '../testing/suite';
 import { UPLOADS } from './limits';
+import { fileKeys } from '../files/keys';
 import { sweepLeftovers } from '../files/sweep';
 
 const folder = await mkdtemp(join(tmpdir(), 'pet-social-media-'));
@@ -26,7 +27,7 @@ test("a photo's files go with its row, and with its pet", async () => {
   expect(await readdir(join(folder, 'media'))).toContain(storageKey);
 
   await owner.call(api.deleteMedia, { params: { id } });
-  expect(await storedKeys(server)).toHaveLength(2);
+  expect(await storedKeys(server)).toHaveLength(4);
   await owner.call(api.deletePet, { params });
   expect(await storedKeys(server)).toEqual([]);
   expect(await scratch()).toEqual([]);
@@ -106,10 +107,10 @@ test('a health photo that no entry uses is swept', async () => {
   await owner.call(api.createHealthEntry, { params, body });
 
   await sweepLeftovers.run(server.services, {});
-  expect(await storedKeys(server)).toHaveLength(4);
+  expect(await storedKeys(server)).toHaveLength(8);
   server.skip(8 * DAY);
   await sweepLeftovers.run(server.services, {});
-  expect(await storedKeys(server)).toEqual([used.storageKey, `${used.storageKey}.thumbnail`]);
+  expect(await storedKeys(server)).toEqual(fileKeys(used.storageKey).sort());
 });
 
 test('uploads are rate-limited for each member', async () => {

@@ -10,7 +10,7 @@ import { readPartsPage } from '../pets/parts';
 
 const mediaColumns = (viewer: Viewer): Sql => sql`
   m.id, m.pet_id as "petId", m.kind, m.purpose, m.storage_key as "storageKey", m.duration_sec as "durationSec",
-  m.size_bytes as "sizeBytes", m.caption, 'uploaded' as "uploadState", iso(m.created_at) as "createdAt",
+  m.size_bytes as "sizeBytes", m.caption, m.blur, 'uploaded' as "uploadState", iso(m.created_at) as "createdAt",
   ${signedAddress(viewer, sql`m.id`, 'file')} as url,
   ${signedAddress(viewer, sql`m.id`, 'thumbnail')} as "thumbnailUrl"`;
 

@@ -3,16 +3,18 @@ import { api } from '@pet-social/domain';
 import type { Area } from '../lib/http/serve';
 import { removeAvatar, setAvatar } from './avatar';
 import { admitUpload } from './limits';
+import { addOlderPreviews, queueOlderPreviews } from './older-previews';
 import { listGallery, readMedia } from './read';
-import { sendFile, sendThumbnail } from './send-file';
+import { sendFile, sendPreview } from './send-file';
 import { sweepFiles, sweepLeftovers } from '../files/sweep';
 import { deleteMedia, updateMedia, uploadMedia } from './write';
 
 export const media: Area = {
-  jobs: [sweepFiles, sweepLeftovers],
+  jobs: [sweepFiles, sweepLeftovers, addOlderPreviews],
   routes({ app, serve, services }) {
     const { db, rateLimiter } = services;
     app.register(multipart);
+    app.addHook('onReady', () => queueOlderPreviews(services));
     serve(api.listGallery, ({ viewer, params, query }) => listGallery(db, viewer, params.id, query.cursor));
     serve(api.uploadMedia, async ({ viewer, params, request }) => {
       await admitUpload(rateLimiter, viewer.id, request);
@@ -22,7 +24,9 @@ export const media: Area = {
     serve(api.updateMedia, ({ viewer, params, body }) => updateMedia(services, viewer, params.id, body));
     serve(api.deleteMedia, ({ viewer, params }) => deleteMedia(services, viewer, params.id));
     serve(api.getMediaFile, (call) => sendFile(services, call));
-    serve(api.getMediaThumbnail, (call) => sendThumbnail(services, call));
+    serve(api.getMediaThumbnail, (call) => sendPreview(services, call, 'thumbnail'));
+    serve(api.getMediaTile, (call) => sendPreview(services, call, 'tile'));
+    serve(api.getMediaSmall, (call) => sendPreview(services, call, 'small'));
     serve(api.setAvatar, async ({ viewer, request }) => {
       await admitUpload(rateLimiter, viewer.id, request);
       return setAvatar(services, viewer, request);

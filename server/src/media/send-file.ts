@@ -1,13 +1,13 @@
-import type { MediaPass } from '@pet-social/domain';
+import type { MediaPass, PreviewSize } from '@pet-social/domain';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
 import sql from 'sql-template-tag';
 import { found, HttpError } from '../lib/http/errors';
 import type { ByteRange } from '../lib/media-store/store';
 import type { Services } from '../lib/services';
-import { SIGNING_KEY } from '../columns/picture';
 import type { MediaPurpose } from './clean-file';
-import { thumbnailKey } from '../files/keys';
+import { previewKey } from '../files/keys';
+import { passOpensMedia, readPass } from './pass';
 import { seesMedia } from './read';
 import { storageFailed } from '../files/errors';
 
@@ -16,6 +16,7 @@ interface StoredFile {
   purpose: MediaPurpose;
   contentType: string;
   size: number;
+  hasPreviews: boolean;
 }
 
 interface FileRequest {
@@ -24,14 +25,15 @@ interface FileRequest {
   reply: FastifyReply;
 }
 
-/** A forged, expired or no longer allowed address gets the same 404. Signatures are compared hashed, to hide timing. */
-async function findFile({ db, clock }: Services, { params, query: pass }: FileRequest): Promise<StoredFile> {
+/** A forged, expired or no longer allowed address gets the same 404. */
+async function findFile({ db, clock }: Services, { params, query }: FileRequest): Promise<StoredFile> {
+  const pass = readPass(query);
   const viewer = { id: pass.viewer, now: clock() };
   const file = await db.first<StoredFile>(sql`
-    select m.storage_key as key, m.purpose, m.content_type as "contentType", m.size_bytes as size
+    select m.storage_key as key, m.purpose, m.content_type as "contentType", m.size_bytes as size,
+           m.blur is not null as "hasPreviews"
     from media m join owners viewer on viewer.id = ${viewer.id} and not viewer.hidden
-    where m.id = ${params.id} and ${pass.expires}::bigint > ${Math.floor(+viewer.now / 1000)}::bigint
-      and md5(media_signature(${SIGNING_KEY}, m.id, viewer.id, ${pass.expires})) = md5(${pass.signature})
+    where m.id = ${params.id} and ${passOpensMedia(pass, viewer.now)}
       and ${seesMedia(viewer)}`);
   return found(file, 'photo or video');
 }
@@ -66,8 +68,10 @@ export async function sendFile(services: Services, request: FileRequest): Promis
     .send(bytes);
 }
 
-export async function sendThumbnail(services: Services, request: FileRequest): Promise<void> {
+export async function sendPreview(services: Services, request: FileRequest, size: PreviewSize): Promise<void> {
   const file = await findFile(services, request);
-  const bytes = await services.media.read(thumbnailKey(file.key)).catch(storageFailed);
+  const bytes = await services.media
+    .read(previewKey(file.key, file.hasPreviews ? size : 'thumbnail'))
+    .catch(storageFailed);
   await describe(request.reply, file, 'image/webp').send(bytes);
 }

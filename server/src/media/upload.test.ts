@@ -179,7 +179,7 @@ describe('the form', () => {
     const answers = await Promise.all([1, 2, 3].map(() => uploadPhoto(owner, petId, { id })));
     expect(new Set(answers.map(({ storageKey }) => storageKey)).size).toBe(1);
     expect((await owner.call(api.listGallery, { params })).items.map((item) => item.id)).toEqual([id]);
-    expect(await storedKeys(server)).toHaveLength(before.length + 2);
+    expect(await storedKeys(server)).toHaveLength(before.length + 4);
     expect((await errorOf(fileForm(await makePhoto(), { id }))).code).toBe('id_taken');
   });
 

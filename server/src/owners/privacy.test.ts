@@ -92,7 +92,7 @@ test("nothing that another member reads, not even a distance, depends on the own
   const reads = ENDPOINTS.filter(([, { method }]) => method === 'GET').flatMap(([name, endpoint]) =>
     requestsAboutOwner(world, friendsReport, name).map((request) => async () => {
       const text = await (await world.friend.send(endpoint, request)).text();
-      return `${name} ${text.replace(/expires=\d+&signature=\w+/g, '')}`;
+      return `${name} ${text.replace(/pass=[\w-]+/g, '')}`;
     }),
   );
   const readEverything = () => Promise.all(reads.map((read) => read()));

@@ -104,6 +104,8 @@ function details({ owner, friend, sparePetId, photo, mediaPass }: World): Partia
     updateMedia: { body: { caption: 'Asleep' } },
     getMediaFile: { query: mediaPass },
     getMediaThumbnail: { query: mediaPass },
+    getMediaTile: { query: mediaPass },
+    getMediaSmall: { query: mediaPass },
     createAchievement: { body: { title: 'First walk', date: DAY } },
     updateAchievement: { body: { title: 'Second bath' } },
     createHealthEntry: { body: { type: 'vaccination', date: DAY, title: 'Booster' } },

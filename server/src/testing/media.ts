@@ -74,5 +74,5 @@ const SILENCE = {
 };
 
 export async function uploadPhoto(member: Client, petId: string, fields?: Record<string, string>): Promise<Media> {
-  return uploadFile(member, petId, await makePhoto(), fields);
+  return uploadFile(member, petId, await makePhoto({ width: 64, height: 48 }), fields);
 }

@@ -1,4 +1,4 @@
-import { thumbnailUrlOf, type SignedPicture } from '@pet-social/domain';
+import { addressAtSize, type SignedPicture } from '@pet-social/domain';
 import { Icon, type IconName } from '@pet-social/kit';
 import { clsx } from 'clsx';
 import { Image, type ImageSource } from 'expo-image';
@@ -24,7 +24,10 @@ interface PictureProps {
 /** The signature in an address changes every hour, so the cache goes by the media id. */
 function sourceOf(picture: SignedPicture | PickedFile, size: PictureProps['size']): ImageSource {
   if ('uri' in picture) return { uri: picture.uri };
-  return { uri: serverUrl(size === 'full' ? picture.url : thumbnailUrlOf(picture)), cacheKey: `${picture.id}/${size}` };
+  return {
+    uri: serverUrl(size === 'full' ? picture.url : addressAtSize(picture.url, 'thumbnail')),
+    cacheKey: `${picture.id}/${size}`,
+  };
 }
 
 export function Picture(props: PictureProps): ReactElement {

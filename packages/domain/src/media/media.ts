@@ -5,6 +5,7 @@ import { pageOf, pageQuery } from '../common/paging';
 import { clearableText } from '../common/text';
 import { privateOwner } from '../owners/me';
 import { MEDIA_LIMITS } from './limits';
+import { signedPicture } from './picture';
 
 /** A stored photo or video. Its addresses are relative to the server, and signed for the viewer. */
 export const media = z.object({
@@ -20,8 +21,9 @@ export const media = z.object({
   uploadState: z.literal('uploaded'),
   createdAt: z.string(),
   url: z.string(),
-  /** For a video this is a plain poster, not one of its frames. */
+  /** For a video this is the poster that was sent with it, or a plain one. */
   thumbnailUrl: z.string(),
+  blur: signedPicture.shape.blur,
 });
 export type Media = z.infer<typeof media>;
 
@@ -33,12 +35,27 @@ export const mediaForm = mediaPatch.extend({
   purpose: z.enum(media.shape.purpose.options, 'Purpose is gallery or health.').default('gallery'),
 });
 
-const mediaPass = z.object({
-  viewer: recordId,
-  expires: z.coerce.number().int().positive(),
-  signature: z.string().regex(/^[0-9a-f]+$/, 'That is not a signature.'),
-});
+/** Addresses that 1.0.0 handed out have the other three in place of `pass`. */
+const mediaPass = z
+  .object({
+    pass: z
+      .string()
+      .regex(/^[\w-]{44}$/, 'That is not a pass.')
+      .optional(),
+    viewer: recordId.optional(),
+    expires: z.coerce.number().int().positive().optional(),
+    signature: z
+      .string()
+      .regex(/^[0-9a-f]+$/, 'That is not a signature.')
+      .optional(),
+  })
+  .refine(({ pass, viewer, expires, signature }) => pass ?? (viewer && expires && signature), {
+    path: ['pass'],
+    message: 'This address is not signed.',
+  });
 export type MediaPass = z.infer<typeof mediaPass>;
+
+const SIGNED_FETCH = { method: 'GET', access: 'visitor', params: byId, query: mediaPass } as const;
 
 export const mediaEndpoints = defineEndpoints({
   listGallery: {
@@ -68,22 +85,10 @@ export const mediaEndpoints = defineEndpoints({
     response: media,
   },
   deleteMedia: { method: 'DELETE', path: '/media/:id', summary: 'Delete a photo or a video', params: byId },
-  getMediaFile: {
-    method: 'GET',
-    path: '/media/:id/file',
-    summary: 'The bytes behind a signed `url`. Answers Range requests',
-    access: 'visitor',
-    params: byId,
-    query: mediaPass,
-  },
-  getMediaThumbnail: {
-    method: 'GET',
-    path: '/media/:id/thumbnail',
-    summary: 'The bytes behind a signed `thumbnailUrl`',
-    access: 'visitor',
-    params: byId,
-    query: mediaPass,
-  },
+  getMediaFile: { ...SIGNED_FETCH, path: '/media/:id/file', summary: 'The bytes behind a signed `url`. Takes Range' },
+  getMediaThumbnail: { ...SIGNED_FETCH, path: '/media/:id/thumbnail', summary: 'Its picture, within 720 pixels' },
+  getMediaTile: { ...SIGNED_FETCH, path: '/media/:id/tile', summary: 'Its picture, 400 pixels square, for grids' },
+  getMediaSmall: { ...SIGNED_FETCH, path: '/media/:id/small', summary: 'Its picture, 160 pixels square, for rows' },
   setAvatar: {
     method: 'PUT',
     path: '/me/avatar',
