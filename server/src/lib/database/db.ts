@@ -1,8 +1,8 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 import sql, { type Sql } from 'sql-template-tag';
-import { isDeadlock, retryDeadlocks } from './deadlocks';
 import { markOutage } from './outage';
+import { isDeadlock, RestartTransaction, retryDeadlocks } from './retries';
 import { deadlineForPool } from './stalls';
 
 /** The database, or one transaction in it. */
@@ -16,7 +16,7 @@ export interface Db {
   /** For libraries that bring their own SQL. */
   query(config: pg.QueryConfig): Promise<pg.QueryResult>;
   /**
-   * Inside a transaction this joins it. `work` runs again after a deadlock, and must use `tx` alone:
+   * Inside a transaction this joins it. `work` can be rolled back and run again, and must use `tx` alone:
    * the embedded database has one connection.
    */
   transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
@@ -64,7 +64,7 @@ async function runScript(query: Db['query'], script: pg.QueryConfig): Promise<pg
   }
 }
 
-async function runTransaction<Result>(query: Db['query'], work: (tx: Db) => Promise<Result>): Promise<Result> {
+async function runTransaction<Result>(query: Db['query'], work: (tx: Db) => Promise<Result>, prepare?: RestartTransaction['prepare']): Promise<Result> {
   const afterCommit: (() => void)[] = [];
   const tx: Db = {
     ...readers(query),
@@ -74,12 +74,14 @@ async function runTransaction<Result>(query: Db['query'], work: (tx: Db) => Prom
   };
   await query({ text: 'begin' });
   try {
+    await prepare?.(tx);
     const result = await work(tx);
     await query({ text: 'commit' });
     for (const action of afterCommit) action();
     return result;
   } catch (error) {
     await rollBack(query);
+    if (error instanceof RestartTransaction) return runTransaction(query, work, error.prepare);
     throw error;
   }
 }

@@ -1,6 +1,14 @@
 import pRetry from 'p-retry';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import type { Db } from './db';
+
+/** Thrown inside a transaction to have it rolled back and run again, after `prepare`. */
+export class RestartTransaction extends Error {
+  constructor(readonly prepare: (tx: Db) => Promise<unknown>) {
+    super('The transaction must start again');
+  }
+}
 
 export const isDeadlock = (error: unknown): boolean => error instanceof pg.DatabaseError && error.code === '40P01';
 

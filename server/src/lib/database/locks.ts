@@ -1,0 +1,45 @@
+// The one lock that writes take. A member's lock covers their profile, their pets and all that hangs on those pets, so
+// the rows below can be written in any order. See "Locks" in docs/architecture.md.
+import sql, { type Sql } from 'sql-template-tag';
+import type { Db } from './db';
+import { RestartTransaction } from './retries';
+
+/** Member ids, or a query that selects them. */
+type Members = string[] | Sql;
+
+const heldLocks = new WeakMap<Db, Set<string>>();
+
+export const ownerOfPet = (petId: string | Sql): Sql => sql`select owner_id from pets where id = (${petId})`;
+
+export function ownerOfReport(reportId: string | Sql): Sql {
+  return ownerOfPet(sql`select pet_id from lost_reports where id = (${reportId})`);
+}
+
+/** One member and those whom `others` selects. */
+export const andOthers = (memberId: string, others: Sql): Sql => sql`select ${memberId}::uuid union all (${others})`;
+
+function selectMembers(members: Members): Sql {
+  return sql`select id from owners where id = any (${Array.isArray(members) ? members : sql`array(${members})`})`;
+}
+
+/**
+ * Locks members until the transaction ends. Only its first call waits, and in the order of their ids, so two
+ * transactions never wait for each other. If a later call finds a member busy, the transaction starts again and locks
+ * them all first.
+ */
+export async function lockMembers(tx: Db, members: Members): Promise<void> {
+  const held = heldLocks.get(tx);
+  if (!held) {
+    const locked = await tx.all<{ id: string }>(sql`${selectMembers(members)} order by id for no key update`);
+    heldLocks.set(tx, new Set(locked.map(({ id }) => id)));
+    // Outside a transaction this runs at once, as the locks are already gone.
+    return tx.afterCommit(() => heldLocks.delete(tx));
+  }
+  if (Array.isArray(members) && members.every((id) => held.has(id))) return;
+
+  const { wanted, locked } = await tx.one<{ wanted: string[]; locked: string[] }>(sql`
+    select array(${selectMembers(members)}) as wanted,
+           array(${selectMembers(members)} for no key update skip locked) as locked`);
+  for (const id of wanted) held.add(id);
+  if (locked.length < wanted.length) throw new RestartTransaction((again) => lockMembers(again, [...held]));
+}
