@@ -64,7 +64,11 @@ async function runScript(query: Db['query'], script: pg.QueryConfig): Promise<pg
   }
 }
 
-async function runTransaction<Result>(query: Db['query'], work: (tx: Db) => Promise<Result>, prepare?: RestartTransaction['prepare']): Promise<Result> {
+async function runTransaction<Result>(
+  query: Db['query'],
+  work: (tx: Db) => Promise<Result>,
+  prepare?: RestartTransaction['prepare'],
+): Promise<Result> {
   const afterCommit: (() => void)[] = [];
   const tx: Db = {
     ...readers(query),
