@@ -23,10 +23,12 @@ test.skipIf(!hasPostgres())('a stalled PostgreSQL gets 503, and every dead conne
 
   proxy.stallsNew = true;
   proxy.stallOpen();
+  const stalledAt = performance.now();
   const burst = Array.from({ length: 30 }, () => member.send(api.createPet, newPet));
   for (const { status, headers } of await Promise.all([...burst, member.send(api.getHealth)])) {
     expect([status, headers.has('retry-after')]).toEqual([503, true]);
   }
+  console.log(`PostgreSQL stalled: 31 requests got 503 within ${Math.round(performance.now() - stalledAt)} ms`);
   proxy.stallsNew = false;
 
   // A failover: the whole pool and the listening connection are dead, and new connections work.
