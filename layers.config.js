@@ -12,7 +12,7 @@ export const LAYERS = {
   ],
   'mobile/src': ['lib', 'hooks', 'components', 'app'],
   'mobile/src/components': [
-    'common', 'media', 'places', 'owners', 'pets',
+    'common', 'about', 'media', 'places', 'owners', 'pets',
     'trust', 'follows', 'completeness',
     'gallery', 'milestones', 'health', 'family', 'lost', 'pet-editor', 'feed', 'notifications', 'explore',
     'pet-profile', 'owner-profile', 'settings', 'entry', 'shell',

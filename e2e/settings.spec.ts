@@ -21,10 +21,29 @@ test('a password is changed only with the current one, and works at the next log
   expect(await member.callForError(api.getMe)).toMatchObject({ status: 401 });
 });
 
-test('the community rules say whom to contact', async ({ server, openAs }) => {
-  const page = await openAs(await server.member(), '/settings/rules');
-  await expect(shown(page, 'operator@example.test')).toBeVisible();
-  await expectAccessible(page);
+test('a visitor reads the rules and the privacy notice before signing up', async ({ page, server }) => {
+  await page.goto('/app');
+  await page.getByRole('tab', { name: 'Sign up' }).click();
+  await page.getByRole('textbox', { name: 'Email' }).fill('moss@example.test');
+  for (const [link, words] of [
+    ['Community rules', 'Be kind'],
+    ['Privacy notice', 'For how long'],
+  ] as const) {
+    await page.getByRole('link', { name: link }).click();
+    await expect(shown(page, words)).toBeVisible();
+    await expect(shown(page, 'operator@example.test')).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue('moss@example.test');
+
+  const { settings } = server.services;
+  settings.PRIVACY_URL = `${server.url}/our-notice`;
+  await page.goto('/app/privacy');
+  await expect(shown(page, settings.PRIVACY_URL))
+    .toBeVisible()
+    .finally(() => delete settings.PRIVACY_URL);
+  await expect(shown(page, 'For how long')).toBeHidden();
 });
 
 test('deleting an account asks first, then hides it and empties the device', async ({ server, openAs }) => {

@@ -14,6 +14,7 @@ const OPEN_TO_VISITORS = [
   'sendMagicLink',
   'redeemMagicLink',
   'getHealth',
+  'getAbout',
   'getMediaFile',
   'getMediaThumbnail',
   'getMediaTile',

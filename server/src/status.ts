@@ -23,6 +23,10 @@ export const status: Area = {
       if (level === 'low') problems.unshift({ code: 'disk_low', detail: DISK_NOTICES.low });
       return problems.length > 0 ? { status: 'degraded' as const, problems } : { status: 'ok' as const };
     });
-    serve(api.getAbout, async () => ({ operatorContact: settings.OPERATOR_CONTACT ?? null, publicUrl: publicUrl() }));
+    serve(api.getAbout, async () => ({
+      operatorContact: settings.OPERATOR_CONTACT ?? null,
+      privacyUrl: settings.PRIVACY_URL ?? null,
+      publicUrl: publicUrl(),
+    }));
   },
 };

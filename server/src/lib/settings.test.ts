@@ -12,6 +12,7 @@ test.each([
   [{ PORT: 'eighty' }, 'PORT: must be a port number'],
   [{ PORT: '70000' }, 'PORT: must be a port number'],
   [{ PUBLIC_URL: 'pets.example.test' }, 'PUBLIC_URL: must be an http or https address'],
+  [{ PRIVACY_URL: 'javascript:alert(1)' }, 'PRIVACY_URL: must be an http or https address'],
   [{ DATABASE_URL: 'mysql://pets' }, 'DATABASE_URL: must start with postgres://'],
   [{ SMTP_URL: 'mail.example.test' }, 'SMTP_URL: must start with smtp://'],
   [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY: must be IP addresses'],

@@ -19,6 +19,7 @@ function useGroups(): Record<string, Row[]> {
     Community: [
       ['ban-outline', 'Blocked members', 'Who is hidden from you', '/settings/blocked'],
       ['people-outline', 'Community rules', 'And how to reach the operator', '/settings/rules'],
+      ['shield-checkmark-outline', 'Privacy notice', 'What is kept, and who sees it', '/privacy'],
     ],
     Account: [
       [

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { signIn } from '@/lib/account';
 import { callApi } from '@/lib/client';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
+import { TermsLine } from '../about/terms-line';
 import { FormSubmit, FormText } from '../common/form-parts';
 import { PasswordField } from './password-field';
 
@@ -85,6 +86,7 @@ export function SignInForm({ startsWithLink }: { startsWithLink: boolean }): Rea
       )}
       {sent && <LinkSent {...sent} />}
       <FormSubmit form={form} label={WAYS[way].button} />
+      {way !== 'logIn' && <TermsLine />}
       {byLink ? (
         <Button variant="plain" label="Use a password instead" onPress={() => choose('logIn')} />
       ) : (

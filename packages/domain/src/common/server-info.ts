@@ -15,8 +15,12 @@ export const serverEndpoints = defineEndpoints({
   getAbout: {
     method: 'GET',
     path: '/about',
-    summary: "The operator's contact and the address used in links",
-    access: 'account',
-    response: z.object({ operatorContact: z.string().nullable(), publicUrl: z.string() }),
+    summary: "The operator's contact and privacy notice, and the address used in links",
+    access: 'visitor',
+    response: z.object({
+      operatorContact: z.string().nullable(),
+      privacyUrl: z.string().nullable(),
+      publicUrl: z.string(),
+    }),
   },
 });

@@ -1,0 +1,1 @@
+export { PrivacyNotice as default } from '@/components/about/privacy-notice';

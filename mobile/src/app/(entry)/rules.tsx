@@ -1,0 +1,1 @@
+export { CommunityRules as default } from '@/components/about/community-rules';
