@@ -2,6 +2,7 @@ import { accountEndpoints } from './accounts/accounts';
 import { achievementEndpoints } from './achievements/achievement';
 import { serverEndpoints } from './common/server-info';
 import { familyEndpoints } from './family/family';
+import { cardEndpoints } from './followers/cards';
 import { followEndpoints } from './followers/follows';
 import { lostEndpoints } from './lost/lost';
 import { healthEndpoints } from './health/health-entry';
@@ -19,7 +20,7 @@ import { speciesEndpoints } from './species/species';
 export const api = {
   ...accountEndpoints,
   ...familyEndpoints,
-  ...followEndpoints,
+  ...cardEndpoints,
   ...lostEndpoints,
   ...achievementEndpoints,
   ...followEndpoints,

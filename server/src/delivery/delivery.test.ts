@@ -12,7 +12,8 @@ afterEach(() => vi.restoreAllMocks());
 
 const told = (petId: string) =>
   server.services.db.one(sql`
-    select count(*) as notifications, count(distinct owner_id) as followers from notifications where pet_id = ${petId}`);
+    select count(*) as notifications, count(distinct owner_id) as followers from notifications
+    where pet_id = ${petId} and kind = 'pet_updated'`);
 
 /** Leaves deliveries waiting, so that a test can run their job itself. */
 const holdJobs = () => vi.spyOn(server.services.jobs, 'enqueue').mockResolvedValue();

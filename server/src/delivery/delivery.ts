@@ -58,8 +58,8 @@ async function finish(tx: Db, { petId, changedAt }: Delivery): Promise<void> {
 }
 
 /**
- * Tells one batch of followers of a pet's oldest undelivered change. The lock on that delivery makes servers take
- * turns, and its progress commits with the notifications, so a retry tells nobody twice.
+ * Notifies one batch of followers of a pet's oldest undelivered change. The lock on that delivery makes servers take
+ * turns, and its progress commits with the notifications, so a retry notifies nobody twice.
  */
 export const deliverChange: Job<{ petId: string }> = {
   name: 'deliver-change',

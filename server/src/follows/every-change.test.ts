@@ -1,6 +1,6 @@
-import { api, addressAtSize } from '@pet-social/domain';
+import { addressAtSize, api, changeSentence } from '@pet-social/domain';
 import { expect, test } from 'vitest';
-import { feedTexts, followedPet, notificationTexts } from '../testing/followers';
+import { feedTexts, followedPet } from '../testing/followers';
 import { uploadFile } from '../client/uploads';
 import { makeClip, uploadPhoto } from '../testing/media';
 import { countPushes } from '../testing/pushes';
@@ -21,22 +21,28 @@ async function nextWindow() {
 async function scene() {
   const followed = await followedPet(server);
   await nextWindow();
-  async function expectTold(...texts: string[]) {
+  /** Each card and its notification, newest first, as the sentences of all their changes. */
+  async function expectNews(...expected: string[]) {
     await server.jobsDone();
-    expect(await notificationTexts(followed.follower)).toEqual(texts);
-    expect(await feedTexts(followed.follower)).toEqual([...texts, 'Quill is new here']);
-    expect(await followed.follower.call(api.listNotifications)).toMatchObject({ unreadCount: texts.length });
+    const sentences = ({ pet, changes }) => changes.map((change) => changeSentence(pet, change)).join('. ');
+    const { items, unreadCount } = await followed.follower.call(api.listNotifications);
+    expect(items.map(sentences)).toEqual(expected);
+    expect((await followed.follower.call(api.listFeed)).items.map(sentences)).toEqual([
+      ...expected,
+      'Quill is new here',
+    ]);
+    expect(unreadCount).toBe(expected.length);
   }
-  return { ...followed, expectTold };
+  return { ...followed, expectNews };
 }
 
 test('photos and a trick make one card, with pictures that the follower can load', async () => {
   const pushesTo = countPushes(server);
-  const { owner, follower, pet, edit, expectTold } = await scene();
+  const { owner, follower, pet, edit, expectNews } = await scene();
   const photos = [];
   for (let count = 0; count < 3; count++) photos.unshift(await uploadPhoto(owner, pet.id));
   await edit({ tricks: ['Roll up'] });
-  await expectTold('Quill has 3 new photos and learned Roll up');
+  await expectNews('Quill has 3 new photos. Quill learned Roll up');
   expect(pushesTo(follower)).toBe(1);
 
   const { pictures } = (await follower.call(api.listFeed)).items[0]!.changes[0]!;
@@ -45,75 +51,72 @@ test('photos and a trick make one card, with pictures that the follower can load
 });
 
 test('a deleted photo or video drops out, and the cover that takes its place is no news', async () => {
-  const { owner, pet, expectTold } = await scene();
+  const { owner, pet, expectNews } = await scene();
   const [cover, other] = [await uploadPhoto(owner, pet.id), await uploadPhoto(owner, pet.id)];
   const clip = await uploadFile(owner, pet.id, await makeClip());
-  await expectTold('Quill has 2 new photos and a new video');
+  await expectNews('Quill has 2 new photos. Quill has a new video');
 
   await nextWindow();
   await owner.call(api.deleteMedia, { params: { id: cover.id } });
-  await expectTold('Quill has a new photo and a new video');
+  await expectNews('Quill has a new photo. Quill has a new video');
   for (const { id } of [other, clip]) await owner.call(api.deleteMedia, { params: { id } });
-  await expectTold();
+  await expectNews();
 });
 
 test('a caption and a chosen cover are changes, and a cleared caption drops out', async () => {
-  const { owner, pet, edit, expectTold } = await scene();
+  const { owner, follower, pet, edit, expectNews } = await scene();
   await uploadPhoto(owner, pet.id);
   const { id } = await uploadPhoto(owner, pet.id);
   await nextWindow();
   await owner.call(api.updateMedia, { params: { id }, body: { caption: 'Asleep in a sock' } });
   await edit({ coverMediaId: id });
-  await expectTold('Quill has a new cover photo and a new caption', 'Quill has 2 new photos');
+  await expectNews('Quill has a new cover photo. Quill has a new caption', 'Quill has 2 new photos');
+
+  const [later, earlier] = (await follower.call(api.listFeed)).items;
+  expect([later.changes[1].labels, earlier.changes[0].labels]).toEqual([['Asleep in a sock'], []]);
 
   await owner.call(api.updateMedia, { params: { id }, body: { caption: null } });
-  await expectTold('Quill has a new cover photo', 'Quill has 2 new photos');
+  await expectNews('Quill has a new cover photo', 'Quill has 2 new photos');
 });
 
 test('a milestone is told by the title it has now, until it is deleted', async () => {
-  const { owner, params, expectTold } = await scene();
+  const { owner, params, expectNews } = await scene();
   const { id } = await owner.call(api.createAchievement, { params, body: BATH });
   await owner.call(api.updateAchievement, { params: { id }, body: { title: 'First swim' } });
-  await expectTold('Quill reached the milestone “First swim”');
+  await expectNews('Quill reached the milestone “First swim”');
 
   await nextWindow();
   await owner.call(api.updateAchievement, { params: { id }, body: { title: 'First swim' } });
-  await expectTold('Quill reached the milestone “First swim”');
+  await expectNews('Quill reached the milestone “First swim”');
   await owner.call(api.updateAchievement, { params: { id }, body: { title: 'First dive' } });
-  await expectTold('Quill has an updated milestone', 'Quill reached the milestone “First dive”');
+  await expectNews('Quill has an updated milestone', 'Quill reached the milestone “First dive”');
 
   await owner.call(api.deleteAchievement, { params: { id } });
-  await expectTold();
+  await expectNews();
 });
 
 test('a private health entry and its photo move nothing that others see but the percent', async () => {
-  const { owner, follower, pet, params, expectTold } = await scene();
+  const { owner, follower, pet, params, expectNews } = await scene();
   const before = await follower.call(api.getPet, { params });
   const photo = await uploadPhoto(owner, pet.id, { purpose: 'health' });
   const { id } = await owner.call(api.createHealthEntry, { params, body: { ...VISIT, beforeMediaId: photo.id } });
   await owner.call(api.updateHealthEntry, { params: { id }, body: { title: 'Mites' } });
 
-  await expectTold();
+  await expectNews();
   expect(await follower.call(api.getPet, { params })).toEqual({ ...before, completeness: before.completeness + 10 });
 });
 
 test('a health entry is news while it is public, and leaves no trace once it is private', async () => {
-  const { owner, params, expectTold } = await scene();
+  const { owner, params, expectNews } = await scene();
   const { id } = await owner.call(api.createHealthEntry, { params, body: { ...VISIT, isPublic: true } });
   await nextWindow();
   await owner.call(api.updateHealthEntry, { params: { id }, body: { notes: 'All well.' } });
-  await expectTold('Quill has an updated health entry', 'Quill has a health update');
+  await expectNews('Quill has an updated health entry', 'Quill has a health update');
 
   await owner.call(api.updateHealthEntry, { params: { id }, body: { isPublic: false } });
-  await expectTold();
-});
-
-test('a distant follower learns of lost and found as changes', async () => {
-  const { owner, params, expectTold } = await scene();
-  const { id } = await owner.call(api.markLost, { params, body: REPORT });
-  await expectTold('Quill was reported lost');
-  await owner.call(api.markFound, { params: { id } });
-  await expectTold('Quill was reported lost and has been found');
+  await expectNews();
+  await owner.call(api.updateHealthEntry, { params: { id }, body: { isPublic: true } });
+  await expectNews('Quill has a health update');
 });
 
 test('other kinds go out at once inside a window, and muting a pet does not silence them', async () => {

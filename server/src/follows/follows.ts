@@ -3,10 +3,13 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { conflict } from '../lib/http/errors';
+import { inTransaction, type Services } from '../lib/services';
+import { applyPreferences } from '../notifications/mark-read';
 import type { Viewer } from '../lib/viewer';
 import { joinVisibleOwner } from '../visibility/visibility';
 import { petSummaryColumns } from '../columns/pet';
 import { readPet, requireVisiblePet } from '../pets/read';
+import { announceReaction } from './reactions';
 
 /** Updates the pets that gain a follower. A newcomer has no open window, so the next change must be delivered. */
 export function markFollowed(now: Date): Sql {
@@ -15,11 +18,18 @@ export function markFollowed(now: Date): Sql {
                     last_followed_at = greatest(${now}, last_followed_at, updated_at + interval '1 ms')`;
 }
 
-export function follow(db: Db, viewer: Viewer, petId: string, muted?: boolean): Promise<FollowState> {
-  return db.transaction(async (tx) => {
+/** Waits for a batch that is being delivered, which may hold a notification that this follower's choice applies to. */
+async function lockPet(tx: Db, petId: string): Promise<void> {
+  await tx.run(sql`select from deliveries where pet_id = ${petId} order by changed_at for no key update`);
+  await tx.run(sql`select from pets where id = ${petId} for no key update`);
+}
+
+export function follow(outer: Services, viewer: Viewer, petId: string, muted?: boolean): Promise<FollowState> {
+  return inTransaction(outer, async (services) => {
+    const { db: tx } = services;
     // A block or a deletion locks the member, so it either sees this follow or is seen by the check below.
     await tx.run(sql`select from owners where id = ${viewer.id} for share`);
-    await tx.run(sql`select from pets where id = ${petId} for no key update`);
+    await lockPet(tx, petId);
     const { ownerId } = await requireVisiblePet(tx, viewer, petId);
     if (ownerId === viewer.id) throw conflict('own_pet', 'You cannot follow your own pet.');
 
@@ -30,15 +40,18 @@ export function follow(db: Db, viewer: Viewer, petId: string, muted?: boolean): 
         with followed as (${markFollowed(viewer.now)} where id = ${petId} returning id, last_followed_at)
         insert into follows (pet_id, owner_id, muted, created_at)
         select id, ${viewer.id}, ${muted ?? false}, last_followed_at from followed`);
+      await announceReaction(services, viewer, { kind: 'new_follower', subjectId: petId, petId, petOwnerId: ownerId });
     }
+    await applyPreferences(tx, viewer, petId);
     return readPet(tx, viewer, petId);
   });
 }
 
 export function unfollow(db: Db, viewer: Viewer, petId: string): Promise<FollowState> {
   return db.transaction(async (tx) => {
-    await tx.run(sql`select from pets where id = ${petId} for no key update`);
+    await lockPet(tx, petId);
     await tx.run(sql`delete from follows where pet_id = ${petId} and owner_id = ${viewer.id}`);
+    await applyPreferences(tx, viewer, petId);
     return readPet(tx, viewer, petId);
   });
 }

@@ -1,109 +1,140 @@
-import { api, type ChangeGroup } from '@pet-social/domain';
+import { api } from '@pet-social/domain';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import type { Member } from '../client/client';
-import { FollowerModel, type FollowerView } from '../testing/follower-model';
+import { FollowerModel, OWNER } from '../testing/follower-model';
 import { countPushes } from '../testing/pushes';
 import { serverForSuite } from '../testing/suite';
 
 const server = serverForSuite();
 
-const FOLLOWERS = 3;
+const FOLLOWERS = [0, 1];
 const PETS = ['Quill', 'Moss'];
 const TRICKS = ['Sit', 'Spin', 'Wave'];
 const ENTRIES = ['Check-up', 'Booster'];
+const REPORT = { lat: 51.5, lng: -0.1, lastSeenAt: '2024-05-01T10:00:00Z' };
 
-const follower = fc.nat(FOLLOWERS - 1);
+const follower = fc.constantFrom(...FOLLOWERS);
 const pet = fc.constantFrom(...PETS);
 const mostly = fc.constantFrom(true, true, false);
-const step = <Act extends string, Fields extends object>(
-  act: Act,
-  weight: number,
-  fields: fc.Arbitrary<Fields>,
-): fc.WeightedArbitrary<Fields & { act: Act }> => ({ weight, arbitrary: fields.map((each) => ({ ...each, act })) });
+const step = (act, weight, fields) => ({ weight, arbitrary: fc.record({ act: fc.constant(act), ...fields }) });
 
 const anyStep = fc.oneof(
-  step('follow', 4, fc.record({ follower, pet, muted: fc.constantFrom(undefined, true, false) })),
-  step('unfollow', 1, fc.record({ follower, pet })),
-  step('switch', 1, fc.record({ follower, on: mostly })),
-  step('readAll', 1, fc.record({ follower })),
-  step('trick', 6, fc.record({ pet, item: fc.constantFrom(...TRICKS), visible: mostly })),
-  step('privacy', 4, fc.record({ pet, item: fc.constantFrom(...ENTRIES), visible: mostly })),
+  step('follow', 5, { member: follower, pet, muted: fc.constantFrom(undefined, true, false) }),
+  step('unfollow', 2, { member: follower, pet }),
+  step('switch', 2, { member: follower, kind: fc.constantFrom('pet_updated', 'pet_updated', 'pet_lost'), on: mostly }),
+  step('switch', 1, { member: fc.constant(OWNER), kind: fc.constantFrom('heart', 'new_follower'), on: fc.boolean() }),
+  step('read', 4, { member: fc.constantFrom(OWNER, ...FOLLOWERS), all: fc.boolean() }),
+  step('trick', 8, { pet, item: fc.constantFrom(...TRICKS), visible: mostly }),
+  step('privacy', 5, { pet, item: fc.constantFrom(...ENTRIES), visible: mostly }),
+  step('heart', 3, { member: follower }),
+  step('lost', 1, { pet }),
   // No sum of these is exactly six hours, where the real time that the test takes would decide.
-  step('wait', 4, fc.record({ minutes: fc.constantFrom(50, 150, 350, 400) })),
+  step('wait', 3, { minutes: fc.constantFrom(50, 150, 350, 400) }),
 );
-type Step = typeof anyStep extends fc.Arbitrary<infer Each> ? Each : never;
 
-const itemsOf = (changes: ChangeGroup[]) =>
-  changes.flatMap(({ kind, labels }) => (kind === 'joined' ? [kind] : labels)).sort();
+const itemsOf = (changes) => changes.flatMap(({ kind, labels }) => (labels.length > 0 ? labels : [kind])).sort();
 
-async function viewOf(member: Member, pushes: number): Promise<FollowerView> {
-  const [told, feed] = await Promise.all([member.call(api.listNotifications), member.call(api.listFeed)]);
+function entryItems({ kind, changes, actorCount }) {
+  if (kind === 'pet_updated') return itemsOf(changes);
+  return actorCount ? Array(actorCount).fill('member') : [kind.replace('pet_', '')];
+}
+
+async function viewOf(member, pushes) {
+  const [entries, feed] = await Promise.all([member.readAll(api.listNotifications), member.readAll(api.listFeed)]);
+  // Marking nothing returns the count that a list longer than a page gets.
+  const { unreadCount } = await member.call(api.markNotificationsRead, { body: { ids: [] } });
   return {
     pushes,
-    unreadCount: told.unreadCount,
-    notifications: told.items.map(({ pet, read, changes }) => ({ pet: pet?.name, read, items: itemsOf(changes) })),
-    feed: feed.items.map(({ pet, changes }) => ({ pet: pet.name, items: itemsOf(changes) })),
+    unreadCount,
+    notifications: entries.map((each) => ({
+      kind: each.kind,
+      pet: each.pet.name,
+      read: each.read,
+      items: entryItems(each),
+    })),
+    feed: feed.map(({ pet, changes, heartCount, hearted }) => ({
+      pet: pet.name,
+      items: itemsOf(changes),
+      heartCount,
+      hearted,
+    })),
   };
 }
 
-async function play(steps: Step[]) {
+async function play(steps) {
   const pushesTo = countPushes(server);
-  const model = new FollowerModel(FOLLOWERS);
-  const owner = await server.member();
-  const members = await Promise.all(Array.from({ length: FOLLOWERS }, () => server.member()));
-  const ids = new Map<string, string>();
-  const byId = (name: string) => ({ id: ids.get(name)! });
+  const model = new FollowerModel();
+  const numbers = [OWNER, ...FOLLOWERS];
+  const members = Object.fromEntries(await Promise.all(numbers.map(async (each) => [each, await server.member()])));
+  const owner = members[OWNER];
+  const ids = new Map();
+  const byId = (name) => ({ params: { id: ids.get(name) } });
   for (const name of PETS) {
     ids.set(name, (await owner.addPet({ name })).id);
     model.save(name, 'joined', true);
+    server.skip(100);
     for (const title of ENTRIES) {
       const body = { type: 'vet_visit', date: '2024-05-01', title };
-      ids.set(name + title, (await owner.call(api.createHealthEntry, { params: byId(name), body })).id);
+      ids.set(name + title, (await owner.call(api.createHealthEntry, { ...byId(name), body })).id);
     }
   }
 
-  function take(next: Step) {
-    switch (next.act) {
-      case 'follow':
-        model.follow(next.follower, next.pet, next.muted);
-        return members[next.follower]!.call(api.followPet, { params: byId(next.pet), body: { muted: next.muted } });
-      case 'unfollow':
-        model.unfollow(next.follower, next.pet);
-        return members[next.follower]!.call(api.unfollowPet, { params: byId(next.pet) });
-      case 'switch':
-        model.switchedOff[next.on ? 'delete' : 'add'](next.follower);
-        return members[next.follower]!.call(api.updateMe, { body: { notificationSwitches: { pet_updated: next.on } } });
-      case 'readAll':
-        model.readAll(next.follower);
-        return members[next.follower]!.call(api.markNotificationsRead);
-      case 'trick': {
-        model.save(next.pet, next.item, next.visible);
-        const tricks = TRICKS.filter((trick) => model.isVisible(next.pet, trick));
-        return owner.call(api.updatePet, { params: byId(next.pet), body: { tricks } });
-      }
-      case 'privacy':
-        model.save(next.pet, next.item, next.visible);
-        return owner.call(api.updateHealthEntry, {
-          params: byId(next.pet + next.item),
-          body: { isPublic: next.visible },
-        });
-      case 'wait':
-        model.minute += next.minutes;
-        return server.skip(next.minutes * 60_000);
-    }
-  }
+  const acts = {
+    follow({ member, pet, muted }) {
+      model.follow(member, pet, muted);
+      return members[member].call(api.followPet, { ...byId(pet), body: { muted } });
+    },
+    unfollow({ member, pet }) {
+      model.unfollow(member, pet);
+      return members[member].call(api.unfollowPet, byId(pet));
+    },
+    switch({ member, kind, on }) {
+      model.switchedOff[on ? 'delete' : 'add'](`${member} ${kind}`);
+      return members[member].call(api.updateMe, { body: { notificationSwitches: { [kind]: on } } });
+    },
+    async read({ member, all }) {
+      model.read(member, all ? Infinity : 1);
+      const [first] = (await members[member].call(api.listNotifications)).items;
+      const body = all ? {} : { ids: first ? [first.id] : [], upTo: first?.createdAt };
+      return members[member].call(api.markNotificationsRead, { body });
+    },
+    trick({ pet, item, visible }) {
+      model.save(pet, item, visible);
+      const tricks = TRICKS.filter((trick) => model.isVisible(pet, trick));
+      return owner.call(api.updatePet, { ...byId(pet), body: { tricks } });
+    },
+    privacy({ pet, item, visible }) {
+      model.save(pet, item, visible);
+      return owner.call(api.updateHealthEntry, { ...byId(pet + item), body: { isPublic: visible } });
+    },
+    async heart({ member }) {
+      model.toggleHeart(member);
+      const [card] = (await members[member].call(api.listFeed)).items;
+      if (card) await members[member].call(card.hearted ? api.removeHeart : api.giveHeart, { params: { id: card.id } });
+    },
+    async lost({ pet }) {
+      model.toggleLost(pet);
+      if (model.isLost(pet))
+        ids.set(`${pet} report`, (await owner.call(api.markLost, { ...byId(pet), body: REPORT })).id);
+      else await owner.call(api.markFound, byId(`${pet} report`));
+    },
+    wait({ minutes }) {
+      model.minute += minutes;
+      server.skip(minutes * 60_000);
+    },
+  };
 
   for (const next of steps) {
-    await take(next);
+    await acts[next.act](next);
     await server.jobsDone();
-    const views = await Promise.all(members.map((member) => viewOf(member, pushesTo(member))));
-    expect(views).toEqual(members.map((_, index) => model.viewOf(index)));
+    server.skip(100);
+    const views = await Promise.all(numbers.map((each) => viewOf(members[each], pushesTo(members[each]))));
+    expect(views, JSON.stringify(next)).toEqual(numbers.map((each) => model.viewOf(each)));
   }
   vi.restoreAllMocks();
 }
 
 test('after every step of a random history, the server and a plain model agree', async () => {
-  const histories = fc.array(anyStep, { minLength: 40, maxLength: 60 });
-  await fc.assert(fc.asyncProperty(histories, play), { seed: 6, numRuns: 12, endOnFailure: true });
+  const histories = fc.array(anyStep, { minLength: 70, maxLength: 80 });
+  await fc.assert(fc.asyncProperty(histories, play), { seed: 6, numRuns: 6, endOnFailure: true });
 });

@@ -1,15 +1,29 @@
 import { api } from '@pet-social/domain';
-import type { Area } from '../lib/http/serve';
+import { withdrawnChangesBackfill } from '../change-log/withdraw';
 import { deliverChange } from '../delivery/delivery';
-import { listFeed } from './feed';
+import type { Area } from '../lib/http/serve';
+import { listFeed, listPetUpdates } from './feed';
+import { countOwnerFollows, followAll } from './follow-all';
+import { listFollowers } from './followers';
 import { follow, listFollowing, unfollow } from './follows';
+import { giveHeart, listHearts, removeHeart } from './hearts';
 
 export const follows: Area = {
   jobs: [deliverChange],
-  routes({ serve, services: { db } }) {
-    serve(api.followPet, ({ viewer, params, body }) => follow(db, viewer, params.id, body.muted));
+  backfills: [withdrawnChangesBackfill],
+  routes({ serve, services }) {
+    const { db } = services;
+    serve(api.followPet, ({ viewer, params, body }) => follow(services, viewer, params.id, body.muted));
     serve(api.unfollowPet, ({ viewer, params }) => unfollow(db, viewer, params.id));
     serve(api.listFollowing, ({ viewer, query }) => listFollowing(db, viewer, query.cursor));
+    serve(api.listFollowers, ({ viewer, params, query }) => listFollowers(db, viewer, params.id, query.cursor));
+    serve(api.getOwnerFollows, ({ viewer, params }) => countOwnerFollows(db, viewer, params.id));
+    serve(api.followAllPets, ({ viewer, params }) => followAll(services, viewer, params.id));
+
     serve(api.listFeed, ({ viewer, query }) => listFeed(db, viewer, query.cursor));
+    serve(api.listPetUpdates, ({ viewer, params, query }) => listPetUpdates(db, viewer, params.id, query.cursor));
+    serve(api.giveHeart, ({ viewer, params }) => giveHeart(services, viewer, params.id));
+    serve(api.removeHeart, ({ viewer, params }) => removeHeart(db, viewer, params.id));
+    serve(api.listHearts, ({ viewer, params, query }) => listHearts(db, viewer, params.id, query.cursor));
   },
 };

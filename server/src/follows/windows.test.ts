@@ -21,22 +21,36 @@ test('the first change makes one notification and one push, which reaches every 
   for (const { events } of devices) {
     await expect.poll(() => events).toEqual([{ type: 'notification.created', data: items[0] }]);
   }
-  expect(await notificationTexts(owner)).toEqual([]);
+  expect(await notificationTexts(owner)).toEqual([`@${follower.handle} started following Quill`]);
 });
 
-test('later changes join with no push, and read stays read', async () => {
+test('a later change joins with no push, and makes a read entry unread under its own time', async () => {
   const pushesTo = countPushes(server);
-  const { follower, edit } = await followedPet(server);
-  await edit({ bio: 'Naps a lot.' });
+  const { follower, params, edit } = await followedPet(server);
+  await edit({ tricks: ['Roll up'] });
   await follower.call(api.markNotificationsRead);
   server.skip(5 * HOUR);
-  await edit({ tricks: ['Roll up'] });
+  await edit({ bio: 'Naps a lot.' });
 
+  const { updatedAt } = await follower.call(api.getPet, { params });
   expect(await follower.call(api.listNotifications)).toMatchObject({
-    items: [{ read: true, text: 'Quill learned Roll up and has a new bio' }],
-    unreadCount: 0,
+    items: [{ read: false, createdAt: updatedAt, text: 'Quill has a new bio', changes: [{}, { kind: 'trick' }] }],
+    unreadCount: 1,
   });
   expect(pushesTo(follower)).toBe(1);
+});
+
+test('marking read from a stale list spares what has joined since', async () => {
+  const { follower, edit } = await followedPet(server);
+  await edit({ bio: 'Naps a lot.' });
+  const [{ id, createdAt: upTo }] = (await follower.call(api.listNotifications)).items;
+  await edit({ tricks: ['Roll up'] });
+  server.skip(7 * HOUR);
+  for (const body of [{ ids: [id], upTo }, { upTo }]) {
+    expect(await follower.call(api.markNotificationsRead, { body })).toEqual({ unreadCount: 1 });
+  }
+  await edit({ tricks: [] });
+  expect(await follower.call(api.listNotifications)).toMatchObject({ items: [{ read: true }], unreadCount: 0 });
 });
 
 test('a combined change writes no row for any follower', async () => {
@@ -62,10 +76,7 @@ test('the window is six hours to the millisecond, and is never extended', async 
   await editAfter(6 * HOUR - 1, { tricks: ['Roll up'] });
   await editAfter(6 * HOUR, { name: 'Bramble' });
 
-  expect(await notificationTexts(follower)).toEqual([
-    'Bramble has a new name',
-    'Bramble learned Roll up and has a new bio',
-  ]);
+  expect(await notificationTexts(follower)).toEqual(['Quill is now called Bramble', 'Bramble learned Roll up']);
 });
 
 test('a server whose clock is behind still tells a new follower', async () => {
@@ -76,15 +87,18 @@ test('a server whose clock is behind still tells a new follower', async () => {
   expect(await notificationTexts(follower)).toEqual(['Quill has a new bio']);
 });
 
-test('the window survives an unfollow and a refollow', async () => {
+test('the window survives an unfollow and a refollow, and gathers nothing in between', async () => {
   const pushesTo = countPushes(server);
   const { follower, params, edit } = await followedPet(server);
   await edit({ bio: 'Naps a lot.' });
   await follower.call(api.unfollowPet, { params });
+  await edit({ habits: ['Digs'] });
   await follower.call(api.followPet, { params });
   await edit({ tricks: ['Roll up'] });
 
-  expect(await notificationTexts(follower)).toHaveLength(1);
+  expect((await follower.call(api.listNotifications)).items).toMatchObject([
+    { changes: [{ kind: 'trick' }, { kind: 'bio' }] },
+  ]);
   expect(pushesTo(follower)).toBe(1);
 });
 
@@ -99,11 +113,10 @@ test("someone who follows during other people's windows is told of the next chan
   server.skip(4 * HOUR);
   await edit({ name: 'Bramble' });
 
-  expect(await notificationTexts(latecomer)).toEqual(['Bramble learned Roll up and has a new name']);
-  expect(await notificationTexts(follower)).toEqual([
-    'Bramble has a new name',
-    'Bramble learned Roll up and has a new bio',
+  expect((await latecomer.call(api.listNotifications)).items).toMatchObject([
+    { changes: [{ kind: 'name' }, { kind: 'trick' }] },
   ]);
+  expect(await notificationTexts(follower)).toEqual(['Quill is now called Bramble', 'Bramble learned Roll up']);
   expect([pushesTo(latecomer), pushesTo(follower)]).toEqual([1, 2]);
 });
 
@@ -146,10 +159,15 @@ test.each(['muting the pet', 'switching the kind off'])(
     await edit({ bio: 'Naps a lot.' });
 
     expect(await follower.call(api.listNotifications)).toMatchObject({ items: [{ read: true }], unreadCount: 0 });
-    expect(await feedTexts(follower)).toEqual(['Quill is new here and has a new bio']);
+    expect((await follower.call(api.listFeed)).items).toMatchObject([{ changes: [{}, { kind: 'bio' }] }]);
     expect(pushesTo(follower)).toBe(0);
 
     await silence(false);
+    expect(await follower.call(api.listNotifications)).toMatchObject({ unreadCount: 0 });
+    await edit({ habits: ['Digs'] });
+    expect(await follower.call(api.listNotifications)).toMatchObject({ items: [{ read: false }], unreadCount: 1 });
+    expect(pushesTo(follower)).toBe(0);
+
     server.skip(7 * HOUR);
     await edit({ tricks: ['Roll up'] });
     expect(pushesTo(follower)).toBe(1);

@@ -7,6 +7,7 @@ import { notify, toOwners } from '../notifications/notify';
 import { closeReport } from '../pets/close-report';
 import { savePet } from '../pets/save';
 import { awardHelpers } from '../trust/badges';
+import { announceFound } from './alerts';
 import { requireActive, saveReport, storedReport } from './stored-report';
 
 export function markFound(outer: Services, viewer: Viewer, reportId: string): Promise<LostReport> {
@@ -19,6 +20,7 @@ export function markFound(outer: Services, viewer: Viewer, reportId: string): Pr
     const reporterIds = reporters.map(({ id }) => id);
     const news = { kind: 'pet_found', refId: reportId, reportId, petId: report.petId, at: viewer.now } as const;
     await notify(services, { ...news, details: { sighted: true } }, toOwners(reporterIds));
+    await services.jobs.enqueue(services.db, announceFound, { reportId });
     await awardHelpers(services, reportId, viewer.now);
     return [{ kind: 'found' }];
   });

@@ -47,7 +47,7 @@ describe('marking lost', () => {
       expect(await toldOf(member, 'lost_nearby')).toEqual(['Quill is lost near you']);
     }
     for (const member of [owner, distant]) expect(await toldOf(member, 'lost_nearby')).toEqual([]);
-    expect(await toldOf(distant, 'pet_updated')).toEqual(['Quill was reported lost']);
+    expect(await toldOf(distant, 'pet_lost')).toEqual(['Quill is lost']);
     await expect.poll(() => events.map(({ type }) => type).sort()).toEqual(['lost.created', 'notification.created']);
     expect(await distant.call(api.getPet, at(pet))).toMatchObject({ status: 'lost', activeReport: report });
   });
@@ -174,7 +174,7 @@ describe('closing', () => {
     expect(await owner.call(api.markFound, at(report))).toEqual(closed);
     expect(await owner.call(api.getPet, at(pet))).toMatchObject({ status: 'normal', activeReport: null });
     const data = { id: report.id, petId: pet.id, state: 'found' };
-    await expect.poll(() => events).toEqual([{ type: 'lost.closed', data }]);
+    await expect.poll(() => events).toMatchObject([{ type: 'lost.closed', data }, { data: { kind: 'pet_found' } }]);
     expect(await toldOf(neighbour, 'lost_nearby')).toEqual(['Quill was lost near you, and has been found']);
     expect(await toldOf(passerBy, 'pet_found')).toHaveLength(1);
     expect((await passerBy.call(api.getMe)).badges).toEqual(['helper']);

@@ -32,9 +32,10 @@ export async function readReport(db: Db, viewer: Viewer, reportId: string): Prom
 export function listNearbyReports(
   db: Db,
   viewer: Viewer,
-  { lat, lng, cursor }: NearbyQuery,
+  { lat, lng, include, cursor }: NearbyQuery,
 ): Promise<Page<NearbyReport>> {
   const distance = sql`great_circle_km(place.lat, place.lng, r.lat, r.lng)`;
+  const followedPets = include ? sql`union all select pet_id from follows where owner_id = ${viewer.id}` : sql``;
   return readPage(
     db,
     NEAREST_FIRST,
@@ -53,7 +54,8 @@ export function listNearbyReports(
           where r.state = 'active' and ${inBox(sql`r.lat`, sql`r.lng`)} and ${distance} <= place.alert_radius_km
           union all
           select id from lost_reports
-          where state = 'active' and pet_id = any (array(select id from pets where owner_id = ${viewer.id}))))
+          where state = 'active'
+            and pet_id = any (array(select id from pets where owner_id = ${viewer.id} ${followedPets}))))
         and ${page.afterCursor} ${page.orderAndLimit}`,
   );
 }

@@ -56,7 +56,7 @@ export function correctReport(
       where id = ${reportId}`);
     if (after.lat !== before.lat || after.lng !== before.lng) {
       await rateLimiter.spend(NEW_PINS, viewer.id);
-      await jobs.enqueue(tx, alertNeighbours, { reportId });
+      await jobs.enqueue(tx, alertNeighbours, { reportId, pinMoved: true });
     }
     return [{ kind: 'lostEdit' }];
   });

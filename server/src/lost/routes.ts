@@ -1,6 +1,6 @@
 import { api } from '@pet-social/domain';
 import type { Area } from '../lib/http/serve';
-import { alertNeighbours } from './alerts';
+import { alertNeighbours, announceFound } from './alerts';
 import { expireReports, markFound } from './closing';
 import { listNearbyReports, readReport } from './read';
 import { remindOfExpiry } from './reminders';
@@ -8,7 +8,7 @@ import { correctReport, markLost, renewReport } from './reports';
 import { listSightings, reportSighting } from './sightings';
 
 export const lost: Area = {
-  jobs: [alertNeighbours, expireReports, remindOfExpiry],
+  jobs: [alertNeighbours, announceFound, expireReports, remindOfExpiry],
   routes({ serve, services }) {
     const { db } = services;
     serve(api.markLost, ({ viewer, params, body }) => markLost(services, viewer, params.id, body));

@@ -1,8 +1,39 @@
 import type { BadgeName, NotificationKind } from '@pet-social/domain';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
+import { WINDOW } from '../change-log/change-log';
+import type { Db } from '../lib/database/db';
 import { sendToOwners } from '../lib/events';
-import type { Services } from '../lib/services';
-import { countUnread } from './read';
+import { inTransaction, type Services } from '../lib/services';
+import type { Viewer } from '../lib/viewer';
+import { countUnread, IS_COMBINED, latestNews, WINDOW_END } from './unread';
+
+/** Locks the notifications `n` that match, in one order, so that two devices never deadlock. */
+export const lockedInOrder = (condition: Sql): Sql =>
+  sql`n.id = any (array(select n.id from notifications n where ${condition} order by n.id for no key update))`;
+
+async function announceCount({ db: tx, events }: Services, viewer: Viewer): Promise<{ unreadCount: number }> {
+  const data = await countUnread(tx, viewer);
+  await sendToOwners(events, tx, [viewer.id], { type: 'notification.read', data });
+  return data;
+}
+
+/** Marks what has happened so far, or up to `upTo`. A combined notification whose window is open can still gain news. */
+export function markRead(
+  outer: Services,
+  viewer: Viewer,
+  { ids, upTo = 'infinity' }: { ids?: string[]; upTo?: string },
+): Promise<{ unreadCount: number }> {
+  const isFinished = sql`(not ${IS_COMBINED} or ${WINDOW_END} <= least(${upTo}::timestamptz, ${viewer.now}))`;
+  const latest = sql`least(${upTo}::timestamptz, coalesce(${latestNews(viewer, sql`n.gaps`)}, '-infinity'))`;
+  return inTransaction(outer, async (services) => {
+    const marked = await services.db.run(sql`
+      update notifications n set read = ${isFinished},
+        seen = case when ${isFinished} then seen else seen + tstzmultirange(tstzrange(null, ${latest}, '[]')) end
+      where ${lockedInOrder(sql`
+        n.owner_id = ${viewer.id} and not n.read and n.created_at <= ${upTo} ${ids ? sql`and n.id = any (${ids})` : sql``}`)}`);
+    return marked ? announceCount(services, viewer) : countUnread(services.db, viewer);
+  });
+}
 
 interface Outdated {
   kind: NotificationKind;
@@ -13,17 +44,35 @@ interface Outdated {
 }
 
 /** Takes the unread mark off notifications that have stopped being true, such as that of a withdrawn vouch. */
-export async function markOutdated(
-  { db: tx, events, clock }: Services,
-  { kind, refId, ownerId, badge }: Outdated,
-): Promise<void> {
-  const owners = await tx.all<{ id: string }>(sql`
-    update notifications set read = true
-    where ref_id = ${refId} and kind = ${kind} and kind not in ('pet_updated', 'new_follower', 'heart') and not read
+export async function markOutdated(services: Services, { kind, refId, ownerId, badge }: Outdated): Promise<void> {
+  const owners = await services.db.all<{ id: string }>(sql`
+    update notifications n set read = true
+    where ref_id = ${refId} and kind = ${kind} and not ${IS_COMBINED} and not read
       ${ownerId ? sql`and owner_id = ${ownerId}` : sql``} ${badge ? sql`and badge = ${badge}` : sql``}
     returning owner_id as id`);
-  for (const { id } of owners) {
-    const data = await countUnread(tx, { id, now: clock() });
-    await sendToOwners(events, tx, [id], { type: 'notification.read', data });
-  }
+  for (const { id } of owners) await announceCount(services, { id, now: services.clock() });
+}
+
+/**
+ * Call it when a member follows, unfollows, mutes or changes a switch. From now on their open combined notifications
+ * gather news, and are made unread by it, only if they should. Without `petId` it covers all of theirs.
+ */
+export async function applyPreferences(tx: Db, member: Viewer, petId?: string): Promise<void> {
+  // Twice the window allows for servers whose clocks differ.
+  const isOpen = sql`
+    n.owner_id = ${member.id} and ${IS_COMBINED} and n.created_at > ${member.now}::timestamptz - 2 * ${WINDOW}
+    ${petId ? sql`and n.pet_id = ${petId}` : sql``}`;
+  await tx.run(sql`
+    update notifications n set
+      read = n.read and not is_heard,
+      gaps = case when gathers then n.gaps - future else n.gaps + future end,
+      seen = case when not is_heard then n.seen + future when n.read then '{(,)}' - future else n.seen - future end
+    from (
+      select n.id, n.kind <> 'pet_updated' or f.pet_id is not null as gathers,
+             not coalesce(f.muted, false) and not o.notification_switches @> jsonb_build_object(n.kind, false) as is_heard,
+             tstzmultirange(tstzrange(${latestNews(member, sql`'{}'::tstzmultirange`)}, null, '()')) as future
+      from notifications n join owners o on o.id = n.owner_id
+        left join follows f on f.pet_id = n.pet_id and f.owner_id = n.owner_id
+      where ${lockedInOrder(isOpen)}) wanted
+    where n.id = wanted.id`);
 }

@@ -2,6 +2,7 @@ import type { BadgeName, NotificationDetails, NotificationKind } from '@pet-soci
 import sql, { type Sql } from 'sql-template-tag';
 import type { Push } from '../lib/push';
 import type { Services } from '../lib/services';
+import { COMBINED_KINDS } from './unread';
 
 /** What happened. Each record that is named takes its notifications with it when it is deleted or hidden. */
 interface News {
@@ -23,10 +24,10 @@ export function toOwners(ownerIds: string[]): Sql {
 
 /**
  * Stores a notification for each row (owner id, muted) of `recipients`, and pushes those that are not silenced.
- * Apart from `pet_updated`, nobody is told twice of one `refId`. Answers with the owners who were newly told.
+ * Apart from the combined kinds, nobody is notified twice of one `refId`. Returns the owners who were newly notified.
  */
 export async function notify({ db: tx, push }: Services, news: News, recipients: Sql): Promise<string[]> {
-  const { told } = await tx.one<{ told: (Push & { read: boolean })[] }>(sql`
+  const { notified } = await tx.one<{ notified: (Push & { read: boolean })[] }>(sql`
     with stored as (
       insert into notifications
         (owner_id, kind, ref_id, pet_id, actor_id, report_id, link_id, badge, details, created_at, read)
@@ -34,11 +35,11 @@ export async function notify({ db: tx, push }: Services, news: News, recipients:
              ${news.reportId ?? null}, ${news.linkId ?? null}, ${news.badge ?? null}, ${news.details ?? null}, ${news.at},
              recipient.muted or o.notification_switches @> jsonb_build_object(${news.kind}::text, false)
       from (${recipients}) recipient (id, muted) join owners o using (id)
-      ${news.kind === 'pet_updated' ? sql`` : sql`on conflict do nothing`}
+      ${COMBINED_KINDS.includes(news.kind) ? sql`` : sql`on conflict do nothing`}
       returning id as "notificationId", owner_id as "ownerId", read,
                 (select push_token from owners where id = owner_id) as token)
-    select coalesce(json_agg(stored), '[]') as told from stored`);
-  const unsilenced = told.filter(({ read }) => !read);
+    select coalesce(json_agg(stored), '[]') as notified from stored`);
+  const unsilenced = notified.filter(({ read }) => !read);
   await push.send(tx, unsilenced);
-  return told.map(({ ownerId }) => ownerId);
+  return notified.map(({ ownerId }) => ownerId);
 }

@@ -1,11 +1,14 @@
 import { api } from '@pet-social/domain';
-import sql from 'sql-template-tag';
-import { sendToOwners } from '../lib/events';
 import type { Area } from '../lib/http/serve';
-import { countUnread, listNotifications } from './read';
+import { markRead } from './mark-read';
+import { listNotifications } from './read';
+import { pruneNotifications } from './retention';
+import { countUnread } from './unread';
 
 export const notifications: Area = {
-  routes({ serve, services: { db, events } }) {
+  jobs: [pruneNotifications],
+  routes({ serve, services }) {
+    const { db } = services;
     serve(api.listNotifications, async ({ viewer, query }) => {
       const page = await listNotifications(db, viewer, query.cursor);
       const isWholeList = !query.cursor && !page.nextCursor;
@@ -13,13 +16,6 @@ export const notifications: Area = {
       return { ...page, ...(isWholeList ? unreadOnPage : await countUnread(db, viewer)) };
     });
 
-    serve(api.markNotificationsRead, async ({ viewer, body: { ids } }) => {
-      const marked = await db.run(sql`
-        update notifications set read = true
-        where owner_id = ${viewer.id} and not read ${ids ? sql`and id = any (${ids})` : sql``}`);
-      const unread = await countUnread(db, viewer);
-      if (marked) await sendToOwners(events, db, [viewer.id], { type: 'notification.read', data: unread });
-      return unread;
-    });
+    serve(api.markNotificationsRead, ({ viewer, body }) => markRead(services, viewer, body));
   },
 };

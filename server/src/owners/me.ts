@@ -11,6 +11,7 @@ import { violates, type Db } from '../lib/database/db';
 import { conflict } from '../lib/http/errors';
 import { mergeOrReject } from '../lib/http/merge';
 import type { Viewer } from '../lib/viewer';
+import { applyPreferences } from '../notifications/mark-read';
 import { ownerSummaryColumns } from '../columns/owner';
 import { ownerWords } from '../columns/search-words';
 
@@ -61,6 +62,7 @@ export function updateMe(db: Db, viewer: Viewer, patch: OwnerPatch): Promise<Pri
         notification_switches = notification_switches || ${JSON.stringify(owner.notificationSwitches)}::jsonb
       where id = ${viewer.id}`;
     await tx.run(update).catch(explainTakenHandle);
+    if (patch.notificationSwitches) await applyPreferences(tx, viewer);
     return readMe(tx, viewer);
   });
 }

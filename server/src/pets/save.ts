@@ -1,6 +1,14 @@
-import { completenessOf, type PetChange, type PetProfile, type PetValues } from '@pet-social/domain';
+import {
+  CHANGE_KINDS,
+  completenessOf,
+  takesAnythingAway,
+  type PetChange,
+  type PetProfile,
+  type PetValues,
+} from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { changeTimes, logChanges } from '../change-log/change-log';
+import { amendLog, withdrawChanges } from '../change-log/withdraw';
 import { queueDelivery } from '../delivery/delivery';
 import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';
@@ -27,7 +35,7 @@ async function afterPartsChanged(tx: Db, viewer: Viewer, petId: string): Promise
 
 /**
  * The one way to write a pet or its parts. In one transaction it checks ownership, runs `edit`,
- * recomputes completeness, logs the changes and queues their delivery.
+ * recomputes completeness, logs the changes, queues their delivery, and withdraws those that are no longer visible.
  */
 export function savePet(
   outer: Services,
@@ -38,18 +46,22 @@ export function savePet(
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
     const before = await lockOwnPet(tx, viewer, petId);
-    const { changes, fields } = await edit(services, before);
+    const { changes: edited, fields } = await edit(services, before);
     const pet = fields ? { ...before, ...fields } : await afterPartsChanged(tx, viewer, petId);
 
+    const changes = await amendLog(tx, petId, edited, viewer.now);
     const times = changes.length > 0 ? changeTimes(pet, viewer.now) : undefined;
-    if (times) await queueDelivery(services, pet, times.changedAt);
-    return tx.one<PetProfile>(sql`
-      ${times ? sql`with ${logChanges(petId, times, changes)}` : sql``}
+    if (times && changes.some(({ kind }) => !CHANGE_KINDS[kind].cardOnly))
+      await queueDelivery(services, pet, times.changedAt);
+    const saved = await tx.one<PetProfile>(sql`
+      ${times ? sql`with ${logChanges(pet, times, changes)}` : sql``}
       update pets p set
         ${fieldAssignments(pet)},
         name_words = ${nameWords(pet)}, breed_words = ${breedWords(pet)}, completeness = ${completenessOf(pet)},
         updated_at = ${times?.changedAt ?? pet.updatedAt}, card_opened_at = ${times?.cardOpenedAt ?? pet.cardOpenedAt}
       from owners o where p.id = ${petId} and o.id = p.owner_id
       returning ${petProfileColumns(viewer)}`);
+    if (!fields || takesAnythingAway(before, pet)) await withdrawChanges(tx, petId);
+    return saved;
   });
 }

@@ -78,6 +78,7 @@ export function deletePet(outer: Services, viewer: Viewer, petId: string): Promi
     await services.db.run(sql`select from deliveries where pet_id = ${ownPet} order by changed_at for update`);
     await services.db.run(sql`select from lost_reports where pet_id = ${ownPet} for update`);
     await lockOwnPet(services.db, viewer, petId);
+    await endActiveReport(services, viewer, petId);
     await services.db.run(sql`delete from pets where id = ${petId}`);
     await queueFileSweep(services);
   });

@@ -59,7 +59,11 @@ export async function populate(url: string): Promise<World> {
   const report = await owner.call(api.markLost, { params, body: lostReport() });
   await friend.call(api.reportSighting, { params: { id: report.id }, body: { ...PIN, note: 'By the bins' } });
 
+  const card = (await friend.call(api.listFeed)).items[0]?.id ?? '';
+  await friend.call(api.giveHeart, { params: { id: card } });
+
   const ids = {
+    feed: card,
     pets: pet.id,
     media: media.id,
     achievements: achievement.id,
@@ -120,7 +124,13 @@ function details({ owner, friend, sparePetId, photo, mediaPass }: World): Partia
 }
 
 /** Routes that make sense only on somebody else's record, so that the friend is their rightful caller. */
-export const CALLED_BY_FRIEND: EndpointName[] = ['followPet', 'unfollowPet', 'reportSighting'];
+export const CALLED_BY_FRIEND: EndpointName[] = [
+  'followPet',
+  'unfollowPet',
+  'giveHeart',
+  'removeHeart',
+  'reportSighting',
+];
 
 /** A request that the endpoint accepts from its rightful caller in a fresh world, unless it needs a mailed token. */
 export function validRequest(world: World, name: EndpointName): TestInput & { caller: Member } {

@@ -86,7 +86,7 @@ export async function expectNothingLost(env: NodeJS.ProcessEnv, { tally }: Write
   const pets = await db.all(sql`
     select p.id, p.bio, p.completeness, p.follower_count as followers, p.photo_count as photos,
            count(n.id) as notifications, count(distinct n.owner_id) as notified
-    from pets p left join notifications n on n.pet_id = p.id group by p.id order by p.id`);
+    from pets p left join notifications n on n.pet_id = p.id and n.kind = 'pet_updated' group by p.id order by p.id`);
   const told = { followers: FOLLOWERS, notifications: FOLLOWERS, notified: FOLLOWERS };
   expect(pets).toEqual(
     tally.petIds.toSorted().map((id) => ({ id, bio: `The bio of ${id}`, completeness: 45, photos: 1, ...told })),

@@ -1,5 +1,7 @@
 import type { BlockedMember, Page } from '@pet-social/domain';
 import sql from 'sql-template-tag';
+import { removeHeartsGiven } from '../follows/hearts';
+import { applyPreferences } from '../notifications/mark-read';
 import type { Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { conflict, found } from '../lib/http/errors';
@@ -23,6 +25,8 @@ async function cutTies(services: Services, fromId: string, toId: string): Promis
   await removeVouch(services, fromId, toId);
   await lockFollowedPets(tx, follows);
   await tx.run(sql`delete from follows f where ${follows}`);
+  await applyPreferences(tx, { id: fromId, now: services.clock() });
+  await removeHeartsGiven(tx, fromId, toId);
   await tx.run(sql`
     delete from family_links
     where state = 'pending' and requested_by = ${fromId} and (from_pet_id in (${theirPets}) or to_pet_id in (${theirPets}))`);

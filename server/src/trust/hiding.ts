@@ -1,6 +1,7 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { endSessions } from '../sessions/sessions';
 import { markFollowed } from '../follows/follows';
+import { pauseHearts } from '../follows/hearts';
 import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';
 import { countVouches } from './badges';
@@ -51,6 +52,7 @@ export function hideMember(outer: Services, ownerId: string, cause: keyof typeof
     if (before.hidden) return;
     await countVouches(services, vouchesBy(ownerId), -1, clock());
     await pauseFollows(tx, ownerId);
+    await pauseHearts(tx, ownerId, true);
   });
 }
 
@@ -65,5 +67,6 @@ export function liftSuspension(outer: Services, ownerId: string): Promise<void> 
     if (before.hidden === after.hidden) return;
     await countVouches(services, vouchesBy(ownerId), 1, clock());
     await resumeFollows(tx, ownerId, clock());
+    await pauseHearts(tx, ownerId, false);
   });
 }

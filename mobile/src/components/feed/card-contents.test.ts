@@ -11,7 +11,7 @@ const group = (kind: ChangeKind, labels: string[] = [], photos: string[] = [], c
   pictures: photos.map(picture),
 });
 const contentsOf = (...changes: ChangeGroup[]) =>
-  cardContents({ pet, changes, text: changeSentence(pet, changes) } as FeedCard);
+  cardContents({ pet, changes, text: changes.map((change) => changeSentence(pet, change)).join() } as FeedCard);
 
 test('a photo that is also the cover shows once, and the count is of all new photos', () => {
   expect(contentsOf(group('photo', ['Asleep'], ['a', 'b'], 9), group('cover', [], ['a']))).toMatchObject({

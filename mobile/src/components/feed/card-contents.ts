@@ -1,4 +1,4 @@
-import { newsworthy, traitName, type ChangeKind, type FeedCard, type SignedPicture } from '@pet-social/domain';
+import { traitName, type ChangeKind, type FeedCard, type SignedPicture } from '@pet-social/domain';
 import type { IconName } from '@pet-social/kit';
 import { sectionOf } from '../../lib/destinations';
 
@@ -37,7 +37,7 @@ const DETAILS: Partial<Record<ChangeKind, [icon: IconName, one: string, many: st
 
 /** What a card shows around its sentence: the photos, and rows for what the sentence only counts or cannot open. */
 export function cardContents({ pet, changes, text: sentence }: FeedCard): CardContents {
-  const told = newsworthy(pet, changes);
+  const told = changes;
   const lead = told[0]?.kind;
 
   const details = told.flatMap(({ kind, labels }) => {

@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { byId } from '../common/fields';
 import { pageOf, pageQuery } from '../common/paging';
-import { petMention, petSummary } from '../pets/pet';
-import { changeGroup } from './changes';
+import { ownerSummary } from '../owners/owner';
+import { petSummary } from '../pets/pet';
 
 const followState = z.object({ following: z.boolean(), muted: z.boolean(), followerCount: z.number() });
 export type FollowState = z.infer<typeof followState>;
@@ -11,16 +11,8 @@ export type FollowState = z.infer<typeof followState>;
 const followedPet = petSummary.extend({ muted: z.boolean() });
 export type FollowedPet = z.infer<typeof followedPet>;
 
-const feedCard = z.object({
-  id: z.string(),
-  pet: petMention,
-  changes: z.array(changeGroup),
-  text: z.string(),
-  createdAt: z.string(),
-  /** The time of the latest change, by which the feed is ordered. */
-  updatedAt: z.string(),
-});
-export type FeedCard = z.infer<typeof feedCard>;
+const ownerFollows = z.object({ petCount: z.number(), followedCount: z.number() });
+export type OwnerFollows = z.infer<typeof ownerFollows>;
 
 export const followEndpoints = defineEndpoints({
   followPet: {
@@ -45,11 +37,26 @@ export const followEndpoints = defineEndpoints({
     query: pageQuery,
     response: pageOf(followedPet),
   },
-  listFeed: {
+  listFollowers: {
     method: 'GET',
-    path: '/feed',
-    summary: 'Update cards of the pets that you follow',
+    path: '/pets/:id/followers',
+    summary: 'Who follows a pet, for its owner',
+    params: byId,
     query: pageQuery,
-    response: pageOf(feedCard),
+    response: pageOf(ownerSummary),
+  },
+  getOwnerFollows: {
+    method: 'GET',
+    path: '/owners/:id/follow',
+    summary: "How many of an owner's pets you follow",
+    params: byId,
+    response: ownerFollows,
+  },
+  followAllPets: {
+    method: 'PUT',
+    path: '/owners/:id/follow',
+    summary: 'Follow every pet that an owner has now',
+    params: byId,
+    response: ownerFollows,
   },
 });

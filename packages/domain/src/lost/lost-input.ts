@@ -39,6 +39,11 @@ export type NewSighting = z.infer<typeof newSighting>;
 const numeral = z.string().transform((text) => (text.trim() ? Number(text) : NaN));
 
 export const nearbyQuery = pageQuery
-  .extend({ lat: numeral.pipe(latitude).optional(), lng: numeral.pipe(longitude).optional() })
+  .extend({
+    lat: numeral.pipe(latitude).optional(),
+    lng: numeral.pipe(longitude).optional(),
+    /** Adds the reports of followed pets, however far away. */
+    include: z.literal('followed', 'include can only be followed.').optional(),
+  })
   .check(wholePin);
 export type NearbyQuery = z.infer<typeof nearbyQuery>;

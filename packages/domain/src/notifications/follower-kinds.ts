@@ -1,9 +1,15 @@
-import { changePath } from '../followers/change-path';
-import { changeSentence } from '../followers/change-sentence';
+import { counted } from '../common/text';
+import { changePath, changeSentence } from '../followers/change-kinds';
 import { CHANGE_WINDOW_HOURS } from '../followers/changes';
-import { actorName, petName, type KindDefinition } from './kind-definition';
+import { actorName, petName, type KindDefinition, type NotificationFacts } from './kind-definition';
 
 const COMBINED = `At most once per pet every ${CHANGE_WINDOW_HOURS} hours`;
+
+/** "@mossfern and 2 others". */
+function actorNames(facts: NotificationFacts): string {
+  const others = (facts.actorCount ?? 1) - 1;
+  return others > 0 ? `${actorName(facts)} and ${counted(others, 'other')}` : actorName(facts);
+}
 
 export const FOLLOWER_KINDS = {
   pet_updated: {
@@ -12,8 +18,8 @@ export const FOLLOWER_KINDS = {
     tone: 'action',
     urgent: false,
     switch: { group: 'Following', label: 'Pets you follow', caption: COMBINED },
-    text: ({ pet, changes }) => (pet ? changeSentence(pet, changes) : ''),
-    path: ({ refId, changes }) => changePath(refId, changes[0]),
+    text: ({ pet, changes: [lead] }) => (pet && lead ? changeSentence(pet, lead) : ''),
+    path: ({ refId, changes: [lead] }) => (lead ? changePath(refId, lead) : `/pet/${refId}`),
   },
   new_follower: {
     title: 'New follower',
@@ -21,7 +27,7 @@ export const FOLLOWER_KINDS = {
     tone: 'action',
     urgent: false,
     switch: { group: 'Your pets', label: 'New followers', caption: COMBINED },
-    text: (facts) => `${actorName(facts)} started following ${petName(facts)}`,
+    text: (facts) => `${actorNames(facts)} started following ${petName(facts)}`,
     path: ({ refId }) => `/pet/${refId}/followers`,
   },
   heart: {
@@ -30,7 +36,7 @@ export const FOLLOWER_KINDS = {
     tone: 'action',
     urgent: false,
     switch: { group: 'Your pets', label: 'Hearts', caption: COMBINED },
-    text: (facts) => `${actorName(facts)} gave ${petName(facts)} a heart`,
+    text: (facts) => `${actorNames(facts)} sent ${petName(facts)} a heart`,
     path: ({ refId }) => `/pet/${refId}/updates`,
   },
 } as const satisfies Record<string, KindDefinition>;

@@ -1,7 +1,7 @@
 import { isolate } from '../common/text';
 import type { OwnerNotification } from './notification';
 
-export type NotificationFacts = Omit<OwnerNotification, 'text' | 'picture'>;
+export type NotificationFacts = Omit<OwnerNotification, 'text'>;
 
 export const SWITCH_GROUPS = ['Following', 'Lost and found', 'Your pets', 'Community'] as const;
 

@@ -59,7 +59,7 @@ export const PET_FIELDS = {
     blank: null,
     change: 'birthDate',
   }),
-  diedOn: field({ ...optionalText, input: pastDay('Date of death').nullish(), change: null }),
+  diedOn: field({ ...optionalText, input: pastDay('Date of death').nullish(), change: 'died' }),
   bio: field({
     ...text,
     input: textField({ label: 'Bio', max: PET_LIMITS.bio, multiline: true }).optional(),

@@ -29,6 +29,8 @@ export interface PageClauses {
   position: Sql;
   /** A condition for the where clause. */
   afterCursor: Sql;
+  /** The same condition for other values of the keys. */
+  isAfterCursor(values: Sql): Sql;
   limit: Sql;
   orderAndLimit: Sql;
 }
@@ -64,10 +66,13 @@ export async function readPage<Item>(
   const kept: (Item & { position: string })[] = [];
   let after = cursor;
   do {
+    const cursorKeys = after && join(cursorValues(after, order));
+    const isAfterCursor = (values: Sql): Sql => (cursorKeys ? sql`(${values}) ${beyond} (${cursorKeys})` : sql`true`);
     const rows = await db.all<(typeof kept)[number]>(
       query({
         position: sql`json_build_array(${keys})::text as position`,
-        afterCursor: after ? sql`(${keys}) ${beyond} (${join(cursorValues(after, order))})` : sql`true`,
+        afterCursor: isAfterCursor(keys),
+        isAfterCursor,
         limit: LIMIT,
         orderAndLimit: sql`order by ${raw(orderBy)} ${LIMIT}`,
       }),
