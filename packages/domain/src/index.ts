@@ -47,6 +47,7 @@ export * from './search/words';
 export * from './species/ideas';
 export * from './species/record-ideas';
 export * from './species/species';
+export * from './species/trait-ideas';
 export * from './trust/rules';
 export * from './trust/safety';
 export * from './trust/vouches';

@@ -1,9 +1,9 @@
 import type { CompletenessPart, PetProfile } from '@pet-social/domain';
-import { Card, Screen } from '@pet-social/kit';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Button, Card, Screen } from '@pet-social/kit';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { FormSubmit } from '@/components/common/form-parts';
-import { BasicsFields } from './basics-fields';
+import { BasicsFields, DetailsFields } from './basics-fields';
 import { BioField } from './bio-field';
 import { EditAudience } from './edit-audience';
 import { PartTag } from './part-tag';
@@ -19,13 +19,16 @@ interface PetEditorProps {
   pet: PetProfile;
   /** The field to open at. */
   focus?: string;
+  /** For a new pet: goes above the name, and all but the name and species wait behind a button. */
+  photo?: ReactNode;
   /** Follows the last field. */
   children?: ReactNode;
 }
 
-export function PetEditor({ title, form, pet, focus, children }: PetEditorProps): ReactElement {
+export function PetEditor({ title, form, pet, focus, photo, children }: PetEditorProps): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const arrived = useRef(false);
+  const [showsAll, setShowsAll] = useState(!photo);
 
   function arriveAt({ nativeEvent }: LayoutChangeEvent): void {
     if (!arrived.current) scroll.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
@@ -35,7 +38,7 @@ export function PetEditor({ title, form, pet, focus, children }: PetEditorProps)
   const section = (part: CompletenessPart, label: string, fields: ReactElement): ReactElement => (
     <Card
       label={label}
-      badge={<PartTag form={form} pet={pet} part={part} />}
+      badge={!pet.diedOn && <PartTag form={form} pet={pet} part={part} />}
       onLayout={part === focus ? arriveAt : undefined}
     >
       {fields}
@@ -47,7 +50,7 @@ export function PetEditor({ title, form, pet, focus, children }: PetEditorProps)
       back
       title={title}
       scrollRef={scroll}
-      header={<PinnedBar form={form} pet={pet} />}
+      header={!pet.diedOn && <PinnedBar form={form} pet={pet} />}
       footer={
         <>
           {pet.followerCount > 0 && <EditAudience form={form} pet={pet} />}
@@ -55,11 +58,27 @@ export function PetEditor({ title, form, pet, focus, children }: PetEditorProps)
         </>
       }
     >
-      {section('basics', 'Basics', <BasicsFields form={form} autoFocus={focus === 'name'} />)}
-      {section('bio', 'Bio', <BioField form={form} autoFocus={focus === 'bio'} />)}
-      {section('traits', 'Traits', <TraitsField form={form} />)}
-      {section('habits', 'Habits', <PhrasesField form={form} name="habits" autoFocus={focus === 'habits'} />)}
-      {section('tricks', 'Tricks', <PhrasesField form={form} name="tricks" autoFocus={focus === 'tricks'} />)}
+      {section(
+        'basics',
+        'Basics',
+        <>
+          {photo}
+          <BasicsFields form={form} autoFocus={focus === 'name'} />
+        </>,
+      )}
+      {showsAll ? (
+        <>
+          <Card label="Details">
+            <DetailsFields form={form} />
+          </Card>
+          {section('bio', 'Bio', <BioField form={form} autoFocus={focus === 'bio'} />)}
+          {section('traits', 'Traits', <TraitsField form={form} />)}
+          {section('habits', 'Habits', <PhrasesField form={form} name="habits" autoFocus={focus === 'habits'} />)}
+          {section('tricks', 'Tricks', <PhrasesField form={form} name="tricks" autoFocus={focus === 'tricks'} />)}
+        </>
+      ) : (
+        <Button variant="plain" icon="chevron-down" label="Add breed, age and more" onPress={() => setShowsAll(true)} />
+      )}
       {children}
     </Screen>
   );

@@ -1,5 +1,6 @@
-import { cleanText, petValues, type CompletenessFacts, type petFields, type PetProfile } from '@pet-social/domain';
+import { petValues, type CompletenessFacts, type petFields, type PetProfile } from '@pet-social/domain';
 import type * as z from 'zod';
+import { changedFields } from '@/lib/forms/changed-fields';
 import type { ValidatedForm } from '@/lib/forms/use-validated-form';
 
 export type TypedPet = z.input<typeof petFields>;
@@ -11,7 +12,15 @@ export function typedFields(pet: PetProfile): Required<TypedPet> {
   return { ...values, breed: values.breed ?? '' };
 }
 
-const filled = (phrases: string[] = []): string[] => phrases.filter((phrase) => cleanText(phrase) !== '');
+/** What a save sends. A new birth date or species takes its precision or key along, which the server would reset. */
+export function petChanges(opened: PetProfile, fields: ParsedPet): Partial<ParsedPet> {
+  const changes = changedFields(opened, fields);
+  return {
+    ...changes,
+    ...('birthDate' in changes && { birthDatePrecision: fields.birthDatePrecision }),
+    ...('speciesName' in changes && { speciesKey: fields.speciesKey }),
+  };
+}
 
 /** What the pet's facts would be if the form were saved as it stands. */
 export function draftFacts(pet: PetProfile, typed: Partial<TypedPet>): CompletenessFacts {
@@ -20,11 +29,11 @@ export function draftFacts(pet: PetProfile, typed: Partial<TypedPet>): Completen
     healthEntryCount: 0,
     ...pet.ownerOnly,
     coverMediaId: pet.coverMediaId,
-    name: cleanText(typed.name ?? ''),
-    speciesName: cleanText(typed.speciesName ?? ''),
-    bio: cleanText(typed.bio ?? ''),
+    name: typed.name ?? '',
+    speciesName: typed.speciesName ?? '',
+    bio: typed.bio ?? '',
     traits: typed.traits ?? [],
-    habits: filled(typed.habits),
-    tricks: filled(typed.tricks),
+    habits: typed.habits ?? [],
+    tricks: typed.tricks ?? [],
   };
 }

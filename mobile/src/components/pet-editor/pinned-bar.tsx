@@ -1,10 +1,7 @@
 import { completenessOf, type PetProfile } from '@pet-social/domain';
-import { ProgressBar, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { percentTone } from '@/components/pets/small-bar';
-import { SpokenPercent } from '@/components/completeness/spoken-percent';
+import { PercentStrip } from '@/components/completeness/percent-strip';
 import { draftFacts, type PetForm } from './pet-form';
 
 function outlook(saved: number, draft: number): string {
@@ -15,21 +12,7 @@ function outlook(saved: number, draft: number): string {
 
 /** The percent that saving would give. It alone watches the whole form, so a keystroke redraws little else. */
 export function PinnedBar({ form, pet }: { form: PetForm; pet: PetProfile }): ReactElement {
-  const facts = draftFacts(pet, useWatch({ control: form.control }));
-  const percent = completenessOf(facts);
-  const tone = percent < pet.completeness ? 'caution' : percentTone(percent);
-  return (
-    <View className="flex-row items-center gap-3 rounded-inset border border-hairline bg-card px-3 py-2">
-      <Text aria-hidden variant="heading" tone={tone} className="min-w-14 tabular-nums">
-        {percent}%
-      </Text>
-      <View className="flex-1 gap-1 pt-1">
-        <ProgressBar percent={percent} label="Profile completeness" tone={tone} />
-        <Text variant="note" tone={tone === 'caution' ? tone : 'soft'}>
-          {outlook(pet.completeness, percent)}
-        </Text>
-      </View>
-      <SpokenPercent percent={percent} />
-    </View>
-  );
+  const percent = completenessOf(draftFacts(pet, useWatch({ control: form.control })));
+  const saved = pet.completeness;
+  return <PercentStrip percent={percent} note={outlook(saved, percent)} falling={percent < saved} />;
 }

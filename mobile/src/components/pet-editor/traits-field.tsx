@@ -1,12 +1,21 @@
 import { PET_LIMITS, TRAIT_KEYS, traitName } from '@pet-social/domain';
-import { Chip, ChipRow, Field } from '@pet-social/kit';
-import type { ReactElement } from 'react';
+import { Button, Chip, ChipRow, Field } from '@pet-social/kit';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { PetForm } from './pet-form';
 
-export function TraitsField({ form }: { form: PetForm }): ReactElement {
+interface TraitsFieldProps {
+  form: PetForm;
+  /** Shown first, with the other traits behind a button. */
+  likely?: readonly string[];
+}
+
+export function TraitsField({ form, likely }: TraitsFieldProps): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'traits' });
   const picked = field.value ?? [];
+  const [pickedAtFirst] = useState(picked);
+  const [showsAll, setShowsAll] = useState(!likely);
+  const offered = new Set([...(likely ? [...pickedAtFirst, ...likely] : []), ...(showsAll ? TRAIT_KEYS : picked)]);
   const full = picked.length >= PET_LIMITS.traits;
   return (
     <Field
@@ -17,7 +26,7 @@ export function TraitsField({ form }: { form: PetForm }): ReactElement {
       counter={{ used: picked.length, max: PET_LIMITS.traits }}
     >
       <ChipRow>
-        {TRAIT_KEYS.map((trait) => {
+        {[...offered].map((trait) => {
           const selected = picked.includes(trait);
           return (
             <Chip
@@ -31,6 +40,9 @@ export function TraitsField({ form }: { form: PetForm }): ReactElement {
             />
           );
         })}
+        {!showsAll && (
+          <Button variant="plain" compact label={`All ${TRAIT_KEYS.length} traits`} onPress={() => setShowsAll(true)} />
+        )}
       </ChipRow>
     </Field>
   );

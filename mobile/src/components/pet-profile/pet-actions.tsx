@@ -18,7 +18,7 @@ export function PetActions({ pet, besideTitle }: PetActionsProps): ReactElement 
     const edit = (): void => router.push(`/pet/${pet.id}/edit`);
     return (
       <>
-        {!pet.activeReport && <MarkLostButton petId={pet.id} iconOnly={besideTitle} />}
+        {!pet.activeReport && !pet.diedOn && <MarkLostButton petId={pet.id} iconOnly={besideTitle} />}
         <Button variant="outlined" compact icon="create-outline" label="Edit" className="mr-2" onPress={edit} />
       </>
     );

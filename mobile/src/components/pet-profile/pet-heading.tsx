@@ -1,5 +1,5 @@
-import { formatAge, type PetProfile } from '@pet-social/domain';
-import { Text } from '@pet-social/kit';
+import { formatAge, formatLifeYears, type PetProfile } from '@pet-social/domain';
+import { Icon, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FollowButton } from '@/components/follows/follow-button';
@@ -8,15 +8,24 @@ import { speciesAndBreed } from '@/components/pets/pet-words';
 const SEXES = { male: 'Male', female: 'Female', unknown: null };
 
 export function PetHeading({ pet }: { pet: PetProfile }): ReactElement {
-  const details = [SEXES[pet.sex], formatAge(pet, new Date())].filter(Boolean).join(' · ');
+  const details = [SEXES[pet.sex], !pet.diedOn && formatAge(pet, new Date())].filter(Boolean).join(' · ');
   // An owner gets only the follower count, which fits beside the name.
   const layout = pet.ownerOnly ? 'flex-row flex-wrap items-baseline justify-between gap-x-3' : 'gap-4';
   return (
     <View className={layout}>
       <View className="max-w-full gap-0.5">
+        {pet.diedOn !== null && (
+          <View className="flex-row items-center gap-1.5 pb-1">
+            <Icon name="flower-outline" size={16} />
+            <Text variant="label" className="shrink">
+              In memory of
+            </Text>
+          </View>
+        )}
         <Text variant="heading" role="heading" aria-level={1}>
           {pet.name}
         </Text>
+        {pet.diedOn !== null && <Text variant="subhead">{formatLifeYears(pet, pet.diedOn)}</Text>}
         <Text tone="soft">{speciesAndBreed(pet)}</Text>
         {details !== '' && <Text variant="note">{details}</Text>}
       </View>

@@ -1,12 +1,22 @@
-import { initialOf, type PetSummary } from '@pet-social/domain';
-import { Avatar } from '@pet-social/kit';
+import type { PetMention } from '@pet-social/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Picture } from '@/components/media/picture';
+import { Monogram } from './monogram';
 
-export function PetAvatar({ pet, size }: { pet: Pick<PetSummary, 'name' | 'cover'>; size?: number }): ReactElement {
+interface PetAvatarProps {
+  pet: Pick<PetMention, 'id' | 'name' | 'cover'>;
+  size?: number;
+}
+
+export function PetAvatar({ pet, size = 40 }: PetAvatarProps): ReactElement {
   return (
-    <Avatar initial={initialOf(pet.name)} size={size}>
-      {pet.cover && <Picture picture={pet.cover} className="flex-1" />}
-    </Avatar>
+    <View className="overflow-hidden rounded-full" style={{ width: size, height: size }}>
+      {pet.cover ? (
+        <Picture picture={pet.cover} className="flex-1" />
+      ) : (
+        <Monogram pet={pet} fontSize={size * 0.38} className="flex-1" />
+      )}
+    </View>
   );
 }

@@ -3,6 +3,7 @@ import { Pressable, Tag, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Monogram } from './monogram';
 import { SmallBar } from './small-bar';
 import { Picture } from '@/components/media/picture';
 import { speciesAndBreed } from './pet-words';
@@ -10,14 +11,19 @@ import { speciesAndBreed } from './pet-words';
 export function PetTile({ pet }: { pet: PetSummary }): ReactElement {
   const lost = pet.status === 'lost';
   const kind = speciesAndBreed(pet);
+  const standing = pet.diedOn ? 'in memory' : `profile ${pet.completeness}% complete`;
   return (
     <Pressable
       role="link"
-      aria-label={`${pet.name}, ${kind}${lost ? ', lost' : ''}, profile ${pet.completeness}% complete`}
+      aria-label={`${pet.name}, ${kind}${lost ? ', lost' : ''}, ${standing}`}
       onPress={() => router.push(`/pet/${pet.id}`)}
       className="overflow-hidden rounded-card border border-hairline bg-card active:opacity-80"
     >
-      <Picture picture={pet.cover} className="aspect-square" />
+      {pet.cover ? (
+        <Picture picture={pet.cover} className="aspect-square" />
+      ) : (
+        <Monogram trail pet={pet} fontSize={48} className="aspect-square" />
+      )}
       {lost && (
         <View className="absolute left-2 top-2 rounded-full bg-page">
           <Tag label="Lost" tone="alarm" icon="alert-circle" />

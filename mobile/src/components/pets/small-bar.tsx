@@ -1,12 +1,22 @@
 import type { PetSummary } from '@pet-social/domain';
-import { ProgressBar, Text, type Accent } from '@pet-social/kit';
+import { Icon, ProgressBar, Text, type Accent } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 export const percentTone = (percent: number): Accent => (percent === 100 ? 'good' : 'action');
 
-/** The bar and its percent on one line, for a tile or a row. */
-export function SmallBar({ pet }: { pet: Pick<PetSummary, 'id' | 'name' | 'completeness'> }): ReactElement {
+/** The bar and its percent on one line, for a tile or a row. A pet that has died is not measured. */
+export function SmallBar({ pet }: { pet: Pick<PetSummary, 'id' | 'name' | 'completeness' | 'diedOn'> }): ReactElement {
+  if (pet.diedOn) {
+    return (
+      <View className="flex-row items-center gap-1.5">
+        <Icon name="flower-outline" size={14} />
+        <Text variant="note" className="shrink">
+          In memory
+        </Text>
+      </View>
+    );
+  }
   const tone = percentTone(pet.completeness);
   return (
     <View className="flex-row items-center gap-2">

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { characterCount, cleanText, initialOf, isBlank, isolate, textField, visibleText } from './text';
+import { characterCount, cleanText, initialOf, isBlank, isolate, monogramOf, textField, visibleText } from './text';
 
 const SEEDED = { seed: 18, numRuns: 300 };
 const INVISIBLE = [
@@ -71,4 +71,15 @@ test.each([
   ['', ''],
 ])('the initial of "%s" is "%s"', (name, initial) => {
   expect(initialOf(name)).toBe(initial);
+});
+
+test.each([
+  ['plum', 'Pl'],
+  ['Hen  2', 'H2'],
+  ['Sir Digby chicken', 'SC'],
+  ['X', 'X'],
+  ['🇳🇿🇳🇿', '🇳🇿🇳🇿'],
+  ['', ''],
+])('the monogram of "%s" is "%s"', (name, monogram) => {
+  expect(monogramOf(name)).toBe(monogram);
 });

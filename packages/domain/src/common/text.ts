@@ -52,6 +52,13 @@ export function initialOf(name: string): string {
   return initial;
 }
 
+/** Two characters that tell a name from others like it: "Pi" and "Pl" for Pip and Plum, "H2" for Hen 2. */
+export function monogramOf(name: string): string {
+  const [first = '', ...others] = visibleText(name).split(' ');
+  const [, second = ''] = splitGraphemes(first);
+  return initialOf(first) + (initialOf(others.at(-1) ?? '') || second);
+}
+
 const STROKED_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ħ: 'h', æ: 'ae', œ: 'oe', ς: 'σ' };
 
 /** The form in which two texts are compared: no letter case, accents, extra spaces or leading `@`. */

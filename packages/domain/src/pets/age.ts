@@ -11,7 +11,7 @@ export type Birth = Pick<PetValues, 'birthDate' | 'birthDatePrecision'>;
 export type AgeUnit = 'weeks' | 'months' | 'years';
 
 const asDay = (date: Date): string => lightFormat(date, 'yyyy-MM-dd');
-const isRough = (precision: DatePrecision | null): boolean => precision === 'month' || precision === 'year';
+export const isRough = (precision: DatePrecision | null): boolean => precision === 'month' || precision === 'year';
 
 /** "About 4 years" is known to the year, and "about 6 weeks" to the month. */
 export function birthFromAge(count: number, unit: AgeUnit, today: Date): Birth {

@@ -41,7 +41,7 @@ export default function PetProfileScreen(): ReactElement {
         <LostBanner pet={pet} />
         <PetCover pet={pet} />
         <PetHeading pet={pet} />
-        <CompletenessCard pet={pet} />
+        {!pet.diedOn && <CompletenessCard pet={pet} />}
         <PetAbout pet={pet} />
         {!pet.ownerOnly && <OwnerChip owner={pet.owner} framed />}
       </PetSections>

@@ -1,0 +1,33 @@
+import { ProgressBar, Text, type Accent } from '@pet-social/kit';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { percentTone } from '@/components/pets/small-bar';
+import { RollingPercent } from './rolling-percent';
+import { SpokenPercent } from './spoken-percent';
+
+interface PercentStripProps {
+  percent: number;
+  /** A few words under the bar. */
+  note: string;
+  /** Colours the bar and the note as a warning. */
+  falling?: boolean;
+}
+
+/** The bar in one low row, to stay above a form. */
+export function PercentStrip({ percent, note, falling }: PercentStripProps): ReactElement {
+  const tone: Accent = falling ? 'caution' : percentTone(percent);
+  return (
+    <View className="flex-row items-center gap-3 rounded-inset border border-hairline bg-card px-3 py-2">
+      <View className="min-w-14">
+        <RollingPercent percent={percent} tone={tone} variant="heading" />
+      </View>
+      <View className="flex-1 gap-1 pt-1">
+        <ProgressBar percent={percent} label="Profile completeness" tone={tone} />
+        <Text variant="note" tone={falling ? tone : 'soft'} maxFontSizeMultiplier={1.3}>
+          {note}
+        </Text>
+      </View>
+      <SpokenPercent percent={percent} />
+    </View>
+  );
+}
