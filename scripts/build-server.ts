@@ -6,7 +6,11 @@ import manifest from '../package.json' with { type: 'json' };
 export default async function buildServer(): Promise<void> {
   await build({
     absWorkingDir: fileURLToPath(new URL('../server', import.meta.url)),
-    entryPoints: { main: 'src/main.ts', 'embedded-thread': 'src/lib/database/embedded-thread.ts' },
+    entryPoints: {
+      main: 'src/main.ts',
+      'embedded-thread': 'src/lib/database/embedded-thread.ts',
+      'heic-thread': 'src/media/heic-thread.ts',
+    },
     outdir: 'dist',
     bundle: true,
     // What is imported on first use stays out of memory until then.

@@ -5,4 +5,5 @@ const inServer = (path: string): string => fileURLToPath(new URL(`../${path}`, i
 
 export const MIGRATIONS_DIR = inServer('migrations');
 export const EMBEDDED_THREAD_FILE = inServer('dist/embedded-thread.js');
+export const HEIC_THREAD_FILE = inServer('dist/heic-thread.js');
 export const WEB_BUILD_DIR = inServer('../mobile/dist');

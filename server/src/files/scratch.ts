@@ -25,12 +25,17 @@ export async function inScratchFolder<Result>(
   }
 }
 
-/** Removes the folders that a crash left behind. */
+async function lastWrittenAt(folder: string): Promise<number> {
+  const paths = [folder, ...(await readdir(folder)).map((name) => join(folder, name))];
+  return Math.max(...(await Promise.all(paths.map(async (path) => (await stat(path)).mtimeMs))));
+}
+
+/** Removes the folders that a crash left behind. A slow upload can take hours, but keeps writing. */
 export async function clearStaleScratch(settings: Settings, before: Date): Promise<void> {
   const root = scratchRoot(settings);
   try {
     for (const name of await readdir(root))
-      if ((await stat(join(root, name))).mtime < before) await rm(join(root, name), { recursive: true });
+      if ((await lastWrittenAt(join(root, name))) < +before) await rm(join(root, name), { recursive: true });
   } catch (error) {
     // Nothing has been uploaded yet, or an upload ended meanwhile.
     if (!isSystemError(error) || error.code !== 'ENOENT') throw error;

@@ -8,10 +8,12 @@ import { fileKeys } from './keys';
 import { clearStaleScratch } from './scratch';
 
 const FILES_PER_SWEEP = 100;
-/** An upload that has not ended after this long has crashed. */
+/** An upload that has made no progress for this long has crashed. */
 export const MAX_UPLOAD_HOURS = 1;
 /** Time for a device that went offline between a health photo and its entry to come back. */
 const UNUSED_PHOTO_HOURS = 7 * 24;
+/** Longer than any upload stays on its way. */
+const CANCELLATION_HOURS = 24;
 
 /** A pause that a crash left behind ends after this long. */
 const LONGEST_PAUSE_HOURS = 24;
@@ -51,7 +53,7 @@ export async function withoutSweeping<Result>(services: Services, work: () => Pr
   }
 }
 
-/** Clears what crashed uploads left, and health photos that never reached an entry. */
+/** Clears what crashed and cancelled uploads left, and health photos that never reached an entry. */
 export const sweepLeftovers: Job = {
   name: 'sweep-leftovers',
   cron: '17 * * * *',
@@ -59,6 +61,7 @@ export const sweepLeftovers: Job = {
   async run(services) {
     const { db, settings, clock } = services;
     await clearStaleScratch(settings, subHours(clock(), MAX_UPLOAD_HOURS));
+    await db.run(sql`delete from cancelled_uploads where cancelled_at < ${subHours(clock(), CANCELLATION_HOURS)}`);
     await db.run(sql`
       delete from media m
       where m.purpose = 'health' and m.created_at < ${subHours(clock(), UNUSED_PHOTO_HOURS)} and not exists (${ENTRIES_WITH_PHOTO})`);

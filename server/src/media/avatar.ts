@@ -1,13 +1,12 @@
 import { MEDIA_LIMITS, type PrivateOwner } from '@pet-social/domain';
-import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { readMe } from '../owners/me';
-import { cleanFile } from './clean-file';
 import { keepFile } from './keep-file';
 import { receiveForm } from './receive';
+import { convert, type Upload } from './upload';
 import { inScratchFolder } from '../files/scratch';
 import { queueFileSweep } from '../files/sweep';
 
@@ -20,11 +19,12 @@ export function removeAvatar(outer: Services, viewer: Viewer): Promise<void> {
   });
 }
 
-export function setAvatar(outer: Services, viewer: Viewer, request: FastifyRequest): Promise<PrivateOwner> {
+export function setAvatar(outer: Services, upload: Upload): Promise<PrivateOwner> {
+  const { viewer, request } = upload;
   return inScratchFolder(outer.settings, async (folder) => {
-    const { path } = await receiveForm(request, folder, MEDIA_LIMITS.avatarBytes);
+    const files = await receiveForm(request, folder, MEDIA_LIMITS.avatarBytes);
     const id = randomUUID();
-    return keepFile(outer, await cleanFile(path, 'avatar'), (insertRow) =>
+    return keepFile(outer, await convert(upload, files, 'avatar'), (insertRow) =>
       inTransaction(outer, async (services) => {
         await removeAvatar(services, viewer);
         await insertRow(services, { id, ownerId: viewer.id, petId: null, purpose: 'avatar' });

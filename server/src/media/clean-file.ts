@@ -3,12 +3,15 @@ import { fileTypeFromFile } from 'file-type';
 import { dirname } from 'node:path';
 import { invalid } from '../lib/http/errors';
 import { cleanPhoto } from './clean-photo';
-import { unsupportedFile } from './errors';
-
-const PHOTO_TYPES = ['jpg', 'png', 'apng', 'webp', 'gif', 'avif'];
-const VIDEO_TYPES = ['mp4', 'm4v', '3gp', 'mov', 'webm'];
+import { isPhotoType, isVideoType, unsupportedFile } from './formats';
+import { writePoster } from './poster';
 
 export type MediaPurpose = Media['purpose'] | 'avatar';
+
+export interface ReceivedFiles {
+  path: string;
+  posterPath?: string;
+}
 
 export interface CleanPaths {
   path: string;
@@ -24,14 +27,15 @@ export interface CleanFile extends CleanPaths {
   blur: string;
 }
 
-/** Tells what a file is from its bytes, and writes its clean copy and its thumbnail beside it. */
-export async function cleanFile(source: string, purpose: MediaPurpose): Promise<CleanFile> {
-  const { ext = '' } = (await fileTypeFromFile(source)) ?? {};
-  const target = { path: `${source}.clean`, folder: dirname(source) };
-  if (PHOTO_TYPES.includes(ext)) return cleanPhoto(source, target, purpose);
-  if (!VIDEO_TYPES.includes(ext)) throw unsupportedFile();
+/** Tells what a file is from its bytes, and writes its clean copy and its previews beside it. */
+export async function cleanFile({ path, posterPath }: ReceivedFiles, purpose: MediaPurpose): Promise<CleanFile> {
+  const type = await fileTypeFromFile(path);
+  const target = { path: `${path}.clean`, folder: dirname(path) };
+  if (isPhotoType(type)) return cleanPhoto(path, target, purpose);
+  if (!isVideoType(type)) throw unsupportedFile();
   if (purpose !== 'gallery') throw invalid('file', 'Choose a photo. A video can go only in a gallery.', 'photo_needed');
   // Loaded on first use, to keep an idle server small.
   const { cleanVideo } = await import('./clean-video');
-  return cleanVideo(source, target);
+  const video = await cleanVideo(path, target.path);
+  return { ...target, ...video, kind: 'video', blur: await writePoster(posterPath, target.folder) };
 }

@@ -1,24 +1,26 @@
 import { api } from '@pet-social/domain';
-import { once } from 'node:events';
-import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
-import { request } from 'node:http';
+import { randomUUID } from 'node:crypto';
+import { mkdir, mkdtemp, readdir, rm, stat, utimes } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { fileForm } from '../client/uploads';
-import { makePhoto, uploadPhoto } from '../testing/media';
+import { makeClip, makePhoto, uploadPhoto } from '../testing/media';
 import { ownerWithPet, storedKeys } from '../testing/pet-parts';
 import { DAY, HOUR } from '../testing/server';
+import { startSlowUpload } from '../testing/slow-upload';
 import { serverForSuite } from '../testing/suite';
 import { UPLOADS } from './limits';
+import { MIN_PROGRESS } from './receive';
 import { fileKeys } from '../files/keys';
+import { clearStaleScratch } from '../files/scratch';
 import { sweepLeftovers } from '../files/sweep';
 
 const folder = await mkdtemp(join(tmpdir(), 'pet-social-media-'));
 afterAll(() => rm(folder, { recursive: true }));
 const server = serverForSuite({ IN_MEMORY: '0', DATA_DIR: folder, RATE_LIMITS: 'on' });
 const scratch = () => readdir(join(folder, 'incoming'));
-afterEach(() => vi.restoreAllMocks());
+afterEach(() => void vi.useRealTimers().restoreAllMocks());
 
 test("a photo's files go with its row, and with its pet", async () => {
   const { owner, petId, params } = await ownerWithPet(server);
@@ -35,22 +37,67 @@ test("a photo's files go with its row, and with its pet", async () => {
 
 test('a sender who drops half way leaves nothing', async () => {
   const { owner, petId, params } = await ownerWithPet(server);
-  const form = new Response(fileForm(await makePhoto()));
-  const bytes = Buffer.from(await form.arrayBuffer());
-  const upload = request(`${server.url}/pets/${petId}/media`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${owner.token}`,
-      'content-type': form.headers.get('content-type'),
-      'content-length': bytes.length,
-    },
-  });
-  upload.write(bytes.subarray(0, bytes.length / 2));
+  const upload = await startSlowUpload(owner, petId, await makePhoto());
+  upload.send(1000);
   await expect.poll(() => readdir(join(folder, 'incoming'), { recursive: true }), { timeout: 30_000 }).toHaveLength(2);
-  await once(upload.destroy(), 'error');
+  upload.connection.destroy();
 
   await expect.poll(scratch, { timeout: 30_000 }).toEqual([]);
   expect((await owner.call(api.listGallery, { params })).items).toEqual([]);
+  expect(await storedKeys(server)).toEqual([]);
+});
+
+async function receivedBytes() {
+  const files = (await readdir(join(folder, 'incoming'), { recursive: true })).filter((name) => /received/.test(name));
+  const sizes = await Promise.all(files.map(async (name) => (await stat(join(folder, 'incoming', name))).size));
+  return sizes.reduce((sum, size) => sum + size, 0);
+}
+
+test('silent uploads are dropped within a minute, and one at 11 KB/s succeeds however long it takes', async () => {
+  const { owner, petId, params } = await ownerWithPet(server);
+  const clip = await makeClip({ bytes: 1_200_000 });
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  const [mute, stalled, honest] = await Promise.all([1, 2, 3].map(() => startSlowUpload(owner, petId, clip)));
+  stalled.send(20_000);
+  await vi.waitFor(() => expect(vi.getTimerCount()).toBe(3), { interval: 0, timeout: 30_000 });
+
+  const bytesPerInterval = 11 * MIN_PROGRESS.intervalMs;
+  for (let intervals = 1; honest.send(bytesPerInterval); intervals++) {
+    await vi.waitFor(async () => expect(await receivedBytes()).toBeGreaterThan(intervals * bytesPerInterval - 1000), {
+      interval: 0,
+      timeout: 30_000,
+    });
+    vi.advanceTimersByTime(MIN_PROGRESS.intervalMs);
+    if (intervals !== 2) continue;
+    expect([await mute.outcome, await stalled.outcome]).toEqual(['dropped', 'dropped']);
+    // As if it had started hours ago.
+    for (const name of await scratch()) await utimes(join(folder, 'incoming', name), 0, 0).catch(() => undefined);
+    await clearStaleScratch(server.services.settings, new Date(Date.now() - HOUR));
+  }
+  expect(await honest.outcome).toBe(201);
+  vi.useRealTimers();
+  await expect.poll(scratch).toEqual([]);
+  await owner.call(api.deletePet, { params });
+});
+
+test('an upload that is cancelled while it is converted is not published', async () => {
+  const { owner, petId, params } = await ownerWithPet(server);
+  const photo = await makePhoto({ width: 6000, height: 6000, format: 'png' });
+  const upload = await startSlowUpload(owner, petId, photo);
+  upload.send(Infinity);
+  await expect.poll(receivedBytes, { interval: 1 }).toBe(photo.length);
+  upload.connection.destroy();
+  await expect.poll(scratch).toEqual([]);
+  expect((await owner.call(api.listGallery, { params })).items).toEqual([]);
+});
+
+test('a cancelled upload is not published, whether it arrives before or after its cancellation', async () => {
+  const { owner, petId, params } = await ownerWithPet(server);
+  const cancel = (mediaId) => owner.call(api.cancelUpload, { params: { ...params, mediaId } });
+  const [early, late] = [(await uploadPhoto(owner, petId)).id, randomUUID()];
+  for (const id of [early, late, late]) await cancel(id);
+  for (const id of [early, late]) await expect(uploadPhoto(owner, petId, { id })).rejects.toThrow('was cancelled');
+  expect(await owner.call(api.getPet, { params })).toMatchObject({ cover: null, completeness: 15 });
   expect(await storedKeys(server)).toEqual([]);
 });
 

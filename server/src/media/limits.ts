@@ -10,6 +10,12 @@ export const UPLOADS: RateLimit = {
   message: 'You have uploaded a great many files in the last hour.',
 };
 
+export const CANCELLED_UPLOADS: RateLimit = {
+  ...UPLOADS,
+  name: 'cancelled-uploads',
+  message: 'You have cancelled a great many uploads in the last hour.',
+};
+
 /** Only what is stored counts. In bytes, the count would overflow its column. */
 export const UPLOADED_KILOBYTES: RateLimit = {
   name: 'uploaded-kilobytes',

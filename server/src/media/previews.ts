@@ -4,11 +4,10 @@ import { join } from 'node:path';
 import type { Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { storageFailed } from '../files/errors';
-import { BACKDROP, loadSharp } from './sharp';
+import { BACKDROP, loadSharp, within } from './sharp';
 
 const QUALITY: Record<PreviewSize, number> = { thumbnail: 75, tile: 70, small: 65 };
 const BLUR_SIDE = 32;
-const within = (side: number) => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true }) as const;
 
 export const previewPath = (folder: string, size: PreviewSize): string => join(folder, size);
 

@@ -1,4 +1,4 @@
-import type Sharp from 'sharp';
+import type { default as Sharp, ResizeOptions } from 'sharp';
 
 /** Loaded on first use, to keep an idle server small. */
 export async function loadSharp(): Promise<typeof Sharp> {
@@ -11,3 +11,7 @@ export async function loadSharp(): Promise<typeof Sharp> {
 
 /** Transparent parts would show the app's dark ground, and a black drawing on them would vanish. */
 export const BACKDROP = { background: 'white' };
+
+export function within(side: number): ResizeOptions {
+  return { width: side, height: side, fit: 'inside', withoutEnlargement: true };
+}

@@ -1,4 +1,4 @@
-import { api } from '@pet-social/domain';
+import { addressAtSize, api, PREVIEW_SIZES } from '@pet-social/domain';
 import * as bunny from 'mediabunny';
 import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
@@ -6,13 +6,14 @@ import { describe, expect, test } from 'vitest';
 import { fileForm, uploadFile } from '../client/uploads';
 import { makeClip, makePhoto, uploadPhoto } from '../testing/media';
 import { ownerWithPet, storedKeys } from '../testing/pet-parts';
+import { hasProgram, toHeic } from '../testing/media-programs';
 import { serverForSuite } from '../testing/suite';
 
 const server = serverForSuite();
 
 const download = async (address) => Buffer.from(await (await fetch(server.url + address)).arrayBuffer());
 
-/** Also checks that the refusal left no row and no file. */
+/** Also checks that the error left no row and no file. */
 async function errorOf(body) {
   const { owner, params } = await ownerWithPet(server);
   const before = await storedKeys(server);
@@ -75,6 +76,58 @@ describe('photos', () => {
   ])('a picture of %i by %i pixels is refused', async (width, height) => {
     const problem = await errorOf(fileForm(await makePhoto({ width, height, format: 'png' })));
     expect(problem).toMatchObject({ status: 400, code: 'too_many_pixels' });
+  });
+});
+
+test('an animation with too many frames is refused for that', async () => {
+  const frames = await Promise.all(['red', 'blue'].map((colour) => makePhoto({ width: 8, height: 8, colour })));
+  const gif = await sharp(frames, { join: { animated: true } })
+    .gif()
+    .toBuffer();
+  // A GIF's frames are drawn on a screen, whose size is in its header.
+  const frameData = gif.subarray(gif.indexOf('21f904', 0, 'hex'), -1);
+  const long = Buffer.concat([gif.subarray(0, -1), ...Array(124).fill(frameData), gif.subarray(-1)]);
+  long.writeUInt16LE(854, 6);
+  long.writeUInt16LE(480, 8);
+  expect((await errorOf(fileForm(long))).detail).toBe(
+    'This animation has too many frames: 250, where one of 854 × 480 pixels can have 156. Shorten it, or add it as a video.',
+  );
+});
+
+test('transparent parts turn white, in a photo and an avatar, at every size', async () => {
+  const { owner, petId } = await ownerWithPet(server);
+  const clear = await sharp({ create: { width: 50, height: 50, channels: 4, background: '#0000' } })
+    .png()
+    .toBuffer();
+  const { url } = await uploadFile(owner, petId, clear);
+  const { avatarUrl } = await owner.call(api.setAvatar, { body: fileForm(clear) });
+  for (const address of [url, avatarUrl])
+    for (const size of ['file', ...PREVIEW_SIZES]) {
+      const pixels = await sharp(await download(addressAtSize(address, size)))
+        .raw()
+        .toBuffer();
+      expect(pixels.every((value) => value > 250)).toBe(true);
+    }
+});
+
+describe.skipIf(!hasProgram('heif-enc'))('HEIC', () => {
+  test('it is stored as an upright JPEG without its location', async () => {
+    const { owner, petId } = await ownerWithPet(server);
+    const sideways = await sharp(await makePhoto({ width: 200, height: 100, colour: 'red' }))
+      .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
+      .toBuffer();
+    const heic = await toHeic(sideways);
+    // A phone stores the turn as an `irot` property. Older encoders write none, so it replaces an optional one.
+    heic.write('irot\x01', heic.indexOf('pixi'), 'latin1');
+    const stored = sharp(await download((await uploadFile(owner, petId, heic)).url));
+    const { format, width, height, exif } = await stored.metadata();
+    expect({ format, width, height, exif }).toEqual({ format: 'jpeg', width: 100, height: 200, exif: undefined });
+    expect((await stored.stats()).dominant).toEqual({ r: 248, g: 8, b: 8 });
+  });
+
+  test('a cut-off one is refused', async () => {
+    const whole = await toHeic(await noisyPhoto('jpeg'));
+    expect((await errorOf(fileForm(whole.subarray(0, whole.length / 2)))).code).toBe('damaged_file');
   });
 });
 
@@ -176,8 +229,8 @@ describe('the form', () => {
     const { owner, petId, params } = await ownerWithPet(server);
     const before = await storedKeys(server);
     const id = randomUUID();
-    const answers = await Promise.all([1, 2, 3].map(() => uploadPhoto(owner, petId, { id })));
-    expect(new Set(answers.map(({ storageKey }) => storageKey)).size).toBe(1);
+    const responses = await Promise.all([1, 2, 3].map(() => uploadPhoto(owner, petId, { id })));
+    expect(new Set(responses.map(({ storageKey }) => storageKey)).size).toBe(1);
     expect((await owner.call(api.listGallery, { params })).items.map((item) => item.id)).toEqual([id]);
     expect(await storedKeys(server)).toHaveLength(before.length + 4);
     expect((await errorOf(fileForm(await makePhoto(), { id }))).code).toBe('id_taken');

@@ -105,6 +105,7 @@ function details({ owner, friend, sparePetId, photo, mediaPass }: World): Partia
     skipPart: { params: { id: sparePetId, part: 'tricks' } },
     unskipPart: { params: { id: sparePetId, part: 'tricks' } },
     uploadMedia: { body: fileForm(photo) },
+    cancelUpload: { params: { id: sparePetId, mediaId: sparePetId } },
     updateMedia: { body: { caption: 'Asleep' } },
     getMediaFile: { query: mediaPass },
     getMediaThumbnail: { query: mediaPass },

@@ -34,12 +34,14 @@ interface ClipOptions {
   bytes?: number;
   tags?: bunny.MetadataTags;
   withSound?: boolean;
+  /** The time of the first frame. In an MP4 or MOV, a later one takes an edit list. */
+  startsAt?: number;
   rotation?: bunny.Rotation;
 }
 
 /** A clip that browsers play, made with no video encoder: a lossy WebP is one VP8 key frame behind a header. */
 export async function makeClip(options: ClipOptions = {}): Promise<Buffer> {
-  const { seconds = 2, container = 'webm', bytes = 0, tags = {}, withSound = false, rotation } = options;
+  const { seconds = 2, container = 'webm', bytes = 0, tags = {}, withSound = false, startsAt = 0, rotation } = options;
   const picture = (await makePhoto({ ...FRAME, colour: 'teal', format: 'webp' })).subarray(WEBP_HEADER_BYTES);
   const frameCount = Math.round(seconds * FRAMES_PER_SECOND);
   const frame = Buffer.concat([picture], Math.max(picture.length, Math.floor(bytes / frameCount)));
@@ -53,7 +55,7 @@ export async function makeClip(options: ClipOptions = {}): Promise<Buffer> {
   output.setMetadataTags(tags);
   await output.start();
   for (let index = 0; index < frameCount; index++) {
-    const timing = [index / FRAMES_PER_SECOND, 1 / FRAMES_PER_SECOND] as const;
+    const timing = [startsAt + index / FRAMES_PER_SECOND, 1 / FRAMES_PER_SECOND] as const;
     const decoderConfig = { codec: 'vp8', codedWidth: FRAME.width, codedHeight: FRAME.height };
     await video.add(new bunny.EncodedPacket(frame, 'key', ...timing), { decoderConfig });
     await audio?.add(new bunny.EncodedPacket(SILENCE.packet, 'key', ...timing), SILENCE);

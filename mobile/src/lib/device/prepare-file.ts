@@ -11,6 +11,10 @@ export interface PickedFile {
   id: string;
   kind: Media['kind'];
   uri: string;
+  /** What the member's library calls it. */
+  fileName?: string;
+  /** A frame of a video, as a JPEG file. */
+  posterUri?: string;
 }
 
 const LONGEST_SIDE = 2048;

@@ -1,6 +1,12 @@
 const MEGABYTE = 1_000_000;
 
-export const MEDIA_LIMITS = { seconds: 60, bytes: 100 * MEGABYTE, avatarBytes: 10 * MEGABYTE, caption: 300 } as const;
+export const MEDIA_LIMITS = {
+  seconds: 60,
+  bytes: 100 * MEGABYTE,
+  avatarBytes: 10 * MEGABYTE,
+  posterBytes: 0.3 * MEGABYTE,
+  caption: 300,
+} as const;
 
 /** Why a video of this length is refused, or nothing if it fits. Length is rounded to whole seconds. */
 export function lengthError(seconds: number): string | undefined {

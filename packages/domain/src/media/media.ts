@@ -75,6 +75,12 @@ export const mediaEndpoints = defineEndpoints({
     response: media,
     status: 201,
   },
+  cancelUpload: {
+    method: 'DELETE',
+    path: '/pets/:id/uploads/:mediaId',
+    summary: 'Cancel the upload with this id, whether it is still on its way or already stored',
+    params: byId.extend({ mediaId: recordId }),
+  },
   getMedia: { method: 'GET', path: '/media/:id', summary: 'One photo or video', params: byId, response: media },
   updateMedia: {
     method: 'PATCH',

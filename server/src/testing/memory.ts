@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import type { ServerProcess } from '../../server/src/testing/process';
+import type { ServerProcess } from './process';
 
 /** Resident memory now, or at its peak. Linux only. */
 export function megabytes({ child }: ServerProcess, when: 'now' | 'peak'): number {
