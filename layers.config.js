@@ -6,7 +6,7 @@ export const LAYERS = {
     'visibility', 'columns', 'sessions', 'files', 'species',
     'change-log', 'notifications', 'delivery',
     'pets', 'owners',
-    'follows', 'media', 'achievements', 'health', 'family', 'search', 'trust', 'lost',
+    'follows', 'media', 'achievements', 'health', 'family', 'search', 'trust', 'lost', 'moderation',
     'accounts', 'realtime', 'backups',
     'cli', 'client', 'demo', 'testing',
   ],

@@ -7,6 +7,7 @@ import { health } from './health/routes';
 import type { Area } from './lib/http/serve';
 import { lost } from './lost/routes';
 import { media } from './media/routes';
+import { moderation } from './moderation/routes';
 import { notifications } from './notifications/routes';
 import { openApi } from './openapi';
 import { me } from './owners/me-routes';
@@ -30,6 +31,7 @@ export const AREAS: Area[] = [
   lost,
   me,
   media,
+  moderation,
   notifications,
   openApi,
   owners,

@@ -50,7 +50,7 @@ describe('wrong and odd values never cause a server error', () => {
     }
     // Whatever was accepted can be read back.
     await server.jobsDone();
-    for (const [read, each] of ENDPOINTS.filter(([, { method, answer }]) => method === 'GET' && answer)) {
+    for (const [read, each] of ENDPOINTS.filter(([, { method, response }]) => method === 'GET' && response)) {
       await expectHandled(await world.friend.send(each, validRequest(world, read)), { read });
     }
     expect(server.logLines.filter((line) => line.startsWith('{"level":50'))).toEqual([]);

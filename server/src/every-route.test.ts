@@ -2,8 +2,9 @@ import { api } from '@pet-social/domain';
 import { describe, expect, test } from 'vitest';
 import { TEST_PASSWORD } from './testing/members';
 import { Client } from './client/client';
-import { CALLED_BY_FRIEND, ENDPOINTS, populate, validRequest } from './testing/every-route';
+import { CALLED_BY_FRIEND, ENDPOINTS, FOR_MODERATORS, populate, validRequest } from './testing/every-route';
 import { serverForSuite } from './testing/suite';
+import { moderator } from './testing/trust';
 
 const server = serverForSuite();
 
@@ -21,6 +22,7 @@ const OPEN_TO_VISITORS = [
   'getMediaSmall',
 ];
 const guarded = ENDPOINTS.filter(([name]) => !OPEN_TO_VISITORS.includes(name));
+const forMembers = guarded.filter(([name]) => !FOR_MODERATORS.includes(name));
 
 test('the server has no route outside the table but the socket, the web build and its own description', () => {
   const served = server.app.printRoutes({ commonPrefix: false }).match(/(?<=[(,] ?)(GET|POST|PUT|PATCH|DELETE)\b/g);
@@ -33,7 +35,7 @@ test('the server has no route outside the table but the socket, the web build an
 describe('the sample requests are sound: each route accepts its own', () => {
   test.each(ENDPOINTS.filter(([name]) => !name.startsWith('redeem')))('%s', async (name, endpoint) => {
     const { caller, ...input } = validRequest(await populate(server.url), name);
-    const response = await caller.send(endpoint, input);
+    const response = await (FOR_MODERATORS.includes(name) ? await moderator(server) : caller).send(endpoint, input);
     expect(response.ok, await response.text()).toBe(true);
   });
 });
@@ -57,11 +59,26 @@ test('until Owner Setup, routes that need an owner say so', async () => {
   }
 });
 
-test("nobody can change another's records", async () => {
+test('only a moderator can see or handle reports', async () => {
   const world = await populate(server.url);
-  const stranger = await server.member();
+  const moderation = guarded.filter(([, { path }]) => path.startsWith('/moderation'));
+  expect(moderation.map(([name]) => name)).toEqual(FOR_MODERATORS);
+  for (const [name, endpoint] of moderation) {
+    for (const member of [world.owner, world.friend]) {
+      const error = await member.callForError(endpoint, validRequest(world, name));
+      expect(error, name).toMatchObject({ status: 403, code: 'not_moderator' });
+    }
+  }
+});
+
+test.each([
+  ['a member', () => server.member()],
+  ['a moderator', () => moderator(server)],
+])("%s cannot change another's records by their routes", async (_who, join) => {
+  const world = await populate(server.url);
+  const stranger = await join();
   await server.jobsDone();
-  const reads = guarded.filter(([, { method }]) => method === 'GET');
+  const reads = forMembers.filter(([, { method }]) => method === 'GET');
   const withoutSignatures = (answers) => JSON.stringify(answers).replace(/(file|thumbnail)\?[^"]*/g, '');
   const readEverything = () =>
     Promise.all(reads.map(([name, endpoint]) => world.owner.call(endpoint, validRequest(world, name)))).then(
@@ -70,7 +87,7 @@ test("nobody can change another's records", async () => {
   const before = await readEverything();
 
   // A follow, sighting, vouch or block is the caller's own record.
-  const writes = guarded.filter(
+  const writes = forMembers.filter(
     ([name, { method, path }]) =>
       method !== 'GET' && path.includes(':id') && !path.startsWith('/owners') && !CALLED_BY_FRIEND.includes(name),
   );

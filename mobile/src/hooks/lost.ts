@@ -70,6 +70,23 @@ export const reportSighting = defineEdit('reportSighting', {
   label: (_input, { petName }: Seen) => `Report a sighting of ${petName}`,
   show: ({ params, body }, { reporter, createdAt }) => {
     const known = { id: String(body.id), reportId: params.id, reporterId: reporter.id, reporter, createdAt };
-    return [changeItems('listSightings', { params }, (sightings) => [{ note: '', ...body, ...known }, ...sightings])];
+    const standing = {
+      createdAt,
+      vouchCount: 0,
+      establishedVouchCount: 0,
+      knownVoucherCount: 0,
+      knownVouchers: [],
+      yourVouch: null,
+    };
+    const place = { hasPin: typeof body.lat === 'number', lat: body.lat ?? 0, lng: body.lng ?? 0 };
+    const sighting = {
+      ...known,
+      ...place,
+      note: body.note ?? '',
+      seenAt: body.seenAt ?? createdAt,
+      thanked: false,
+      reporter: { ...standing, ...reporter },
+    };
+    return [changeItems('listSightings', { params }, (sightings) => [sighting, ...sightings])];
   },
 });

@@ -21,13 +21,13 @@ export function useMyPets(): PagedRead<PetProfile> {
 /** A pet before anything is entered, which stands for it until the server has it. */
 export function blankPet(
   id: string,
-  { id: ownerId, handle, displayName, avatarUrl, badges }: OwnerSummary,
+  { id: ownerId, handle, displayName, avatarUrl, badges, cautionedBadges, badgeCaution, isNew }: OwnerSummary,
 ): PetProfile {
   return {
     id,
     ownerId,
     ownerHandle: handle,
-    owner: { id: ownerId, handle, displayName, avatarUrl, badges },
+    owner: { id: ownerId, handle, displayName, avatarUrl, badges, cautionedBadges, badgeCaution, isNew },
     ...BLANK_PET_VALUES,
     cover: null,
     status: 'normal',

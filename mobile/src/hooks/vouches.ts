@@ -15,14 +15,23 @@ function changeYourVouch(ownerId: string, change: (before: YourVouch) => YourVou
     if (owner.id !== ownerId) return owner;
     const yourVouch = change(owner.yourVouch);
     const vouchCount = owner.vouchCount + Number(yourVouch !== null) - Number(owner.yourVouch !== null);
-    return { ...owner, yourVouch, vouchCount, badges: badgesAt(vouchCount, owner.badges) };
+    return {
+      ...owner,
+      yourVouch,
+      vouchCount,
+      ...badgesAt(vouchCount, owner.establishedVouchCount, owner.badges.includes('helper')),
+    };
   });
 }
 
 export const giveVouch = defineEdit('giveVouch', {
   label: (_input, { handle }: { handle: string; at: string }) => `Vouch for @${handle}`,
   show: ({ params, body }, { at }) => [
-    changeYourVouch(params.id, (before) => ({ howKnown: body.howKnown ?? null, createdAt: before?.createdAt ?? at })),
+    changeYourVouch(params.id, (before) => ({
+      howKnown: body.howKnown ?? null,
+      note: body.note ?? null,
+      createdAt: before?.createdAt ?? at,
+    })),
   ],
   refetch: SHOWS_BADGES,
 });

@@ -12,7 +12,10 @@ import { meEndpoints } from './owners/me';
 import { ownerEndpoints } from './owners/profile';
 import { petEndpoints } from './pets/pet';
 import { searchEndpoints } from './search/search';
-import { safetyEndpoints } from './trust/safety';
+import { blockEndpoints } from './trust/blocks';
+import { sightingEndpoints } from './lost/sighting';
+import { abuseReportEndpoints } from './moderation/abuse-reports';
+import { moderationEndpoints } from './moderation/moderation';
 import { vouchEndpoints } from './trust/vouches';
 import { speciesEndpoints } from './species/species';
 
@@ -30,7 +33,10 @@ export const api = {
   ...notificationEndpoints,
   ...ownerEndpoints,
   ...petEndpoints,
-  ...safetyEndpoints,
+  ...blockEndpoints,
+  ...abuseReportEndpoints,
+  ...moderationEndpoints,
+  ...sightingEndpoints,
   ...searchEndpoints,
   ...serverEndpoints,
   ...vouchEndpoints,

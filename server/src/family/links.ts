@@ -63,12 +63,13 @@ export function addLink(outer: Services, viewer: Viewer, petId: string, input: N
   });
 }
 
-/** Locks a link of one of the viewer's pets. Until it is accepted, nobody else learns that it exists. */
+/** Locks a link of one of the viewer's pets. Until it is accepted, nobody else learns that it exists. Once it is, a block does not keep either owner from removing it. */
 async function lockOwnLink(tx: Db, viewer: Viewer, linkId: string): Promise<FamilyLink> {
   const ownsAnEnd = sql`exists (select ${visibleEnds(viewer)} and p.owner_id = ${viewer.id})`;
   const row = await tx.first<FamilyLink & { isOwn: boolean }>(sql`
     select ${LINK_COLUMNS}, ${ownsAnEnd} as "isOwn" from family_links l
-    where l.id = ${linkId} and ${seesBothEnds(viewer)} and (l.state = 'accepted' or ${ownsAnEnd})
+    where l.id = ${linkId}
+      and case l.state when 'accepted' then ${seesBothEnds(viewer)} or ${ownsAnEnd} else ${seesBothEnds(viewer)} and ${ownsAnEnd} end
     for no key update`);
   const { isOwn, ...link } = found(row, 'link');
   if (!isOwn) throw new HttpError(403, 'not_yours', 'Only the owners of these two pets can change their link.');

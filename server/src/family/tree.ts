@@ -6,6 +6,7 @@ import type { Viewer } from '../lib/viewer';
 import { joinVisibleOwner } from '../visibility/visibility';
 import { petSummaryColumns } from '../columns/pet';
 import { IS_PARENTAGE, IS_SIBLING_LINK, LINK_COLUMNS } from './columns';
+import { hiddenRelatives } from './hidden-relatives';
 
 const { generations, petsInTree } = FAMILY_LIMITS;
 
@@ -59,7 +60,7 @@ function derivedSiblingLinks(petId: string, links: TreeLink[]): TreeLink[] {
 }
 
 export async function readFamily(db: Db, viewer: Viewer, petId: string): Promise<Family> {
-  const { pets, links, truncated } = await db.one<Family>(sql`
+  const { pets, links, ...rest } = await db.one<Family>(sql`
     with recursive ${kinOf(viewer, petId)},
     shown as (select * from kin order by remoteness, id limit ${petsInTree})
     select
@@ -72,7 +73,8 @@ export async function readFamily(db: Db, viewer: Viewer, petId: string): Promise
         where l.to_pet_id = any (array(select id from shown)) and l.state = 'accepted'
           and l.from_pet_id in (select id from shown)
         order by l.created_at, l.id) link) as links,
+      ${hiddenRelatives(viewer, petId)} as "hiddenRelatives",
       (select count(*) > ${petsInTree} from kin) as truncated`);
   if (pets[0]?.id !== petId) throw notFound('pet');
-  return { pets, links: [...links, ...derivedSiblingLinks(petId, links)], truncated };
+  return { pets, links: [...links, ...derivedSiblingLinks(petId, links)], ...rest };
 }

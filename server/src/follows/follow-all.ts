@@ -3,7 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
-import { visibleOwnerId } from '../owners/profile';
+import { visibleOwnerId } from '../owners/find';
 import { follow } from './follows';
 
 const isFollowed = (viewer: Viewer): Sql =>

@@ -1,16 +1,16 @@
 import type { LostReport } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Job } from '../lib/jobs';
-import type { Services } from '../lib/services';
+import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { notify, toOwners } from '../notifications/notify';
 import { closeReport } from '../pets/close-report';
 import { savePet } from '../pets/save';
-import { awardHelpers } from '../trust/badges';
+import { awardHelpers, thankHelpers } from '../trust/helpers';
 import { announceFound } from './alerts';
 import { requireActive, saveReport, storedReport } from './stored-report';
 
-export function markFound(outer: Services, viewer: Viewer, reportId: string): Promise<LostReport> {
+function closeAsFound(outer: Services, viewer: Viewer, reportId: string): Promise<LostReport> {
   return saveReport(outer, viewer, reportId, async (services, report) => {
     if (report.state === 'found') return [];
     requireActive(report);
@@ -23,6 +23,20 @@ export function markFound(outer: Services, viewer: Viewer, reportId: string): Pr
     await services.jobs.enqueue(services.db, announceFound, { reportId });
     await awardHelpers(services, reportId, viewer.now);
     return [{ kind: 'found' }];
+  });
+}
+
+/** Sent again for a pet that is already found, it only adds thanks. */
+export function markFound(
+  outer: Services,
+  viewer: Viewer,
+  reportId: string,
+  helperIds: string[] = [],
+): Promise<LostReport> {
+  return inTransaction(outer, async (services) => {
+    const report = await closeAsFound(services, viewer, reportId);
+    await thankHelpers(services.db, viewer, report.petId, helperIds);
+    return report;
   });
 }
 

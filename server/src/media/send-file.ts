@@ -8,6 +8,7 @@ import type { Services } from '../lib/services';
 import type { MediaPurpose } from './clean-file';
 import { previewKey } from '../files/keys';
 import { passOpensMedia, readPass } from './pass';
+import { moderatesMedia } from '../visibility/visibility';
 import { seesMedia } from './read';
 import { storageFailed } from '../files/errors';
 
@@ -34,7 +35,7 @@ async function findFile({ db, clock }: Services, { params, query }: FileRequest)
            m.blur is not null as "hasPreviews"
     from media m join owners viewer on viewer.id = ${viewer.id} and not viewer.hidden
     where m.id = ${params.id} and ${passOpensMedia(pass, viewer.now)}
-      and ${seesMedia(viewer)}`);
+      and ((${seesMedia(viewer)}) or ${moderatesMedia(viewer)})`);
   return found(file, 'photo or video');
 }
 

@@ -1,19 +1,14 @@
-import {
-  HANDLE_TAKEN,
-  ownerPatch,
-  type GeoPoint,
-  type OwnerPatch,
-  type OwnerSetup,
-  type PrivateOwner,
-} from '@pet-social/domain';
+import { ownerPatch, type GeoPoint, type OwnerPatch, type OwnerSetup, type PrivateOwner } from '@pet-social/domain';
 import sql from 'sql-template-tag';
-import { violates, type Db } from '../lib/database/db';
+import type { Db } from '../lib/database/db';
 import { conflict } from '../lib/http/errors';
 import { mergeOrReject } from '../lib/http/merge';
 import type { Viewer } from '../lib/viewer';
 import { applyPreferences } from '../notifications/mark-read';
 import { ownerSummaryColumns } from '../columns/owner';
 import { ownerWords } from '../columns/search-words';
+import { inTransaction, type Services } from '../lib/services';
+import { claimHandle, explainTakenHandle } from './handles';
 
 export function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
   return db.one(sql`
@@ -21,33 +16,34 @@ export function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
            a.email_proven_at is not null as "emailConfirmed",
            a.password_hash is not null as "hasPassword", o.bio, o.home_lat as "homeLat", o.home_lng as "homeLng",
            o.alert_radius_km as "alertRadiusKm", o.shares_location as "sharesLocation", o.push_token as "pushToken",
-           o.notification_switches as "notificationSwitches", o.pet_count as "petCount",
+           o.notification_switches as "notificationSwitches", o.pet_count as "petCount", o.is_moderator as "isModerator",
            o.vouch_count as "vouchCount", iso(o.created_at) as "createdAt"
     from owners o join accounts a on a.id = o.account_id
     where o.id = ${viewer.id}`);
 }
 
-function explainTakenHandle(error: unknown): never {
-  if (violates(error, 'handle_taken')) throw conflict('handle_taken', HANDLE_TAKEN, 'handle');
-  throw error;
-}
-
-/** Sent again with the same handle, it answers with the same owner. */
-export async function setUpOwner(db: Db, accountId: string, now: Date, setup: OwnerSetup): Promise<PrivateOwner> {
+/** Sent again with the same handle, it returns the same owner. */
+export function setUpOwner(outer: Services, accountId: string, setup: OwnerSetup): Promise<PrivateOwner> {
+  const now = outer.clock();
   const insert = sql`
     insert into owners (account_id, handle, display_name, search_words, bio, home_lat, home_lng, created_at)
     values (${accountId}, ${setup.handle}, ${setup.displayName}, ${ownerWords(setup)}, ${setup.bio ?? ''},
             ${setup.homeLat ?? null}, ${setup.homeLng ?? null}, ${now})
     on conflict (account_id) do nothing`;
-  await db.run(insert).catch(explainTakenHandle);
-  const { id } = await db.one<{ id: string }>(sql`select id from owners where account_id = ${accountId}`);
-  const owner = await readMe(db, { id, now });
-  if (owner.handle !== setup.handle) throw conflict('already_set_up', `You are already set up as @${owner.handle}.`);
-  return owner;
+  return inTransaction(outer, async (services) => {
+    const { db: tx } = services;
+    const created = await tx.run(insert).catch(explainTakenHandle);
+    const { id } = await tx.one<{ id: string }>(sql`select id from owners where account_id = ${accountId}`);
+    if (created) await claimHandle(services, { id, now }, setup.handle);
+    const owner = await readMe(tx, { id, now });
+    if (owner.handle !== setup.handle) throw conflict('already_set_up', `You are already set up as @${owner.handle}.`);
+    return owner;
+  });
 }
 
-export function updateMe(db: Db, viewer: Viewer, patch: OwnerPatch): Promise<PrivateOwner> {
-  return db.transaction(async (tx) => {
+export function updateMe(outer: Services, viewer: Viewer, patch: OwnerPatch): Promise<PrivateOwner> {
+  return inTransaction(outer, async (services) => {
+    const { db: tx } = services;
     await tx.run(sql`select from owners where id = ${viewer.id} for no key update`);
     const before = await readMe(tx, viewer);
     const owner = { ...before, ...mergeOrReject(ownerPatch, before, patch) };
@@ -62,6 +58,7 @@ export function updateMe(db: Db, viewer: Viewer, patch: OwnerPatch): Promise<Pri
         notification_switches = notification_switches || ${JSON.stringify(owner.notificationSwitches)}::jsonb
       where id = ${viewer.id}`;
     await tx.run(update).catch(explainTakenHandle);
+    await claimHandle(services, viewer, owner.handle, before.handle);
     if (patch.notificationSwitches) await applyPreferences(tx, viewer);
     return readMe(tx, viewer);
   });

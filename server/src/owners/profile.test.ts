@@ -2,7 +2,7 @@ import { api } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
-import { readOwner } from './profile';
+import { createOwnerReader } from './profile';
 import { fileForm } from '../client/uploads';
 import { makePhoto } from '../testing/media';
 import { serverForSuite } from '../testing/suite';
@@ -25,7 +25,15 @@ test('a profile opens by id or by handle, however the handle is typed', async ()
     vouchCount: 0,
     newAccountVouchCount: 0,
     knownVoucherCount: 0,
+    knownVouchers: [],
+    establishedVouchCount: 0,
+    howKnownCounts: { met: 0, neighbour: 0, cared_for_pet: 0, online: 0 },
+    addressConfirmed: false,
+    isEstablished: false,
+    isNew: true,
     badges: [],
+    cautionedBadges: [],
+    badgeCaution: false,
     badgesSince: { vouched: null, trusted: null, helper: null },
     helpedPetCount: 0,
     helpedOwnerCount: 0,
@@ -45,11 +53,22 @@ test.each(['nobody_here', randomUUID(), 'x', '%', "o'neil", 'nul\0'])('%j names 
   }
 });
 
-test('a profile is one query', async () => {
-  const [owner, viewer] = await crowd(server, 2);
-  const db = { first: vi.fn(server.services.db.first) };
-  expect((await readOwner(db, { id: viewer.id, now: new Date() }, owner.handle)).id).toBe(owner.id);
-  expect(db.first).toHaveBeenCalledOnce();
+test('profiles that are asked for together are one query, and each is as its own viewer sees it', async () => {
+  const [owner, voucher, blocked] = await crowd(server, 3);
+  await voucher.call(api.giveVouch, about(owner));
+  await owner.call(api.blockOwner, about(blocked));
+  const db = { all: vi.fn(server.services.db.all) };
+  const readOwner = createOwnerReader({ ...server.services, db });
+  const read = ({ id }, key) => readOwner({ id }, key).catch(({ status }) => status);
+
+  const asked = [read(blocked, owner.id), read(owner, owner.handle), read(owner, 'nobody'), read(voucher, owner.id)];
+  expect(await Promise.all(asked)).toMatchObject([
+    404,
+    { isYou: true, yourVouch: null },
+    404,
+    { isYou: false, yourVouch: {} },
+  ]);
+  expect(db.all).toHaveBeenCalledOnce();
 });
 
 test('the paged pets agree with the count, newest first', async () => {

@@ -43,7 +43,8 @@ export async function populate(url: string): Promise<World> {
   const params = { id: pet.id };
 
   await friend.call(api.followPet, { params });
-  await friend.call(api.giveVouch, { params: { id: owner.id } });
+  await friend.call(api.giveVouch, { params: { id: owner.id }, body: { note: 'Fed our cat' } });
+  const { items: vouches } = await friend.call(api.listVouches, { params: { id: owner.id } });
   await owner.call(api.followPet, { params: { id: friendsPet.id } });
   const media = await uploadFile(owner, pet.id, photo);
   const before = await uploadFile(owner, pet.id, photo, { purpose: 'health' });
@@ -57,7 +58,13 @@ export async function populate(url: string): Promise<World> {
     body: { petId: pet.id, relation: 'sibling' },
   });
   const report = await owner.call(api.markLost, { params, body: lostReport() });
-  await friend.call(api.reportSighting, { params: { id: report.id }, body: { ...PIN, note: 'By the bins' } });
+  const sighting = await friend.call(api.reportSighting, {
+    params: { id: report.id },
+    body: { ...PIN, note: 'By the bins' },
+  });
+  const abuseReport = await friend.call(api.reportAbuse, {
+    body: { subject: 'media', subjectId: media.id, reason: 'unsuitable' },
+  });
 
   const card = (await friend.call(api.listFeed)).items[0]?.id ?? '';
   await friend.call(api.giveHeart, { params: { id: card } });
@@ -70,6 +77,9 @@ export async function populate(url: string): Promise<World> {
     'health-entries': entry.id,
     'family-links': link.id,
     'lost-reports': report.id,
+    sightings: sighting.id,
+    vouches: vouches[0]?.id ?? '',
+    moderation: abuseReport.id,
     owners: friend.id,
   };
   const mediaPass = Object.fromEntries(new URL(media.url, url).searchParams);
@@ -119,10 +129,14 @@ function details({ owner, friend, sparePetId, photo, mediaPass }: World): Partia
     markLost: { params: { id: sparePetId }, body: lostReport() },
     updateLostReport: { body: { description: 'Wears a red tag' } },
     reportSighting: { body: { ...PIN, note: 'In the park' } },
+    resolveReport: { body: { action: 'remove' } },
     reportAbuse: { body: { subject: 'owner', subjectId: friend.id, reason: 'scam' } },
     search: { query: { q: 'qu', scope: 'name' } },
   };
 }
+
+/** Routes that nobody in a world may call, since only the operator can name a moderator. */
+export const FOR_MODERATORS: EndpointName[] = ['listOpenReports', 'resolveReport'];
 
 /** Routes that make sense only on somebody else's record, so that the friend is their rightful caller. */
 export const CALLED_BY_FRIEND: EndpointName[] = [

@@ -1,4 +1,5 @@
 import { api, type LostReport } from '@pet-social/domain';
+import { changeModerator } from '../moderation/commands';
 import { TEST_PASSWORD } from './members';
 import { Client, Member, type TestInput } from '../client/client';
 import type { TestServer } from './server';
@@ -8,6 +9,12 @@ export const about = ({ id }: { id: string }): TestInput => ({ params: { id } })
 
 export function crowd(server: TestServer, size: number): Promise<Member[]> {
   return Promise.all(Array.from({ length: size }, () => server.member()));
+}
+
+export async function moderator(server: TestServer): Promise<Member> {
+  const member = await server.member();
+  await changeModerator(server.services, 'add', member.handle);
+  return member;
 }
 
 /** All at the same time. */

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { notificationTexts } from '../testing/followers';
 import { serverForSuite } from '../testing/suite';
 import { about, crowd, vouchFor } from '../testing/trust';
+import { hideMember } from './hiding';
 
 const server = serverForSuite();
 
@@ -85,4 +86,35 @@ test('blocking and unblocking can be repeated, and each member lifts only their 
 test('nobody can block themselves', async () => {
   const member = await server.member();
   expect(await member.callForError(api.blockOwner, about(member))).toMatchObject({ status: 409, code: 'own_profile' });
+});
+
+test('a blocked member stays on the list while suspended, and can still be reported', async () => {
+  const [ada, ben] = await crowd(server, 2);
+  await ada.call(api.blockOwner, about(ben));
+  await hideMember(server.services, ben.id, 'suspension');
+  expect((await ada.call(api.listBlocked)).items).toMatchObject([{ id: ben.id }]);
+  await ada.call(api.reportAbuse, { body: { subject: 'owner', subjectId: ben.id, reason: 'harassment' } });
+});
+
+test.each(['ada', 'ben'])('an accepted link stays as a nameless relative, which %s can remove', async (who) => {
+  const { onlooker, adasPet, bensPet, ...owners } = await twoOwners();
+  const { ada, ben } = owners;
+  const link = await ada.call(api.addLink, { ...about(adasPet), body: { petId: bensPet.id, relation: 'parent' } });
+  await ben.call(api.acceptLink, about(link));
+  await ada.call(api.blockOwner, about(ben));
+
+  const adasView = await ada.call(api.getFamily, about(adasPet));
+  expect(adasView).toMatchObject({
+    pets: [{ id: adasPet.id }],
+    links: [],
+    hiddenRelatives: [{ linkId: link.id, relation: 'parent' }],
+  });
+  expect(JSON.stringify(adasView)).not.toContain(bensPet.id);
+  expect((await ben.call(api.getFamily, about(bensPet))).hiddenRelatives).toEqual([
+    { linkId: link.id, relation: 'offspring' },
+  ]);
+  expect((await onlooker.call(api.getFamily, about(adasPet))).hiddenRelatives).toEqual([]);
+
+  await owners[who].call(api.removeLink, about(link));
+  expect((await onlooker.call(api.getFamily, about(adasPet))).links).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import type { BlockedMember, Page } from '@pet-social/domain';
 import sql from 'sql-template-tag';
+import { ownerNameColumns } from '../columns/owner';
 import { removeHeartsGiven } from '../follows/hearts';
 import { applyPreferences } from '../notifications/mark-read';
 import type { Db } from '../lib/database/db';
@@ -7,13 +8,13 @@ import { newestFirst, readPage } from '../lib/database/paging';
 import { conflict, found } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
-import { isOwner } from '../owners/profile';
+import { isOwner } from '../owners/find';
 import { lockFollowedPets, lockPair } from './locks';
 import { removeVouch } from './vouches';
 
 /** Looks past blocks, so that blocking can be repeated and two members can each hold their own. */
-async function findMember(db: Db, idOrHandle: string): Promise<string> {
-  const member = await db.first<{ id: string }>(sql`select o.id from owners o where ${isOwner(idOrHandle)}`);
+async function findMember(db: Db, { now }: Viewer, idOrHandle: string): Promise<string> {
+  const member = await db.first<{ id: string }>(sql`select o.id from owners o where ${isOwner(idOrHandle, now)}`);
   return found(member, 'owner').id;
 }
 
@@ -35,7 +36,7 @@ async function cutTies(services: Services, fromId: string, toId: string): Promis
 export function block(outer: Services, viewer: Viewer, idOrHandle: string): Promise<void> {
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
-    const memberId = await findMember(tx, idOrHandle);
+    const memberId = await findMember(tx, viewer, idOrHandle);
     if (memberId === viewer.id) throw conflict('own_profile', 'You cannot block yourself.');
     await lockPair(tx, viewer, memberId);
     await tx.run(sql`
@@ -47,18 +48,19 @@ export function block(outer: Services, viewer: Viewer, idOrHandle: string): Prom
 }
 
 export async function unblock(db: Db, viewer: Viewer, idOrHandle: string): Promise<void> {
-  const memberId = await findMember(db, idOrHandle);
+  const memberId = await findMember(db, viewer, idOrHandle);
   await db.run(sql`delete from blocks where blocker_id = ${viewer.id} and blocked_id = ${memberId}`);
 }
 
+/** A suspended member stays on the list, since the block will still hold when they come back. */
 export function listBlocked(db: Db, viewer: Viewer, cursor?: string): Promise<Page<BlockedMember>> {
   return readPage(
     db,
     newestFirst('b.created_at', 'b.blocked_id'),
     cursor,
     (page) => sql`
-      select o.id, o.handle, o.display_name as "displayName", iso(b.created_at) as "blockedAt", ${page.position}
-      from blocks b join owners o on o.id = b.blocked_id and not o.hidden
+      select ${ownerNameColumns('o')}, iso(b.created_at) as "blockedAt", ${page.position}
+      from blocks b join owners o on o.id = b.blocked_id and o.deletion_requested_at is null
       where b.blocker_id = ${viewer.id} and ${page.afterCursor} ${page.orderAndLimit}`,
   );
 }

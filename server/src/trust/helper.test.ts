@@ -66,3 +66,41 @@ test('a report that expires or is deleted earns nothing', async () => {
   expect((await owner.callForError(api.markFound, about(expired))).status).toBe(409);
   expect(await profileOf(reporter)).toMatchObject({ badges: [], helpedPetCount: 0 });
 });
+
+test('a sighting that is dismissed, taken back or hidden by a block earns nothing', async () => {
+  const [owner, honest, dismissed, withdrawn, blocked] = await crowd(server, 5);
+  const report = await lostAndSeen(owner, await owner.addPet(), [honest, dismissed, withdrawn, blocked]);
+  const sightingOf = async (member) => (await member.call(api.listSightings, about(report))).items[0];
+  expect((await honest.callForError(api.removeSighting, about(await sightingOf(dismissed)))).status).toBe(404);
+  await owner.call(api.removeSighting, about(await sightingOf(dismissed)));
+  await withdrawn.call(api.removeSighting, about(await sightingOf(withdrawn)));
+  await owner.call(api.blockOwner, about(blocked));
+  expect(await notificationTexts(owner)).toEqual([expect.stringContaining(honest.handle)]);
+
+  await owner.call(api.markFound, { ...about(report), body: { helperIds: [dismissed.id, blocked.id] } });
+  expect((await profileOf(honest)).badges).toEqual(['helper']);
+  for (const member of [dismissed, withdrawn, blocked]) {
+    expect((await profileOf(member)).badges).toEqual([]);
+    expect((await member.call(api.listThanks, about(member))).items).toEqual([]);
+  }
+});
+
+test('thanks go only to those whom the owner names, then or later, and once', async () => {
+  const [owner, first, second] = await crowd(server, 3);
+  const report = await lostAndSeen(owner, await owner.addPet(), [first, second]);
+  const thank = (...members) =>
+    owner.call(api.markFound, { ...about(report), body: { helperIds: members.map(({ id }) => id) } });
+  const thanksOf = async (member) => (await second.call(api.listThanks, about(member))).items;
+
+  await thank(first);
+  const given = await thanksOf(first);
+  expect(given).toMatchObject([{ from: { id: owner.id }, petName: 'Quill' }]);
+  expect(await thanksOf(second)).toEqual([]);
+  expect((await first.call(api.listSightings, about(report))).items).toMatchObject([{ thanked: true }]);
+
+  await thank(first, second);
+  expect(await thanksOf(first)).toMatchObject([{ id: given[0].id, createdAt: given[0].createdAt }]);
+  expect(await thanksOf(second)).toHaveLength(1);
+  await second.call(api.blockOwner, about(owner));
+  expect(await thanksOf(first)).toEqual([]);
+});

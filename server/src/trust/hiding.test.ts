@@ -33,13 +33,17 @@ test('their vouches stop counting and count again, however often either is repea
   await vouchFor(owner, [voucher, ...others]);
   await vouchFor(voucher, [viewer]);
   const seen = () => viewer.call(api.getOwner, about(owner));
+  const { badgesSince } = await seen();
 
   await Promise.all([suspend(voucher), suspend(voucher)]);
   expect(await seen()).toMatchObject({ vouchCount: 4, newAccountVouchCount: 4, knownVoucherCount: 0, badges: [] });
   expect((await viewer.call(api.listVouches, about(owner))).items).toHaveLength(4);
 
+  expect((await seen()).badgesSince.vouched).toBeNull();
+
+  server.skip(1000);
   await Promise.all([restore(voucher), restore(voucher)]);
-  expect(await seen()).toMatchObject({ vouchCount: 5, knownVoucherCount: 1, badges: ['vouched'] });
+  expect(await seen()).toMatchObject({ vouchCount: 5, knownVoucherCount: 1, badges: ['vouched'], badgesSince });
   expect((await notificationTexts(owner)).filter((text) => text.includes('badge'))).toHaveLength(1);
 });
 

@@ -5,7 +5,7 @@ import { pauseHearts } from '../follows/hearts';
 import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';
 import { countVouches } from './badges';
-import { lockFollowedPets, lockOwners } from './locks';
+import { lockFollowedPets, lockWithVouched } from './locks';
 
 const HIDDEN_SINCE = { suspension: raw('suspended_at'), deletion: raw('deletion_requested_at') };
 
@@ -16,9 +16,9 @@ interface Standing {
 
 const vouchesBy = (ownerId: string): Sql => sql`select * from vouches where voucher_id = ${ownerId}`;
 
-/** Locks the member and all whom they vouched for. There is no answer for one who has been purged. */
+/** Returns nothing for a member who has been purged. */
 async function lockMember(tx: Db, ownerId: string): Promise<Standing | undefined> {
-  await lockOwners(tx, sql`array(select owner_id from (${vouchesBy(ownerId)}) given) || ${ownerId}::uuid`);
+  await lockWithVouched(tx, [ownerId]);
   return tx.first(sql`select hidden, account_id as "accountId" from owners where id = ${ownerId}`);
 }
 
@@ -50,7 +50,7 @@ export function hideMember(outer: Services, ownerId: string, cause: keyof typeof
     await tx.run(sql`update owners set ${since} = coalesce(${since}, ${clock()}) where id = ${ownerId}`);
     if (before.accountId) await endSessions(services, before.accountId);
     if (before.hidden) return;
-    await countVouches(services, vouchesBy(ownerId), -1, clock());
+    await countVouches(services, vouchesBy(ownerId), cause === 'suspension' ? 'paused' : 'removed', clock());
     await pauseFollows(tx, ownerId);
     await pauseHearts(tx, ownerId, true);
   });
@@ -65,7 +65,7 @@ export function liftSuspension(outer: Services, ownerId: string): Promise<void> 
     const after = await tx.one<Pick<Standing, 'hidden'>>(sql`
       update owners set suspended_at = null where id = ${ownerId} returning hidden`);
     if (before.hidden === after.hidden) return;
-    await countVouches(services, vouchesBy(ownerId), 1, clock());
+    await countVouches(services, vouchesBy(ownerId), 'added', clock());
     await resumeFollows(tx, ownerId, clock());
     await pauseHearts(tx, ownerId, false);
   });

@@ -11,7 +11,12 @@ export async function lockOwners(tx: Db, ids: string[] | Sql): Promise<void> {
   await tx.run(sql`select from owners where id = any (${ids}) order by id for no key update`);
 }
 
-/** Locks the viewer and another member, and refuses if either has been hidden meanwhile. */
+/** Locks these members and all whom they vouched for, whose counts move with their standing. */
+export function lockWithVouched(tx: Db, ids: string[]): Promise<void> {
+  return lockOwners(tx, sql`array(select owner_id from vouches where voucher_id = any (${ids})) || ${ids}::uuid[]`);
+}
+
+/** Locks the viewer and another member, and throws if either has been hidden meanwhile. */
 export async function lockPair(tx: Db, viewer: Viewer, ownerId: string): Promise<void> {
   const ids = [...new Set([viewer.id, ownerId])];
   await lockOwners(tx, ids);

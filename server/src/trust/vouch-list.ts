@@ -5,8 +5,9 @@ import { newestFirst, readPage } from '../lib/database/paging';
 import type { Viewer } from '../lib/viewer';
 import { seesOwner } from '../visibility/visibility';
 import { ownerSummaryColumns } from '../columns/owner';
-import { visibleOwnerId } from '../owners/profile';
-import { knownVouches } from '../owners/known-vouches';
+import { visibleOwnerId } from '../owners/find';
+import { knownVouches } from '../owners/standing';
+import { IS_REFERENCE_HIDDEN, visibleReference } from './references';
 
 /** People whom the viewer has vouched for come first, then everyone else. Each group is newest first. */
 export async function listVouches(
@@ -24,7 +25,7 @@ export async function listVouches(
     where v.owner_id = ${ownerId}
       and v.voucher_id <> all (array(select owner_id from vouches where voucher_id = ${viewer.id}))
       and not (select hidden from owners where id = v.voucher_id)`;
-  const voucher = sql`${ownerSummaryColumns(viewer, 'o')}, iso(o.created_at) as "createdAt"`;
+  const voucher = sql`${ownerSummaryColumns(viewer, 'o')}, iso(o.created_at) as "createdAt", o.established as "isEstablished"`;
 
   return readPage(
     db,
@@ -33,7 +34,9 @@ export async function listVouches(
     (page) => sql`
       select v.id, v.owner_id as "ownerId", o.id as "voucherId", v.known, v.by_new_account as "byNewAccount",
              iso(v.created_at) as "createdAt", ${nested(voucher, sql`where o.id is not null`)} as voucher,
-             case when o.id is not null then v.how_known end as "howKnown", ${page.position}
+             case when o.id is not null then v.how_known end as "howKnown",
+             case when o.id is not null then ${visibleReference(viewer)} end as note,
+             o.id is not null and v.note is not null and ${IS_REFERENCE_HIDDEN} as "noteHidden", ${page.position}
       from (
         (select * from (${known}) v where ${page.afterCursor} ${page.orderAndLimit})
         union all

@@ -49,7 +49,22 @@ describe('vouching', () => {
       await voucher.call(api.withdrawVouch, about(owner));
     }
     expect(await notificationTexts(owner)).toEqual([`@${voucher.handle} vouched for you`]);
-    await expect.poll(() => events).toMatchObject([{ type: 'notification.created', data: { kind: 'vouch_received' } }]);
+    await expect
+      .poll(() => events)
+      .toMatchObject([
+        { type: 'notification.created', data: { kind: 'vouch_received' } },
+        { type: 'notification.read', data: { unreadCount: 0 } },
+      ]);
+  });
+
+  test('stops being unread once it is withdrawn, and so does the badge that it brought', async () => {
+    const [owner, last, ...others] = await crowd(server, 6);
+    await vouchFor(owner, others);
+    await owner.call(api.markNotificationsRead);
+    await vouchFor(owner, [last]);
+    expect((await owner.call(api.listNotifications)).unreadCount).toBe(2);
+    await last.call(api.withdrawVouch, about(owner));
+    expect((await owner.call(api.listNotifications)).unreadCount).toBe(0);
   });
 
   test('has a daily limit, which repeats do not use up and withdrawals do not refill', async () => {
@@ -108,7 +123,14 @@ describe('who vouched', () => {
       ...known.toReversed().map(({ id }) => [id, true]),
       ...rest.toReversed().map(({ id }) => [id, false]),
     ]);
-    expect(await viewer.call(api.getOwner, about(owner))).toMatchObject({ vouchCount: 45, knownVoucherCount: 23 });
+    expect(await viewer.call(api.getOwner, about(owner))).toMatchObject({
+      vouchCount: 45,
+      knownVoucherCount: 23,
+      knownVouchers: known
+        .toReversed()
+        .slice(0, 3)
+        .map(({ id, handle }) => ({ id, handle })),
+    });
   });
 
   test("shows each voucher's own badges and how they know the owner", async () => {
@@ -139,12 +161,12 @@ describe('who vouched', () => {
   test('keeps a nameless row for a voucher who is blocked, on either side', async () => {
     const [owner, viewer, blocked, blocker] = await crowd(server, 4);
     for (const voucher of [blocked, blocker]) {
-      await voucher.call(api.giveVouch, { ...about(owner), body: { howKnown: 'met' } });
+      await voucher.call(api.giveVouch, { ...about(owner), body: { howKnown: 'met', note: 'From Jo' } });
     }
     await viewer.call(api.blockOwner, about(blocked));
     await blocker.call(api.blockOwner, about(viewer));
 
-    const nameless = { voucher: null, voucherId: null, howKnown: null };
+    const nameless = { voucher: null, voucherId: null, howKnown: null, note: null };
     expect((await viewer.call(api.listVouches, about(owner))).items).toMatchObject([nameless, nameless]);
     expect((await viewer.call(api.getOwner, about(owner))).vouchCount).toBe(2);
   });

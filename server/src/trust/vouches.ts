@@ -1,4 +1,10 @@
-import { newAccountsBegin, VOUCHES_PER_DAY, type HowKnown, type OwnerProfile } from '@pet-social/domain';
+import {
+  newAccountsBegin,
+  VOUCHES_PER_DAY,
+  type HowKnown,
+  type OwnerProfile,
+  type VouchInput,
+} from '@pet-social/domain';
 import { secondsInDay } from 'date-fns/constants';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
@@ -6,9 +12,12 @@ import { conflict } from '../lib/http/errors';
 import type { RateLimit } from '../lib/rate-limits';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
+import { markOutdated } from '../notifications/mark-read';
 import { notify, toOwners } from '../notifications/notify';
-import { readOwner, visibleOwnerId } from '../owners/profile';
+import { visibleOwnerId } from '../owners/find';
+import { readOwner } from '../owners/profile';
 import { countVouches } from './badges';
+import { updateEstablished } from './established';
 import { lockPair } from './locks';
 
 const VOUCH_LIMIT: RateLimit = {
@@ -18,49 +27,61 @@ const VOUCH_LIMIT: RateLimit = {
   message: `You can give ${VOUCHES_PER_DAY} vouches a day, and you have reached that.`,
 };
 
-const isVouch = (voucherId: string, ownerId: string): Sql => sql`voucher_id = ${voucherId} and owner_id = ${ownerId}`;
-
-async function addVouch(services: Services, viewer: Viewer, ownerId: string, howKnown: HowKnown | null): Promise<void> {
-  const { id, now } = viewer;
-  await notify(services, { kind: 'vouch_received', refId: id, actorId: id, at: now }, toOwners([ownerId]));
-  const added = sql`
-    insert into vouches (voucher_id, owner_id, how_known, by_new_account, created_at)
-    select id, ${ownerId}, ${howKnown}, created_at > ${newAccountsBegin(now)}, ${now}
-    from owners where id = ${id}
-    returning *`;
-  await countVouches(services, added, 1, now);
+interface StoredVouch {
+  id: string;
+  ownerId: string;
+  howKnown: HowKnown | null;
+  note: string | null;
 }
 
-/** Answers whether there is such a vouch. Leaving `howKnown` out keeps what was said before. */
-async function reviseVouch(tx: Db, vouch: Sql, howKnown?: HowKnown | null): Promise<boolean> {
-  const revised = howKnown === undefined ? sql`how_known` : howKnown;
-  return (await tx.run(sql`update vouches set how_known = ${revised} where ${vouch}`)) > 0;
+const isVouch = (voucherId: string, ownerId: string): Sql => sql`voucher_id = ${voucherId} and owner_id = ${ownerId}`;
+
+async function addVouch(services: Services, { id, now }: Viewer, ownerId: string, input: VouchInput): Promise<void> {
+  await services.rateLimiter.spend(VOUCH_LIMIT, id);
+  await notify(services, { kind: 'vouch_received', refId: id, actorId: id, at: now }, toOwners([ownerId]));
+  const added = sql`
+    insert into vouches (voucher_id, owner_id, how_known, note, by_new_account, created_at)
+    select id, ${ownerId}, ${input.howKnown ?? null}, ${input.note ?? null}, created_at > ${newAccountsBegin(now)}, ${now}
+    from owners where id = ${id}
+    returning *`;
+  await countVouches(services, added, 'added', now);
+}
+
+async function reviseVouch(tx: Db, before: StoredVouch, input: VouchInput): Promise<void> {
+  const { howKnown = before.howKnown, note = before.note } = input;
+  await tx.run(sql`
+    with revised as (update vouches set how_known = ${howKnown}, note = ${note} where id = ${before.id})
+    update owners set how_known_counts = add_to_count(add_to_count(how_known_counts, ${before.howKnown}, -1), ${howKnown}, 1)
+    where id = ${before.ownerId}`);
 }
 
 export async function giveVouch(
   outer: Services,
   viewer: Viewer,
   idOrHandle: string,
-  howKnown?: HowKnown | null,
+  input: VouchInput,
 ): Promise<OwnerProfile> {
-  const { id: ownerId, yourVouch } = await readOwner(outer.db, viewer, idOrHandle);
+  const ownerId = await visibleOwnerId(outer.db, viewer, idOrHandle);
   if (ownerId === viewer.id) throw conflict('own_profile', 'You cannot vouch for yourself.');
-  if (!yourVouch) await outer.rateLimiter.spend(VOUCH_LIMIT, viewer.id);
+  // Without waiting for the hourly job, so that a new vouch is weighed as its voucher stands now.
+  await updateEstablished(outer.db, viewer.now, viewer.id);
 
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
     await lockPair(tx, viewer, ownerId);
-    const repeated = await reviseVouch(tx, isVouch(viewer.id, ownerId), howKnown);
-    if (!repeated) await addVouch(services, viewer, ownerId, howKnown ?? null);
-    // If a block got in first, this refuses, and the vouch is rolled back.
+    const before = await tx.first<StoredVouch>(sql`
+      select id, owner_id as "ownerId", how_known as "howKnown", note from vouches where ${isVouch(viewer.id, ownerId)}`);
+    await (before ? reviseVouch(tx, before, input) : addVouch(services, viewer, ownerId, input));
+    // If a block got in first, this throws, and the vouch is rolled back.
     return readOwner(tx, viewer, ownerId);
   });
 }
 
 /** The caller has locked both members, and neither is hidden. */
-export function removeVouch(services: Services, voucherId: string, ownerId: string): Promise<void> {
+export async function removeVouch(services: Services, voucherId: string, ownerId: string): Promise<void> {
   const removed = sql`delete from vouches where ${isVouch(voucherId, ownerId)} returning *`;
-  return countVouches(services, removed, -1, services.clock());
+  await countVouches(services, removed, 'removed', services.clock());
+  await markOutdated(services, { kind: 'vouch_received', refId: voucherId, ownerId });
 }
 
 export function withdrawVouch(outer: Services, viewer: Viewer, idOrHandle: string): Promise<OwnerProfile> {

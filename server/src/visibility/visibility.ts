@@ -33,3 +33,10 @@ export const ENTRIES_WITH_PHOTO = sql`
 export function seesMediaOfOwner(viewer: Audience): Sql {
   return sql`(m.purpose <> 'health' or m.owner_id = ${viewer.id} or exists (${ENTRIES_WITH_PHOTO} and h.is_public))`;
 }
+
+/** Whether the viewer is a moderator, and the media aliased `m` is in an open report that they may handle. */
+export function moderatesMedia(viewer: Audience): Sql {
+  return sql`exists (
+    select from abuse_reports r join owners moderator on moderator.id = ${viewer.id} and moderator.is_moderator
+    where r.media_id = m.id and r.action is null)`;
+}

@@ -22,7 +22,7 @@ export function FoundButton({ reportId, pet: { id, name } }: { reportId: string;
       confirmLabel: 'Yes, found',
     });
     if (!agreed) return;
-    markFound.queue({ params: { id: reportId } }, { id, name });
+    markFound.queue({ params: { id: reportId }, body: {} }, { id, name });
     showToast(`Welcome home, ${name}.`);
   }
 

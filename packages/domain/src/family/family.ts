@@ -36,10 +36,15 @@ export type Relative = z.infer<typeof relative>;
 const treeLink = familyLink.omit({ requestedBy: true }).extend({ id: z.string().nullable(), derived: z.boolean() });
 export type TreeLink = z.infer<typeof treeLink>;
 
+/** A relative whose owner is blocked or suspended. Only the pet's own owner is shown that the link is there. */
+const hiddenRelative = z.object({ linkId: z.string(), relation: newLink.shape.relation });
+export type HiddenRelative = z.infer<typeof hiddenRelative>;
+
 const family = z.object({
   /** The pet itself, then its nearest relatives first. */
   pets: z.array(relative),
   links: z.array(treeLink),
+  hiddenRelatives: z.array(hiddenRelative),
   /** Whether the furthest relatives of a very large family were left out. */
   truncated: z.boolean(),
 });

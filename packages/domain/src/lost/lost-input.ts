@@ -9,19 +9,26 @@ export const REPORT_LIFETIME_DAYS = 30;
 /** A phone's clock may run a little ahead of the server's. */
 const CLOCK_SLACK_MS = 5 * 60 * 1000;
 
+export function pastTime(label: string): z.ZodISODateTime {
+  return z.iso
+    .datetime({ offset: true, error: `${label} must be a real date and time.`, abort: true })
+    .refine((time) => Date.parse(time) >= 0, `${label} is too long ago.`)
+    .refine((time) => Date.parse(time) <= Date.now() + CLOCK_SLACK_MS, `${label} cannot be in the future.`);
+}
+
 const reportFields = geoPoint.extend({
-  lastSeenAt: z.iso
-    .datetime({ offset: true, error: 'Last seen must be a real date and time.', abort: true })
-    .refine((time) => Date.parse(time) >= 0, 'Last seen is too long ago.')
-    .refine((time) => Date.parse(time) <= Date.now() + CLOCK_SLACK_MS, 'Last seen cannot be in the future.'),
+  lastSeenAt: pastTime('Last seen'),
   description: textField({ label: 'Description', max: LOST_LIMITS.description, multiline: true }).optional(),
   contactNote: textField({ label: 'Contact note', max: LOST_LIMITS.contactNote, multiline: true }).optional(),
 });
 
-const wholePin = z.refine<{ lat?: number; lng?: number }>(({ lat, lng }) => typeof lat === typeof lng, {
-  path: ['lat'],
-  error: 'A place needs both a latitude and a longitude.',
-});
+export const wholePin = z.refine<{ lat?: number | null; lng?: number | null }>(
+  ({ lat, lng }) => typeof lat === typeof lng,
+  {
+    path: ['lat'],
+    error: 'A place needs both a latitude and a longitude.',
+  },
+);
 
 export const newLostReport = reportFields.extend({ id: recordId.optional() });
 export type NewLostReport = z.infer<typeof newLostReport>;
@@ -29,11 +36,15 @@ export type NewLostReport = z.infer<typeof newLostReport>;
 export const lostReportPatch = reportFields.partial().check(wholePin);
 export type LostReportPatch = z.infer<typeof lostReportPatch>;
 
-export const newSighting = geoPoint.extend({
-  id: recordId.optional(),
-  note: textField({ label: 'Note', max: LOST_LIMITS.sightingNote, multiline: true }).optional(),
+export const MAX_THANKED_HELPERS = 100;
+
+export const foundInput = z.object({
+  /** The reporters of sightings whom the owner thanks. More can be added once the pet is found. */
+  helperIds: z
+    .array(recordId)
+    .max(MAX_THANKED_HELPERS, `You can thank ${MAX_THANKED_HELPERS} helpers at a time.`)
+    .optional(),
 });
-export type NewSighting = z.infer<typeof newSighting>;
 
 // Number('') is 0, which is a real place.
 const numeral = z.string().transform((text) => (text.trim() ? Number(text) : NaN));

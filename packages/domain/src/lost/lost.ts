@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { byId } from '../common/fields';
-import { pageOf, pageQuery } from '../common/paging';
+import { pageOf } from '../common/paging';
 import { ownerSummary } from '../owners/owner';
 import { petSummary } from '../pets/pet';
-import { lostReportPatch, nearbyQuery, newLostReport, newSighting } from './lost-input';
+import { foundInput, lostReportPatch, nearbyQuery, newLostReport } from './lost-input';
 import { lostReport } from './report';
 
 const reportWithPet = lostReport.extend({ pet: petSummary, owner: ownerSummary });
@@ -13,18 +13,6 @@ export type ReportWithPet = z.infer<typeof reportWithPet>;
 /** The distance is from the nearest of the caller's own places, and null if they have none. */
 const nearbyReport = reportWithPet.extend({ distanceKm: z.number().nullable() });
 export type NearbyReport = z.infer<typeof nearbyReport>;
-
-const sighting = z.object({
-  id: z.string(),
-  reportId: z.string(),
-  reporterId: z.string(),
-  reporter: ownerSummary,
-  lat: z.number(),
-  lng: z.number(),
-  note: z.string(),
-  createdAt: z.string(),
-});
-export type Sighting = z.infer<typeof sighting>;
 
 export const lostEndpoints = defineEndpoints({
   markLost: {
@@ -61,8 +49,9 @@ export const lostEndpoints = defineEndpoints({
   markFound: {
     method: 'POST',
     path: '/lost-reports/:id/found',
-    summary: 'Mark the pet found',
+    summary: 'Mark the pet found, and thank those who helped',
     params: byId,
+    body: foundInput,
     response: lostReport,
   },
   renewLostReport: {
@@ -71,22 +60,5 @@ export const lostEndpoints = defineEndpoints({
     summary: 'Keep a report active for 30 days from now',
     params: byId,
     response: lostReport,
-  },
-  listSightings: {
-    method: 'GET',
-    path: '/lost-reports/:id/sightings',
-    summary: "All sightings for the pet's owner, and your own for anyone else",
-    params: byId,
-    query: pageQuery,
-    response: pageOf(sighting),
-  },
-  reportSighting: {
-    method: 'POST',
-    path: '/lost-reports/:id/sightings',
-    summary: 'Tell the owner where you saw their pet',
-    params: byId,
-    body: newSighting,
-    response: sighting,
-    status: 201,
   },
 });

@@ -1,3 +1,4 @@
+import { moderationText } from '../moderation/notice';
 import { BADGE_TITLES } from '../owners/owner';
 import { actorName, petName, type KindDefinition, type NotificationFacts } from './kind-definition';
 
@@ -51,7 +52,7 @@ export const COMMUNITY_KINDS = {
       label: 'Moderation',
       caption: 'A report is handled, or something of yours is removed',
     },
-    text: () => 'A moderator has handled a report',
-    path: () => '/settings/rules',
+    text: ({ details }) => (details?.moderation ? moderationText(details.moderation) : 'A moderator handled a report'),
+    path: ({ details }) => (details?.moderation?.event === 'reported' ? '/settings/moderation' : '/settings/rules'),
   },
 } as const satisfies Record<string, KindDefinition>;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { moderationNotice } from '../moderation/notice';
 
 /** Facts that are stored with a notification, because no record holds them. Each kind uses its own few. */
 export const notificationDetails = z
@@ -7,6 +8,7 @@ export const notificationDetails = z
     accepted: z.boolean(),
     /** `pet_found`: whether the reader had reported a sighting. */
     sighted: z.boolean(),
+    moderation: moderationNotice,
   })
   .partial();
 export type NotificationDetails = z.infer<typeof notificationDetails>;

@@ -4,19 +4,11 @@ import { geoPoint, latitude, longitude } from '../common/fields';
 import { patchBase } from '../common/merge';
 import { textField } from '../common/text';
 import { notificationKind } from '../notifications/kinds';
+import { ownerHandle } from './handle';
 import { ownerSummary } from './owner';
 
 export const OWNER_LIMITS = { displayName: 50, bio: 500 } as const;
 export const ALERT_RADIUS_KM = { min: 1, max: 50 } as const;
-
-export const HANDLE_TAKEN = 'That handle is taken. Try another.';
-
-export const ownerHandle = z
-  .string('A handle is 3 to 20 characters: letters a–z, digits or _.')
-  .trim()
-  .toLowerCase()
-  .overwrite((typed) => typed.replace(/^@/, ''))
-  .regex(/^[a-z0-9_]{3,20}$/);
 
 /** The owner's own record. Other members never receive this shape. */
 export const privateOwner = ownerSummary.extend({
@@ -31,6 +23,7 @@ export const privateOwner = ownerSummary.extend({
   sharesLocation: z.boolean(),
   pushToken: z.string().nullable(),
   notificationSwitches: z.record(notificationKind, z.boolean().default(true)),
+  isModerator: z.boolean(),
   petCount: z.number(),
   vouchCount: z.number(),
   createdAt: z.string(),

@@ -3,30 +3,40 @@ import { defineEndpoints } from '../common/endpoint';
 import { pageOf, pageQuery } from '../common/paging';
 import { petSummary } from '../pets/pet';
 import { howKnown } from '../trust/rules';
-import { ownerHandle } from './me';
-import { badgeName, ownerSummary } from './owner';
+import { ownerHandle } from './handle';
+import { badgeName, ownerStanding } from './owner';
 
-/** `id` is an owner's id or handle. */
+/** `id` is an owner's id, handle or former handle. */
 export const byOwner = z.object({ id: z.string() });
 
 /** All that one member can learn of another. An owner who asks for their own gets no more. */
-export const ownerProfile = ownerSummary.extend({
+export const ownerProfile = ownerStanding.extend({
   bio: z.string(),
-  createdAt: z.string(),
   petCount: z.number(),
-  vouchCount: z.number(),
+  /** That their email address is confirmed, never what it is. */
+  addressConfirmed: z.boolean(),
+  /** At least 7 days old, with a confirmed address or a pet with a cover photo. It can lag by an hour. */
+  isEstablished: z.boolean(),
   newAccountVouchCount: z.number(),
-  /** How many of the vouchers the viewer has vouched for. */
-  knownVoucherCount: z.number(),
+  /** How many vouchers gave each answer. */
+  howKnownCounts: z.record(howKnown, z.number().default(0)),
   /** Since when each badge has been held, or null. */
   badgesSince: z.record(badgeName, z.string().nullable()),
-  /** What stands behind Helper: the pets that came home after a sighting, and how many owners they have. */
+  /** What stands behind Helper: the pets that were found after a sighting, and how many owners they have. */
   helpedPetCount: z.number(),
   helpedOwnerCount: z.number(),
   isYou: z.boolean(),
-  yourVouch: z.object({ howKnown: howKnown.nullable(), createdAt: z.string() }).nullable(),
 });
 export type OwnerProfile = z.infer<typeof ownerProfile>;
+
+const handleCheck = z.object({
+  available: z.boolean(),
+  /** It could pass for the staff's. */
+  reserved: z.boolean(),
+  /** A free one like it, if it is taken. */
+  suggestion: z.string().nullable(),
+});
+export type HandleCheck = z.infer<typeof handleCheck>;
 
 export const ownerEndpoints = defineEndpoints({
   getOwner: {
@@ -50,6 +60,6 @@ export const ownerEndpoints = defineEndpoints({
     summary: 'Whether you can take a handle',
     access: 'account',
     params: z.object({ handle: ownerHandle }),
-    response: z.object({ available: z.boolean() }),
+    response: handleCheck,
   },
 });

@@ -31,6 +31,9 @@ test('the operator lists reports, suspends and restores while the server runs on
   expect(await admin('unsuspend', puppets[0].id)).toEqual(says(0, 'Restored @puppet_1.'));
   expect(await badges()).toEqual(['vouched']);
 
+  expect(await admin('moderator', 'add', reporter.handle)).toEqual(says(0, 'is now a moderator'));
+  expect((await reporter.call(api.listOpenReports)).items).toHaveLength(1);
+
   expect(await admin('unsuspend', 'puppet_1')).toEqual(says(0, 'is not suspended'));
   expect(await admin('suspend', 'nobody_here')).toEqual(says(1, 'No member has the handle or id nobody_here.'));
   expect(await admin('reports', 'soon')).toEqual(says(1, 'Days must be a whole number'));

@@ -1,12 +1,13 @@
 import { api } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { notificationTexts } from '../testing/followers';
 import { uploadPhoto } from '../testing/media';
 import { DAY, HOUR } from '../testing/server';
 import { serverForSuite } from '../testing/suite';
 import { about, crowd, vouchFor } from '../testing/trust';
-import { hideMember } from './hiding';
+import { hideMember } from '../trust/hiding';
 import { describeReports } from './operator-reports';
 
 const server = serverForSuite();
@@ -31,21 +32,41 @@ describe('an abuse report', () => {
     expect(await notificationTexts(owner)).toEqual([]);
   });
 
-  test('can be repeated, can follow a block, and outlives its subject', async () => {
+  test('can be replayed, can follow a block, is never overwritten, and outlives its subject', async () => {
     const [reporter, owner] = await crowd(server, 2);
     const pet = await owner.addPet();
     await reporter.call(api.blockOwner, about(owner));
     const input = reportOf('pet', pet, { id: randomUUID() });
     expect(await reporter.call(api.reportAbuse, input)).toEqual(await reporter.call(api.reportAbuse, input));
+    server.skip(1000);
     await reporter.call(api.reportAbuse, reportOf('pet', pet, { reason: 'other' }));
     await owner.call(api.deletePet, about(pet));
 
     expect((await listing()).match(new RegExp(`@${owner.handle}: [^,]+`, 'g'))).toEqual([
       `@${owner.handle}: Something else`,
+      `@${owner.handle}: Scam or spam`,
     ]);
     expect((await reporter.callForError(api.reportAbuse, reportOf('owner', owner, { id: input.body.id }))).code).toBe(
       'id_taken',
     );
+  });
+
+  test('keeps the reported words, outlives its reporter without their name, and goes with the reported member', async () => {
+    const [reporter, owner] = await crowd(server, 2);
+    await owner.call(api.updateMe, { body: { bio: 'Puppies by post' } });
+    await owner.call(api.blockOwner, about(reporter));
+    await reporter.call(api.reportAbuse, reportOf('owner', { id: `@${owner.handle}` }));
+    await owner.call(api.updateMe, { body: { bio: 'Nothing to see' } });
+
+    await reporter.call(api.deleteMe);
+    for (let look = 0; look < 2; look++) {
+      expect(await listing()).toContain(`@${owner.handle}: Scam or spam, reported by a former member`);
+      expect(await listing()).toContain('Puppies by post');
+      await server.jobsDone();
+    }
+    await owner.call(api.deleteMe);
+    await server.jobsDone();
+    expect(await server.services.db.run(sql`select from abuse_reports where owner_id = ${owner.id}`)).toBe(0);
   });
 
   test('is refused for oneself, for what is missing or private, and without a reason', async () => {
