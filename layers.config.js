@@ -4,7 +4,7 @@ export const LAYERS = {
   'server/src': [
     'lib',
     'visibility', 'columns', 'sessions', 'files', 'species',
-    'change-log', 'notifications', 'delivery',
+    'change-log', 'notifications', 'delivery', 'mail',
     'pets', 'owners',
     'follows', 'media', 'achievements', 'health', 'family', 'search', 'trust', 'lost', 'moderation',
     'accounts', 'realtime', 'backups',

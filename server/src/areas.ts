@@ -6,6 +6,7 @@ import { follows } from './follows/routes';
 import { health } from './health/routes';
 import type { Area } from './lib/http/serve';
 import { lost } from './lost/routes';
+import { mail } from './mail/routes';
 import { media } from './media/routes';
 import { moderation } from './moderation/routes';
 import { notifications } from './notifications/routes';
@@ -29,6 +30,7 @@ export const AREAS: Area[] = [
   follows,
   health,
   lost,
+  mail,
   me,
   media,
   moderation,

@@ -13,6 +13,7 @@ const OPEN_TO_VISITORS = [
   'signUp',
   'logIn',
   'sendMagicLink',
+  'previewMagicLink',
   'redeemMagicLink',
   'getHealth',
   'getAbout',
@@ -21,19 +22,22 @@ const OPEN_TO_VISITORS = [
   'getMediaTile',
   'getMediaSmall',
 ];
+const NEED_A_MAILED_TOKEN = ['previewMagicLink', 'redeemMagicLink', 'redeemConfirmationLink'];
 const guarded = ENDPOINTS.filter(([name]) => !OPEN_TO_VISITORS.includes(name));
 const forMembers = guarded.filter(([name]) => !FOR_MODERATORS.includes(name));
 
-test('the server has no route outside the table but the socket, the web build and its own description', () => {
+test('the server has no route outside the table but the socket, the web build, unsubscribing and its own description', () => {
   const served = server.app.printRoutes({ commonPrefix: false }).match(/(?<=[(,] ?)(GET|POST|PUT|PATCH|DELETE)\b/g);
-  const outside = ['/', '/ws', '/app/*', '/openapi.json'];
-  for (const url of outside) expect(server.app.hasRoute({ method: 'GET', url }), url).toBe(true);
+  const outside = ['GET /', 'GET /ws', 'GET /app/*', 'GET /openapi.json', 'GET /unsubscribe', 'POST /unsubscribe'];
+  for (const [method, url] of outside.map((route) => route.split(' '))) {
+    expect(server.app.hasRoute({ method, url }), url).toBe(true);
+  }
   for (const [name, { method, path }] of ENDPOINTS) expect(server.app.hasRoute({ method, url: path }), name).toBe(true);
   expect(served).toHaveLength(ENDPOINTS.length + outside.length);
 });
 
 describe('the sample requests are sound: each route accepts its own', () => {
-  test.each(ENDPOINTS.filter(([name]) => !name.startsWith('redeem')))('%s', async (name, endpoint) => {
+  test.each(ENDPOINTS.filter(([name]) => !NEED_A_MAILED_TOKEN.includes(name)))('%s', async (name, endpoint) => {
     const { caller, ...input } = validRequest(await populate(server.url), name);
     const response = await (FOR_MODERATORS.includes(name) ? await moderator(server) : caller).send(endpoint, input);
     expect(response.ok, await response.text()).toBe(true);

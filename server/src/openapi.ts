@@ -69,7 +69,7 @@ function describeApi(serverUrl: string): object {
 
 /** Made from the schemas that check the requests, so it cannot fall behind them. */
 export const openApi: Area = {
-  routes({ app, publicUrl }) {
+  routes({ app, services: { publicUrl } }) {
     let text: string | undefined;
     app.get('/openapi.json', (_request, reply) =>
       reply.type('application/json').send((text ??= JSON.stringify(describeApi(publicUrl())))),

@@ -7,9 +7,11 @@ import { LONG_WORK_SECONDS } from './lib/database/db';
 import { createApp } from './lib/http/create-app';
 import { createServe } from './lib/http/serve';
 import { createLog } from './lib/log';
+import { combinePushChannels } from './lib/push';
 import { openServices, type Clock, type Services } from './lib/services';
 import type { Settings } from './lib/settings';
 import { StartupError } from './lib/startup-error';
+import { mailPushChannel } from './mail/alerts';
 
 export interface RunningServer {
   /** Where it listens. */
@@ -28,17 +30,22 @@ export async function startServer(
   settings: Settings,
   { clock = () => new Date(), logTo }: ServerOptions = {},
 ): Promise<RunningServer> {
-  const services = await openServices(settings, createLog(settings, logTo), clock, JOBS);
+  const opened = await openServices(settings, createLog(settings, logTo), clock, JOBS);
+  const services: Services = {
+    ...opened,
+    push: combinePushChannels(opened.push, mailPushChannel(opened)),
+    // With PORT=0, the port is known only once the server listens.
+    publicUrl: () => settings.PUBLIC_URL ?? app.listeningOrigin,
+  };
   await runBackfills(services.db.allowingSeconds(LONG_WORK_SECONDS), BACKFILLS);
   const app = createApp(services);
   const findSession = createSessionFinder(services);
   const serve = createServe(app, services, findSession);
-  const publicUrl = (): string => settings.PUBLIC_URL ?? app.listeningOrigin;
-  for (const area of AREAS) area.routes?.({ app, serve, services, findSession, publicUrl });
+  for (const area of AREAS) area.routes?.({ app, serve, services, findSession });
 
   async function stop(): Promise<void> {
     await app.close();
-    await services.close();
+    await opened.close();
   }
 
   try {

@@ -14,7 +14,7 @@ function jobProblem({ name, retrying, givenUp }: FailingJobs): ServerProblem {
 
 export const status: Area = {
   jobs: [tidyDatabase],
-  routes({ serve, services: { db, disk, jobs, settings }, publicUrl }) {
+  routes({ serve, services: { db, disk, jobs, mailer, publicUrl, settings } }) {
     serve(api.getHealth, async () => {
       const level = disk.level();
       if (level === 'full') throw new HttpError(503, 'disk_full', DISK_NOTICES.full, { retryAfterSeconds: 60 });
@@ -27,6 +27,7 @@ export const status: Area = {
       operatorContact: settings.OPERATOR_CONTACT ?? null,
       privacyUrl: settings.PRIVACY_URL ?? null,
       publicUrl: publicUrl(),
+      sendsMail: mailer.delivers,
     }));
   },
 };

@@ -6,9 +6,10 @@ import { conflict, HttpError } from '../lib/http/errors';
 import type { Services } from '../lib/services';
 import { hashToken, newToken } from '../sessions/sessions';
 import { CONFIRMATION_LINKS } from './limits';
+import { mailLink } from './link-mail';
 
-export async function sendConfirmationLink(services: Services, publicUrl: string, accountId: string): Promise<void> {
-  const { db, clock, mailer, rateLimiter } = services;
+export async function sendConfirmationLink(services: Services, accountId: string): Promise<void> {
+  const { db, clock, mailer, publicUrl, rateLimiter } = services;
   const account = await db.first<{ email: string }>(sql`
     select email from accounts where id = ${accountId} and email_proven_at is null`);
   if (!account) throw conflict('already_confirmed', 'Your email address is already confirmed.');
@@ -17,14 +18,12 @@ export async function sendConfirmationLink(services: Services, publicUrl: string
     await db.run(sql`
       insert into confirmation_links (token_hash, account_id, expires_at)
       values (${hashToken(token)}, ${accountId}, ${addHours(clock(), CONFIRMATION_LINK_HOURS)})`);
-    await mailer.send({
+    await mailLink(mailer, {
       to: account.email,
       subject: 'Confirm your address for Pet Social Profile',
-      text: [
-        'Open this link where you are signed in to Pet Social Profile, to confirm that this address is yours:',
-        `${publicUrl}/app/confirm-email#token=${token}`,
-        `It works for ${CONFIRMATION_LINK_HOURS} hours. If you did not ask for it, ignore this mail.\n`,
-      ].join('\n\n'),
+      purpose: 'Open this link where you are signed in to Pet Social Profile, to confirm that this address is yours:',
+      lifetime: `${CONFIRMATION_LINK_HOURS} hours`,
+      link: `${publicUrl()}/app/confirm-email#token=${token}`,
     });
   });
 }

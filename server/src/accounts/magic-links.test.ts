@@ -95,6 +95,15 @@ test('a link carries the screen that was asked for, and that a password was forg
   }
 });
 
+test('a preview says whom a link signs in, and spends nothing', async () => {
+  const body = { token: await mailedToken('curious@example.test', { resetsPassword: true }) };
+  expect(mail.received.at(-1).subject).toMatch(/new password/);
+  const preview = await server.visitor.call(api.previewMagicLink, { body });
+  expect(preview).toEqual({ email: 'curious@example.test', resetsPassword: true });
+  await redeem(body.token);
+  expect((await server.visitor.callForError(api.previewMagicLink, { body })).code).toBe('link_spent');
+});
+
 test('a password change spends the links that were not used', async () => {
   const member = await server.member();
   const token = await mailedToken(member.email);
@@ -145,6 +154,8 @@ test('without a mail server the link is left in the outbox until it is stale', a
 
 test('the in-memory stand-in prints its mail', async () => {
   const printed = vi.spyOn(console, 'log').mockImplementationOnce(() => {});
-  await createMailer(readSettings({ IN_MEMORY: '1' })).send({ to: 'a@example.test', subject: 'Hi', text: 'The link' });
+  await createMailer(readSettings({ IN_MEMORY: '1' })).send([
+    { to: 'a@example.test', subject: 'Hi', text: 'The link' },
+  ]);
   expect(printed).toHaveBeenCalledWith(expect.stringMatching(/To: a@example\.test.*The link/s));
 });

@@ -1,16 +1,25 @@
-import { MAGIC_LINK_MINUTES, type MagicLinkRequest, type RedeemedLink } from '@pet-social/domain';
+import { MAGIC_LINK_MINUTES, type LinkPreview, type MagicLinkRequest, type RedeemedLink } from '@pet-social/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 import sql from 'sql-template-tag';
 import { HttpError } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import { resolveEmail } from './addresses';
+import { mailLink } from './link-mail';
 import { endSessions, hashToken, newToken, openSession } from '../sessions/sessions';
 
-export async function sendMagicLink(
-  { db, clock, mailer }: Services,
-  publicUrl: string,
-  request: MagicLinkRequest,
-): Promise<void> {
+const PURPOSES = {
+  signIn: { subject: 'Sign in to Pet Social Profile', purpose: 'Open this link to sign in to Pet Social Profile:' },
+  reset: {
+    subject: 'Choose a new password for Pet Social Profile',
+    purpose: 'Open this link to sign in to Pet Social Profile and choose a new password:',
+  },
+};
+
+const linkSpent = (): HttpError =>
+  new HttpError(400, 'link_spent', 'This link has expired or was already used. Ask for a new one.');
+
+export async function sendMagicLink(services: Services, request: MagicLinkRequest): Promise<void> {
+  const { db, clock, mailer, publicUrl } = services;
   const { returnTo = null, resetsPassword = false } = request;
   const email = await resolveEmail(db, request.email);
   const token = newToken();
@@ -18,16 +27,22 @@ export async function sendMagicLink(
     insert into magic_links (token_hash, email, return_to, resets_password, expires_at)
     values (${hashToken(token)}, ${email}, ${returnTo}, ${resetsPassword},
             ${addMinutes(clock(), MAGIC_LINK_MINUTES)})`);
-  await mailer.send({
+  await mailLink(mailer, {
     to: email,
-    subject: 'Sign in to Pet Social Profile',
+    ...PURPOSES[resetsPassword ? 'reset' : 'signIn'],
+    lifetime: `${MAGIC_LINK_MINUTES} minutes`,
     // Browsers send no fragment, so the token reaches no log. The page that it opens can hand it to the phone app.
-    text: [
-      'Open this link to sign in to Pet Social Profile:',
-      `${publicUrl}/app/magic#token=${token}`,
-      `It works once, for ${MAGIC_LINK_MINUTES} minutes. If you did not ask for it, ignore this mail.\n`,
-    ].join('\n\n'),
+    link: `${publicUrl()}/app/magic#token=${token}`,
   });
+}
+
+/** Lets the app ask before a link takes the place of another account. */
+export async function previewMagicLink({ db, clock }: Services, token: string): Promise<LinkPreview> {
+  const link = await db.first<LinkPreview>(sql`
+    select email, resets_password as "resetsPassword" from magic_links
+    where token_hash = ${hashToken(token)} and expires_at > ${clock()}`);
+  if (!link) throw linkSpent();
+  return link;
 }
 
 export function redeemMagicLink(outer: Services, token: string): Promise<RedeemedLink> {
@@ -41,7 +56,7 @@ export function redeemMagicLink(outer: Services, token: string): Promise<Redeeme
     const link = await tx.first<{ email: string } & Pick<RedeemedLink, 'returnTo' | 'resetsPassword'>>(sql`
       delete from magic_links where token_hash = ${hashToken(token)} and expires_at > ${now}
       returning email, return_to as "returnTo", resets_password as "resetsPassword"`);
-    if (!link) throw new HttpError(400, 'link_spent', 'This link has expired or was already used. Ask for a new one.');
+    if (!link) throw linkSpent();
 
     // The update changes nothing, but locks and returns an account that already exists.
     const account = await tx.one<{ id: string; proven: boolean; hasPassword: boolean }>(sql`

@@ -5,13 +5,13 @@ import { redeemConfirmationLink, sendConfirmationLink } from './confirmation';
 import { deleteAccount, purgeOwner } from './deletion';
 import { removeStaleSignIns } from './expiry';
 import { LINK_REQUESTS, LINKS_TO_ONE_ADDRESS, LOG_INS, networkOf, PASSWORD_TRIES, SIGN_UPS } from './limits';
-import { redeemMagicLink, sendMagicLink } from './magic-links';
+import { previewMagicLink, redeemMagicLink, sendMagicLink } from './magic-links';
 import { logIn, setPassword, signUp } from './passwords';
 import { endSessions } from '../sessions/sessions';
 
 export const accounts: Area = {
   jobs: [purgeOwner, removeStaleSignIns],
-  routes({ serve, services, publicUrl }) {
+  routes({ serve, services }) {
     const { rateLimiter, mailer } = services;
 
     serve(api.signUp, async ({ request, body }) => {
@@ -28,16 +28,14 @@ export const accounts: Area = {
 
     serve(api.sendMagicLink, async ({ request, body }) => {
       await rateLimiter.spendOn(LINK_REQUESTS, networkOf(request), () =>
-        rateLimiter.spendOn(LINKS_TO_ONE_ADDRESS, normalizeEmail(body.email), () =>
-          sendMagicLink(services, publicUrl(), body),
-        ),
+        rateLimiter.spendOn(LINKS_TO_ONE_ADDRESS, normalizeEmail(body.email), () => sendMagicLink(services, body)),
       );
       return { sendsMail: mailer.delivers };
     });
 
     serve(api.sendConfirmationLink, async ({ request, session }) => {
       await rateLimiter.spendOn(LINK_REQUESTS, networkOf(request), () =>
-        sendConfirmationLink(services, publicUrl(), session.accountId),
+        sendConfirmationLink(services, session.accountId),
       );
       return { sendsMail: mailer.delivers };
     });
@@ -47,6 +45,7 @@ export const accounts: Area = {
       await setPassword(services, session, body);
     });
 
+    serve(api.previewMagicLink, ({ body }) => previewMagicLink(services, body.token));
     serve(api.redeemMagicLink, ({ body }) => redeemMagicLink(services, body.token));
     serve(api.redeemConfirmationLink, ({ session, body }) =>
       redeemConfirmationLink(services, session.accountId, body.token),

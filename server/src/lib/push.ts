@@ -1,3 +1,4 @@
+import type { NotificationKind } from '@pet-social/domain';
 import type { Db } from './database/db';
 import { chunkRecipients, type EventBus } from './events';
 
@@ -9,7 +10,15 @@ export interface Push {
 
 export interface PushChannel {
   /** Called in the transaction that stores the notifications, so that each is pushed exactly when it is stored. */
-  send(tx: Db, pushes: Push[]): Promise<void>;
+  send(tx: Db, pushes: Push[], kind: NotificationKind): Promise<void>;
+}
+
+export function combinePushChannels(...channels: PushChannel[]): PushChannel {
+  return {
+    async send(tx, pushes, kind) {
+      for (const channel of channels) await channel.send(tx, pushes, kind);
+    },
+  };
 }
 
 /** With no vendor, a push reaches the member's open sockets as `notification.created`. */

@@ -27,6 +27,8 @@ export interface Services {
   media: MediaStore;
   push: PushChannel;
   rateLimiter: RateLimiter;
+  /** The address of this server in links. */
+  publicUrl(): string;
 }
 
 export interface OpenServices extends Services {
@@ -66,6 +68,7 @@ export async function openServices(
     media: await openMediaStore(settings),
     push: localPushChannel(events),
     rateLimiter: createRateLimiter(settings, db),
+    publicUrl: () => settings.PUBLIC_URL ?? `http://${settings.HOST}:${settings.PORT}`,
     async close() {
       await jobs.stop();
       await events.close();

@@ -40,6 +40,6 @@ export async function notify({ db: tx, push }: Services, news: News, recipients:
                 (select push_token from owners where id = owner_id) as token)
     select coalesce(json_agg(stored), '[]') as notified from stored`);
   const unsilenced = notified.filter(({ read }) => !read);
-  await push.send(tx, unsilenced);
+  await push.send(tx, unsilenced, news.kind);
   return notified.map(({ ownerId }) => ownerId);
 }

@@ -11,8 +11,6 @@ import type { Viewer } from '../lib/viewer';
 import type { Audience } from '../visibility/visibility';
 import { changeTime, FROM_CHANGES, fromReactions, IS_COMBINED, latestNews, NOT_NEW, seesSubject } from './unread';
 
-export { isUnread } from './unread';
-
 interface Row extends Omit<OwnerNotification, 'text' | 'changes'> {
   logged: LoggedChange[] | null;
   picture: SignedPicture | null;

@@ -1,6 +1,7 @@
 import { api } from '@pet-social/domain';
 import type { Area } from '../lib/http/serve';
 import { markRead } from './mark-read';
+import { listPendingNews } from './pending';
 import { listNotifications } from './read';
 import { pruneNotifications } from './retention';
 import { countUnread } from './unread';
@@ -16,6 +17,7 @@ export const notifications: Area = {
       return { ...page, ...(isWholeList ? unreadOnPage : await countUnread(db, viewer)) };
     });
 
+    serve(api.listPendingNews, async ({ viewer }) => ({ items: await listPendingNews(db, viewer) }));
     serve(api.markNotificationsRead, ({ viewer, body }) => markRead(services, viewer, body));
   },
 };

@@ -4,6 +4,7 @@ import type { Db } from '../lib/database/db';
 import { conflict } from '../lib/http/errors';
 import { mergeOrReject } from '../lib/http/merge';
 import type { Viewer } from '../lib/viewer';
+import { MAIL_PREFERENCE_COLUMNS, saveMailPreferences } from '../mail/preferences';
 import { applyPreferences } from '../notifications/mark-read';
 import { ownerSummaryColumns } from '../columns/owner';
 import { ownerWords } from '../columns/search-words';
@@ -13,7 +14,7 @@ import { claimHandle, explainTakenHandle } from './handles';
 export function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
   return db.one(sql`
     select ${ownerSummaryColumns(viewer, 'o')}, a.id as "authUserId", a.email,
-           a.email_proven_at is not null as "emailConfirmed",
+           a.email_proven_at is not null as "emailConfirmed", ${MAIL_PREFERENCE_COLUMNS},
            a.password_hash is not null as "hasPassword", o.bio, o.home_lat as "homeLat", o.home_lng as "homeLng",
            o.alert_radius_km as "alertRadiusKm", o.shares_location as "sharesLocation", o.push_token as "pushToken",
            o.notification_switches as "notificationSwitches", o.pet_count as "petCount", o.is_moderator as "isModerator",
@@ -59,6 +60,7 @@ export function updateMe(outer: Services, viewer: Viewer, patch: OwnerPatch): Pr
       where id = ${viewer.id}`;
     await tx.run(update).catch(explainTakenHandle);
     await claimHandle(services, viewer, owner.handle, before.handle);
+    await saveMailPreferences(tx, viewer, owner);
     if (patch.notificationSwitches) await applyPreferences(tx, viewer);
     return readMe(tx, viewer);
   });

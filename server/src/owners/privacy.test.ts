@@ -53,6 +53,8 @@ test("the check itself notices each private detail in the owner's own record", a
     'authUserId',
     'email',
     'emailConfirmed',
+    'emailDigest',
+    'emailUrgent',
     'homeLat',
     'homeLng',
     'pushToken',

@@ -101,6 +101,7 @@ function details({ owner, friend, sparePetId, photo, mediaPass }: World): Partia
     signUp: { body: { email: `new.${owner.email}`, password: TEST_PASSWORD } },
     logIn: { body: { email: owner.email, password: TEST_PASSWORD } },
     sendMagicLink: { body: { email: owner.email } },
+    previewMagicLink: { body: { token: 'never-sent' } },
     redeemMagicLink: { body: { token: 'never-sent' } },
     redeemConfirmationLink: { body: { token: 'never-sent' } },
     setPassword: { body: { password: `new ${TEST_PASSWORD}`, currentPassword: TEST_PASSWORD } },

@@ -1,40 +1,59 @@
-import { simpleParser } from 'mailparser';
+import { simpleParser, type ParsedMail } from 'mailparser';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { SMTPServer } from 'smtp-server';
 
+export interface ReceivedMail extends Omit<ParsedMail, 'to'> {
+  /** The recipients on its envelope. */
+  to: string[];
+}
+
 export interface MailServer {
   /** For `SMTP_URL`. */
   url: string;
-  received: { to: string[]; text: string }[];
+  received: ReceivedMail[];
+  mailTo(address: string): ReceivedMail[];
   /** The link in the newest mail to this address. */
   linkFor(address: string): string;
+  /** Runs before each mail is taken. It can hold the mail up, or throw an error with a `responseCode`. */
+  beforeMail?: (address: string) => unknown;
   stop(): Promise<void>;
 }
 
 /** A real SMTP server on loopback. It knows no mailbox whose name starts with `nobody`. */
 export async function startMailServer(): Promise<MailServer> {
-  const received: MailServer['received'] = [];
+  async function checkRecipient(address: string): Promise<void> {
+    if (address.startsWith('nobody')) throw new Error('No mailbox');
+    await server.beforeMail?.(address);
+  }
+
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
-    onRcptTo: ({ address }, _session, done) => done(address.startsWith('nobody') ? new Error('No mailbox') : undefined),
+    onRcptTo: ({ address }, _session, done) => void checkRecipient(address).then(() => done(), done),
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ text = '' }) => {
-        received.push({ to: envelope.rcptTo.map(({ address }) => address), text });
+      simpleParser(stream).then((parsed) => {
+        server.received.push({ ...parsed, to: envelope.rcptTo.map(({ address }) => address) });
         done();
       }, done);
     },
   });
+  // A test may kill the client in the middle of a mail.
+  smtp.on('error', () => undefined);
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  return {
+  const server: MailServer = {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
-    received,
+    received: [],
+    mailTo: (address) => server.received.filter(({ to }) => to.includes(address)),
     linkFor(address) {
-      const link = received.findLast(({ to }) => to.includes(address))?.text.match(/https?:\S+/)?.[0];
+      const link = server
+        .mailTo(address)
+        .at(-1)
+        ?.text?.match(/https?:\S+/)?.[0];
       if (!link) throw new Error(`No link was mailed to ${address}`);
       return link;
     },
     stop: () => new Promise((resolve) => smtp.close(() => resolve())),
   };
+  return server;
 }

@@ -48,6 +48,9 @@ const magicLinkRequest = z.object({
 });
 export type MagicLinkRequest = z.infer<typeof magicLinkRequest>;
 
+const linkPreview = z.object({ email: z.string(), resetsPassword: z.boolean() });
+export type LinkPreview = z.infer<typeof linkPreview>;
+
 const redeemedLink = signedIn.extend({
   passwordRevoked: z.boolean(),
   returnTo: z.string().nullable(),
@@ -83,6 +86,14 @@ export const accountEndpoints = defineEndpoints({
     access: 'visitor',
     body: magicLinkRequest,
     response: linkSent,
+  },
+  previewMagicLink: {
+    method: 'POST',
+    path: '/auth/magic-link/preview',
+    summary: 'Whom a mailed link would sign in. This does not spend it',
+    access: 'visitor',
+    body: linkToken,
+    response: linkPreview,
   },
   redeemMagicLink: {
     method: 'POST',

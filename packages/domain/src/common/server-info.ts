@@ -15,12 +15,13 @@ export const serverEndpoints = defineEndpoints({
   getAbout: {
     method: 'GET',
     path: '/about',
-    summary: "The operator's contact and privacy notice, and the address used in links",
+    summary: "The operator's contact and privacy notice, the address used in links, and whether mail is sent",
     access: 'visitor',
     response: z.object({
       operatorContact: z.string().nullable(),
       privacyUrl: z.string().nullable(),
       publicUrl: z.string(),
+      sendsMail: z.boolean(),
     }),
   },
 });

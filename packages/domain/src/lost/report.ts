@@ -1,5 +1,9 @@
 import * as z from 'zod';
 
+/** Stands beside every sighting, in the app and in mail. */
+export const NEVER_PAY =
+  'Never pay to get a pet back. Someone who asks for money or a code is almost always a scammer.';
+
 export const reportState = z.enum(['active', 'found', 'expired']);
 
 export const lostReport = z.object({

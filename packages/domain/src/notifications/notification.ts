@@ -38,6 +38,9 @@ export type OwnerNotification = z.infer<typeof ownerNotification>;
 /** The unread count stops here. */
 export const MAX_UNREAD_COUNT = 100;
 
+/** How many notifications one background check gets. Phones show only a few dozen of one app's. */
+export const MAX_PENDING_NEWS = 20;
+
 /** A `pet_updated` is removed after this long. Its card stays. */
 export const UPDATE_RETENTION_DAYS = 90;
 
@@ -50,6 +53,12 @@ export const notificationEndpoints = defineEndpoints({
     summary: 'Your notifications',
     query: pageQuery,
     response: pageOf(ownerNotification).extend(unread.shape),
+  },
+  listPendingNews: {
+    method: 'GET',
+    path: '/notifications/pending',
+    summary: 'The unread notifications that a closed app should announce, lost pets first',
+    response: z.object({ items: z.array(ownerNotification) }),
   },
   markNotificationsRead: {
     method: 'POST',

@@ -10,11 +10,17 @@ import { ownerSummary } from './owner';
 export const OWNER_LIMITS = { displayName: 50, bio: 500 } as const;
 export const ALERT_RADIUS_KM = { min: 1, max: 50 } as const;
 
+export const emailDigest = z.enum(['off', 'daily', 'weekly'], 'The digest is off, daily or weekly.');
+export type EmailDigest = z.infer<typeof emailDigest>;
+
 /** The owner's own record. Other members never receive this shape. */
 export const privateOwner = ownerSummary.extend({
   authUserId: z.string(),
   email: z.string(),
   emailConfirmed: z.boolean(),
+  /** Whether lost, found and sightings are mailed. Like the digest, it waits for a confirmed address. */
+  emailUrgent: z.boolean(),
+  emailDigest,
   hasPassword: z.boolean(),
   bio: z.string(),
   homeLat: z.number().nullable(),
@@ -56,6 +62,8 @@ export const ownerPatch = setupFields
     sharesLocation: z.boolean(),
     pushToken: textField({ label: 'Push token', max: 500 }).nullable(),
     notificationSwitches: z.partialRecord(notificationKind, z.boolean()),
+    emailUrgent: z.boolean(),
+    emailDigest,
     ...patchBase,
   })
   .partial()

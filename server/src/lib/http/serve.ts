@@ -37,8 +37,6 @@ export interface RouteContext {
   services: Services;
   app: FastifyInstance;
   findSession: FindSession;
-  /** The address of this server in links. */
-  publicUrl(): string;
 }
 
 /** One part of the product. */
