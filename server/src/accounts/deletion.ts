@@ -1,4 +1,5 @@
 import sql, { raw } from 'sql-template-tag';
+import { isLockTimeout, lockMembers, stopWaitingForLocks } from '../lib/database/locks';
 import type { Job } from '../lib/jobs';
 import { discardMailTo } from '../lib/outbox';
 import { inTransaction, type Services } from '../lib/services';
@@ -20,28 +21,43 @@ const LONG_LISTS = [
   ['pets', 'where doomed.owner_id'],
 ] as const;
 
+/** Returns whether the owner is gone, or there is more to do. */
+function purgeBatch(outer: Services, ownerId: string): Promise<boolean> {
+  return inTransaction(outer, async (services) => {
+    const { db: tx } = services;
+    await lockMembers(tx, [ownerId]);
+    // Its cascades reach the rows of any number of other members.
+    await stopWaitingForLocks(tx);
+    for (const [table, owned] of LONG_LISTS) {
+      const removed = await tx.run(sql`
+        delete from ${raw(table)} where ctid = any (array(
+          select doomed.ctid from ${raw(table)} doomed ${raw(owned)} = ${ownerId} limit ${ROWS_PER_BATCH}))`);
+      if (removed === ROWS_PER_BATCH) return false;
+    }
+    await tx.run(sql`delete from owners where id = ${ownerId}`);
+    await queueFileSweep(services);
+    return true;
+  });
+}
+
 export const purgeOwner: Job<{ ownerId: string }> = {
   name: 'purge-owner',
   timeLimitSeconds: 60,
-  run: (outer, { ownerId }) =>
-    inTransaction(outer, async (services) => {
-      const { db: tx, jobs } = services;
-      for (const [table, owned] of LONG_LISTS) {
-        const removed = await tx.run(sql`
-          delete from ${raw(table)} where ctid = any (array(
-            select doomed.ctid from ${raw(table)} doomed ${raw(owned)} = ${ownerId} limit ${ROWS_PER_BATCH}))`);
-        if (removed === ROWS_PER_BATCH) return jobs.enqueue(tx, purgeOwner, { ownerId });
-      }
-      await tx.run(sql`delete from owners where id = ${ownerId}`);
-      await queueFileSweep(services);
-    }),
+  async run(services, { ownerId }) {
+    const isGone = await purgeBatch(services, ownerId).catch((error) => {
+      if (!isLockTimeout(error)) throw error;
+      return false;
+    });
+    if (!isGone) await services.jobs.enqueue(services.db, purgeOwner, { ownerId });
+  },
 };
 
 /** Ends the account and hides its owner at once. The rows and files follow by a job. */
 export function deleteAccount(outer: Services, accountId: string): Promise<void> {
   return inTransaction(outer, async (services) => {
     const { db: tx, jobs, settings } = services;
-    // The lock holds off an Owner Setup, which would leave an owner that nothing purges.
+    await lockMembers(tx, sql`select id from owners where account_id = ${accountId}`);
+    // This lock holds off an Owner Setup, which would leave an owner that nothing purges.
     const account = await tx.first<{ email: string }>(
       sql`select email from accounts where id = ${accountId} for update`,
     );

@@ -2,6 +2,7 @@ import { linkEnds, type FamilyLink, type LinkRequest, type NewLink, type Page } 
 import { randomUUID } from 'node:crypto';
 import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
+import { lockViewer, ownersOfPets } from '../lib/database/locks';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { conflict, found, idTaken, notYours, HttpError } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
@@ -30,10 +31,7 @@ export function addLink(outer: Services, viewer: Viewer, petId: string, input: N
   const ends = linkEnds(petId, input);
   return inTransaction(outer, async (services) => {
     const { db: tx, rateLimiter } = services;
-    // A block locks the member, so it either sees this request or is seen by the checks below.
-    await tx.run(sql`select from owners where id = ${viewer.id} for share`);
-    // Holds off the deletion of either pet.
-    await tx.run(sql`select from pets where id in (${petId}, ${relativeId}) for key share`);
+    await lockViewer(tx, viewer, ownersOfPets(relativeId));
     if ((await requireVisiblePet(tx, viewer, petId)).ownerId !== viewer.id) throw notYours('pet');
     if (relativeId === petId) throw conflict('self_link', 'A pet cannot be linked to itself.');
     const { ownerId } = await requireVisiblePet(tx, viewer, relativeId);
@@ -65,12 +63,13 @@ export function addLink(outer: Services, viewer: Viewer, petId: string, input: N
 
 /** Locks a link of one of the viewer's pets. Until it is accepted, nobody else learns that it exists. Once it is, a block does not keep either owner from removing it. */
 async function lockOwnLink(tx: Db, viewer: Viewer, linkId: string): Promise<FamilyLink> {
+  const ends = sql`select unnest(array[from_pet_id, to_pet_id]) from family_links where id = ${linkId}`;
+  await lockViewer(tx, viewer, ownersOfPets(ends));
   const ownsAnEnd = sql`exists (select ${visibleEnds(viewer)} and p.owner_id = ${viewer.id})`;
   const row = await tx.first<FamilyLink & { isOwn: boolean }>(sql`
     select ${LINK_COLUMNS}, ${ownsAnEnd} as "isOwn" from family_links l
     where l.id = ${linkId}
-      and case l.state when 'accepted' then ${seesBothEnds(viewer)} or ${ownsAnEnd} else ${seesBothEnds(viewer)} and ${ownsAnEnd} end
-    for no key update`);
+      and case l.state when 'accepted' then ${seesBothEnds(viewer)} or ${ownsAnEnd} else ${seesBothEnds(viewer)} and ${ownsAnEnd} end`);
   const { isOwn, ...link } = found(row, 'link');
   if (!isOwn) throw new HttpError(403, 'not_yours', 'Only the owners of these two pets can change their link.');
   return link;
@@ -94,8 +93,8 @@ export function answerRequest(
 ): Promise<FamilyLink> {
   return inTransaction(outer, async (services) => {
     const { db: tx, rateLimiter } = services;
-    await lockFamilies(tx);
     const link = await lockOwnLink(tx, viewer, linkId);
+    await lockFamilies(tx);
     if (link.requestedBy === viewer.id) throw new HttpError(403, 'not_yours', 'Only the other owner can answer this.');
     if (link.state === state) return link;
     if (link.state !== 'pending') throw conflict('already_answered', `This request was already ${link.state}.`);

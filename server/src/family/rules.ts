@@ -28,7 +28,7 @@ function lineOf(direction: 'up' | 'down', petId: string): Sql {
 
 /**
  * Makes links take turns until the transaction ends. Two links with no pet in common can close one loop between
- * them, so locking their own pets would not be enough.
+ * them, so locking their owners is not enough. Call it after locking them.
  */
 export async function lockFamilies(tx: Db): Promise<void> {
   await tx.run(sql`select pg_advisory_xact_lock(hashtext('family_links'))`);

@@ -1,6 +1,7 @@
 import type { FollowedPet, FollowState, Page } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
+import { lockViewer, ownersOfPets } from '../lib/database/locks';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { conflict } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
@@ -18,18 +19,10 @@ export function markFollowed(now: Date): Sql {
                     last_followed_at = greatest(${now}, last_followed_at, updated_at + interval '1 ms')`;
 }
 
-/** Waits for a batch that is being delivered, which may hold a notification that this follower's choice applies to. */
-async function lockPet(tx: Db, petId: string): Promise<void> {
-  await tx.run(sql`select from deliveries where pet_id = ${petId} order by changed_at for no key update`);
-  await tx.run(sql`select from pets where id = ${petId} for no key update`);
-}
-
 export function follow(outer: Services, viewer: Viewer, petId: string, muted?: boolean): Promise<FollowState> {
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
-    // A block or a deletion locks the member, so it either sees this follow or is seen by the check below.
-    await tx.run(sql`select from owners where id = ${viewer.id} for share`);
-    await lockPet(tx, petId);
+    await lockViewer(tx, viewer, ownersOfPets(petId));
     const { ownerId } = await requireVisiblePet(tx, viewer, petId);
     if (ownerId === viewer.id) throw conflict('own_pet', 'You cannot follow your own pet.');
 
@@ -49,7 +42,7 @@ export function follow(outer: Services, viewer: Viewer, petId: string, muted?: b
 
 export function unfollow(db: Db, viewer: Viewer, petId: string): Promise<FollowState> {
   return db.transaction(async (tx) => {
-    await lockPet(tx, petId);
+    await lockViewer(tx, viewer, ownersOfPets(petId));
     await tx.run(sql`delete from follows where pet_id = ${petId} and owner_id = ${viewer.id}`);
     await applyPreferences(tx, viewer, petId);
     return readPet(tx, viewer, petId);

@@ -1,6 +1,7 @@
 import type { HeartState, OwnerSummary, Page } from '@pet-social/domain';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
+import { lockViewer, ownersOfPets } from '../lib/database/locks';
 import { conflict, found, notYours } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
@@ -14,6 +15,8 @@ interface Card extends HeartState {
   following: boolean;
 }
 
+const ownerOfCard = (cardId: string): Sql => ownersOfPets(sql`select pet_id from feed_cards where id = ${cardId}`);
+
 async function readCard(db: Db, viewer: Viewer, cardId: string): Promise<Card> {
   const card = await db.first<Card>(sql`
     select p.id as "petId", p.owner_id as "petOwnerId", c.heart_count as "heartCount",
@@ -26,11 +29,7 @@ async function readCard(db: Db, viewer: Viewer, cardId: string): Promise<Card> {
 export function giveHeart(outer: Services, viewer: Viewer, cardId: string): Promise<HeartState> {
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
-    // A block or a suspension locks the member, and a save that withdraws the card locks its pet.
-    await tx.run(sql`select from owners where id = ${viewer.id} for share`);
-    await tx.run(
-      sql`select from pets where id = (select pet_id from feed_cards where id = ${cardId}) for no key update`,
-    );
+    await lockViewer(tx, viewer, ownerOfCard(cardId));
     const { petId, petOwnerId, following, hearted } = await readCard(tx, viewer, cardId);
     if (petOwnerId === viewer.id) throw conflict('own_pet', 'You cannot give your own pet a heart.');
     if (!hearted) {
@@ -46,6 +45,7 @@ export function giveHeart(outer: Services, viewer: Viewer, cardId: string): Prom
 
 export function removeHeart(db: Db, viewer: Viewer, cardId: string): Promise<HeartState> {
   return db.transaction(async (tx) => {
+    await lockViewer(tx, viewer, ownerOfCard(cardId));
     await tx.run(sql`delete from hearts where card_id = ${cardId} and owner_id = ${viewer.id}`);
     return readCard(tx, viewer, cardId);
   });

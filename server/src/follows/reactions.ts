@@ -25,7 +25,7 @@ export const REACTION_LIMITS: Record<Reaction['kind'], RateLimit> = {
   heart: { name: 'hearts', allowed: 1000, perSeconds: secondsInDay, message: 'You have given a lot of hearts today.' },
 };
 
-/** The caller holds the pet's lock, which gives its reactions strictly rising times and one window. */
+/** The caller has locked the pet's owner, which gives its reactions strictly rising times and one window. */
 export async function announceReaction(
   services: Services,
   member: Viewer,

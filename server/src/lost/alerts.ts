@@ -1,6 +1,7 @@
 // Lost and found go out at once, each in a queue of its own, and are never combined with other news.
 import type { GeoPoint, NotificationKind } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
+import { lockMembers } from '../lib/database/locks';
 import { sendToOwners } from '../lib/events';
 import type { Job } from '../lib/jobs';
 import { inTransaction, type Services } from '../lib/services';
@@ -29,7 +30,7 @@ function findReport({ db }: Services, reportId: string, state: Report['state']):
 /** Notifies the members whose ids `members` selects, a batch at a time. Nobody is notified twice of one report. */
 async function alert(
   outer: Services,
-  { id, petId, state }: Report,
+  { id, petId, ownerId, state }: Report,
   kind: NotificationKind,
   members: Sql,
 ): Promise<void> {
@@ -39,7 +40,8 @@ async function alert(
     await inTransaction(outer, async (services) => {
       const { db: tx, clock, events } = services;
       // The lock makes closing wait for this batch, so that all who are alerted hear of the end too.
-      if (!(await tx.run(sql`select from lost_reports where id = ${id} and state = ${state} for share`))) return;
+      await lockMembers(tx, [ownerId]);
+      if (!(await tx.run(sql`select from lost_reports where id = ${id} and state = ${state}`))) return;
       const news = { kind, refId: id, reportId: id, petId, at: clock() };
       const notified = await notify(services, news, toOwners(ids.slice(start, start + NEIGHBOURS_PER_BATCH)));
       if (state === 'active') await sendToOwners(events, tx, notified, { type: 'lost.created', data: { id, petId } });

@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
+import { lockMembers } from '../lib/database/locks';
 import type { Job } from '../lib/jobs';
 import { inTransaction } from '../lib/services';
 import { notify, toOwners } from '../notifications/notify';
@@ -14,12 +15,12 @@ export const remindOfExpiry: Job = {
   run: (outer) =>
     inTransaction(outer, async (services) => {
       const now = services.clock();
-      // A report that is locked is being renewed or closed. If it still needs a reminder, the next run sends it.
-      const due = await services.db.all<{ id: string; petId: string; ownerId: string }>(sql`
+      const selectDue = sql`
         select r.id, r.pet_id as "petId", p.owner_id as "ownerId" from lost_reports r join pets p on p.id = r.pet_id
         where r.state = 'active' and r.expires_at <= ${addHours(now, REMINDER_HOURS)}
-          and not exists (select from notifications where report_id = r.id and kind = 'report_expiring')
-        for share of r, p skip locked`);
+          and not exists (select from notifications where report_id = r.id and kind = 'report_expiring')`;
+      await lockMembers(services.db, sql`select "ownerId" from (${selectDue}) due`);
+      const due = await services.db.all<{ id: string; petId: string; ownerId: string }>(selectDue);
       for (const { id, petId, ownerId } of due) {
         await notify(
           services,

@@ -2,6 +2,7 @@ import type { NewSighting, Page, Sighting } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import sql, { type Sql } from 'sql-template-tag';
 import { nested, type Db } from '../lib/database/db';
+import { lockMembers, lockViewer, ownersOfReports } from '../lib/database/locks';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { sendToOwners } from '../lib/events';
 import { conflict, found, idTaken } from '../lib/http/errors';
@@ -55,8 +56,7 @@ export function reportSighting(
     ${selectSightings(viewer)} where s.id = ${id} and s.report_id = ${reportId} and o.id = ${viewer.id}`;
   return inTransaction(outer, async (services) => {
     const { db: tx, events, rateLimiter } = services;
-    // Closing waits for this lock, so a sighting is either refused or counted.
-    await tx.run(sql`select from lost_reports where id = ${reportId} for share`);
+    await lockViewer(tx, viewer, ownersOfReports(reportId));
     const { owner, petId, state } = await readReport(tx, viewer, reportId);
     if (owner.id === viewer.id) throw conflict('own_pet', 'You cannot report a sighting of your own pet.');
 
@@ -83,6 +83,7 @@ export function reportSighting(
 export function removeSighting(outer: Services, viewer: Viewer, id: string): Promise<void> {
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
+    await lockMembers(tx, ownersOfReports(sql`select report_id from sightings where id = ${id}`));
     const removed = await tx.first(sql`
       delete from sightings s using lost_reports r join pets p on p.id = r.pet_id
       where s.id = ${id} and r.id = s.report_id and ${viewer.id} in (p.owner_id, s.reporter_id) returning s.id`);

@@ -1,6 +1,7 @@
 import type { LostReport, PetChange } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
+import { lockMembers } from '../lib/database/locks';
 import { conflict, notYours } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
@@ -17,7 +18,7 @@ export function requireActive({ state }: Pick<LostReport, 'state'>): void {
   if (state === 'expired') throw conflict('report_closed', 'This report has ended.');
 }
 
-/** Edits the viewer's own report as a save of its pet, whose lock keeps the report still meanwhile. */
+/** Edits the viewer's own report as a save of its pet. */
 export function saveReport(
   outer: Services,
   viewer: Viewer,
@@ -25,6 +26,7 @@ export function saveReport(
   edit: (services: Services, report: LostReport) => Promise<PetChange[]>,
 ): Promise<LostReport> {
   return inTransaction(outer, async (services) => {
+    await lockMembers(services.db, [viewer.id]);
     const { pet } = await readReport(services.db, viewer, reportId);
     if (pet.ownerId !== viewer.id) throw notYours('report');
     await savePet(services, viewer, pet.id, async ({ db }) => ({

@@ -1,6 +1,7 @@
 import { MEDIA_LIMITS, type PrivateOwner } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
+import { lockMembers, lockViewer } from '../lib/database/locks';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { readMe } from '../owners/me';
@@ -10,12 +11,12 @@ import { convert, type Upload } from './upload';
 import { inScratchFolder } from '../files/scratch';
 import { queueFileSweep } from '../files/sweep';
 
-/** Inside a transaction, the owner's row stays locked, so two new avatars take turns. */
 export function removeAvatar(outer: Services, viewer: Viewer): Promise<void> {
   return inTransaction(outer, async (services) => {
-    const { id } = await services.db.one<{ id: string | null }>(sql`
-      select avatar_media_id as id from owners where id = ${viewer.id} for no key update`);
-    if (await services.db.run(sql`delete from media where id = ${id}`)) await queueFileSweep(services);
+    await lockMembers(services.db, [viewer.id]);
+    const removed = await services.db.run(sql`
+      delete from media where id = (select avatar_media_id from owners where id = ${viewer.id})`);
+    if (removed) await queueFileSweep(services);
   });
 }
 
@@ -26,6 +27,7 @@ export function setAvatar(outer: Services, upload: Upload): Promise<PrivateOwner
     const id = randomUUID();
     return keepFile(outer, await convert(upload, files, 'avatar'), (insertRow) =>
       inTransaction(outer, async (services) => {
+        await lockViewer(services.db, viewer);
         await removeAvatar(services, viewer);
         await insertRow(services, { id, ownerId: viewer.id, petId: null, purpose: 'avatar' });
         await services.db.run(sql`update owners set avatar_media_id = ${id} where id = ${viewer.id}`);

@@ -1,4 +1,4 @@
-// A cancellation and its upload can arrive in either order. Both hold the pet's lock, so the upload loses either way.
+// A cancellation and its upload can arrive in either order. Both hold the owner's lock, so the upload loses either way.
 import sql from 'sql-template-tag';
 import { queueFileSweep } from '../files/sweep';
 import type { Db } from '../lib/database/db';

@@ -6,6 +6,7 @@ import sql from 'sql-template-tag';
 import { previewKey } from '../files/keys';
 import { inScratchFolder } from '../files/scratch';
 import { withoutSweeping } from '../files/sweep';
+import { lockMembers } from '../lib/database/locks';
 import type { Job } from '../lib/jobs';
 import type { Services } from '../lib/services';
 import { previewPath, writePreviews } from './previews';
@@ -27,6 +28,7 @@ async function addPreviews({ db, media, settings }: Services, { id, key }: Older
     for (const size of PREVIEW_SIZES.filter((each) => each !== 'thumbnail'))
       await media.put(previewKey(key, size), previewPath(folder, size));
     await db.transaction(async (tx) => {
+      await lockMembers(tx, sql`select owner_id from media where id = ${id}`);
       await tx.run(sql`update pets set cover_blur = ${blur} where cover_media_id = ${id}`);
       await tx.run(sql`update media set blur = ${blur} where id = ${id}`);
     });

@@ -2,6 +2,7 @@ import type { AbuseReport, NewAbuseReport } from '@pet-social/domain';
 import { secondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
+import { lockViewer } from '../lib/database/locks';
 import { conflict, idTaken, notFound } from '../lib/http/errors';
 import type { RateLimit } from '../lib/rate-limits';
 import { inTransaction, type Services } from '../lib/services';
@@ -28,14 +29,15 @@ const STORED_COLUMNS = sql`${ABUSE_REPORT_COLUMNS}, r.owner_id as "ownerId", r.r
 export function reportAbuse(outer: Services, viewer: Viewer, input: NewAbuseReport): Promise<AbuseReport> {
   const { id = randomUUID(), subject, subjectId, reason, note = '' } = input;
   const { noun, snapshot } = SUBJECTS[subject];
+  const reported = sql`(${snapshot(subjectId, viewer)}) reported (id, owner_id, content, media_id)`;
   return inTransaction(outer, async (services) => {
     const { db: tx, rateLimiter } = services;
+    await lockViewer(tx, viewer, sql`select owner_id from ${reported}`);
     const created = await tx.first<StoredReport>(sql`
       insert into abuse_reports as r
         (id, reporter_id, subject, reason, note, created_at, subject_id, owner_id, content, media_id)
       select ${id}, ${viewer.id}, ${subject}, ${reason}, ${note}, ${viewer.now}, reported.*
-      from (${snapshot(subjectId, viewer)}) reported (id, owner_id, content, media_id)
-      join owners o on o.id = reported.owner_id and o.deletion_requested_at is null
+      from ${reported} join owners o on o.id = reported.owner_id and o.deletion_requested_at is null
       on conflict do nothing returning ${STORED_COLUMNS}`);
     if (!created) {
       const earlier = await tx.first<StoredReport>(sql`select ${STORED_COLUMNS} from abuse_reports r where id = ${id}`);

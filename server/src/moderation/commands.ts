@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import * as z from 'zod';
+import { lockMembers } from '../lib/database/locks';
 import type { AdminCommand } from '../lib/admin-command';
 import { HttpError } from '../lib/http/errors';
 import { parseInput } from '../lib/http/problems';
@@ -28,9 +29,11 @@ function onMember(
   act: (services: Services, member: Member) => Promise<string>,
 ): Promise<string> {
   return inTransaction(outer, async (services) => {
+    const isMember = isOwner(idOrHandle, services.clock());
+    await lockMembers(services.db, sql`select o.id from owners o where ${isMember}`);
     const member = await services.db.first<Member>(sql`
       select o.id, o.handle, o.suspended_at is not null as suspended, o.is_moderator as "isModerator" from owners o
-      where ${isOwner(idOrHandle, services.clock())} and o.deletion_requested_at is null`);
+      where ${isMember} and o.deletion_requested_at is null`);
     if (!member) throw new HttpError(404, 'not_found', `No member has the handle or id ${idOrHandle}.`);
     return act(services, member);
   });

@@ -1,6 +1,7 @@
 import type { AbuseReport, ModerationAction, ModerationNotice, Resolution } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { nested } from '../lib/database/db';
+import { lockViewer } from '../lib/database/locks';
 import { conflict, found, HttpError } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
@@ -47,8 +48,7 @@ export function resolveReport(
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
     await requireModerator(tx, viewer);
-    // Two reports can be about one thing, so moderators take turns.
-    await tx.run(sql`select pg_advisory_xact_lock(hashtext('moderation'))`);
+    await lockViewer(tx, viewer, sql`select owner_id from abuse_reports where id = ${id}`);
     const row = await tx.first<Report>(sql`
       select ${ABUSE_REPORT_COLUMNS}, r.owner_id as "ownerId", ${SUBJECT_NAME} as name,
              ${nested(sql`r.id, r.action, iso(r.resolved_at) as "resolvedAt"`, sql`where r.action is not null`)} as resolution

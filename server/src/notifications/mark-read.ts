@@ -2,14 +2,18 @@ import type { BadgeName, NotificationKind } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import { WINDOW } from '../change-log/change-log';
 import type { Db } from '../lib/database/db';
+import { lockMembers } from '../lib/database/locks';
 import { sendToOwners } from '../lib/events';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { countUnread, IS_COMBINED, latestNews, WINDOW_END } from './unread';
 
-/** Locks the notifications `n` that match, in one order, so that two devices never deadlock. */
-export const lockedInOrder = (condition: Sql): Sql =>
-  sql`n.id = any (array(select n.id from notifications n where ${condition} order by n.id for no key update))`;
+/**
+ * The notifications `n` that match, of a member whom the caller has locked. If another write holds one, it is deleting
+ * it or marking it outdated, so there is no need to wait.
+ */
+const notBeingRemoved = (condition: Sql): Sql =>
+  sql`n.id = any (array(select n.id from notifications n where ${condition} for no key update skip locked))`;
 
 async function announceCount({ db: tx, events }: Services, viewer: Viewer): Promise<{ unreadCount: number }> {
   const data = await countUnread(tx, viewer);
@@ -26,10 +30,11 @@ export function markRead(
   const isFinished = sql`(not ${IS_COMBINED} or ${WINDOW_END} <= least(${upTo}::timestamptz, ${viewer.now}))`;
   const latest = sql`least(${upTo}::timestamptz, coalesce(${latestNews(viewer, sql`n.gaps`)}, '-infinity'))`;
   return inTransaction(outer, async (services) => {
+    await lockMembers(services.db, [viewer.id]);
     const marked = await services.db.run(sql`
       update notifications n set read = ${isFinished},
         seen = case when ${isFinished} then seen else seen + tstzmultirange(tstzrange(null, ${latest}, '[]')) end
-      where ${lockedInOrder(sql`
+      where ${notBeingRemoved(sql`
         n.owner_id = ${viewer.id} and not n.read and n.created_at <= ${upTo} ${ids ? sql`and n.id = any (${ids})` : sql``}`)}`);
     return marked ? announceCount(services, viewer) : countUnread(services.db, viewer);
   });
@@ -73,6 +78,6 @@ export async function applyPreferences(tx: Db, member: Viewer, petId?: string): 
              tstzmultirange(tstzrange(${latestNews(member, sql`'{}'::tstzmultirange`)}, null, '()')) as future
       from notifications n join owners o on o.id = n.owner_id
         left join follows f on f.pet_id = n.pet_id and f.owner_id = n.owner_id
-      where ${lockedInOrder(isOpen)}) wanted
+      where ${notBeingRemoved(isOpen)}) wanted
     where n.id = wanted.id`);
 }

@@ -25,6 +25,7 @@ export function toOwners(ownerIds: string[]): Sql {
 /**
  * Stores a notification for each row (owner id, muted) of `recipients`, and pushes those that are not silenced.
  * Apart from the combined kinds, nobody is notified twice of one `refId`. Returns the owners who were newly notified.
+ * Recipients need not be locked: one who is being purged is waited for, and left out.
  */
 export async function notify({ db: tx, push }: Services, news: News, recipients: Sql): Promise<string[]> {
   const { notified } = await tx.one<{ notified: (Push & { read: boolean })[] }>(sql`
@@ -34,7 +35,7 @@ export async function notify({ db: tx, push }: Services, news: News, recipients:
       select o.id, ${news.kind}, ${news.refId}, ${news.petId ?? null}, ${news.actorId ?? null},
              ${news.reportId ?? null}, ${news.linkId ?? null}, ${news.badge ?? null}, ${news.details ?? null}, ${news.at},
              recipient.muted or o.notification_switches @> jsonb_build_object(${news.kind}::text, false)
-      from (${recipients}) recipient (id, muted) join owners o using (id)
+      from (${recipients}) recipient (id, muted) join owners o using (id) for key share of o
       ${COMBINED_KINDS.includes(news.kind) ? sql`` : sql`on conflict do nothing`}
       returning id as "notificationId", owner_id as "ownerId", read,
                 (select push_token from owners where id = owner_id) as token)

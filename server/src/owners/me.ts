@@ -1,7 +1,8 @@
 import { ownerPatch, type GeoPoint, type OwnerPatch, type OwnerSetup, type PrivateOwner } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { conflict } from '../lib/http/errors';
+import { lockViewer } from '../lib/database/locks';
+import { conflict, signedOut } from '../lib/http/errors';
 import { mergeOrReject } from '../lib/http/merge';
 import type { Viewer } from '../lib/viewer';
 import { MAIL_PREFERENCE_COLUMNS, saveMailPreferences } from '../mail/preferences';
@@ -11,8 +12,8 @@ import { ownerWords } from '../columns/search-words';
 import { inTransaction, type Services } from '../lib/services';
 import { claimHandle, explainTakenHandle } from './handles';
 
-export function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
-  return db.one(sql`
+export async function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
+  const owner = await db.first<PrivateOwner>(sql`
     select ${ownerSummaryColumns(viewer, 'o')}, a.id as "authUserId", a.email,
            a.email_proven_at is not null as "emailConfirmed", ${MAIL_PREFERENCE_COLUMNS},
            a.password_hash is not null as "hasPassword", o.bio, o.home_lat as "homeLat", o.home_lng as "homeLng",
@@ -21,6 +22,9 @@ export function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
            o.vouch_count as "vouchCount", iso(o.created_at) as "createdAt"
     from owners o join accounts a on a.id = o.account_id
     where o.id = ${viewer.id}`);
+  // The account can have been deleted since its session was checked.
+  if (!owner) throw signedOut();
+  return owner;
 }
 
 /** Sent again with the same handle, it returns the same owner. */
@@ -33,6 +37,7 @@ export function setUpOwner(outer: Services, accountId: string, setup: OwnerSetup
     on conflict (account_id) do nothing`;
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
+    if (!(await tx.run(sql`select from accounts where id = ${accountId} for key share`))) throw signedOut();
     const created = await tx.run(insert).catch(explainTakenHandle);
     const { id } = await tx.one<{ id: string }>(sql`select id from owners where account_id = ${accountId}`);
     if (created) await claimHandle(services, { id, now }, setup.handle);
@@ -45,7 +50,7 @@ export function setUpOwner(outer: Services, accountId: string, setup: OwnerSetup
 export function updateMe(outer: Services, viewer: Viewer, patch: OwnerPatch): Promise<PrivateOwner> {
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
-    await tx.run(sql`select from owners where id = ${viewer.id} for no key update`);
+    await lockViewer(tx, viewer);
     const before = await readMe(tx, viewer);
     const owner = { ...before, ...mergeOrReject(ownerPatch, before, patch) };
     const update = sql`

@@ -13,6 +13,7 @@ import {
 import { secondsInDay } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
+import { lockMembers, lockViewer, ownersOfPets } from '../lib/database/locks';
 import { idTaken, invalid } from '../lib/http/errors';
 import { mergeOrReject } from '../lib/http/merge';
 import type { RateLimit } from '../lib/rate-limits';
@@ -48,6 +49,7 @@ export function createPet(
 ): Promise<PetProfile> {
   const fields = patched(BLANK_PET_VALUES, input);
   return inTransaction(outer, async (services) => {
+    await lockViewer(services.db, viewer);
     const created = await services.db.run(sql`
       insert into pets (id, owner_id, name, species_name, created_at, updated_at)
       values (${id}, ${viewer.id}, ${fields.name}, ${fields.speciesName}, ${viewer.now}, ${viewer.now})
@@ -73,11 +75,12 @@ export function updatePet(outer: Services, viewer: Viewer, petId: string, input:
 
 export function deletePet(outer: Services, viewer: Viewer, petId: string): Promise<void> {
   return inTransaction(outer, async (services) => {
-    // Jobs lock a delivery or a report and then its pet. Taking them in that order too avoids a deadlock.
-    const ownPet = sql`(select id from pets where id = ${petId} and owner_id = ${viewer.id})`;
-    await services.db.run(sql`select from deliveries where pet_id = ${ownPet} order by changed_at for update`);
-    await services.db.run(sql`select from lost_reports where pet_id = ${ownPet} for update`);
     await lockOwnPet(services.db, viewer, petId);
+    // Its family links go with it, and they are its relatives' too.
+    const relatives = sql`
+      select from_pet_id from family_links where to_pet_id = ${petId}
+      union all select to_pet_id from family_links where from_pet_id = ${petId}`;
+    await lockMembers(services.db, ownersOfPets(relatives));
     await endActiveReport(services, viewer, petId);
     await services.db.run(sql`delete from pets where id = ${petId}`);
     await queueFileSweep(services);

@@ -9,7 +9,7 @@ import { conflict, found } from '../lib/http/errors';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { isOwner } from '../owners/find';
-import { lockFollowedPets, lockPair } from './locks';
+import { lockPair } from './locks';
 import { removeVouch } from './vouches';
 
 /** Looks past blocks, so that blocking can be repeated and two members can each hold their own. */
@@ -24,7 +24,6 @@ async function cutTies(services: Services, fromId: string, toId: string): Promis
   const theirPets = sql`select id from pets where owner_id = ${toId}`;
   const follows = sql`f.owner_id = ${fromId} and f.pet_id in (${theirPets})`;
   await removeVouch(services, fromId, toId);
-  await lockFollowedPets(tx, follows);
   await tx.run(sql`delete from follows f where ${follows}`);
   await applyPreferences(tx, { id: fromId, now: services.clock() });
   await removeHeartsGiven(tx, fromId, toId);

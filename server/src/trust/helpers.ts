@@ -3,13 +3,13 @@ import type { Page, Thanks } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { ownerSummaryColumns } from '../columns/owner';
 import { nested, type Db } from '../lib/database/db';
+import { lockMembers } from '../lib/database/locks';
 import { newestFirst, readPage } from '../lib/database/paging';
 import type { Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { visibleOwnerId } from '../owners/find';
 import { seesOwner } from '../visibility/visibility';
 import { grantBadge } from './badges';
-import { lockOwners } from './locks';
 
 /**
  * Gives Helper, for good, to all who reported a sighting. Call it in the transaction that marks the report found.
@@ -18,7 +18,7 @@ import { lockOwners } from './locks';
 export async function awardHelpers(services: Services, reportId: string, now: Date): Promise<void> {
   const { db: tx } = services;
   const reporters = sql`select reporter_id from sightings where report_id = ${reportId}`;
-  await lockOwners(tx, sql`array(${reporters})`);
+  await lockMembers(tx, reporters);
   const helpers = await tx.all<{ id: string }>(sql`
     with added as (
       insert into helped_pets (helper_id, pet_owner_id, pet_id)

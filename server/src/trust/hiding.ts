@@ -3,9 +3,10 @@ import { endSessions } from '../sessions/sessions';
 import { markFollowed } from '../follows/follows';
 import { pauseHearts } from '../follows/hearts';
 import type { Db } from '../lib/database/db';
+import { lockMembers, ownersOfPets } from '../lib/database/locks';
 import { inTransaction, type Services } from '../lib/services';
 import { countVouches } from './badges';
-import { lockFollowedPets, lockWithVouched } from './locks';
+import { lockWithVouched } from './locks';
 
 const HIDDEN_SINCE = { suspension: raw('suspended_at'), deletion: raw('deletion_requested_at') };
 
@@ -16,14 +17,18 @@ interface Standing {
 
 const vouchesBy = (ownerId: string): Sql => sql`select * from vouches where voucher_id = ${ownerId}`;
 
-/** Returns nothing for a member who has been purged. */
+/** Locks a member and all whose counts they are part of. Returns nothing for one who has been purged. */
 async function lockMember(tx: Db, ownerId: string): Promise<Standing | undefined> {
   await lockWithVouched(tx, [ownerId]);
+  const followedOrHearted = sql`
+    select pet_id from follows where owner_id = ${ownerId}
+    union all select pet_id from paused_follows where owner_id = ${ownerId}
+    union all select c.pet_id from hearts h join feed_cards c on c.id = h.card_id where h.owner_id = ${ownerId}`;
+  await lockMembers(tx, ownersOfPets(followedOrHearted));
   return tx.first(sql`select hidden, account_id as "accountId" from owners where id = ${ownerId}`);
 }
 
 async function pauseFollows(tx: Db, ownerId: string): Promise<void> {
-  await lockFollowedPets(tx, sql`f.owner_id = ${ownerId}`);
   await tx.run(sql`
     with paused as (delete from follows where owner_id = ${ownerId} returning owner_id, pet_id, muted, created_at)
     insert into paused_follows (owner_id, pet_id, muted, created_at) select * from paused`);

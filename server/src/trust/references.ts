@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
+import { lockViewer } from '../lib/database/locks';
 import { found } from '../lib/http/errors';
 import type { Viewer } from '../lib/viewer';
 
@@ -12,13 +13,15 @@ export function visibleReference(viewer: Viewer): Sql {
   return sql`case when ${viewer.id} in (v.owner_id, v.voucher_id) or not ${IS_REFERENCE_HIDDEN} then v.note end`;
 }
 
-export async function setReferenceHidden(db: Db, viewer: Viewer, vouchId: string, hidden: boolean): Promise<void> {
-  const vouch = await db.first<{ voucherId: string }>(sql`
-    select voucher_id as "voucherId" from vouches where id = ${vouchId} and owner_id = ${viewer.id}`);
-  const { voucherId } = found(vouch, 'vouch');
-  await db.run(
-    hidden
-      ? sql`insert into hidden_references (owner_id, voucher_id) values (${viewer.id}, ${voucherId}) on conflict do nothing`
-      : sql`delete from hidden_references where owner_id = ${viewer.id} and voucher_id = ${voucherId}`,
-  );
+export function setReferenceHidden(db: Db, viewer: Viewer, vouchId: string, hidden: boolean): Promise<void> {
+  const voucher = sql`select voucher_id as id from vouches where id = ${vouchId} and owner_id = ${viewer.id}`;
+  return db.transaction(async (tx) => {
+    await lockViewer(tx, viewer, voucher);
+    const { id } = found(await tx.first<{ id: string }>(voucher), 'vouch');
+    await tx.run(
+      hidden
+        ? sql`insert into hidden_references (owner_id, voucher_id) values (${viewer.id}, ${id}) on conflict do nothing`
+        : sql`delete from hidden_references where owner_id = ${viewer.id} and voucher_id = ${id}`,
+    );
+  });
 }

@@ -1,6 +1,9 @@
 // The one lock that writes take. A member's lock covers their profile, their pets and all that hangs on those pets, so
 // the rows below can be written in any order. See "Locks" in docs/architecture.md.
+import pg from 'pg';
 import sql, { type Sql } from 'sql-template-tag';
+import { signedOut } from '../http/errors';
+import type { Viewer } from '../viewer';
 import type { Db } from './db';
 import { RestartTransaction } from './retries';
 
@@ -9,14 +12,12 @@ type Members = string[] | Sql;
 
 const heldLocks = new WeakMap<Db, Set<string>>();
 
-export const ownerOfPet = (petId: string | Sql): Sql => sql`select owner_id from pets where id = (${petId})`;
+/** `petIds` is one id, or a query that selects some. */
+export const ownersOfPets = (petIds: string | Sql): Sql => sql`select owner_id from pets where id in (${petIds})`;
 
-export function ownerOfReport(reportId: string | Sql): Sql {
-  return ownerOfPet(sql`select pet_id from lost_reports where id = (${reportId})`);
+export function ownersOfReports(reportIds: string | Sql): Sql {
+  return ownersOfPets(sql`select pet_id from lost_reports where id in (${reportIds})`);
 }
-
-/** One member and those whom `others` selects. */
-export const andOthers = (memberId: string, others: Sql): Sql => sql`select ${memberId}::uuid union all (${others})`;
 
 function selectMembers(members: Members): Sql {
   return sql`select id from owners where id = any (${Array.isArray(members) ? members : sql`array(${members})`})`;
@@ -43,3 +44,19 @@ export async function lockMembers(tx: Db, members: Members): Promise<void> {
   for (const id of wanted) held.add(id);
   if (locked.length < wanted.length) throw new RestartTransaction((again) => lockMembers(again, [...held]));
 }
+
+/** Locks the viewer and `others`. The viewer may have been suspended or deleted since their session was checked. */
+export async function lockViewer(tx: Db, { id }: Viewer, others: Members = []): Promise<void> {
+  await lockMembers(tx, Array.isArray(others) ? [id, ...others] : sql`select ${id}::uuid union all (${others})`);
+  if (!(await tx.run(sql`select from owners where id = ${id} and not hidden`))) throw signedOut();
+}
+
+/**
+ * For background work that cannot name every member whose rows it touches. From here on the transaction fails rather
+ * than wait long enough for a deadlock, and should be run again later.
+ */
+export async function stopWaitingForLocks(tx: Db): Promise<void> {
+  await tx.run(sql`set local lock_timeout = '100ms'`);
+}
+
+export const isLockTimeout = (error: unknown): boolean => error instanceof pg.DatabaseError && error.code === '55P03';
