@@ -1,23 +1,67 @@
--- A row now keeps every time at which its change was made, so that any follower's window can be read from it exactly.
+-- The log now holds only what is visible, in the words and with the photo that it shows today.
 alter table pet_changes
+  -- Every time at which the change was made, so that any follower's window can be read exactly.
   add column times timestamptz(3)[],
   -- The label that this one replaced.
   add column previous text,
-  -- A hash of the bio or caption that the change brought, which is quoted only while it stands.
-  add column digest text;
+  add column photo_id uuid,
+  -- Lost and found are on cards, but in no pet_updated.
+  add column card_only boolean not null default false;
 
+-- Each card carries a copy of its changes, so that a page reads one row for it.
+alter table feed_cards
+  add column changes json,
+  add column photo_ids uuid[],
+  add column first_changed_at timestamptz(3),
+  -- The latest change that is not card_only.
+  add column combined_at timestamptz(3);
+
+create function refresh_cards() returns trigger language plpgsql as $$
+begin
+  if not exists (select from touched) then return null; end if;
+  with fresh as (
+    select * from (select distinct pet_id, card_opened_at from touched) card, lateral (
+      select json_agg(json_build_array(kind, subject, label, previous, photo_id)) as changes,
+             (array_agg(photo_id) filter (where photo_id is not null))[:4] as photo_ids,
+             min(times[1]) as first_at, max(last_at) as last_at, max(last_at) filter (where not card_only) as combined_at
+      from (
+        select *, times[cardinality(times)] as last_at from pet_changes ch
+        where ch.pet_id = card.pet_id and ch.card_opened_at = card.card_opened_at
+        order by last_at desc, label) newest_first) contents
+    -- The cards of a pet that is being deleted go with it.
+    where (select true from pets where id = card.pet_id)),
+  emptied as (
+    delete from feed_cards c using fresh
+    where (c.pet_id, c.opened_at) = (fresh.pet_id, fresh.card_opened_at) and fresh.last_at is null)
+  update feed_cards c set changes = fresh.changes, photo_ids = fresh.photo_ids, first_changed_at = fresh.first_at,
+                          changed_at = fresh.last_at, combined_at = fresh.combined_at
+  from fresh where (c.pet_id, c.opened_at) = (fresh.pet_id, fresh.card_opened_at) and fresh.last_at is not null;
+  return null;
+end $$;
+
+create trigger logged after insert on pet_changes referencing new table as touched
+  for each statement execute function refresh_cards();
+create trigger revised after update on pet_changes referencing new table as touched
+  for each statement execute function refresh_cards();
+create trigger withdrawn after delete on pet_changes referencing old table as touched
+  for each statement execute function refresh_cards();
+
+-- Today's bio and captions came with the latest change to each.
 update pet_changes ch set
   times = case when first_at = last_at then array[last_at] else array[first_at, last_at] end,
-  digest = case when newest then md5(case when kind = 'bio' then (select bio from pets where id = ch.pet_id)
-                                          else (select caption from media where id = ch.media_id) end) end
+  card_only = kind in ('lost', 'found', 'lostEdit'),
+  photo_id = case when kind in ('photo', 'cover') then media_id end,
+  label = case when not quotes then label
+               when kind = 'bio' then (select left(bio, 160) from pets where id = ch.pet_id)
+               else (select caption from media where id = ch.media_id) end
 from (
-  select ctid as row, row_number() over (
-    partition by pet_id, media_id, kind in ('bio', 'photo', 'video', 'caption') order by last_at desc) = 1
-    and kind in ('bio', 'photo', 'video', 'caption') as newest
-  from pet_changes) ranked
+  select ctid as row, is_quotable and row_number() over (partition by pet_id, media_id, is_quotable order by last_at desc) = 1
+    as quotes
+  from pet_changes, lateral (select kind in ('bio', 'photo', 'video', 'caption') as is_quotable) kinds) ranked
 where ch.ctid = ranked.row;
 
 alter table pet_changes alter column times set not null, drop column first_at, drop column last_at;
+delete from feed_cards where changes is null;
 
 -- The latest of some rising times that lies in [since, until) and outside `skipped`.
 create function latest_time(times timestamptz[], since timestamptz, until timestamptz, skipped tstzmultirange)
@@ -30,36 +74,12 @@ begin
   return null;
 end $$;
 
--- A withdrawn change is deleted. Its card then takes the time of what is left, or goes if nothing is.
-create function refresh_cards() returns trigger language plpgsql as $$
-begin
-  with latest as (
-    select pet_id, card_opened_at as opened_at,
-           (select max(times[cardinality(times)]) from pet_changes ch
-            where ch.pet_id = gone.pet_id and ch.card_opened_at = gone.card_opened_at) as changed_at
-    from (select distinct pet_id, card_opened_at from withdrawn) gone),
-  emptied as (
-    delete from feed_cards c using latest
-    where (c.pet_id, c.opened_at) = (latest.pet_id, latest.opened_at) and latest.changed_at is null)
-  update feed_cards c set changed_at = latest.changed_at from latest
-  where (c.pet_id, c.opened_at) = (latest.pet_id, latest.opened_at) and c.changed_at <> latest.changed_at;
-  return null;
-end $$;
-
-create trigger refresh_cards after delete on pet_changes referencing old table as withdrawn
-  for each statement execute function refresh_cards();
-
 -- Until now withdrawn changes were kept, and hidden on each read. One that came back was shown twice.
 delete from pet_changes ch using pet_changes later
 where ch.kind in ('trick', 'habit', 'trait', 'health', 'healthEdit') and later.kind in ('trick', 'habit', 'trait', 'health')
   and later.pet_id = ch.pet_id and later.subject = ch.subject and later.card_opened_at > ch.card_opened_at
   and (later.kind = ch.kind or later.kind = 'health');
-delete from feed_cards c
-where not exists (select from pet_changes ch where ch.pet_id = c.pet_id and ch.card_opened_at = c.opened_at);
-update feed_cards c set changed_at = latest.at
-from (select pet_id, card_opened_at, max(times[cardinality(times)]) as at from pet_changes group by 1, 2) latest
-where (c.pet_id, c.opened_at) = (latest.pet_id, latest.card_opened_at) and c.changed_at <> latest.at;
-insert into backfills values ('withdrawn-changes');
+insert into backfills values ('change-log');
 
 -- A combined notification gathers the news of six hours from its created_at, with no further write.
 -- For these, `read` means that nothing can make it unread any more.

@@ -24,6 +24,7 @@ export * from './media/limits';
 export * from './media/media';
 export * from './media/picture';
 export * from './notifications/details';
+export { MAX_COUNTED_ACTORS } from './notifications/follower-kinds';
 export * from './notifications/kind-definition';
 export * from './notifications/kind-table';
 export * from './notifications/kinds';

@@ -1,5 +1,5 @@
-// A pet's changes are logged once, for all its followers. Cards and notifications are read from this log.
-import { CHANGE_WINDOW_HOURS, type PetChange } from '@pet-social/domain';
+// A pet's changes are logged once, for all its followers. A trigger copies them onto their card.
+import { CARD_ONLY_KINDS, CHANGE_WINDOW_HOURS, type PetChange } from '@pet-social/domain';
 import { addHours } from 'date-fns/addHours';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
@@ -26,27 +26,35 @@ export function changeTimes({ updatedAt, lastFollowedAt, cardOpenedAt }: PetTime
   return { changedAt, cardOpenedAt: joinsCard ? cardOpenedAt : changedAt };
 }
 
-/** The `with` queries that log a save's changes and open or lift its card. `pet` is as the save leaves it. */
+const BIO_EXCERPT_LENGTH = raw('160');
+
+/** The `with` queries that log a save's changes and open their card. `pet` is as the save leaves it. */
 export function logChanges(
   pet: { id: string; bio: string },
   { changedAt, cardOpenedAt }: ChangeTimes,
   changes: PetChange[],
 ): Sql {
+  const unquoteEarlierBio = sql`,
+    unquoted as (
+      update pet_changes set label = null
+      where pet_id = ${pet.id} and kind = 'bio' and card_opened_at < ${cardOpenedAt} and label is not null)`;
   return sql`
     card as (
       insert into feed_cards (pet_id, opened_at, changed_at) values (${pet.id}, ${cardOpenedAt}, ${changedAt})
-      on conflict (pet_id, opened_at) do update set changed_at = excluded.changed_at
-      returning pet_id, opened_at, changed_at),
+      on conflict do nothing),
     logged as (
-      insert into pet_changes as ch (pet_id, card_opened_at, kind, subject, label, previous,
-                                     media_id, achievement_id, health_entry_id, times, digest)
-      select pet_id, opened_at, kind,
+      insert into pet_changes as ch (pet_id, card_opened_at, kind, subject, label, previous, photo_id,
+                                     media_id, achievement_id, health_entry_id, times, card_only)
+      select ${pet.id}, ${cardOpenedAt}, kind,
              coalesce(coalesce("mediaId", "achievementId", "healthEntryId")::text, md5(label), ''),
-             label, previous, "mediaId", "achievementId", "healthEntryId", array[changed_at],
-             md5(case when kind = 'bio' then ${pet.bio}
-                      when kind in ('photo', 'video', 'caption') then (select caption from media where id = "mediaId") end)
-      from card, json_to_recordset(${JSON.stringify(changes)})
+             case when kind = 'bio' then left(${pet.bio}, ${BIO_EXCERPT_LENGTH})
+                  when kind in ('photo', 'video', 'caption') then (select caption from media where id = "mediaId")
+                  else label end,
+             previous, case when kind in ('photo', 'cover') then "mediaId" end,
+             "mediaId", "achievementId", "healthEntryId", array[${changedAt}::timestamptz], kind = any (${CARD_ONLY_KINDS})
+      from json_to_recordset(${JSON.stringify(changes)})
         as change (kind text, label text, previous text, "mediaId" uuid, "achievementId" uuid, "healthEntryId" uuid)
       on conflict (pet_id, card_opened_at, kind, subject)
-        do update set times = ch.times || excluded.times, digest = excluded.digest)`;
+        do update set times = ch.times || excluded.times, label = excluded.label)
+    ${changes.some(({ kind }) => kind === 'bio') ? unquoteEarlierBio : sql``}`;
 }

@@ -1,16 +1,21 @@
-import { changeSentence, MAX_SHOWN_CHANGES, type FeedCard, type Page, type SignedPicture } from '@pet-social/domain';
-import sql, { raw, type Sql } from 'sql-template-tag';
-import { LAST_TIME } from '../change-log/change-log';
-import { CHANGE_COLUMNS, groupChanges, type LoggedChange } from '../change-log/read';
+import { changeSentence, type FeedCard, type Page, type PetMention, type SignedPicture } from '@pet-social/domain';
+import sql, { type Sql } from 'sql-template-tag';
+import { groupChanges, type LoggedChange } from '../change-log/read';
 import { petMentionColumns } from '../columns/pet';
 import { signedPicture } from '../columns/picture';
-import { nested, type Db } from '../lib/database/db';
+import { type Db } from '../lib/database/db';
 import { newestFirst, readPage, type PageClauses } from '../lib/database/paging';
 import type { Viewer } from '../lib/viewer';
 import { requireVisiblePet } from '../pets/read';
-import { joinVisibleOwner } from '../visibility/visibility';
+import { seesOwner } from '../visibility/visibility';
 
-type CardRow = Omit<FeedCard, 'text' | 'changes'> & { logged: LoggedChange[]; pictures: SignedPicture[] | null };
+/** The pet's columns lie beside the card's, which PostgreSQL sends much faster than a nested object. */
+interface CardRow extends PetMention, Omit<FeedCard, 'id' | 'pet' | 'text' | 'changes'> {
+  cardId: string;
+  logged: LoggedChange[];
+  pictures: (SignedPicture | null)[] | null;
+  isShown: boolean;
+}
 
 /** A pet's cards do not overlap, so they open in the order in which they change. */
 const cardsOf = (petId: Sql, page: PageClauses): Sql =>
@@ -30,17 +35,11 @@ function followedCards(viewer: Viewer, page: PageClauses): Sql {
     ${page.orderAndLimit}`;
 }
 
-/** What the card `c` shows, or no row if its pet is hidden from the viewer. */
-function contents(viewer: Viewer): Sql {
-  return sql`
-    select ${nested(petMentionColumns(viewer))} as pet, news.*
-    from pets p ${joinVisibleOwner(viewer)}, lateral (
-      select iso(min(first_time)) as "createdAt", json_agg(json_build_array(kind, subject, label, previous, photo)) as logged,
-             array_agg(photo) filter (where photo is not null) as photos
-      from (
-        select ${CHANGE_COLUMNS.card}, ch.times[1] as first_time from pet_changes ch
-        where ch.pet_id = c.pet_id and ch.card_opened_at = c.opened_at order by ${LAST_TIME} desc) changes) news
-    where p.id = c.pet_id offset 0`;
+function toCard(row: CardRow): FeedCard {
+  const { cardId: id, heartCount, hearted, createdAt, updatedAt } = row;
+  const changes = groupChanges(row.logged, row.pictures ?? []);
+  const text = changes[0] ? changeSentence(row, changes[0]) : '';
+  return { id, pet: row, changes, text, heartCount, hearted, createdAt, updatedAt };
 }
 
 async function readCards(
@@ -54,23 +53,18 @@ async function readCards(
     newestFirst('c.changed_at', 'c.id'),
     cursor,
     (page) => sql`
-      select c.id, iso(c.changed_at) as "updatedAt", c.heart_count as "heartCount",
+      select c.id as "cardId", iso(c.first_changed_at) as "createdAt", iso(c.changed_at) as "updatedAt",
+             c.changes as logged, c.heart_count as "heartCount",
              c.heart_count > 0 and (select true from hearts where card_id = c.id and owner_id = ${viewer.id}) is not null
                as hearted,
-             shown.pet, shown."createdAt", shown.logged,
-             case when photos is not null then (
-               select json_agg(${signedPicture(viewer, sql`photo`)})
-               from (select unnest(photos[:${raw(String(MAX_SHOWN_CHANGES))}]) as photo) newest) end as pictures,
-             ${page.position}
-      from (${cards(page)}) c left join lateral (${contents(viewer)}) shown on true
+             case when c.photo_ids is not null
+               then (select json_agg(${signedPicture(viewer, sql`photo`)}) from unnest(c.photo_ids) photo) end as pictures,
+             ${petMentionColumns(viewer)}, (select ${seesOwner(viewer, 'o')} from owners o where o.id = p.owner_id) as "isShown", ${page.position}
+      from (${cards(page)}) c, lateral (select * from pets where id = c.pet_id offset 0) p
       ${page.orderAndLimit}`,
-    ({ logged }) => logged !== null,
+    ({ isShown }) => isShown,
   );
-  const withText = (card: CardRow): FeedCard => {
-    const changes = groupChanges(card.logged, card.pictures ?? []);
-    return Object.assign(card, { changes, text: changes[0] ? changeSentence(card.pet, changes[0]) : '' });
-  };
-  return { items: items.map(withText), nextCursor };
+  return { items: items.map(toCard), nextCursor };
 }
 
 export function listFeed(db: Db, viewer: Viewer, cursor?: string): Promise<Page<FeedCard>> {

@@ -1,5 +1,5 @@
 import { api } from '@pet-social/domain';
-import { withdrawnChangesBackfill } from '../change-log/withdraw';
+import { changeLogBackfill } from '../change-log/revise';
 import { deliverChange } from '../delivery/delivery';
 import type { Area } from '../lib/http/serve';
 import { listFeed, listPetUpdates } from './feed';
@@ -10,7 +10,7 @@ import { giveHeart, listHearts, removeHeart } from './hearts';
 
 export const follows: Area = {
   jobs: [deliverChange],
-  backfills: [withdrawnChangesBackfill],
+  backfills: [changeLogBackfill],
   routes({ serve, services }) {
     const { db } = services;
     serve(api.followPet, ({ viewer, params, body }) => follow(services, viewer, params.id, body.muted));

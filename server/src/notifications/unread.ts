@@ -2,24 +2,22 @@
 //
 // A combined notification stores only the start of its window. Its news is whatever happened in the window: its pet's
 // changes, or new followers or hearts. So joining it takes no write, and withdrawn news drops out by itself.
-import { CARD_ONLY_KINDS, MAX_UNREAD_COUNT, type NotificationKind } from '@pet-social/domain';
+import { MAX_UNREAD_COUNT, type NotificationKind } from '@pet-social/domain';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { WINDOW } from '../change-log/change-log';
 import type { Db } from '../lib/database/db';
 import type { Viewer } from '../lib/viewer';
 import { seesOwner, type Audience } from '../visibility/visibility';
 
-const listOf = (names: string[]): Sql => raw(`(${names.map((name) => `'${name}'`).join(', ')})`);
-
 /** The `notified_once` index names these too. */
 export const COMBINED_KINDS: NotificationKind[] = ['pet_updated', 'new_follower', 'heart'];
-export const IS_COMBINED = sql`n.kind in ${listOf(COMBINED_KINDS)}`;
+export const IS_COMBINED = raw(`n.kind in ('${COMBINED_KINDS.join("', '")}')`);
 export const WINDOW_END = sql`(n.created_at + ${WINDOW})`;
 
 /** The rows `ch` that may belong to a `pet_updated`. A follower's window overlaps at most two cards. */
 export const FROM_CHANGES = sql`
   from pet_changes ch
-  where n.kind = 'pet_updated' and ch.pet_id = n.pet_id and ch.kind not in ${listOf(CARD_ONLY_KINDS)}
+  where n.kind = 'pet_updated' and ch.pet_id = n.pet_id and not ch.card_only
     and ch.card_opened_at > n.created_at - ${WINDOW} and ch.card_opened_at < ${WINDOW_END}`;
 
 /** When the change `ch` was last made in the window and outside the times `skipped`. Null if it was not. */
@@ -35,6 +33,10 @@ export function fromReactions(viewer: Audience): Sql {
         else (select true from follows where pet_id = r.subject_id and owner_id = a.id) end`;
 }
 
+/** The card `c` whose window is the notification's own, as it is unless its owner followed midway or unfollowed. */
+export const SAME_AS_CARD = sql`
+  n.kind = 'pet_updated' and c.pet_id = n.pet_id and c.opened_at = n.created_at and isempty(n.gaps)`;
+
 /** The time of the latest news outside the times `skipped`, or null if there is none. */
 export function latestNews(viewer: Audience, skipped: Sql): Sql {
   return sql`case
@@ -49,8 +51,8 @@ export const NOT_NEW = sql`(n.gaps + n.seen)`;
 
 /** A notification is hidden with its pet or its actor. */
 export function seesSubject(viewer: Audience, petOwnerId: Sql): Sql {
-  return sql`not exists (
-    select from owners o where o.id in (${petOwnerId}, n.actor_id) and not ${seesOwner(viewer, 'o')})`;
+  const sees = (ownerId: Sql): Sql => sql`(select ${seesOwner(viewer, 'o')} from owners o where o.id = ${ownerId})`;
+  return sql`(n.pet_id is null or ${sees(petOwnerId)}) and (n.actor_id is null or ${sees(sql`n.actor_id`)})`;
 }
 
 /** Whether it is visible to its owner and unread, for news later than `since` if that is given. */

@@ -8,7 +8,7 @@ import {
 } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { changeTimes, logChanges } from '../change-log/change-log';
-import { amendLog, withdrawChanges } from '../change-log/withdraw';
+import { amendLog, reviseLog } from '../change-log/revise';
 import { queueDelivery } from '../delivery/delivery';
 import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';
@@ -61,7 +61,7 @@ export function savePet(
         updated_at = ${times?.changedAt ?? pet.updatedAt}, card_opened_at = ${times?.cardOpenedAt ?? pet.cardOpenedAt}
       from owners o where p.id = ${petId} and o.id = p.owner_id
       returning ${petProfileColumns(viewer)}`);
-    if (!fields || takesAnythingAway(before, pet)) await withdrawChanges(tx, petId);
+    if (!fields || takesAnythingAway(before, pet)) await reviseLog(tx, petId);
     return saved;
   });
 }

@@ -3,11 +3,15 @@ import { changePath, changeSentence } from '../followers/change-kinds';
 import { CHANGE_WINDOW_HOURS } from '../followers/changes';
 import { actorName, petName, type KindDefinition, type NotificationFacts } from './kind-definition';
 
+/** A notification's `actorCount` stops here. */
+export const MAX_COUNTED_ACTORS = 100;
+
 const COMBINED = `At most once per pet every ${CHANGE_WINDOW_HOURS} hours`;
 
 /** "@mossfern and 2 others". */
 function actorNames(facts: NotificationFacts): string {
   const others = (facts.actorCount ?? 1) - 1;
+  if (facts.actorCount === MAX_COUNTED_ACTORS) return `${actorName(facts)} and many others`;
   return others > 0 ? `${actorName(facts)} and ${counted(others, 'other')}` : actorName(facts);
 }
 

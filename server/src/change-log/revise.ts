@@ -41,20 +41,36 @@ const VISIBLE_WHILE: Record<ChangeKind, Sql | null> = {
 const CASES = changeKind.options.flatMap((kind) =>
   VISIBLE_WHILE[kind] ? [sql`when '${raw(kind)}' then ${VISIBLE_WHILE[kind]}`] : [],
 );
-const DELETE_WITHDRAWN = sql`
-  delete from pet_changes ch using pets p where ch.pet_id = p.id and not case ch.kind ${join(CASES, ' ')} end`;
 
-/** Call it once the pet and its parts are written. */
-export async function withdrawChanges(tx: Db, petId: string): Promise<void> {
-  await tx.run(sql`${DELETE_WITHDRAWN} and p.id = ${petId}`);
+/**
+ * Milestones and health entries go by the title that they have now. A caption is quoted until it is replaced, and a
+ * loss is labelled by its report while that is active.
+ */
+const LABEL_NOW = sql`case
+  when ch.achievement_id is not null then (select title from achievements where id = ch.achievement_id)
+  when ch.health_entry_id is not null then (select title from health_entries where id = ch.health_entry_id)
+  when ch.media_id is not null and ch.label is not null
+    then (select caption from media where id = ch.media_id and caption = ch.label)
+  when ch.kind = 'lost'
+    then (select id::text from lost_reports where pet_id = ch.pet_id and state = 'active' and created_at <= ${LAST_TIME})
+  else ch.label end`;
+const PHOTO_NOW = sql`case
+  when ch.achievement_id is not null then (select media_id from achievements where id = ch.achievement_id)
+  else ch.photo_id end`;
+
+async function revise(tx: Db, rows: Sql): Promise<void> {
+  await tx.run(sql`
+    delete from pet_changes ch using pets p
+    where ${rows} and p.id = ch.pet_id and not case ch.kind ${join(CASES, ' ')} end`);
+  await tx.run(sql`
+    update pet_changes ch set label = ${LABEL_NOW}, photo_id = ${PHOTO_NOW}
+    where ${rows} and (label, photo_id) is distinct from (${LABEL_NOW}, ${PHOTO_NOW})`);
 }
 
-export const withdrawnChangesBackfill: Backfill = {
-  name: 'withdrawn-changes',
-  async run(tx) {
-    await tx.run(DELETE_WITHDRAWN);
-  },
-};
+/** Brings a pet's log in line with what is visible now. Call it once the pet and its parts are written. */
+export const reviseLog = (tx: Db, petId: string): Promise<void> => revise(tx, sql`ch.pet_id = ${petId}`);
+
+export const changeLogBackfill: Backfill = { name: 'change-log', run: (tx) => revise(tx, sql`true`) };
 
 /** A reworded trick or habit keeps its place in the log, under its new words. */
 async function reword(tx: Db, petId: string, { kind, label, previous }: PetChange): Promise<void> {
