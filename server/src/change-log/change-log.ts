@@ -1,5 +1,5 @@
 // A pet's changes are logged once, for all its followers. A trigger copies them onto their card.
-import { CARD_ONLY_KINDS, CHANGE_WINDOW_HOURS, type PetChange } from '@pet-social/domain';
+import { BIO_EXCERPT_LENGTH, CARD_ONLY_KINDS, CHANGE_WINDOW_HOURS, type PetChange } from '@pet-social/domain';
 import { addHours } from 'date-fns/addHours';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
@@ -26,8 +26,6 @@ export function changeTimes({ updatedAt, lastFollowedAt, cardOpenedAt }: PetTime
   return { changedAt, cardOpenedAt: joinsCard ? cardOpenedAt : changedAt };
 }
 
-const BIO_EXCERPT_LENGTH = raw('160');
-
 /** The `with` queries that log a save's changes and open their card. `pet` is as the save leaves it. */
 export function logChanges(
   pet: { id: string; bio: string },
@@ -47,7 +45,7 @@ export function logChanges(
                                      media_id, achievement_id, health_entry_id, times, card_only)
       select ${pet.id}, ${cardOpenedAt}, kind,
              coalesce(coalesce("mediaId", "achievementId", "healthEntryId")::text, md5(label), ''),
-             case when kind = 'bio' then left(${pet.bio}, ${BIO_EXCERPT_LENGTH})
+             case when kind = 'bio' then left(${pet.bio}, ${raw(String(BIO_EXCERPT_LENGTH))})
                   when kind in ('photo', 'video', 'caption') then (select caption from media where id = "mediaId")
                   else label end,
              previous, case when kind in ('photo', 'cover') then "mediaId" end,

@@ -24,7 +24,8 @@ const GALLERY_KINDS: ChangeKind[] = ['photo', 'video', 'cover', 'caption'];
 /** One row for each item, under the kind that added it. Of a loss and a finding, the later stands. */
 function oneForEachItem(newestFirst: LoggedChange[]): LoggedChange[] {
   const items = new Map<string, LoggedChange>();
-  const isLogged = (kind: ChangeKind, subject: string): boolean => newestFirst.some((each) => each[0] === kind && each[1] === subject);
+  const isLogged = (kind: ChangeKind, subject: string): boolean =>
+    newestFirst.some((each) => each[0] === kind && each[1] === subject);
   for (const change of newestFirst) {
     const [kind, subject] = change;
     const addedAs = CHANGE_KINDS[kind].edits?.find((original) => isLogged(original, subject)) ?? kind;

@@ -63,6 +63,15 @@ test('followers and hearts are each combined, and repeating either notifies nobo
   expect(pushesTo(owner)).toBe(2);
 });
 
+test('a member who gives hearts to two cards is named once', async () => {
+  const { owner, follower, edit } = await followedPet(server);
+  server.skip(7 * HOUR);
+  await edit({ bio: 'Naps a lot.' });
+  for (const { id } of (await follower.call(api.listFeed)).items)
+    await follower.call(api.giveHeart, { params: { id } });
+  expect(await notificationTexts(owner)).toContain(`@${follower.handle} sent Quill a heart`);
+});
+
 test('a suspended, blocked or deleted member leaves the count, the list and the notifications', async () => {
   const { owner, follower, second, params, card } = await twoFollowers();
   for (const each of [follower, second]) await each.call(api.giveHeart, card);

@@ -28,14 +28,19 @@ test('the owner is told once, 3 days before a report expires, and again after a 
     await remindOfExpiry.run(server.services, {});
     return (await owner.readAll(api.listNotifications)).map(({ text }) => text);
   }
+  const unreadCount = async () => (await owner.call(api.listNotifications)).unreadCount;
   const reminder = 'The lost report for Quill ends soon. Renew it if you are still looking';
 
   expect(await remindersAfter(26.9)).toEqual([]);
   expect(await remindersAfter(0.2)).toEqual([reminder]);
   expect(await remindersAfter(1)).toEqual([reminder]);
+  expect(await unreadCount()).toBe(1);
   await owner.call(api.renewLostReport, { params });
+  expect(await unreadCount()).toBe(0);
   expect(await remindersAfter(26.9)).toEqual([]);
   expect(await remindersAfter(0.2)).toEqual([reminder]);
+  expect(await unreadCount()).toBe(1);
   await owner.call(api.markFound, { params });
+  expect(await unreadCount()).toBe(0);
   expect(await remindersAfter(0)).toEqual(['The lost report for Quill has ended']);
 });

@@ -1,4 +1,15 @@
-import { CHANGE_KINDS, MAX_COUNTED_ACTORS, notificationText, PAGE_SIZE, type ChangeGroup, type ChangeKind, type NotificationDetails, type OwnerNotification, type Page, type PetMention } from '@pet-social/domain';
+import {
+  CHANGE_KINDS,
+  MAX_COUNTED_ACTORS,
+  notificationText,
+  PAGE_SIZE,
+  type ChangeGroup,
+  type ChangeKind,
+  type NotificationDetails,
+  type OwnerNotification,
+  type Page,
+  type PetMention,
+} from '@pet-social/domain';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { WINDOW } from '../change-log/change-log';
 import { groupChanges, type LoggedChange } from '../change-log/read';
@@ -9,11 +20,21 @@ import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage, type PageClauses } from '../lib/database/paging';
 import type { Viewer } from '../lib/viewer';
 import type { Audience } from '../visibility/visibility';
-import { changeTime, FROM_CHANGES, fromReactions, IS_COMBINED, latestNews, NOT_NEW, SAME_AS_CARD, seesSubject } from './unread';
+import {
+  changeTime,
+  FROM_CHANGES,
+  fromReactions,
+  IS_COMBINED,
+  latestNews,
+  NOT_NEW,
+  SAME_AS_CARD,
+  seesSubject,
+} from './unread';
 
 /** The pet's columns lie beside the notification's, which PostgreSQL sends much faster than a nested object. */
 interface Row
-  extends PetMention,
+  extends
+    PetMention,
     Pick<OwnerNotification, 'kind' | 'refId' | 'read' | 'createdAt' | 'actor' | 'report' | 'badge' | 'picture'> {
   notificationId: string;
   readerId: string;
@@ -45,7 +66,8 @@ function gathered(viewer: Audience): Sql {
     having n.kind = 'pet_updated' and n.changes is null
     union all
     select null, null, array_agg(id) from (
-      select a.id ${fromReactions(viewer)} order by r.created_at desc limit ${raw(String(MAX_COUNTED_ACTORS))}) members
+      select a.id ${fromReactions(viewer)}
+      group by a.id order by max(r.created_at) desc limit ${raw(String(MAX_COUNTED_ACTORS))}) members
     having n.kind <> 'pet_updated' and ${IS_COMBINED}`;
 }
 
@@ -79,7 +101,16 @@ function changesOf({ logged }: Row): ChangeGroup[] {
 function toNotification(row: Row): OwnerNotification {
   const { notificationId: id, readerId: ownerId, kind, refId, read, createdAt, actor, report, badge, picture } = row;
   const notification: OwnerNotification = {
-    id, ownerId, kind, refId, read, createdAt, actor, report, badge, picture,
+    id,
+    ownerId,
+    kind,
+    refId,
+    read,
+    createdAt,
+    actor,
+    report,
+    badge,
+    picture,
     pet: row.id ? row : null,
     changes: changesOf(row),
     text: '',

@@ -7,6 +7,9 @@ export const CHANGE_WINDOW_HOURS = 6;
 /** How many labels and pictures a group of changes carries. */
 export const MAX_SHOWN_CHANGES = 4;
 
+/** How much of a new bio a card quotes, in code points. */
+export const BIO_EXCERPT_LENGTH = 160;
+
 /** The most important first. What each kind says and opens is in `change-kinds.ts`. */
 // prettier-ignore
 export const changeKind = z.enum([
