@@ -33,6 +33,15 @@ test('the printed account opens on something in every list', async () => {
   expect((await visitor.call(api.getFamily, { params })).pets).toHaveLength(5);
 });
 
+test('the printed account has new followers and hearts, and sees hearts on Home', async () => {
+  const { items } = await visitor.call(api.listNotifications);
+  expect(items.filter(({ read }) => !read).map(({ kind }) => kind)).toEqual(
+    expect.arrayContaining(['new_follower', 'heart']),
+  );
+  const counts = (await visitor.call(api.listFeed)).items.map(({ heartCount }) => heartCount);
+  expect(new Set(counts).size).toBeGreaterThan(2);
+});
+
 test('it has a litter with a rough age, and a memorial', async () => {
   const { items: own } = await visitor.call(api.listMyPets, { query: { order: 'name' } });
   const plum = own.find(({ name }) => name === 'Plum');
