@@ -1,54 +1,21 @@
 import type { NearbyReport } from '@pet-social/domain';
-import { Icon, Pressable, Skeleton, Text } from '@pet-social/kit';
+import { Skeleton, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReadState } from '@/components/common/read-state';
 import { useShortList } from '@/components/common/short-list';
-import { Picture } from '@/components/media/picture';
-import { speciesAndBreed } from '@/components/pets/pet-words';
 import { PinMap } from '@/components/places/pin-map';
 import { useMe } from '@/hooks/me';
-import { formatDateTime } from '@/lib/format-date';
 import type { Pin } from '@/lib/device/map-view';
 import { usePaged } from '@/lib/queries/reads';
 import { AlertArea } from './alert-area';
-
-function distanceInWords(km: number): string {
-  if (km < 0.1) return 'Very near';
-  return `${Number(km.toFixed(km < 10 ? 1 : 0))} km away`;
-}
+import { LostCard } from './lost-card';
 
 const open = (reportId: string): void => router.push(`/lost/${reportId}`);
 
 function pinOf({ id, lat, lng, pet }: NearbyReport): Pin {
   return { id, lat, lng, label: pet.name, tone: 'alarm', onPress: () => open(id) };
-}
-
-function LostCard({ report, isOwn }: { report: NearbyReport; isOwn: boolean }): ReactElement {
-  const { id, pet, distanceKm, lastSeenAt } = report;
-  return (
-    <Pressable
-      role="button"
-      onPress={() => open(id)}
-      className="flex-row items-center gap-3 rounded-inset bg-alarm/tint p-3 active:opacity-70"
-    >
-      <Picture picture={pet.cover} className="h-16 w-16 rounded-control" />
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
-          {pet.name}
-        </Text>
-        <Text variant="note" numberOfLines={1}>
-          {speciesAndBreed(pet)}
-        </Text>
-        <Text variant="note">Last seen {formatDateTime(lastSeenAt)}</Text>
-        <Text variant="note" tone="alarm" className="font-semibold">
-          {isOwn || distanceKm === null ? 'Your pet' : distanceInWords(distanceKm)}
-        </Text>
-      </View>
-      <Icon name="chevron-forward" size={18} />
-    </Pressable>
-  );
 }
 
 /** The active reports in the member's range, on a map and as a list. */
