@@ -2,6 +2,7 @@ import { api } from '@pet-social/domain';
 import { beforeAll, expect, test } from 'vitest';
 import { Client } from '../client/client';
 import { serverForSuite } from '../testing/suite';
+import { OWNERS } from './cast/owners';
 import { DEMO_LOGIN } from './members';
 import { seedDemo } from './seed';
 
@@ -59,4 +60,13 @@ test('pets of many species have pictures, and owners at every badge are marked a
   const held = new Set(owners.map(({ badges }) => badges.join()));
   expect(held).toEqual(new Set(['', 'vouched', 'vouched,trusted', 'vouched,helper']));
   expect(owners.filter(({ bio }) => !bio.includes('made-up'))).toEqual([]);
+});
+
+test('it shows references, thanks, one badge with a caution, and a report to moderate', async () => {
+  const of = (id) => ({ params: { id } });
+  const owners = await Promise.all(Object.keys(OWNERS).map((handle) => visitor.call(api.getOwner, of(handle))));
+  expect(owners.filter(({ badgeCaution }) => badgeCaution)).toMatchObject([{ handle: 'scales_sam' }]);
+  expect((await visitor.readAll(api.listVouches, of('mossfern'))).filter(({ note }) => note)).toHaveLength(3);
+  expect(await visitor.readAll(api.listThanks, of('aiko'))).toMatchObject([{ petName: 'Henrietta' }]);
+  expect(await visitor.readAll(api.listOpenReports)).toMatchObject([{ subject: 'sighting', reason: 'scam' }]);
 });
