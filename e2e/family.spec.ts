@@ -53,7 +53,7 @@ test('7. Cross-owner link request', async ({ server, openAs }) => {
   await expect(shown(pageA, `Waiting for @${b.handle}`)).toBeVisible();
   await expect(shown(pageA, 'No relatives yet')).toBeVisible();
 
-  await expect(button(pageB, `@${a.handle}. No badges. Name: Test member`)).toBeVisible();
+  await expect(button(pageB, `@${a.handle}. No badges. New member. Name: Test member`)).toBeVisible();
   await expectAccessible(pageB);
   await button(pageB, 'Accept').click();
   await expect(shown(pageB, `Linked: Ash is a sibling of ${birch.name}.`)).toBeVisible();

@@ -65,7 +65,7 @@ test('9. Found closes the report', async ({ server, openAs }) => {
   await button(pageB, 'Send sighting').click();
 
   await expect(shown(pageA, 'Under the hedge by the bakery')).toBeVisible();
-  await expect(button(pageA, `@${b.handle}. No badges. Name: Test member`)).toBeVisible();
+  await expect(button(pageA, `@${b.handle}. No badges. New member. Name: Test member`)).toBeVisible();
   await expectAccessible(pageA);
   await expect(pageB.getByRole('heading', { name: 'Quill is lost' })).toBeVisible();
   await button(pageA, 'Mark found').click();

@@ -2,7 +2,7 @@ import { api, VOUCHES_PER_DAY } from '@pet-social/domain';
 import type { Page } from '@playwright/test';
 import { startTestServer } from '../server/src/testing/server';
 import { about, crowd, lostAndSeen, vouchFor } from '../server/src/testing/trust';
-import { describeReports } from '../server/src/trust/operator-reports';
+import { describeReports } from '../server/src/moderation/operator-reports';
 import { expect, expectAccessible, shown, test } from './support';
 import { button } from './support/pets';
 
@@ -78,7 +78,7 @@ test('a badge shows what stands behind it', async ({ server, openAs }) => {
 test('a name or bio cannot pass for a badge', async ({ server, openAs }) => {
   const owner = await server.member({ displayName: 'Sam ✅ Trusted', bio: 'Trusted badge' });
   const page = await openAs(await server.member(), `/pet/${(await owner.addPet()).id}`);
-  await button(page, `@${owner.handle}. No badges. Name: Sam ✅ Trusted`).click();
+  await button(page, `@${owner.handle}. No badges. New member. Name: Sam ✅ Trusted`).click();
   await expect(shown(page, 'No badges or vouches yet.')).toBeVisible();
   await expect(badge(page, 'Trusted')).toBeHidden();
 });

@@ -82,7 +82,10 @@ describe('an abuse report', () => {
 
   test("has a note that stays on one line of the operator's terminal", async () => {
     const [reporter, owner] = await crowd(server, 2);
-    await reporter.call(api.reportAbuse, reportOf('owner', owner, { note: 'one\ntwo\u009b31m\u202eend' }));
+    const { id } = await reporter.call(api.reportAbuse, reportOf('owner', owner));
+    // New text loses these marks on its way in, but a note that 1.0.0 stored can hold them.
+    const note = 'one\ntwo\u009b31m\u202eend';
+    await server.services.db.run(sql`update abuse_reports set note = ${note} where id = ${id}`);
     expect(await listing()).toContain('"one\\ntwo\\u{9b}31m\\u{202e}end"');
   });
 });

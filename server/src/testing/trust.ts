@@ -1,5 +1,7 @@
 import { api, type LostReport } from '@pet-social/domain';
+import sql from 'sql-template-tag';
 import { changeModerator } from '../moderation/commands';
+import { updateEstablished } from '../trust/established';
 import { TEST_PASSWORD } from './members';
 import { Client, Member, type TestInput } from '../client/client';
 import type { TestServer } from './server';
@@ -15,6 +17,16 @@ export async function moderator(server: TestServer): Promise<Member> {
   const member = await server.member();
   await changeModerator(server.services, 'add', member.handle);
   return member;
+}
+
+/** Gives these members a year's age and a confirmed address, without moving the clock under other tests. */
+export async function establish({ services: { db, clock } }: TestServer, members: Member[]): Promise<void> {
+  await db.run(sql`
+    with aged as (
+      update owners set created_at = created_at - interval '1 year'
+      where id = any (${members.map(({ id }) => id)}) returning account_id)
+    update accounts set email_proven_at = ${clock()} where id in (select account_id from aged)`);
+  await updateEstablished(db, clock());
 }
 
 /** All at the same time. */
