@@ -10,7 +10,7 @@ export const LAYERS = {
     'accounts', 'realtime', 'backups',
     'cli', 'client', 'demo', 'testing',
   ],
-  'mobile/src': ['lib', 'hooks', 'components', 'app'],
+  'mobile/src': ['lib', 'data', 'components', 'app'],
   'mobile/src/components': [
     'common', 'about', 'media', 'places', 'owners', 'pets',
     'trust', 'follows', 'completeness',

@@ -17,6 +17,7 @@ const OPEN_TO_VISITORS = [
   'redeemMagicLink',
   'getHealth',
   'getAbout',
+  'checkAccount',
   'getMediaFile',
   'getMediaThumbnail',
   'getMediaTile',

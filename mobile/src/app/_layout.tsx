@@ -1,24 +1,22 @@
 import '../app.css';
-import '@/hooks/edit-table';
 import { AppFrame, palette } from '@pet-social/kit';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, Stack, ThemeProvider, useSitemap } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
-import { NearbyWatch } from '@/components/lost/nearby-watch';
+import { useEffect, type ReactElement } from 'react';
 import { RecoveredFilesNotice } from '@/components/media/recovered-files';
 import { PushBanner } from '@/components/notifications/push-banner';
+import { ClashSheet } from '@/components/settings/clash-choice';
 import { ConnectionBanner } from '@/components/shell/connection-banner';
 import { CrashScreen } from '@/components/shell/crash-screen';
-import { useLiveBadges } from '@/hooks/vouches';
-import { launch } from '@/lib/launch';
-import { queryClient } from '@/lib/queries/cache';
+import { MemberTasks } from '@/components/shell/member-tasks';
+import { launch } from '@/data/launch';
+import { queryClient } from '@/data/reads/query-client';
+import { useReturnToInterruptedForm } from '@/lib/forms/interrupted-form';
 import { useSession } from '@/lib/session';
 import { useWantedLink } from '@/lib/use-wanted-link';
 
 export { CrashScreen as ErrorBoundary };
-
-launch();
 
 const THEME = {
   ...DarkTheme,
@@ -39,7 +37,7 @@ function Gates(): ReactElement {
   const stage = useSession(({ session }) => (!session ? 'visitor' : session.needsSetup ? 'setup' : 'member'));
   const memberRoutes = useMemberRoutes();
   useWantedLink(stage === 'member');
-  useLiveBadges();
+  useReturnToInterruptedForm(stage === 'member');
   return (
     <>
       <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={CrashScreen}>
@@ -56,7 +54,8 @@ function Gates(): ReactElement {
           <Stack.Screen name="(entry)/sign-in" />
         </Stack.Protected>
       </Stack>
-      {stage === 'member' && <NearbyWatch />}
+      {stage === 'member' && <MemberTasks />}
+      {stage === 'member' && <ClashSheet />}
       {stage === 'member' && <RecoveredFilesNotice />}
     </>
   );
@@ -65,6 +64,7 @@ function Gates(): ReactElement {
 export default function RootLayout(): ReactElement | null {
   const restored = useSession((state) => state.restored);
   const isMember = useSession(({ session }) => session?.needsSetup === false);
+  useEffect(() => launch(), []);
   if (!restored) return null;
   return (
     <QueryClientProvider client={queryClient}>

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PagedList } from '@/components/common/paged-list';
 import { FollowedPetRow } from '@/components/follows/followed-pet-row';
-import { usePaged } from '@/lib/queries/reads';
+import { useFollowing } from '@/data/follows';
 
 export default function FollowingScreen(): ReactElement {
-  const list = usePaged('listFollowing', {});
+  const list = useFollowing();
   return (
     <ScreenFrame back title="Following" caption="A muted pet stays on Home, without alerts">
       <PagedList

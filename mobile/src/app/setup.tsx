@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { FormSubmit } from '@/components/common/form-parts';
 import { ProfileFields } from '@/components/owners/profile-fields';
 import { HomeAreaField } from '@/components/settings/home-area-field';
-import { logOut } from '@/hooks/leaving';
-import { finishSetup } from '@/lib/account';
+import { finishSetup } from '@/data/account';
+import { logOut } from '@/data/leaving';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 
 export default function OwnerSetupScreen(): ReactElement {

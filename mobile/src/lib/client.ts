@@ -1,11 +1,21 @@
-import { api, endpointPath, problemDetails, type Endpoint } from '@pet-social/domain';
+import { api, CLIENT_ID_HEADER, endpointPath, problemDetails, type Endpoint } from '@pet-social/domain';
 import { ApiError } from './api-error';
 import { checkConnection } from './connection';
 import type { ApiResponse, AnyInput, EndpointName, Input } from './endpoints';
+import { newId } from './new-id';
 import { serverUrl } from './server-address';
 import { currentToken, endSession, setNeedsSetup } from './session';
 
 const RESPONSE_TIMEOUT_MS = 20_000;
+
+let ownId: string | undefined;
+
+/** Names this run of the app, so that its socket is not told of its own writes. */
+export const clientId = (): string => (ownId ??= newId());
+
+export function requestHeaders(token: string | undefined): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}`, [CLIENT_ID_HEADER]: clientId() } : {};
+}
 
 export function endpointUrl(name: EndpointName, { params, query = {} }: AnyInput = {}): string {
   const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== null);
@@ -42,17 +52,14 @@ export async function callApi<Name extends EndpointName>(
   const { method, access }: Endpoint = api[name];
   const { body } = input as AnyInput;
   const token = access === 'visitor' ? undefined : sessionToken;
-  const patience = new AbortController();
-  const timer = setTimeout(() => patience.abort(), RESPONSE_TIMEOUT_MS);
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), RESPONSE_TIMEOUT_MS);
   try {
     const response = await fetch(endpointUrl(name, input as AnyInput), {
       method,
-      headers: {
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...(body && { 'Content-Type': 'application/json' }),
-      },
+      headers: { ...requestHeaders(token), ...(body && { 'Content-Type': 'application/json' }) },
       body: body && JSON.stringify(body),
-      signal: patience.signal,
+      signal: timeout.signal,
     });
     return parseResponse(response.status, await response.text(), token);
   } catch (error) {

@@ -1,9 +1,12 @@
 import type { api, EndpointResponse, EndpointInput, Page } from '@pet-social/domain';
+import type * as z from 'zod';
 
 type Api = typeof api;
 
 export type EndpointName = keyof Api;
-export type Input<Name extends EndpointName> = EndpointInput<Api[Name]>;
+/** An upload's text fields are its body. */
+export type Input<Name extends EndpointName> = EndpointInput<Api[Name]> &
+  (Api[Name] extends { form: infer Form } ? { body: z.input<Form> } : unknown);
 export type ApiResponse<Name extends EndpointName> = EndpointResponse<Api[Name]>;
 
 export type ReadName = { [Name in EndpointName]: Api[Name]['method'] extends 'GET' ? Name : never }[EndpointName];

@@ -9,6 +9,8 @@ interface SessionState {
   /** False until the device's saved session has been read. */
   restored: boolean;
   session: Session | null;
+  /** The session that the server ended, until the next one begins. */
+  ended?: Session & { isDeleted?: boolean };
 }
 
 export const useSession = create<SessionState>(() => ({ restored: false, session: null }));
@@ -19,7 +21,8 @@ export function currentToken(): string | undefined {
 
 /** Both of these name the token, so that a late response to an old session cannot touch a newer one. */
 export function endSession(token: string | undefined): void {
-  if (token === currentToken()) useSession.setState({ session: null });
+  const { session } = useSession.getState();
+  if (session && session.token === token) useSession.setState({ session: null, ended: session });
 }
 
 export function setNeedsSetup(token: string | undefined, needsSetup: boolean): void {

@@ -5,10 +5,9 @@ interface Dated {
   createdAt: string;
 }
 
-/** The server's order, for a list with waiting edits laid over it. */
-export function latestFirst<Each extends Dated>(items: Each[]): Each[] {
-  const place = ({ date, createdAt }: Dated): string => date + createdAt;
-  return [...items].sort((one, other) => place(other).localeCompare(place(one)));
+/** The server's order of milestones and health entries. */
+export function latestFirst(one: Dated, other: Dated): number {
+  return (other.date + other.createdAt).localeCompare(one.date + one.createdAt);
 }
 
 export function today(): string {

@@ -1,5 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
 import { isLockTimeout, lockMembers, stopWaitingForLocks } from '../lib/database/locks';
+import type { Db } from '../lib/database/db';
 import type { Job } from '../lib/jobs';
 import { discardMailTo } from '../lib/outbox';
 import { inTransaction, type Services } from '../lib/services';
@@ -72,4 +73,9 @@ export function deleteAccount(outer: Services, accountId: string): Promise<void>
     await tx.run(sql`delete from accounts where id = ${accountId}`);
     await discardMailTo(settings, account.email);
   });
+}
+
+/** Only an account's own devices know its id. */
+export async function accountExists(db: Db, accountId: string): Promise<boolean> {
+  return (await db.run(sql`select from accounts where id = ${accountId}`)) > 0;
 }

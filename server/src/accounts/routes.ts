@@ -2,7 +2,7 @@ import { api } from '@pet-social/domain';
 import type { Area } from '../lib/http/serve';
 import { normalizeEmail } from './addresses';
 import { redeemConfirmationLink, sendConfirmationLink } from './confirmation';
-import { deleteAccount, purgeOwner } from './deletion';
+import { accountExists, deleteAccount, purgeOwner } from './deletion';
 import { removeStaleSignIns } from './expiry';
 import { LINK_REQUESTS, LINKS_TO_ONE_ADDRESS, LOG_INS, networkOf, PASSWORD_TRIES, SIGN_UPS } from './limits';
 import { previewMagicLink, redeemMagicLink, sendMagicLink } from './magic-links';
@@ -50,6 +50,7 @@ export const accounts: Area = {
     serve(api.redeemConfirmationLink, ({ session, body }) =>
       redeemConfirmationLink(services, session.accountId, body.token),
     );
+    serve(api.checkAccount, async ({ body }) => ({ exists: await accountExists(services.db, body.authUserId) }));
     serve(api.logOut, ({ session }) => endSessions(services, session.accountId, { only: session }));
     serve(api.deleteMe, ({ session }) => deleteAccount(services, session.accountId));
   },

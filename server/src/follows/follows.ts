@@ -40,6 +40,19 @@ export function follow(outer: Services, viewer: Viewer, petId: string, muted?: b
   });
 }
 
+export function mute(db: Db, viewer: Viewer, petId: string, muted: boolean): Promise<FollowState> {
+  return db.transaction(async (tx) => {
+    await lockViewer(tx, viewer, ownersOfPets(petId));
+    await requireVisiblePet(tx, viewer, petId);
+    const follows = await tx.run(
+      sql`update follows set muted = ${muted} where pet_id = ${petId} and owner_id = ${viewer.id}`,
+    );
+    if (!follows) throw conflict('not_following', 'You no longer follow this pet.');
+    await applyPreferences(tx, viewer, petId);
+    return readPet(tx, viewer, petId);
+  });
+}
+
 export function unfollow(db: Db, viewer: Viewer, petId: string): Promise<FollowState> {
   return db.transaction(async (tx) => {
     await lockViewer(tx, viewer, ownersOfPets(petId));

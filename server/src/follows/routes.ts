@@ -5,7 +5,7 @@ import type { Area } from '../lib/http/serve';
 import { listFeed, listPetUpdates } from './feed';
 import { countOwnerFollows, followAll } from './follow-all';
 import { listFollowers } from './followers';
-import { follow, listFollowing, unfollow } from './follows';
+import { follow, listFollowing, mute, unfollow } from './follows';
 import { giveHeart, listHearts, removeHeart } from './hearts';
 
 export const follows: Area = {
@@ -14,6 +14,7 @@ export const follows: Area = {
   routes({ serve, services }) {
     const { db } = services;
     serve(api.followPet, ({ viewer, params, body }) => follow(services, viewer, params.id, body.muted));
+    serve(api.mutePet, ({ viewer, params, body }) => mute(db, viewer, params.id, body.muted));
     serve(api.unfollowPet, ({ viewer, params }) => unfollow(db, viewer, params.id));
     serve(api.listFollowing, ({ viewer, query }) => listFollowing(db, viewer, query.cursor));
     serve(api.listFollowers, ({ viewer, params, query }) => listFollowers(db, viewer, params.id, query.cursor));

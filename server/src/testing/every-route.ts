@@ -104,6 +104,7 @@ function details({ owner, friend, sparePetId, photo, mediaPass }: World): Partia
     previewMagicLink: { body: { token: 'never-sent' } },
     redeemMagicLink: { body: { token: 'never-sent' } },
     redeemConfirmationLink: { body: { token: 'never-sent' } },
+    checkAccount: { body: { authUserId: sparePetId } },
     setPassword: { body: { password: `new ${TEST_PASSWORD}`, currentPassword: TEST_PASSWORD } },
     setUpMe: { body: { handle: owner.handle, displayName: 'Again' } },
     updateMe: { body: { bio: 'Keeps hedgehogs' } },
@@ -112,6 +113,7 @@ function details({ owner, friend, sparePetId, photo, mediaPass }: World): Partia
     setAvatar: { body: fileForm(photo) },
     createPet: { body: { name: 'Fern', speciesName: 'Cat' } },
     updatePet: { body: { bio: 'Rolls up at the first drop of rain' } },
+    mutePet: { body: { muted: true } },
     addLittermate: { body: { name: 'Bracken' } },
     skipPart: { params: { id: sparePetId, part: 'tricks' } },
     unskipPart: { params: { id: sparePetId, part: 'tricks' } },
@@ -142,6 +144,7 @@ export const FOR_MODERATORS: EndpointName[] = ['listOpenReports', 'resolveReport
 /** Routes that make sense only on somebody else's record, so that the friend is their rightful caller. */
 export const CALLED_BY_FRIEND: EndpointName[] = [
   'followPet',
+  'mutePet',
   'unfollowPet',
   'giveHeart',
   'removeHeart',

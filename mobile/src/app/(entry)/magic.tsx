@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Brand } from '@/components/entry/brand';
 import { PasswordForm } from '@/components/entry/password-form';
-import { signIn } from '@/lib/account';
+import { signIn } from '@/data/account';
 import { APP_SCHEME } from '@/lib/app-scheme';
 import { callApi } from '@/lib/client';
 import { useAction } from '@/lib/forms/use-action';

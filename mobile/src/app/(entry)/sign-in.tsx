@@ -2,6 +2,7 @@ import { Screen } from '@pet-social/kit';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Brand } from '@/components/entry/brand';
+import { SessionEndedNotice } from '@/components/entry/session-ended';
 import { SignInForm } from '@/components/entry/sign-in-form';
 
 export default function SignInScreen(): ReactElement {
@@ -9,6 +10,7 @@ export default function SignInScreen(): ReactElement {
   return (
     <Screen>
       <Brand caption="A profile for every animal, and neighbours who help when one is lost." />
+      <SessionEndedNotice />
       <SignInForm startsWithLink={by === 'link'} />
     </Screen>
   );

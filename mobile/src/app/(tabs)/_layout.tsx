@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { TabBar } from '@/components/shell/tab-bar';
-import { useUnreadBadge } from '@/hooks/notifications';
+import { useUnreadBadge } from '@/data/notifications';
 
 export default function TabsLayout(): ReactElement {
   const unread = useUnreadBadge();

@@ -7,10 +7,9 @@ import { PagedList } from '@/components/common/paged-list';
 import { LinkRequests } from '@/components/family/link-requests';
 import { NearbyLost } from '@/components/lost/nearby-lost';
 import { NotificationRow } from '@/components/notifications/notification-row';
-import { markAllRead, useNotifications } from '@/hooks/notifications';
-import { useNow } from '@/hooks/now';
-import { refetchReads } from '@/lib/queries/cache';
+import { markAllRead, useNotifications } from '@/data/notifications';
 import { dayName } from '@/lib/format-date';
+import { useNow } from '@/lib/use-now';
 
 export default function AlertsScreen(): ReactElement {
   const list = useNotifications();
@@ -48,7 +47,6 @@ export default function AlertsScreen(): ReactElement {
       <PagedList
         list={list}
         gap={0}
-        onRefresh={() => refetchReads('listLostReports', 'listLinkRequests')}
         renderItem={renderRow}
         header={
           <>

@@ -3,9 +3,9 @@ import { IconButton, Notice, ScreenFrame, Segments, TextField } from '@pet-socia
 import { useState, type ReactElement } from 'react';
 import { RecentPets } from '@/components/explore/recent-pets';
 import { SearchResults } from '@/components/explore/search-results';
-import { useSearch } from '@/hooks/explore';
+import { useSearch } from '@/data/explore';
+import { usePaged } from '@/data/reads/use-paged';
 import { useConnection } from '@/lib/connection';
-import { usePaged } from '@/lib/queries/reads';
 
 const SCOPES = [
   { value: 'name', label: 'Name' },

@@ -6,8 +6,8 @@ import { useRef, type ReactElement } from 'react';
 import { PagedList } from '@/components/common/paged-list';
 import { NewUpdates } from '@/components/feed/new-updates';
 import { UpdateCard } from '@/components/feed/update-card';
-import { useFeed } from '@/hooks/feed';
-import { useNow } from '@/hooks/now';
+import { useFeed } from '@/data/feed';
+import { useNow } from '@/lib/use-now';
 
 export default function HomeScreen(): ReactElement {
   const feed = useFeed();

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ReadState } from '@/components/common/read-state';
 import { MyPets } from '@/components/completeness/my-pets';
 import { OwnerAvatar } from '@/components/owners/owner-avatar';
-import { useMe } from '@/hooks/me';
+import { useMe } from '@/data/me';
 
 export default function MeScreen(): ReactElement {
   const read = useMe();

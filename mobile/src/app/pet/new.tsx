@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { ReadState } from '@/components/common/read-state';
 import { PetEditor } from '@/components/pet-editor/pet-editor';
 import { typedFields } from '@/components/pet-editor/pet-form';
-import { useMe } from '@/hooks/me';
-import { blankPet, createPet } from '@/hooks/pets';
+import { useMe } from '@/data/me';
+import { blankPet, createPet } from '@/data/pets';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 
@@ -19,7 +19,7 @@ function NewPet({ owner }: { owner: OwnerSummary }): ReactElement {
     defaultValues: typedFields(blank),
     mode: 'onChange',
     async save(fields) {
-      await createPet.submit({ body: { id: blank.id, ...fields } }, blank);
+      await createPet.submit({ body: { id: blank.id, ...fields } });
       router.replace(`/pet/${blank.id}`);
     },
   });

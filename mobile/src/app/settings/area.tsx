@@ -1,13 +1,13 @@
 import { ALERT_RADIUS_KM, ownerPatch, type PrivateOwner } from '@pet-social/domain';
 import { Card, goBack, Screen, SwitchRow } from '@pet-social/kit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import * as z from 'zod';
 import { FormSubmit, FormText } from '@/components/common/form-parts';
 import { ReadState } from '@/components/common/read-state';
 import { HomeAreaField } from '@/components/settings/home-area-field';
-import { updateMe, useMe } from '@/hooks/me';
-import { changedFields } from '@/lib/forms/changed-fields';
+import { updateMe, useMe } from '@/data/me';
+import { patchFrom } from '@/lib/forms/changed-fields';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 
 const TITLE = 'Home area and alerts';
@@ -17,24 +17,22 @@ const areaSettings = z.object({
   homeLat,
   homeLng,
   sharesLocation,
-  alertRadiusKm: z.string().transform(Number).pipe(alertRadiusKm.unwrap()),
+  alertRadiusKm: z.union([z.number(), z.string()]).transform(Number).pipe(alertRadiusKm.unwrap()),
 });
 
 function AreaForm({ me }: { me: PrivateOwner }): ReactElement {
-  const [before] = useState(me);
   const form = useValidatedForm({
     schema: areaSettings,
     defaultValues: {
-      homeLat: before.homeLat,
-      homeLng: before.homeLng,
-      sharesLocation: before.sharesLocation,
-      alertRadiusKm: String(before.alertRadiusKm),
+      homeLat: me.homeLat,
+      homeLng: me.homeLng,
+      sharesLocation: me.sharesLocation,
+      alertRadiusKm: me.alertRadiusKm,
     },
-    async save(values) {
-      const body = changedFields(before, values);
-      if ('homeLat' in body || 'homeLng' in body)
-        Object.assign(body, { homeLat: values.homeLat, homeLng: values.homeLng });
-      if (Object.keys(body).length > 0) await updateMe.submit({ body }, 'Change your home area and alerts');
+    live: true,
+    async save(values, changes) {
+      const body = patchFrom(changes, values, [['homeLat', 'homeLng']]);
+      if (body) await updateMe.submit({ body }, { label: 'Change your home area and alerts' });
       goBack();
     },
   });

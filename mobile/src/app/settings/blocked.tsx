@@ -4,12 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { askToUnblock } from '@/components/trust/block-questions';
-import { unblockOwner } from '@/hooks/safety';
-import { usePaged } from '@/lib/queries/reads';
+import { unblockOwner, useBlocked } from '@/data/safety';
 
 function BlockedRow({ member: { id, handle, displayName } }: { member: BlockedMember }): ReactElement {
   async function unblock(): Promise<void> {
-    if (await askToUnblock(handle)) unblockOwner.queue({ params: { id } }, handle);
+    if (await askToUnblock(handle)) void unblockOwner.queue({ params: { id } });
   }
   return (
     <Card className="flex-row items-center">
@@ -28,7 +27,7 @@ function BlockedRow({ member: { id, handle, displayName } }: { member: BlockedMe
 }
 
 export default function BlockedMembersScreen(): ReactElement {
-  const blocked = usePaged('listBlocked', {});
+  const blocked = useBlocked();
   return (
     <ScreenFrame back title="Blocked members" caption="You and they can’t see each other.">
       <PagedList

@@ -2,7 +2,7 @@ import { askToConfirm, Card, Icon, Screen, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FormSubmit } from '@/components/common/form-parts';
-import { deleteAccount } from '@/hooks/leaving';
+import { deleteAccount } from '@/data/leaving';
 import { useAction } from '@/lib/forms/use-action';
 
 const WHAT_GOES = [

@@ -1,15 +1,16 @@
+import { counted } from '@pet-social/domain';
 import { MenuGroup, MenuRow, Screen, type IconName } from '@pet-social/kit';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { logOut } from '@/hooks/leaving';
-import { useMe } from '@/hooks/me';
-import { useEdits } from '@/lib/edits/define-edit';
+import { logOut } from '@/data/leaving';
+import { useMe } from '@/data/me';
+import { useQueue } from '@/data/queue/store';
 
 type Row = [icon: IconName, label: string, caption: string, href: Href];
 
 function useGroups(): Record<string, Row[]> {
   const me = useMe().data;
-  const unsent = useEdits(({ edits }) => edits.length);
+  const unsent = useQueue(({ edits }) => edits.length);
   return {
     You: [
       ['person-outline', 'Edit profile', 'Photo, name, handle and bio', '/settings/profile'],
@@ -30,8 +31,8 @@ function useGroups(): Record<string, Row[]> {
       ],
       [
         'cloud-upload-outline',
-        'Waiting changes',
-        unsent ? `${unsent} not saved yet` : 'Everything is saved',
+        'Not sent yet',
+        unsent ? `${counted(unsent, 'change')} on this device only` : 'Everything is saved',
         '/settings/waiting',
       ],
     ],

@@ -4,11 +4,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ReadState } from '@/components/common/read-state';
 import { SystemPermission } from '@/components/notifications/system-permission';
-import { updateMe, useMe } from '@/hooks/me';
+import { updateMe, useMe } from '@/data/me';
 
 function setSwitch(kind: NotificationKind, on: boolean): void {
   const { label } = NOTIFICATION_KINDS[kind].switch;
-  updateMe.queue({ body: { notificationSwitches: { [kind]: on } } }, `Switch ${on ? 'on' : 'off'} “${label}”`);
+  const body = { notificationSwitches: { [kind]: on } };
+  void updateMe.queue({ body }, { label: `Switch ${on ? 'on' : 'off'} “${label}”` });
 }
 
 export default function NotificationSettingsScreen(): ReactElement {

@@ -2,7 +2,7 @@ import { goBack, Screen } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { ReadState } from '@/components/common/read-state';
 import { PasswordForm } from '@/components/entry/password-form';
-import { useMe } from '@/hooks/me';
+import { useMe } from '@/data/me';
 
 export default function PasswordScreen(): ReactElement {
   const me = useMe();

@@ -6,8 +6,8 @@ import { ReadState } from '@/components/common/read-state';
 import { PickerSheet } from '@/components/media/picker-sheet';
 import { OwnerAvatar } from '@/components/owners/owner-avatar';
 import { SquareCropper } from '@/components/owners/square-cropper';
-import { draftAvatar, removeAvatar, saveAvatar, type AvatarDraft } from '@/hooks/avatar';
-import { useMe } from '@/hooks/me';
+import { draftAvatar, saveAvatar, type AvatarDraft } from '@/data/avatar';
+import { useMe } from '@/data/me';
 import { moveWindow, type CropMove } from '@/lib/crop-window';
 import { useAction } from '@/lib/forms/use-action';
 import { useLeaveGuard } from '@/lib/forms/use-leave-guard';
@@ -22,7 +22,7 @@ async function askAndRemove(): Promise<void> {
     confirmLabel: 'Remove',
     destructive: true,
   });
-  if (agreed) removeAvatar.queue({});
+  if (agreed) await saveAvatar(null);
 }
 
 // This screen doesn't scroll, so that a drag always moves the photo.

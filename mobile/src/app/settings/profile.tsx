@@ -1,23 +1,23 @@
 import { profileFields, type PrivateOwner } from '@pet-social/domain';
 import { goBack, MenuGroup, MenuRow, Screen } from '@pet-social/kit';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FormSubmit } from '@/components/common/form-parts';
 import { ReadState } from '@/components/common/read-state';
 import { OwnerAvatar } from '@/components/owners/owner-avatar';
 import { ProfileFields } from '@/components/owners/profile-fields';
-import { updateMe, useMe } from '@/hooks/me';
-import { changedFields } from '@/lib/forms/changed-fields';
+import { updateMe, useMe } from '@/data/me';
+import { patchFrom } from '@/lib/forms/changed-fields';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 
 function ProfileForm({ me }: { me: PrivateOwner }): ReactElement {
-  const [before] = useState({ displayName: me.displayName, handle: me.handle, bio: me.bio });
   const form = useValidatedForm({
     schema: profileFields,
-    defaultValues: before,
-    async save(values) {
-      const body = changedFields(before, values);
-      if (Object.keys(body).length > 0) await updateMe.submit({ body }, 'Edit your profile');
+    defaultValues: { displayName: me.displayName, handle: me.handle, bio: me.bio },
+    live: true,
+    async save(values, changes) {
+      const body = patchFrom(changes, values);
+      if (body) await updateMe.submit({ body }, { label: 'Edit your profile' });
       goBack();
     },
   });
@@ -36,7 +36,7 @@ function ProfileForm({ me }: { me: PrivateOwner }): ReactElement {
           onPress={() => router.push('/settings/photo')}
         />
       </MenuGroup>
-      <ProfileFields form={form} currentHandle={before.handle} />
+      <ProfileFields form={form} currentHandle={me.handle} />
     </Screen>
   );
 }

@@ -1,21 +1,21 @@
 import { EmptyState, goBack, Screen } from '@pet-social/kit';
 import type { ReactElement } from 'react';
-import { WaitingEdit } from '@/components/settings/waiting-edit';
-import { useEdits } from '@/lib/edits/define-edit';
+import { UnsentEdit } from '@/components/settings/unsent-edit';
+import { useQueue } from '@/data/queue/store';
 
-export default function WaitingChangesScreen(): ReactElement {
-  const edits = useEdits((state) => state.edits);
+export default function UnsentChangesScreen(): ReactElement {
+  const edits = useQueue((state) => state.edits);
   return (
-    <Screen back title="Waiting changes" caption="They are sent in order once you’re connected.">
+    <Screen back title="Not sent yet" caption="Changes and photos that are only on this device so far">
       {edits.map((edit) => (
-        <WaitingEdit key={edit.id} edit={edit} />
+        <UnsentEdit key={`${edit.id} ${edit.name}`} edit={edit} />
       ))}
       {edits.length === 0 && (
         <EmptyState
           icon="checkmark-done-outline"
           tone="good"
           title="Everything is saved"
-          message="Changes that you make offline wait here."
+          message="What you change offline waits here until you’re connected."
           action={{ label: 'Done', onPress: goBack }}
         />
       )}

@@ -17,7 +17,7 @@ export function FormText<Typed extends FieldValues, Checked extends FieldValues>
   const { form, name, max, ...input } = props;
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value, onChange, onBlur } = field;
-  const text: string = value ?? '';
+  const text = String(value ?? '');
   return (
     <TextField
       ref={ref}

@@ -2,12 +2,13 @@ import { Notice, Skeleton, spacing, useRefreshControl } from '@pet-social/kit';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import type { PagedRead } from '@/lib/queries/reads';
+import type { PagedRead } from '@/data/reads/use-paged';
 import { useKeptScroll } from './kept-scroll';
 import { ReadState } from './read-state';
 
 interface PagedListProps<Each> extends Pick<FlashListProps<Each>, 'getItemType' | 'extraData' | 'onScroll'> {
-  list: PagedRead<Each, unknown>;
+  /** `setInView` is left out for items that came in one response. */
+  list: Omit<PagedRead<Each, unknown>, 'setInView' | 'whenFresh'> & Partial<Pick<PagedRead<Each>, 'setInView'>>;
   renderItem: (item: Each, index: number) => ReactElement | null;
   /** Shown once the list has loaded with nothing in it. */
   empty: ReactElement;
@@ -48,6 +49,7 @@ export function PagedList<Each extends { id: string }>(props: PagedListProps<Eac
       ListEmptyComponent={<View style={cell}>{list.data ? empty : <ReadState read={list} skeleton={skeleton} />}</View>}
       ListFooterComponent={list.hasMore ? <View style={cell}>{more}</View> : null}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter - gap / 2, paddingBottom: spacing.gutter, minHeight }}
+      onViewableItemsChanged={({ viewableItems }) => list.setInView?.(viewableItems.map(({ key }) => key))}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       // Otherwise a new first item arrives out of sight, above the old one.

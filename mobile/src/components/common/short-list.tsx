@@ -1,6 +1,6 @@
 import { Button } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
-import type { PagedRead } from '@/lib/queries/reads';
+import type { PagedRead } from '@/data/reads/use-paged';
 
 const SHOWN = { atFirst: 3, perPress: 10 };
 

@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PetAvatar } from '@/components/pets/pet-avatar';
-import { celebratePet } from '@/hooks/pets';
+import { celebratePet } from '@/data/pets';
 import { Confetti } from './confetti';
 
 const isDue = (pet: PetProfile): boolean => pet.completeness === 100 && pet.ownerOnly?.celebrated === false;
@@ -17,7 +17,7 @@ export function Celebration({ pets }: { pets: PetProfile[] }): ReactElement | nu
   if (useIsFocused() && due && !pet) setPet(due);
 
   useEffect(() => {
-    if (pet) celebratePet.queue({ params: { id: pet.id } }, pet);
+    if (pet) void celebratePet.queue({ params: { id: pet.id } });
   }, [pet]);
 
   if (!pet) return null;

@@ -3,11 +3,11 @@ import { Button, Card, ProgressBar, Tag, Text } from '@pet-social/kit';
 import { useIsFocused } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useGuide } from '@/hooks/completeness';
+import { percentTone } from '@/components/pets/small-bar';
+import { useGuide } from '@/data/completeness';
 import { Checklist } from './checklist';
 import { CoverUploadNotice } from './cover-upload-notice';
 import { RollingPercent } from './rolling-percent';
-import { percentTone } from '@/components/pets/small-bar';
 import { SpokenPercent } from './spoken-percent';
 import { openStep, stepIcon, stepLabel } from './steps';
 

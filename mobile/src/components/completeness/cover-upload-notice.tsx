@@ -1,7 +1,7 @@
 import { Notice } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { discardUploads, retryUpload, type Upload } from '@/lib/uploads/upload-queue';
+import { cancelUpload, retryUpload, type Upload } from '@/data/uploads';
 
 const WHY = {
   pending: { tone: 'action', icon: 'cloud-upload-outline', message: 'The cover photo counts once it has uploaded.' },
@@ -16,7 +16,7 @@ export function CoverUploadNotice({ upload, className }: { upload: Upload; class
   const actions = {
     pending: undefined,
     failed: { label: 'Try again', onPress: () => retryUpload(id) },
-    refused: { label: 'OK', onPress: () => discardUploads((each) => each.id === id) },
+    refused: { label: 'OK', onPress: () => cancelUpload(id) },
   };
   const message = state === 'refused' ? `${why.message} ${reason}` : why.message;
   return (

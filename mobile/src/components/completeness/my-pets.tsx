@@ -5,11 +5,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { PetAvatar } from '@/components/pets/pet-avatar';
-import { useGuide } from '@/hooks/completeness';
-import { useMyPets } from '@/hooks/pets';
+import { SmallBar } from '@/components/pets/small-bar';
+import { useGuide } from '@/data/completeness';
+import { useMyPets } from '@/data/pets';
 import { Celebration } from './celebration';
 import { CoverUploadNotice } from './cover-upload-notice';
-import { SmallBar } from '@/components/pets/small-bar';
 import { openStep, stepIcon, stepLabel } from './steps';
 
 function MyPet({ pet }: { pet: PetProfile }): ReactElement {

@@ -1,9 +1,8 @@
 import { api, PASSWORD_LENGTH } from '@pet-social/domain';
 import { showToast } from '@pet-social/kit';
 import type { ReactElement } from 'react';
-import { callApi } from '@/lib/client';
+import { sendNow } from '@/data/queue/define-edit';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
-import { refetchReads } from '@/lib/queries/cache';
 import { FormSubmit } from '../common/form-parts';
 import { PasswordField } from './password-field';
 
@@ -19,8 +18,7 @@ export function PasswordForm({ asksCurrent, onSaved }: PasswordFormProps): React
     guarded: false,
     save: async ({ password, currentPassword }) => {
       // Never queued: a password must not be written to the device.
-      await callApi('setPassword', { body: { password, currentPassword: currentPassword || undefined } });
-      void refetchReads('getMe');
+      await sendNow('setPassword', { body: { password, currentPassword: currentPassword || undefined } });
       showToast('Password saved. Your other devices are logged out.');
       onSaved();
     },

@@ -2,7 +2,7 @@ import { api, MAGIC_LINK_MINUTES, PASSWORD_LENGTH } from '@pet-social/domain';
 import { Button, Notice, Segments } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
-import { signIn } from '@/lib/account';
+import { signIn } from '@/data/account';
 import { callApi } from '@/lib/client';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { TermsLine } from '../about/terms-line';

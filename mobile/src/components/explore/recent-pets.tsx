@@ -3,7 +3,7 @@ import { EmptyState, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PetGrid } from '@/components/pets/pet-grid';
-import type { PagedRead } from '@/lib/queries/reads';
+import type { PagedRead } from '@/data/reads/use-paged';
 
 export function RecentPets({ list }: { list: PagedRead<PetSummary> }): ReactElement {
   return (

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { PagedList } from '@/components/common/paged-list';
 import { OwnerChip } from '@/components/owners/owner-chip';
 import { PetGrid } from '@/components/pets/pet-grid';
+import type { PagedRead } from '@/data/reads/use-paged';
 import type { Item } from '@/lib/endpoints';
-import type { PagedRead } from '@/lib/queries/reads';
 
 interface SearchResultsProps {
   list: PagedRead<Item<'search'>>;

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SectionProps } from '@/components/pets/section-props';
-import { useFamily } from '@/hooks/family';
+import { useFamily } from '@/data/family';
 import { AddLinkButton } from './add-link-button';
 import { LinkRequests } from './link-requests';
 import { RelativeList } from './relative-list';

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { useShortList } from '@/components/common/short-list';
 import { OwnerChip } from '@/components/owners/owner-chip';
 import { PetRow } from '@/components/pets/pet-row';
-import { acceptLink, declineLink, removeLink } from '@/hooks/family';
-import { useMe } from '@/hooks/me';
+import { acceptLink, declineLink, removeLink, useLinkRequests } from '@/data/family';
+import { useMe } from '@/data/me';
+import { showOutcome } from '@/data/queue/show-outcome';
 import { ApiError } from '@/lib/api-error';
-import { usePaged } from '@/lib/queries/reads';
 
 function claimOf({ fromPet, toPet, relation }: LinkRequest): string {
   return `${fromPet.name} is ${relation === 'parent_of' ? 'a parent' : 'a sibling'} of ${toPet.name}`;
@@ -18,7 +18,7 @@ function claimOf({ fromPet, toPet, relation }: LinkRequest): string {
 /** The card leaves at once, so a refusal, such as a third parent, comes as a toast. */
 async function accept(request: LinkRequest): Promise<void> {
   try {
-    if (await acceptLink.submit({ params: { id: request.id } }, request)) showToast(`Linked: ${claimOf(request)}.`);
+    await showOutcome(acceptLink.submit({ params: { id: request.id } }), { saved: `Linked: ${claimOf(request)}.` });
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     showToast(error.message, { tone: 'alarm' });
@@ -28,7 +28,7 @@ async function accept(request: LinkRequest): Promise<void> {
 function Received({ request }: { request: LinkRequest }): ReactElement {
   const { id, fromPet, toPet, requester } = request;
   const theirPet = fromPet.ownerId === requester.id ? fromPet : toPet;
-  const decline = (): void => declineLink.queue({ params: { id } }, request);
+  const decline = (): void => void declineLink.queue({ params: { id } });
   return (
     <Card>
       <OwnerChip owner={requester} />
@@ -47,7 +47,7 @@ function Received({ request }: { request: LinkRequest }): ReactElement {
 function Sent({ request }: { request: LinkRequest }): ReactElement {
   const { id, fromPet, toPet, requestedBy } = request;
   const asked = fromPet.ownerId === requestedBy ? toPet : fromPet;
-  const withdraw = (): void => removeLink.queue({ params: { id } }, `${fromPet.name} and ${toPet.name}`);
+  const withdraw = (): void => void removeLink.queue({ params: { id } });
   return (
     <Card className="flex-row flex-wrap items-center justify-end">
       <View className="max-w-full grow">
@@ -62,7 +62,7 @@ function Sent({ request }: { request: LinkRequest }): ReactElement {
 /** The member's pending requests, or those of one pet. Draws nothing if there are none. */
 export function LinkRequests({ petId }: { petId?: string }): ReactElement | null {
   const me = useMe().data;
-  const requests = usePaged('listLinkRequests', {});
+  const requests = useLinkRequests();
   const items = requests.items.filter(({ fromPetId, toPetId }) => !petId || [fromPetId, toPetId].includes(petId));
   const { shown, moreButton } = useShortList({ ...requests, items }, 'More requests');
   if (!me || shown.length === 0) return null;

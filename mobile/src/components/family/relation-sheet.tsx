@@ -1,9 +1,10 @@
 import { newLink, type PetProfile, type PetSummary } from '@pet-social/domain';
-import { Choices, goBack, Sheet, showToast, Text } from '@pet-social/kit';
+import { Choices, goBack, Sheet, Text } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormSubmit } from '@/components/common/form-parts';
-import { addLink } from '@/hooks/family';
+import { addLink } from '@/data/family';
+import { showOutcome } from '@/data/queue/show-outcome';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 
@@ -23,8 +24,10 @@ export function RelationSheet({ pet, relative, onClose }: RelationSheetProps): R
     defaultValues: { id, petId: relative.id },
     guarded: false,
     async save(body) {
-      const link = await addLink.submit({ params: { id: pet.id }, body }, { pet, relative });
-      if (link) showToast(isOwn ? `${relative.name} is linked.` : `Request sent to @${relative.ownerHandle}.`);
+      const outcome = await addLink.submit({ params: { id: pet.id }, body });
+      void showOutcome(outcome, {
+        saved: isOwn ? `${relative.name} is linked.` : `Request sent to @${relative.ownerHandle}.`,
+      });
       onClose();
       goBack();
     },

@@ -5,9 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { PetRow } from '@/components/pets/pet-row';
-import { removeLink } from '@/hooks/family';
-import { useMe } from '@/hooks/me';
-import type { Read } from '@/lib/queries/reads';
+import { removeLink } from '@/data/family';
+import { useMe } from '@/data/me';
+import type { Read } from '@/data/reads/use-record';
 import { directLinks, kinshipOf } from './kinship';
 
 interface RelativeRowProps {
@@ -28,7 +28,7 @@ function RelativeRow({ pet, family, relative }: RelativeRowProps): ReactElement 
       confirmLabel: 'Remove',
       destructive: true,
     });
-    if (agreed) removeLink.queue({ params: { id } }, names);
+    if (agreed) void removeLink.queue({ params: { id } }, { label: `Remove the link between ${names}` });
   }
 
   return (

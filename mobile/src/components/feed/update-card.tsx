@@ -5,7 +5,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PetByline } from '@/components/follows/pet-byline';
-import { markSeen } from '@/hooks/seen-cards';
+import { markSeen } from '@/data/seen-cards';
 import { changeDestination } from '@/lib/destinations';
 import { timeAgo } from '@/lib/format-date';
 import { cardContents, type CardDetail } from './card-contents';

@@ -2,7 +2,7 @@ import { counted, type PetProfile } from '@pet-social/domain';
 import { Button, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { follow, unfollow } from '@/hooks/follows';
+import { follow, unfollow } from '@/data/follows';
 import { MuteButton } from './mute-button';
 
 /** A full-width row: Follow, the mute bell and the follower count. The pet's owner gets the count alone. */

@@ -2,7 +2,7 @@ import type { FollowedPet } from '@pet-social/domain';
 import { Button } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { unfollow } from '@/hooks/follows';
+import { unfollow } from '@/data/follows';
 import { MuteButton } from './mute-button';
 import { PetByline } from './pet-byline';
 

@@ -1,7 +1,7 @@
 import type { FollowedPet } from '@pet-social/domain';
 import { IconButton } from '@pet-social/kit';
 import type { ReactElement } from 'react';
-import { setMuted } from '@/hooks/follows';
+import { setMuted } from '@/data/follows';
 
 export function MuteButton({ pet }: { pet: FollowedPet }): ReactElement {
   return (

@@ -3,7 +3,7 @@ import { Sheet } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { FormSubmit, FormText } from '@/components/common/form-parts';
 import { AudienceNote } from '@/components/follows/audience-note';
-import { updateMedia } from '@/hooks/gallery';
+import { updateMedia } from '@/data/gallery';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 
 interface CaptionSheetProps {
@@ -17,8 +17,7 @@ export function CaptionSheet({ pet, media, onClose }: CaptionSheetProps): ReactE
     schema: mediaPatch,
     defaultValues: { caption: media.caption ?? '' },
     guarded: false,
-    save: (body) =>
-      updateMedia.submit({ params: { id: media.id }, body }, { id: pet.id, name: pet.name }).then(onClose),
+    save: (body) => updateMedia.submit({ params: { id: media.id }, body }).then(onClose),
   });
   return (
     <Sheet open title="Caption" onClose={onClose}>

@@ -5,11 +5,10 @@ import { PagedList } from '@/components/common/paged-list';
 import { AudienceNote } from '@/components/follows/audience-note';
 import { PickerSheet } from '@/components/media/picker-sheet';
 import { UploadTile } from '@/components/media/upload-tile';
-import { useGallery } from '@/hooks/gallery';
-import { chooseCover, fillSlot, useGalleryUploads } from '@/hooks/uploads';
+import { useGallery } from '@/data/gallery';
+import { useLoadWhile } from '@/data/reads/use-paged';
+import { chooseCover, uploadCover, useGalleryUploads, type Upload } from '@/data/uploads';
 import type { PickedFile } from '@/lib/device/picker';
-import { useLoadWhile } from '@/lib/queries/use-load-while';
-import type { Upload } from '@/lib/uploads/upload-queue';
 import { MEDIA_COLUMNS, MediaTile } from './media-tile';
 
 export function CoverChooser({ pet }: { pet: PetProfile }): ReactElement {
@@ -21,12 +20,12 @@ export function CoverChooser({ pet }: { pet: PetProfile }): ReactElement {
   const [picking, setPicking] = useState(!pet.coverMediaId && uploads.length === 0);
 
   function choose(photo: Media): void {
-    chooseCover(pet, photo);
+    void chooseCover(pet.id, photo.id);
     goBack();
   }
 
   async function upload(file: PickedFile): Promise<void> {
-    await fillSlot(pet.id, { field: 'coverMediaId', recordId: pet.id, name: pet.name }, file);
+    await uploadCover(pet, file);
     goBack();
   }
 

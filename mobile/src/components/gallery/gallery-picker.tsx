@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AudienceNote } from '@/components/follows/audience-note';
 import { PickerSheet } from '@/components/media/picker-sheet';
-import { usePet } from '@/hooks/pets';
-import { startUpload } from '@/lib/uploads/upload-queue';
+import { usePet } from '@/data/pets';
+import { addToGallery } from '@/data/uploads';
 
 interface GalleryPickerProps {
   petId: string;
@@ -17,7 +17,7 @@ export function GalleryPicker({ petId, onAdded, onClose }: GalleryPickerProps): 
     <PickerSheet
       forGallery
       title="Add to the gallery"
-      onPicked={(file) => startUpload({ ...file, petId, purpose: 'gallery' }).then(onAdded)}
+      onPicked={(file) => addToGallery(petId, file).then(onAdded)}
       onClose={onClose}
       note={pet && <AudienceNote pet={pet} />}
     />

@@ -5,9 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { PagedList } from '@/components/common/paged-list';
 import { UploadTile } from '@/components/media/upload-tile';
 import type { SectionProps } from '@/components/pets/section-props';
-import { useGallery } from '@/hooks/gallery';
-import { useGalleryUploads } from '@/hooks/uploads';
-import { discardUploads, retryUpload, type Upload } from '@/lib/uploads/upload-queue';
+import { useGallery } from '@/data/gallery';
+import { cancelUpload, retryUpload, useGalleryUploads, type Upload } from '@/data/uploads';
 import { GalleryPicker } from './gallery-picker';
 import { MEDIA_COLUMNS, MediaTile } from './media-tile';
 
@@ -28,7 +27,7 @@ function UploadNotices({ uploads }: { uploads: Upload[] }): ReactElement {
               tone="alarm"
               title="Not added"
               message={reason}
-              action={{ label: 'Dismiss', onPress: () => discardUploads((upload) => upload.id === id) }}
+              action={{ label: 'Dismiss', onPress: () => cancelUpload(id) }}
             />
           ),
       )}

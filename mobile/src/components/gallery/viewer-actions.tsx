@@ -1,10 +1,11 @@
 import type { Media, PetProfile } from '@pet-social/domain';
-import { goBack, IconButton, showToast } from '@pet-social/kit';
+import { goBack, IconButton } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { confirmRemoval } from '@/components/pets/confirm-removal';
 import { ReportSheet } from '@/components/trust/report-sheet';
-import { deleteMedia } from '@/hooks/gallery';
-import { chooseCover } from '@/hooks/uploads';
+import { deleteMedia } from '@/data/gallery';
+import { showOutcome } from '@/data/queue/show-outcome';
+import { chooseCover } from '@/data/uploads';
 import { CaptionSheet } from './caption-sheet';
 
 export function ViewerActions({ pet, media }: { pet: PetProfile; media: Media }): ReactElement | null {
@@ -15,13 +16,12 @@ export function ViewerActions({ pet, media }: { pet: PetProfile; media: Media })
 
   async function remove(): Promise<void> {
     if (!(await confirmRemoval(pet, kind, kind === 'photo' ? kind : null))) return;
-    deleteMedia.queue({ params: { id } }, { pet, kind });
+    void deleteMedia.queue({ params: { id } });
     goBack();
   }
 
   function makeCover(): void {
-    chooseCover(pet, media);
-    showToast('This photo is now the cover.');
+    void showOutcome(chooseCover(pet.id, id), { saved: 'This photo is now the cover.' });
   }
 
   if (!pet.ownerOnly) {

@@ -3,7 +3,7 @@ import { Card, IconButton, IconDisc, Tag, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SlotPhoto } from '@/components/media/slot-photo';
-import { useSlotUpload } from '@/hooks/uploads';
+import { useSlotUpload } from '@/data/uploads';
 import { formatDay } from '@/lib/format-date';
 import { ENTRY_TYPES } from './entry-types';
 

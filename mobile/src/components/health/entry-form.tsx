@@ -3,18 +3,16 @@ import { Card, Field, goBack, IconButton, Screen, Segments, SwitchRow, Text } fr
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import type * as z from 'zod';
 import { FormDate, FormSubmit, FormText } from '@/components/common/form-parts';
 import { AudienceNote } from '@/components/follows/audience-note';
 import { PhotoField, photoValue } from '@/components/media/photo-field';
 import { confirmRemoval } from '@/components/pets/confirm-removal';
-import { BLANK_ENTRY, createHealthEntry, deleteHealthEntry, updateHealthEntry } from '@/hooks/health';
-import { fillSlot, useSlotUpload, wasDropped } from '@/hooks/uploads';
-import { changedFields } from '@/lib/forms/changed-fields';
+import { BLANK_ENTRY, deleteHealthEntry } from '@/data/health';
+import { saveHealthEntry } from '@/data/save-health-entry';
+import { useSlotUpload } from '@/data/uploads';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 import { today } from '@/lib/timeline';
-import { discardUploads } from '@/lib/uploads/upload-queue';
 import { ENTRY_TYPE_OPTIONS } from './entry-types';
 
 const schema = healthEntryFields
@@ -27,47 +25,23 @@ interface EntryFormProps {
   saved?: HealthEntry;
 }
 
-type Values = z.output<typeof schema>;
-
-async function saveEntry(pet: PetProfile, id: string, values: Values, opened?: Values): Promise<void> {
-  const { before, after, ...fields } = values;
-  if (opened) {
-    const body = {
-      ...changedFields(opened, fields),
-      ...(wasDropped(opened.before, before) && { beforeMediaId: null }),
-      ...(wasDropped(opened.after, after) && { afterMediaId: null }),
-    };
-    const context = { petId: pet.id, title: fields.title };
-    if (Object.keys(body).length > 0) await updateHealthEntry.submit({ params: { id }, body }, context);
-  } else {
-    const context = { pet, id, createdAt: new Date().toISOString() };
-    await createHealthEntry.submit({ params: { id: pet.id }, body: { id, ...fields } }, context);
-  }
-  await fillSlot(pet.id, { field: 'beforeMediaId', recordId: id, name: fields.title }, before);
-  await fillSlot(pet.id, { field: 'afterMediaId', recordId: id, name: fields.title }, after);
-}
-
 export function EntryForm({ pet, saved }: EntryFormProps): ReactElement {
   const [id] = useState(() => saved?.id ?? newId());
   const before = useSlotUpload(id, 'beforeMediaId') ?? saved?.beforeMedia ?? null;
   const after = useSlotUpload(id, 'afterMediaId') ?? saved?.afterMedia ?? null;
-  const [opened] = useState<Values>(() => ({
-    ...(saved ?? { ...BLANK_ENTRY, type: 'vet_visit', date: today(), title: '' }),
-    before,
-    after,
-  }));
   const form = useValidatedForm({
     schema,
-    defaultValues: opened,
-    save: (values) => saveEntry(pet, id, values, saved && opened).then(goBack),
+    defaultValues: { ...(saved ?? { ...BLANK_ENTRY, type: 'vet_visit', date: today(), title: '' }), before, after },
+    live: saved !== undefined,
+    guards: ['isPublic'],
+    save: (values, changes) => saveHealthEntry(pet.id, id, values, saved && changes).then(goBack),
   });
   const { field: typeField } = useController({ control: form.control, name: 'type' });
   const { field: publicField } = useController({ control: form.control, name: 'isPublic' });
 
   async function remove(): Promise<void> {
     if (!(await confirmRemoval(pet, 'health entry', 'healthEntry'))) return;
-    discardUploads(({ slot }) => slot?.recordId === id);
-    deleteHealthEntry.queue({ params: { id } }, { pet, title: opened.title });
+    void deleteHealthEntry.queue({ params: { id } });
     form.reset();
     goBack();
   }

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { PagedList } from '@/components/common/paged-list';
 import type { SectionProps } from '@/components/pets/section-props';
-import { useHealthEntries } from '@/hooks/health';
-import { useLoadWhile } from '@/lib/queries/use-load-while';
+import { useHealthEntries } from '@/data/health';
+import { useLoadWhile } from '@/data/reads/use-paged';
 import { EntryCard } from './entry-card';
 import { ENTRY_TYPE_OPTIONS } from './entry-types';
 

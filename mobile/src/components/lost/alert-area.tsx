@@ -3,7 +3,7 @@ import { Button, Card, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { LocateButton } from '@/components/places/locate-button';
-import { useLastLocation } from '@/hooks/last-location';
+import { useLastLocation } from '@/data/last-location';
 
 interface AlertAreaProps {
   me: PrivateOwner;

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { ReadState } from '@/components/common/read-state';
 import { useShortList } from '@/components/common/short-list';
 import { PinMap } from '@/components/places/pin-map';
-import { useMe } from '@/hooks/me';
+import { useNearbyReports } from '@/data/lost';
+import { useMe } from '@/data/me';
 import type { Pin } from '@/lib/device/map-view';
-import { usePaged } from '@/lib/queries/reads';
 import { AlertArea } from './alert-area';
 import { LostCard } from './lost-card';
 
@@ -21,7 +21,7 @@ function pinOf({ id, lat, lng, pet }: NearbyReport): Pin {
 /** The active reports in the member's range, on a map and as a list. */
 export function NearbyLost(): ReactElement {
   const me = useMe().data;
-  const reports = usePaged('listLostReports', {});
+  const reports = useNearbyReports();
   const { shown, moreButton } = useShortList(reports, 'More lost pets');
   const further = reports.items.slice(shown.length);
   return (

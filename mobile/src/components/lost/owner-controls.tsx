@@ -1,15 +1,16 @@
 import { REPORT_LIFETIME_DAYS, type ReportWithPet } from '@pet-social/domain';
-import { Button, Card, showToast, Text } from '@pet-social/kit';
+import { Button, Card, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { renewReport } from '@/hooks/lost';
+import { renewReport } from '@/data/lost';
+import { showOutcome } from '@/data/queue/show-outcome';
 import { formatDateTime } from '@/lib/format-date';
 
 export function OwnerControls({ report: { id, pet, expiresAt } }: { report: ReportWithPet }): ReactElement {
   function renew(): void {
-    renewReport.queue({ params: { id } }, pet);
-    showToast(`The report will run for ${REPORT_LIFETIME_DAYS} more days.`);
+    const saved = `The report will run for ${REPORT_LIFETIME_DAYS} more days.`;
+    void showOutcome(renewReport.queue({ params: { id } }), { saved });
   }
 
   return (

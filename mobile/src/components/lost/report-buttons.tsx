@@ -1,7 +1,8 @@
-import { askToConfirm, Button, IconButton, showToast } from '@pet-social/kit';
+import { askToConfirm, Button, IconButton } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { markFound, type LostPet } from '@/hooks/lost';
+import { markFound, type LostPet } from '@/data/lost';
+import { showOutcome } from '@/data/queue/show-outcome';
 
 export function MarkLostButton({ petId, iconOnly }: { petId: string; iconOnly: boolean }): ReactElement {
   const action = { label: 'Mark lost', onPress: () => router.push(`/pet/${petId}/mark-lost`) };
@@ -14,7 +15,7 @@ export function SightingButton({ reportId }: { reportId: string }): ReactElement
   return <Button variant="alarm" icon="eye-outline" label="Report a sighting" onPress={open} />;
 }
 
-export function FoundButton({ reportId, pet: { id, name } }: { reportId: string; pet: LostPet }): ReactElement {
+export function FoundButton({ reportId, pet: { name } }: { reportId: string; pet: LostPet }): ReactElement {
   async function confirm(): Promise<void> {
     const agreed = await askToConfirm({
       title: `Is ${name} back?`,
@@ -22,8 +23,11 @@ export function FoundButton({ reportId, pet: { id, name } }: { reportId: string;
       confirmLabel: 'Yes, found',
     });
     if (!agreed) return;
-    markFound.queue({ params: { id: reportId }, body: {} }, { id, name });
-    showToast(`Welcome home, ${name}.`);
+    const waiting = 'Not sent yet. Others still see the alert until it is.';
+    void showOutcome(markFound.queue({ params: { id: reportId }, body: {} }), {
+      saved: `Welcome home, ${name}.`,
+      waiting,
+    });
   }
 
   return <Button icon="home-outline" label="Mark found" onPress={confirm} />;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod';
-import type { PhotoValue } from '@/hooks/uploads';
+import type { PhotoValue } from '@/data/uploads';
 import { PickerSheet } from './picker-sheet';
 import { Picture } from './picture';
 

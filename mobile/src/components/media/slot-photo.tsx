@@ -2,7 +2,7 @@ import type { SignedPicture } from '@pet-social/domain';
 import { Pressable } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { Upload } from '@/lib/uploads/upload-queue';
+import type { Upload } from '@/data/uploads';
 import { Picture } from './picture';
 import { UploadTile } from './upload-tile';
 

@@ -1,7 +1,8 @@
 import { Button, IconButton, ProgressBar, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { discardUploads, retryUpload, useUploadProgress, type Upload } from '@/lib/uploads/upload-queue';
+import { useUploadProgress } from '@/data/queue/store';
+import { cancelUpload, retryUpload, type Upload } from '@/data/uploads';
 import { Picture } from './picture';
 
 function Progress({ upload }: { upload: Upload }): ReactElement {
@@ -38,7 +39,7 @@ export function UploadTile({ upload }: { upload: Upload }): ReactElement {
           <IconButton
             icon="close"
             label={state === 'pending' ? 'Cancel upload' : 'Remove failed upload'}
-            onPress={() => discardUploads((each) => each.id === id)}
+            onPress={() => cancelUpload(id)}
           />
         </View>
         {state === 'pending' && <Progress upload={upload} />}

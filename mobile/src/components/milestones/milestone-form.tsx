@@ -6,13 +6,12 @@ import { FormDate, FormSubmit, FormText } from '@/components/common/form-parts';
 import { AudienceNote } from '@/components/follows/audience-note';
 import { PhotoField, photoValue } from '@/components/media/photo-field';
 import { confirmRemoval } from '@/components/pets/confirm-removal';
-import { createAchievement, deleteAchievement, updateAchievement, useAchievements } from '@/hooks/achievements';
-import { fillSlot, useSlotUpload, wasDropped } from '@/hooks/uploads';
-import { changedFields } from '@/lib/forms/changed-fields';
+import { createAchievement, deleteAchievement, updateAchievement, useAchievements } from '@/data/achievements';
+import { fillSlot, useSlotUpload } from '@/data/uploads';
+import { patchFrom } from '@/lib/forms/changed-fields';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 import { today } from '@/lib/timeline';
-import { discardUploads } from '@/lib/uploads/upload-queue';
 import { Suggestions } from './suggestions';
 
 const schema = achievementFields.omit({ mediaId: true }).extend({ photo: photoValue });
@@ -27,33 +26,31 @@ interface MilestoneFormProps {
 export function MilestoneForm({ pet, saved, suggestedTitle = '' }: MilestoneFormProps): ReactElement {
   const [id] = useState(() => saved?.id ?? newId());
   const upload = useSlotUpload(id, 'mediaId');
-  const [firstPhoto] = useState(upload ?? saved?.media ?? null);
   const { items: earned } = useAchievements(pet.id);
   const form = useValidatedForm({
     schema,
     defaultValues: {
       title: saved?.title ?? suggestedTitle,
       date: saved?.date ?? today(),
-      photo: firstPhoto,
+      photo: upload ?? saved?.media ?? null,
     },
-    async save({ photo, ...fields }) {
+    live: saved !== undefined,
+    async save({ photo, ...fields }, changes) {
       if (saved) {
-        const body = { ...changedFields(saved, fields), ...(wasDropped(firstPhoto, photo) && { mediaId: null }) };
-        const context = { petId: pet.id, title: fields.title };
-        if (Object.keys(body).length > 0) await updateAchievement.submit({ params: { id }, body }, context);
+        const isPhotoRemoved = photo === null && changes.changed.includes('photo');
+        const body = { ...patchFrom(changes, fields), ...(isPhotoRemoved && { mediaId: null }) };
+        if (Object.keys(body).length > 0) await updateAchievement.submit({ params: { id }, body });
       } else {
-        const context = { pet, id, createdAt: new Date().toISOString() };
-        await createAchievement.submit({ params: { id: pet.id }, body: { id, ...fields } }, context);
+        await createAchievement.submit({ params: { id: pet.id }, body: { id, ...fields } });
       }
-      await fillSlot(pet.id, { field: 'mediaId', recordId: id, name: fields.title }, photo);
+      await fillSlot(pet.id, { field: 'mediaId', recordId: id }, photo);
       goBack();
     },
   });
 
-  async function remove({ title }: Achievement): Promise<void> {
+  async function remove(): Promise<void> {
     if (!(await confirmRemoval(pet, 'milestone', 'achievement'))) return;
-    discardUploads(({ slot }) => slot?.recordId === id);
-    deleteAchievement.queue({ params: { id } }, { pet, title });
+    void deleteAchievement.queue({ params: { id } });
     form.reset();
     goBack();
   }
@@ -63,9 +60,7 @@ export function MilestoneForm({ pet, saved, suggestedTitle = '' }: MilestoneForm
       back
       title={saved ? 'Edit milestone' : 'New milestone'}
       caption={pet.name}
-      actions={
-        saved && <IconButton icon="trash-outline" label="Delete milestone" tone="alarm" onPress={() => remove(saved)} />
-      }
+      actions={saved && <IconButton icon="trash-outline" label="Delete milestone" tone="alarm" onPress={remove} />}
       footer={
         <>
           <AudienceNote pet={pet} />

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { SlotPhoto } from '@/components/media/slot-photo';
 import type { SectionProps } from '@/components/pets/section-props';
-import { useAchievements } from '@/hooks/achievements';
-import { useSlotUpload } from '@/hooks/uploads';
+import { useAchievements } from '@/data/achievements';
+import { useSlotUpload } from '@/data/uploads';
 import { formatDay } from '@/lib/format-date';
 import { Suggestions } from './suggestions';
 

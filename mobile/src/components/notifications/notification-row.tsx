@@ -4,7 +4,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Picture } from '@/components/media/picture';
-import { markOneRead, openNotification } from '@/hooks/notifications';
+import { markOneRead, openNotification } from '@/data/notifications';
 import { timeOfDay } from '@/lib/format-date';
 import { lookOf } from './kinds';
 import { NotificationFace } from './notification-face';

@@ -3,7 +3,7 @@ import { IconButton, palette, Pressable, Text, useReducedMotion } from '@pet-soc
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { openNotification, useLiveNotifications } from '@/hooks/notifications';
+import { openNotification } from '@/data/notifications';
 import { pushChannel } from '@/lib/device/push';
 import { lookOf } from './kinds';
 import { NotificationFace } from './notification-face';
@@ -61,7 +61,6 @@ function Banner({ notification, onClose }: { notification: OwnerNotification; on
 export function PushBanner(): ReactElement | null {
   const [shown, setShown] = useState<OwnerNotification>();
   const { top } = useSafeAreaInsets();
-  useLiveNotifications();
 
   useEffect(
     () =>

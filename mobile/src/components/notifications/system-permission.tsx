@@ -1,6 +1,6 @@
 import { Button, Card, Tag, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
-import { askForPush, usePushPermission } from '@/hooks/push-permission';
+import { askForPush, usePushPermission } from '@/data/push-permission';
 import { pushChannel } from '@/lib/device/push';
 
 /** Says how far pushes reach, and on a phone leads to the system's permission. */

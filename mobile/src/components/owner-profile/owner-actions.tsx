@@ -3,21 +3,21 @@ import { IconButton } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { askToBlock } from '@/components/trust/block-questions';
 import { ReportSheet } from '@/components/trust/report-sheet';
-import { blockOwner } from '@/hooks/safety';
+import { useRecord } from '@/data/reads/use-record';
+import { blockOwner } from '@/data/safety';
 import { shareLink } from '@/lib/device/share-link';
-import { useRecord } from '@/lib/queries/reads';
 import { SERVER_URL } from '@/lib/server-address';
 
 const ADDRESS_FRESH_FOR_MS = 60 * 60 * 1000;
 
 export function OwnerActions({ owner, onBlocked }: { owner: OwnerProfile; onBlocked: () => void }): ReactElement {
-  const { id, handle, displayName, isYou } = owner;
+  const { id, handle, isYou } = owner;
   const [reporting, setReporting] = useState(false);
-  const publicUrl = useRecord('getAbout', {}, { staleTime: ADDRESS_FRESH_FOR_MS }).data?.publicUrl ?? SERVER_URL;
+  const publicUrl = useRecord('getAbout', {}, { freshForMs: ADDRESS_FRESH_FOR_MS }).data?.publicUrl ?? SERVER_URL;
 
   async function block(): Promise<void> {
     if (!(await askToBlock(handle))) return;
-    blockOwner.queue({ params: { id } }, { id, handle, displayName, blockedAt: new Date().toISOString() });
+    void blockOwner.queue({ params: { id } });
     onBlocked();
   }
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
+import { useRecord } from '@/data/reads/use-record';
 import type { ValidatedForm } from '@/lib/forms/use-validated-form';
-import { useRecord } from '@/lib/queries/reads';
 
 const TYPING_PAUSE_MS = 300;
 

@@ -2,9 +2,9 @@ import { petFields } from '@pet-social/domain';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
-import { blankPet } from '@/hooks/pets';
+import { blankPet } from '@/data/pets';
+import { queryClient } from '@/data/reads/query-client';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
-import { queryClient } from '@/lib/queries/cache';
 import { PetEditor } from './pet-editor';
 import { typedFields } from './pet-form';
 

@@ -1,6 +1,6 @@
-import { petValues, type CompletenessFacts, type petFields, type PetProfile } from '@pet-social/domain';
+import { petValues, type CompletenessFacts, type petFields, type PetPatch, type PetProfile } from '@pet-social/domain';
 import type * as z from 'zod';
-import { changedFields } from '@/lib/forms/changed-fields';
+import { patchFrom, type FormChanges } from '@/lib/forms/changed-fields';
 import type { ValidatedForm } from '@/lib/forms/use-validated-form';
 
 export type TypedPet = z.input<typeof petFields>;
@@ -13,13 +13,11 @@ export function typedFields(pet: PetProfile): Required<TypedPet> {
 }
 
 /** What a save sends. A new birth date or species takes its precision or key along, which the server would reset. */
-export function petChanges(opened: PetProfile, fields: ParsedPet): Partial<ParsedPet> {
-  const changes = changedFields(opened, fields);
-  return {
-    ...changes,
-    ...('birthDate' in changes && { birthDatePrecision: fields.birthDatePrecision }),
-    ...('speciesName' in changes && { speciesKey: fields.speciesKey }),
-  };
+export function petChanges(changes: FormChanges, fields: ParsedPet): PetPatch | undefined {
+  return patchFrom(changes, fields, [
+    ['birthDate', 'birthDatePrecision'],
+    ['speciesName', 'speciesKey'],
+  ]);
 }
 
 /** What the pet's facts would be if the form were saved as it stands. */

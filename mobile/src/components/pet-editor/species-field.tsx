@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormText } from '@/components/common/form-parts';
-import { useSpeciesMatches } from '@/hooks/species';
+import { useSpeciesMatches } from '@/data/species';
 import type { PetForm } from './pet-form';
 
 const MAX_OFFERED = 5;

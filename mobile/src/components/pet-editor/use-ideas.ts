@@ -1,6 +1,6 @@
 import { animalKindOf, ideasFor, type ProfileIdeas } from '@pet-social/domain';
 import { useWatch } from 'react-hook-form';
-import { useSpeciesMatches } from '@/hooks/species';
+import { useSpeciesMatches } from '@/data/species';
 import type { PetForm } from './pet-form';
 
 /** Ideas for the kind of animal in the form. Free text such as "puppy" goes by its best match. */

@@ -8,7 +8,7 @@ import { FamilySection } from '@/components/family/family-section';
 import { GallerySection } from '@/components/gallery/gallery-section';
 import { HealthSection } from '@/components/health/health-section';
 import { MilestonesSection } from '@/components/milestones/milestones-section';
-import { refetchReads } from '@/lib/queries/cache';
+import { refreshScreen } from '@/data/reads/refresh';
 
 const SECTIONS = [
   { value: 'gallery', label: 'Gallery', List: GallerySection },
@@ -55,7 +55,7 @@ export function PetSections({ pet, section, onScroll, children }: PetSectionsPro
   );
   return (
     <KeptScroll value={scrollMemory}>
-      <List pet={pet} header={header} onRefresh={() => refetchReads('getPet')} />
+      <List pet={pet} header={header} onRefresh={refreshScreen} />
     </KeptScroll>
   );
 }

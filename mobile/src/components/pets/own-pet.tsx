@@ -3,7 +3,8 @@ import { EmptyState, goBack, Screen } from '@pet-social/kit';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ReadState } from '@/components/common/read-state';
-import { usePet } from '@/hooks/pets';
+import { usePet } from '@/data/pets';
+import { useLatestDefined } from '@/lib/use-latest-defined';
 
 interface OwnPetProps {
   /** Shown while there is no pet to edit. */
@@ -14,7 +15,9 @@ interface OwnPetProps {
 /** Opens an editor once the pet in the route's `id` has loaded and is the member's own. */
 export function OwnPet({ title, children }: OwnPetProps): ReactElement {
   const read = usePet(useLocalSearchParams<{ id: string }>().id);
-  if (read.data?.ownerOnly) return children(read.data);
+  // An open form outlives a deletion on another device, with what was typed in it.
+  const pet = useLatestDefined(read.data);
+  if (pet?.ownerOnly) return children(pet);
   return (
     <Screen back title={title}>
       {read.data ? (

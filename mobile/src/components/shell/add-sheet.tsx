@@ -1,7 +1,7 @@
 import { Button, MenuGroup, MenuRow, Sheet, Text } from '@pet-social/kit';
 import { router, type Href } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { useMyPets } from '@/hooks/pets';
+import { useMyPets } from '@/data/pets';
 import { ReadState } from '../common/read-state';
 import { GalleryPicker } from '../gallery/gallery-picker';
 import { PetAvatar } from '../pets/pet-avatar';

@@ -3,35 +3,53 @@ import { Notice } from '@pet-social/kit';
 import { router, usePathname } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
+import { UNSENT_SCREEN } from '@/components/settings/clash-choice';
+import { isStopped } from '@/data/queue/queued-edit';
+import { useQueue } from '@/data/queue/store';
+import { refreshScreen, useRefreshFailed } from '@/data/reads/refresh';
 import { checkConnection, useConnection } from '@/lib/connection';
-import { useEdits } from '@/lib/edits/define-edit';
 
-const WAITING_SCREEN = '/settings/waiting';
+const UNSTORED = 'This device has no room to keep your changes. Leave the app open until they are sent.';
 
 function useBanner(): ComponentProps<typeof Notice> | null {
   const connection = useConnection();
-  const edits = useEdits((state) => state.edits);
-  const reviewing = usePathname() === WAITING_SCREEN;
-  const refused = edits.filter((edit) => edit.refusal).length;
-  const waiting = edits.length > refused ? ` ${counted(edits.length - refused, 'change')} waiting.` : '';
-  const review =
-    edits.length > 0 && !reviewing ? { label: 'Review', onPress: () => router.push(WAITING_SCREEN) } : undefined;
+  const refreshFailed = useRefreshFailed();
+  const { total, stopped, retrying, unstored } = useQueue(
+    useShallow(({ edits, sending, unstored }) => ({
+      total: edits.length,
+      stopped: edits.filter(isStopped).length,
+      retrying: edits.filter(({ failure }) => failure?.state === 'retrying').length,
+      unstored: unstored.some((id) => !sending.includes(id)),
+    })),
+  );
+  const isReviewing = usePathname() === UNSENT_SCREEN;
+  const review = total > 0 && !isReviewing ? { label: 'Review', onPress: () => router.push(UNSENT_SCREEN) } : undefined;
+  const waiting = total > 0 ? ` ${counted(total, 'change')} waiting.` : '';
   const caution = { tone: 'caution', icon: 'cloud-offline-outline' } as const;
 
+  if (unstored) return { tone: 'alarm', message: UNSTORED, action: review };
   if (connection === 'offline') return { ...caution, message: `You’re offline.${waiting}`, action: review };
   if (connection === 'unreachable') {
+    const retry = { label: 'Retry', onPress: checkConnection };
+    return { ...caution, message: `Can’t reach the server.${waiting}`, action: retry };
+  }
+  if (review && stopped > 0) {
+    return { tone: 'alarm', message: `${counted(stopped, 'change')} couldn’t be saved.`, action: review };
+  }
+  if (review && retrying > 0) {
     return {
-      ...caution,
-      message: `Can’t reach the server.${waiting}`,
-      action: { label: 'Retry', onPress: checkConnection },
+      tone: 'caution',
+      message: `${counted(retrying, 'change keeps', 'changes keep')} failing. Still trying.`,
+      action: review,
     };
   }
-  if (refused > 0 && review)
-    return { tone: 'alarm', message: `${counted(refused, 'change')} couldn’t be saved.`, action: review };
-  return null;
+  if (!refreshFailed) return null;
+  const retry = { label: 'Retry', onPress: refreshScreen };
+  return { tone: 'caution', message: 'Couldn’t refresh. This may be out of date.', action: retry };
 }
 
-/** Above every screen: no network, no server, or edits that the server refused. */
+/** Above every screen: whatever stands between what is shown and what the server has. */
 export function ConnectionBanner(): ReactElement | null {
   const banner = useBanner();
   return (

@@ -1,7 +1,7 @@
 import type { OwnerSummary } from '@pet-social/domain';
 import { Button, EmptyState, goBack, Notice } from '@pet-social/kit';
 import type { ReactElement } from 'react';
-import { unblockOwner } from '@/hooks/safety';
+import { unblockOwner } from '@/data/safety';
 import { useAction } from '@/lib/forms/use-action';
 
 interface BlockedNoticeProps {
@@ -12,7 +12,7 @@ interface BlockedNoticeProps {
 /** Takes the place of a profile that has just been blocked. */
 export function BlockedNotice({ member: { id, handle }, onUnblocked }: BlockedNoticeProps): ReactElement {
   const unblock = useAction(async () => {
-    await unblockOwner.submit({ params: { id } }, handle);
+    await unblockOwner.submit({ params: { id } });
     await onUnblocked();
   });
   return (

@@ -1,9 +1,10 @@
 import { ABUSE_NOTE_LIMIT, ABUSE_REASON_TITLES, newAbuseReport, type AbuseSubject } from '@pet-social/domain';
-import { Choices, Sheet, showToast, Text } from '@pet-social/kit';
+import { Choices, Sheet, Text } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormSubmit, FormText } from '@/components/common/form-parts';
-import { reportAbuse } from '@/hooks/safety';
+import { showOutcome } from '@/data/queue/show-outcome';
+import { reportAbuse } from '@/data/safety';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 
@@ -23,8 +24,8 @@ function ReportForm({ subject, subjectId, name, onClose }: Omit<ReportSheetProps
     defaultValues: { id, subject, subjectId, note: '' },
     guarded: false,
     async save(body) {
-      const sent = await reportAbuse.submit({ body }, name);
-      showToast(sent ? 'Report sent. Thank you.' : 'Your report will be sent when you’re connected.');
+      const outcome = await reportAbuse.submit({ body }, { label: `Report ${name}` });
+      void showOutcome(outcome, { saved: 'Report sent. Thank you.' });
       onClose();
     },
   });

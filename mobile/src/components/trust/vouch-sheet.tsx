@@ -3,7 +3,7 @@ import { Button, Chip, ChipRow, Field, Sheet, showToast, Text } from '@pet-socia
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FormSubmit } from '@/components/common/form-parts';
-import { giveVouch, withdrawVouch } from '@/hooks/vouches';
+import { giveVouch, withdrawVouch } from '@/data/vouches';
 import { useAction } from '@/lib/forms/use-action';
 import { Fact } from './trust-facts';
 import { HOW_KNOWN_TITLES } from './trust-wording';
@@ -15,12 +15,12 @@ export function VouchSheet({ owner, onClose }: { owner: OwnerProfile; onClose: (
   const [answer, setAnswer] = useState(earlier?.howKnown ?? null);
 
   const save = useAction(async () => {
-    await giveVouch.submit({ params: { id }, body: { howKnown: answer } }, { handle, at: new Date().toISOString() });
+    await giveVouch.submit({ params: { id }, body: { howKnown: answer } });
     onClose();
   });
 
   function withdraw(): void {
-    withdrawVouch.queue({ params: { id } }, handle);
+    void withdrawVouch.queue({ params: { id } });
     showToast(`Vouch withdrawn. @${handle} isn’t notified.`);
     onClose();
   }

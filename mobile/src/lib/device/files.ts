@@ -12,17 +12,17 @@ function remove(entry: File | Directory): void {
 }
 
 export const deviceFiles: DeviceFiles = {
-  outlastRestart: true,
   size: async (uri) => new File(uri).size,
-  async hold(account, id, uri) {
+  erasePicked: (uri) => remove(new File(uri)),
+  async hold(account, { id, uri }) {
     const picked = new File(uri);
     const held = new File(folderOf(account), id + picked.extension);
     folderOf(account).create({ intermediates: true, idempotent: true });
     await picked.copy(held);
     return held.uri;
   },
-  locate: (account, uri) => new File(folderOf(account), new File(uri).name).uri,
-  release: (uri) => remove(new File(uri)),
+  locate: async (account, { uri }) => new File(folderOf(account), new File(uri).name).uri,
+  release: async (_account, { uri }) => remove(new File(uri)),
   async forget(account) {
     remove(folderOf(account));
     for (const name of PICKED_FOLDERS) remove(new Directory(Paths.cache, name));

@@ -1,27 +1,28 @@
 import type { DeviceFiles } from './device-files';
+import { deviceStorage } from './storage';
 
-const held = new Set<string>();
+const blobsOf = (account: string) => deviceStorage<Blob>(`${account}/files/`);
 
 const read = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
 
-// A picked file lives only as long as its page.
-window.addEventListener('beforeunload', (event) => {
-  if (held.size > 0) event.preventDefault();
-});
-
 export const deviceFiles: DeviceFiles = {
-  outlastRestart: false,
   size: async (uri) => (await read(uri)).size,
-  async hold(_account, _id, uri) {
-    held.add(uri);
+  erasePicked: (uri) => URL.revokeObjectURL(uri),
+  async hold(account, { id, uri }) {
+    await blobsOf(account).write([[id, await read(uri)]]);
     return uri;
   },
-  locate: (_account, uri) => uri,
-  release: (uri) => void held.delete(uri),
-  forget: async () => held.clear(),
-  async send({ uri, url, method, headers, fields, signal, onProgress }) {
+  // A blob's address lives only as long as the page that made it.
+  async locate(account, { id, uri }) {
+    const blob = await blobsOf(account).read(id);
+    return blob ? URL.createObjectURL(blob) : uri;
+  },
+  release: (account, { id }) => blobsOf(account).remove([id]),
+  forget: (account) => blobsOf(account).clear(),
+  async send({ uri, posterUri, url, method, headers, fields, signal, onProgress }) {
     const form = new FormData();
     for (const [name, value] of Object.entries(fields)) form.set(name, value);
+    if (posterUri) form.set('poster', await read(posterUri));
     form.set('file', await read(uri));
     signal?.throwIfAborted();
     // Unlike fetch, this reports the progress of an upload.

@@ -49,7 +49,7 @@ async function prepareAll(assets: ImagePicker.ImagePickerAsset[], kinds: Media['
     if (typeof prepared !== 'string') result.files.push(prepared);
     else result.errors.push(asset.fileName ? `${asset.fileName}: ${prepared}` : prepared);
     // The picker's copy of the original still says where it was taken.
-    if (typeof prepared === 'string' || prepared.uri !== asset.uri) deviceFiles.release(asset.uri);
+    if (typeof prepared === 'string' || prepared.uri !== asset.uri) deviceFiles.erasePicked(asset.uri);
   }
   return result;
 }

@@ -10,15 +10,22 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 import { ApiError } from '../api-error';
+import type { FormChanges } from './changed-fields';
+import { useInterruptedForm } from './interrupted-form';
 import type { Action } from './use-action';
+import { useFormBase } from './use-form-base';
 import { useLeaveGuard } from './use-leave-guard';
 
 interface CheckedFormOptions<Typed extends FieldValues, Checked extends FieldValues> {
   /** The domain's schema, so that the form and the server agree. */
   schema: z.ZodType<Checked, Typed>;
   defaultValues: DefaultValues<Typed>;
+  /** Whether `defaultValues` come from a record, so that the fields which are not touched follow it. */
+  live?: boolean;
+  /** Fields whose change on another device must stop the save, though they were not touched here. */
+  guards?: (keyof Typed & string)[];
   /** Gets the tidied values. An `ApiError` that it throws shows beside its fields, or else as `refusal`. */
-  save: (values: Checked) => Promise<unknown> | void;
+  save: (values: Checked, changes: FormChanges) => Promise<unknown> | void;
   /** Asked before `save`. On a no, the form stays as it was typed. */
   confirm?: (values: Checked) => Promise<boolean>;
   /** Whether to ask before unsaved changes are left behind. */
@@ -40,6 +47,8 @@ export function useValidatedForm<Typed extends FieldValues, Checked extends Fiel
   const { schema, defaultValues, save, confirm, guarded = true, mode = 'onSubmit' } = options;
   const form = useForm<Typed, unknown, Checked>({ resolver: zodResolver(schema), defaultValues, mode });
   const { control, getValues, setValue, setFocus, reset } = form;
+  const base = useFormBase(form, defaultValues, options);
+  useInterruptedForm(base, getValues);
   const { isDirty, isSubmitting } = useFormState({ control });
   const [refusal, setRefusal] = useState<string>();
   const saving = useRef(false);
@@ -55,8 +64,8 @@ export function useValidatedForm<Typed extends FieldValues, Checked extends Fiel
 
   async function saveAndSettle(values: Checked): Promise<void> {
     if (!confirm || (await confirm(values))) {
-      await save(values);
-      reset(getValues());
+      await save(values, base.changes());
+      base.restart(getValues());
     }
     // The router acts on a navigation a moment after `save` asks for it, by when the form is clean.
     saving.current = false;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { defineEndpoints } from '../common/endpoint';
+import { recordId } from '../common/fields';
 import { characterCount } from '../common/text';
 
 export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
@@ -116,6 +117,14 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Confirm your address with the token of a mailed link',
     access: 'account',
     body: linkToken,
+  },
+  checkAccount: {
+    method: 'POST',
+    path: '/auth/account-check',
+    summary: 'Whether an account still exists, so that a device whose session has ended can erase a deleted one',
+    access: 'visitor',
+    body: z.object({ authUserId: recordId }),
+    response: z.object({ exists: z.boolean() }),
   },
   logOut: { method: 'POST', path: '/auth/logout', summary: 'End this session', access: 'account' },
   setPassword: {

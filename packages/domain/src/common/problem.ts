@@ -8,5 +8,7 @@ export const problemDetails = z.object({
   code: z.string(),
   detail: z.string(),
   errors: z.record(z.string(), z.string()).optional(),
+  /** For `edit_conflict`: the stored value of each field in `errors`. */
+  current: z.record(z.string(), z.unknown()).optional(),
 });
 export type ProblemDetails = z.infer<typeof problemDetails>;

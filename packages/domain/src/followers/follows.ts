@@ -23,6 +23,14 @@ export const followEndpoints = defineEndpoints({
     body: z.object({ muted: z.boolean().optional() }),
     response: followState,
   },
+  mutePet: {
+    method: 'PATCH',
+    path: '/pets/:id/follow',
+    summary: 'Mute or unmute a pet, only if you still follow it',
+    params: byId,
+    body: z.object({ muted: z.boolean('Muted is true or false.') }),
+    response: followState,
+  },
   unfollowPet: {
     method: 'DELETE',
     path: '/pets/:id/follow',

@@ -1,10 +1,12 @@
+import type { ProblemDetails } from '@pet-social/domain';
+
 /** A request that is turned down for a reason its sender can understand. It is answered as problem details. */
 export class HttpError extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
     detail: string,
-    readonly extras: { errors?: Record<string, string>; retryAfterSeconds?: number } = {},
+    readonly extras: Pick<ProblemDetails, 'errors' | 'current'> & { retryAfterSeconds?: number } = {},
   ) {
     super(detail);
   }

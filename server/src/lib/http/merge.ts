@@ -13,5 +13,6 @@ export function mergeOrReject<Patch extends { base?: Record<string, unknown> }>(
   const { fields, conflicts } = mergePatch(schema, stored, patch);
   if (conflicts.length === 0) return fields;
   const errors = Object.fromEntries(conflicts.map((field) => [field, CHANGED_ELSEWHERE]));
-  throw new HttpError(409, 'edit_conflict', `${CHANGED_ELSEWHERE} Choose which version to keep.`, { errors });
+  const current = Object.fromEntries(Object.entries(stored).filter(([field]) => conflicts.includes(field)));
+  throw new HttpError(409, 'edit_conflict', `${CHANGED_ELSEWHERE} Choose which version to keep.`, { errors, current });
 }

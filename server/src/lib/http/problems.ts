@@ -33,6 +33,14 @@ export function sendProblem(error: FastifyError | HttpError, request: FastifyReq
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   if (extras.retryAfterSeconds !== undefined) reply.header('retry-after', extras.retryAfterSeconds);
   const title = STATUS_CODES[status] ?? 'Error';
-  const problem: ProblemDetails = { type: 'about:blank', title, status, code, detail: message, errors: extras.errors };
+  const problem: ProblemDetails = {
+    type: 'about:blank',
+    title,
+    status,
+    code,
+    detail: message,
+    errors: extras.errors,
+    current: extras.current,
+  };
   reply.code(status).type('application/problem+json').send(problem);
 }

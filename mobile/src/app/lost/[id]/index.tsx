@@ -10,10 +10,9 @@ import { ReportCard } from '@/components/lost/report-card';
 import { SightingCard } from '@/components/lost/sighting-card';
 import { OwnerChip } from '@/components/owners/owner-chip';
 import { PetRow } from '@/components/pets/pet-row';
-import { useReport } from '@/hooks/lost';
-import { useMe } from '@/hooks/me';
+import { useReport, useSightings } from '@/data/lost';
+import { useMe } from '@/data/me';
 import type { Pin } from '@/lib/device/map-view';
-import { usePaged } from '@/lib/queries/reads';
 
 function pinOf({ id, lat, lng, reporter }: Sighting): Pin {
   return { id, lat, lng, label: `Seen by @${reporter.handle}`, tone: 'action' };
@@ -30,7 +29,7 @@ function Status({ report, sightings }: { report: ReportWithPet; sightings: Sight
 export default function LostReportScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const read = useReport(id);
-  const sightings = usePaged('listSightings', { params: { id } });
+  const sightings = useSightings(id);
   const me = useMe().data;
   const report = read.data;
   if (!report || !me) {

@@ -1,28 +1,26 @@
-import { LOST_LIMITS, newSighting, type OwnerSummary, type ReportWithPet } from '@pet-social/domain';
-import { goBack, Notice, Screen, showToast } from '@pet-social/kit';
+import { LOST_LIMITS, newSighting, type ReportWithPet } from '@pet-social/domain';
+import { goBack, Notice, Screen } from '@pet-social/kit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FormSubmit, FormText } from '@/components/common/form-parts';
 import { ReadState } from '@/components/common/read-state';
 import { NO_PLACE, PlaceField } from '@/components/places/place-field';
-import { reportSighting, useReport } from '@/hooks/lost';
-import { useMe } from '@/hooks/me';
+import { reportSighting, useReport } from '@/data/lost';
+import { showOutcome } from '@/data/queue/show-outcome';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 
 const TITLE = 'Report a sighting';
 
-function SightingForm({ report, reporter }: { report: ReportWithPet; reporter: OwnerSummary }): ReactElement {
+function SightingForm({ report }: { report: ReportWithPet }): ReactElement {
   const { pet, owner } = report;
   const [id] = useState(newId);
   const form = useValidatedForm({
     schema: newSighting,
     defaultValues: { ...NO_PLACE, note: '' },
     async save(fields) {
-      const context = { petName: pet.name, reporter, createdAt: new Date().toISOString() };
-      const sent = await reportSighting.submit({ params: { id: report.id }, body: { ...fields, id } }, context);
-      if (sent) showToast(`Thank you. @${owner.handle} has been told.`);
-      else showToast('Not sent yet. It will go as soon as you’re connected.', { tone: 'caution' });
+      const outcome = await reportSighting.submit({ params: { id: report.id }, body: { ...fields, id } });
+      void showOutcome(outcome, { saved: `Thank you. @${owner.handle} has been told.` });
       goBack();
     },
   });
@@ -49,8 +47,7 @@ function SightingForm({ report, reporter }: { report: ReportWithPet; reporter: O
 
 export default function SightingScreen(): ReactElement {
   const read = useReport(useLocalSearchParams<{ id: string }>().id);
-  const me = useMe().data;
-  if (read.data && me) return <SightingForm report={read.data} reporter={me} />;
+  if (read.data) return <SightingForm report={read.data} />;
   return (
     <Screen back title={TITLE}>
       <ReadState read={read} />

@@ -7,8 +7,7 @@ import { OwnerActions } from '@/components/owner-profile/owner-actions';
 import { OwnerOverview } from '@/components/owner-profile/owner-overview';
 import { PetGrid } from '@/components/pets/pet-grid';
 import { BlockedNotice } from '@/components/trust/blocked-notice';
-import { useOwner, useOwnerParams } from '@/hooks/owners';
-import { usePaged } from '@/lib/queries/reads';
+import { useOwner, useOwnerParams, useOwnerPets } from '@/data/owners';
 
 const SKELETON = (
   <>
@@ -36,13 +35,13 @@ function NoPets({ owner: { isYou, handle } }: { owner: OwnerProfile }): ReactEle
 export default function OwnerProfileScreen(): ReactElement {
   const params = useOwnerParams();
   const read = useOwner(params);
-  const pets = usePaged('listOwnerPets', { params });
+  const pets = useOwnerPets(params);
   const [previewing, setPreviewing] = useState(false);
   const [blocked, setBlocked] = useState<OwnerProfile>();
   const owner = read.data;
 
   async function showAgain(): Promise<void> {
-    await Promise.all([read.refetch(), pets.refetch()]);
+    await read.refetch();
     setBlocked(undefined);
   }
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { VouchFacts } from '@/components/trust/trust-facts';
 import { VouchRow } from '@/components/trust/vouch-row';
-import { useOwner, useOwnerParams } from '@/hooks/owners';
-import { usePaged } from '@/lib/queries/reads';
+import { useOwner, useOwnerParams } from '@/data/owners';
+import { useVouches } from '@/data/vouches';
 
 function Summary({ owner }: { owner: OwnerProfile }): ReactElement {
   return (
@@ -31,7 +31,7 @@ function groupTitle({ known }: ListedVouch, previous: ListedVouch | undefined): 
 export default function VouchesScreen(): ReactElement {
   const params = useOwnerParams();
   const { data: owner, refetch } = useOwner(params);
-  const vouches = usePaged('listVouches', { params });
+  const vouches = useVouches(params, owner?.id);
 
   function renderVouch(vouch: ListedVouch, index: number): ReactElement {
     const title = groupTitle(vouch, vouches.items[index - 1]);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { MilestoneForm } from '@/components/milestones/milestone-form';
 import { OwnPet } from '@/components/pets/own-pet';
 import { PartToEdit } from '@/components/pets/part-to-edit';
-import { useAchievements } from '@/hooks/achievements';
+import { useAchievements } from '@/data/achievements';
 
 export default function MilestoneScreen(): ReactElement {
   const { id, achievementId, title } = useLocalSearchParams<{ id: string; achievementId?: string; title?: string }>();

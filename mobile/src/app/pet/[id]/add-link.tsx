@@ -6,9 +6,8 @@ import { RelationSheet } from '@/components/family/relation-sheet';
 import { OwnPet } from '@/components/pets/own-pet';
 import { PetRow } from '@/components/pets/pet-row';
 import { speciesAndBreed } from '@/components/pets/pet-words';
-import { useSearch } from '@/hooks/explore';
-import { isGone } from '@/lib/queries/cache';
-import { usePaged, type PagedRead } from '@/lib/queries/reads';
+import { useSearch } from '@/data/explore';
+import { usePaged, type PagedRead } from '@/data/reads/use-paged';
 
 interface Candidates {
   title: string;
@@ -26,7 +25,7 @@ function useCandidates(pet: PetProfile, typed: string): Candidates {
   return {
     title: named ? 'Matches' : handle ? `@${handle}’s pets` : 'Your other pets',
     // A handle that nobody has is a search with no results, not a missing screen.
-    list: { ...list, items, data: isGone(list.error ?? null) ? items : list.data },
+    list: { ...list, items, data: list.error?.isGone ? items : list.data },
   };
 }
 

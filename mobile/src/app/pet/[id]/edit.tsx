@@ -1,14 +1,13 @@
 import { dropWarning, petFields, type PetProfile } from '@pet-social/domain';
-import { askToConfirm, Button, showToast } from '@pet-social/kit';
+import { askToConfirm, Button } from '@pet-social/kit';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PetEditor } from '@/components/pet-editor/pet-editor';
-import { draftFacts, typedFields, type ParsedPet } from '@/components/pet-editor/pet-form';
+import { draftFacts, petChanges, typedFields, type ParsedPet } from '@/components/pet-editor/pet-form';
 import { OwnPet } from '@/components/pets/own-pet';
-import { deletePet, updatePet } from '@/hooks/pets';
-import { changedFields } from '@/lib/forms/changed-fields';
+import { deletePet, updatePet } from '@/data/pets';
+import { showOutcome } from '@/data/queue/show-outcome';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
-import { discardUploads } from '@/lib/uploads/upload-queue';
 
 async function acceptsDrop(pet: PetProfile, changes: Partial<ParsedPet>): Promise<boolean> {
   const saved = typedFields(pet);
@@ -23,17 +22,16 @@ async function acceptsDrop(pet: PetProfile, changes: Partial<ParsedPet>): Promis
 }
 
 function EditPet({ pet, focus }: { pet: PetProfile; focus?: string }): ReactElement {
-  // Changes are measured from what the form opened with, so that they never undo another device's.
-  const [opened] = useState(pet);
   const params = { id: pet.id };
   const form = useValidatedForm({
     schema: petFields,
-    defaultValues: typedFields(opened),
+    defaultValues: typedFields(pet),
+    live: true,
     mode: 'onChange',
-    confirm: (fields) => acceptsDrop(pet, changedFields(opened, fields)),
-    async save(fields) {
-      const body = changedFields(opened, fields);
-      if (Object.keys(body).length > 0) await updatePet.submit({ params, body }, pet);
+    confirm: (fields) => acceptsDrop(pet, fields),
+    async save(fields, changes) {
+      const body = petChanges(changes, fields);
+      if (body) await updatePet.submit({ params, body });
       if (router.canGoBack()) router.back();
       else router.replace(`/pet/${pet.id}`);
     },
@@ -48,9 +46,8 @@ function EditPet({ pet, focus }: { pet: PetProfile; focus?: string }): ReactElem
     });
     if (!agreed) return;
     form.reset();
-    discardUploads(({ petId }) => petId === pet.id);
-    deletePet.queue({ params }, pet.name);
-    showToast(`${pet.name} was deleted.`);
+    const waiting = `${pet.name} will be deleted as soon as this can be sent. Until then, others still see the profile.`;
+    void showOutcome(deletePet.queue({ params }), { saved: `${pet.name} was deleted.`, waiting });
     router.dismissTo('/me');
   }
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { ReadState } from '@/components/common/read-state';
 import { AddLinkButton } from '@/components/family/add-link-button';
 import { RelativeList } from '@/components/family/relative-list';
-import { useFamily } from '@/hooks/family';
-import { usePet } from '@/hooks/pets';
+import { useFamily } from '@/data/family';
+import { usePet } from '@/data/pets';
 
 // Its layout, gesture and drawing libraries stay out of the web build's first load.
 const FamilyTree = lazy(() => import('@/components/family/family-tree'));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EntryForm } from '@/components/health/entry-form';
 import { OwnPet } from '@/components/pets/own-pet';
 import { PartToEdit } from '@/components/pets/part-to-edit';
-import { useHealthEntries } from '@/hooks/health';
+import { useHealthEntries } from '@/data/health';
 
 export default function HealthEntryScreen(): ReactElement {
   const { id, entryId } = useLocalSearchParams<{ id: string; entryId?: string }>();

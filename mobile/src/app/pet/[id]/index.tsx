@@ -11,7 +11,7 @@ import { PetActions } from '@/components/pet-profile/pet-actions';
 import { PetCover } from '@/components/pet-profile/pet-cover';
 import { PetHeading } from '@/components/pet-profile/pet-heading';
 import { PetSections } from '@/components/pet-profile/pet-sections';
-import { usePet } from '@/hooks/pets';
+import { usePet } from '@/data/pets';
 
 /** By about here the name has left the screen, and the title bar takes it over. */
 const NAME_OFFSET = 280;

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { FormDate, FormSubmit, FormText } from '@/components/common/form-parts';
 import { OwnPet } from '@/components/pets/own-pet';
 import { NO_PLACE, PlaceField } from '@/components/places/place-field';
-import { correctReport, markLost } from '@/hooks/lost';
+import { correctReport, markLost } from '@/data/lost';
 import { useConnection } from '@/lib/connection';
-import { changedFields } from '@/lib/forms/changed-fields';
+import { patchFrom, type FormChanges } from '@/lib/forms/changed-fields';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 
@@ -17,9 +17,10 @@ function ReportForm({ pet }: { pet: PetProfile }): ReactElement {
   const [{ id, openedAt, report }] = useState(() => ({ id: newId(), openedAt: new Date(), report: pet.activeReport }));
   const isOffline = useConnection() !== 'online';
 
-  async function send(fields: NewLostReport): Promise<void> {
+  async function send(fields: NewLostReport, changes: FormChanges): Promise<void> {
     if (report) {
-      await correctReport.submit({ params: { id: report.id }, body: corrections(report, fields) }, pet);
+      const { base: _notMerged, ...body } = patchFrom(changes, fields, [['lat', 'lng']]) ?? {};
+      await correctReport.submit({ params: { id: report.id }, body });
     } else {
       await markLost(pet.id, { ...fields, id });
       showToast('Members nearby are being alerted.');
@@ -69,12 +70,6 @@ function ReportForm({ pet }: { pet: PetProfile }): ReactElement {
       />
     </Screen>
   );
-}
-
-/** A pin moves as a whole. */
-function corrections(before: NewLostReport, after: NewLostReport): Partial<NewLostReport> {
-  const changed = changedFields(before, after);
-  return 'lat' in changed || 'lng' in changed ? { ...changed, lat: after.lat, lng: after.lng } : changed;
 }
 
 export default function MarkLostScreen(): ReactElement {

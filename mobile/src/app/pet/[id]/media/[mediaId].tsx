@@ -6,10 +6,10 @@ import { PanResponder, View } from 'react-native';
 import { ReadState } from '@/components/common/read-state';
 import { ViewerActions } from '@/components/gallery/viewer-actions';
 import { Picture } from '@/components/media/picture';
-import { useGallery } from '@/hooks/gallery';
-import { usePet } from '@/hooks/pets';
-import { useRecord } from '@/lib/queries/reads';
-import { useLoadWhile } from '@/lib/queries/use-load-while';
+import { useGallery } from '@/data/gallery';
+import { usePet } from '@/data/pets';
+import { useLoadWhile } from '@/data/reads/use-paged';
+import { useRecord } from '@/data/reads/use-record';
 
 const ClipPlayer = lazy(() => import('@/components/gallery/clip-player'));
 

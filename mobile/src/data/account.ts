@@ -1,0 +1,96 @@
+// Opens and closes an account's data on this device. Each account's rows are apart, and survive a 401.
+import type { OwnerSetup, SignedIn } from '@pet-social/domain';
+import { ApiError } from '@/lib/api-error';
+import { callApi } from '@/lib/client';
+import { openDeviceValues } from '@/lib/device-values';
+import { deviceFiles } from '@/lib/device/files';
+import { deviceStorage } from '@/lib/device/storage';
+import { tokenStore } from '@/lib/device/token';
+import { currentToken, setNeedsSetup, useSession, type Session } from '@/lib/session';
+import { editTable } from './edit-table';
+import { openEdits } from './queue/define-edit';
+import { holdRead } from './reads/fetch-page';
+import { openCache } from './reads/saved-cache';
+
+let closers: (() => void)[] = [];
+
+function closeAccount(): void {
+  for (const close of closers) close();
+  closers = [];
+}
+
+async function openAccount({ token, authUserId }: SignedIn): Promise<void> {
+  closeAccount();
+  closers = await Promise.all([openCache(authUserId), openDeviceValues(authUserId)]);
+  // The queue is laid over the cache, so it opens after it and closes before it.
+  closers.unshift(await openEdits(authUserId, token, editTable()));
+}
+
+async function eraseAccount(authUserId: string): Promise<void> {
+  await Promise.all([deviceStorage(`${authUserId}/`).clear(), deviceFiles.forget(authUserId)]);
+}
+
+/** The account may have been deleted from another device, and then nothing of it may stay here. */
+async function eraseIfDeleted({ authUserId }: Session): Promise<void> {
+  const { exists } = await callApi('checkAccount', { body: { authUserId } });
+  if (exists) return;
+  await eraseAccount(authUserId);
+  useSession.setState(({ ended }) => ({ ended: ended && { ...ended, isDeleted: true } }));
+}
+
+/** Keeps the device in step with the session. Returns the function that stops it. */
+export function watchSession(): () => void {
+  const stop = useSession.subscribe(({ session, ended }, before) => {
+    if (session === before.session) return;
+    if (!session) closeAccount();
+    void (session ? tokenStore.write(JSON.stringify(session)) : tokenStore.erase());
+    if (ended && ended === before.session) {
+      eraseIfDeleted(ended).catch((error: unknown) => console.warn('The account was not checked.', error));
+    }
+  });
+  return () => {
+    stop();
+    closeAccount();
+  };
+}
+
+export async function restoreSession(): Promise<void> {
+  try {
+    const session = JSON.parse((await tokenStore.read()) ?? 'null') as Session | null;
+    if (session) await openAccount(session);
+    useSession.setState({ session });
+  } finally {
+    useSession.setState({ restored: true });
+  }
+}
+
+export async function signIn({ token, authUserId }: SignedIn): Promise<void> {
+  useSession.setState({ session: null });
+  await openAccount({ token, authUserId });
+  let needsSetup = false;
+  try {
+    holdRead('getMe', {}, await callApi('getMe', {}, token));
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    // After any other failure the session still stands, and the next read settles the matter.
+    needsSetup = error.code === 'setup_required';
+  }
+  useSession.setState({ session: { token, authUserId, needsSetup }, ended: undefined });
+}
+
+export async function finishSetup(body: OwnerSetup): Promise<void> {
+  const token = currentToken();
+  const me = await callApi('setUpMe', { body }).catch((error: ApiError) => {
+    // Another device got there first.
+    if (error.code === 'already_set_up') return callApi('getMe', {});
+    throw error;
+  });
+  holdRead('getMe', {}, me);
+  setNeedsSetup(token, false);
+}
+
+/** Ends the session on this device, and erases all that it holds of the account. */
+export async function forgetAccount({ authUserId }: SignedIn): Promise<void> {
+  useSession.setState({ session: null, ended: undefined });
+  await eraseAccount(authUserId);
+}

@@ -1,0 +1,37 @@
+import { MEDIA_LIMITS, sizeError } from '@pet-social/domain';
+import { widestWindow, type CropWindow, type PhotoSize } from '@/lib/crop-window';
+import { deviceFiles } from '@/lib/device/files';
+import { newId } from '@/lib/new-id';
+import { defineEdit, editQueue } from './queue/define-edit';
+
+export interface AvatarDraft {
+  photo: PhotoSize & { uri: string };
+  window: CropWindow;
+}
+
+export const setAvatar = defineEdit('setAvatar', { label: () => 'Change your photo' });
+
+export const removeAvatar = defineEdit('removeAvatar', {
+  label: () => 'Remove your photo',
+  apply: (draft) => draft.update('owner', draft.me?.id ?? '', { avatarUrl: null }),
+});
+
+/** Rejects, with a message fit to show, for a file that is too large or cannot be opened. */
+export async function draftAvatar(uri: string): Promise<AvatarDraft> {
+  const complaint = sizeError(await deviceFiles.size(uri), MEDIA_LIMITS.avatarBytes);
+  if (complaint) throw new Error(complaint);
+  const { measurePhoto } = await import('@/lib/device/crop');
+  const size = await measurePhoto(uri).catch((cause: unknown) => {
+    throw new Error('This photo can’t be opened. Try another.', { cause });
+  });
+  return { photo: { ...size, uri }, window: widestWindow(size) };
+}
+
+/** An earlier photo that has not arrived gives way to the new choice. Null removes the photo. */
+export async function saveAvatar(draft: AvatarDraft | null): Promise<void> {
+  const { cropPhoto } = await import('@/lib/device/crop');
+  const uri = draft && (await cropPhoto(draft.photo.uri, draft.window));
+  editQueue().discard(({ name }) => name === 'setAvatar');
+  if (uri) await setAvatar.upload({ id: newId(), kind: 'photo', uri }, { body: {} });
+  else void removeAvatar.queue({});
+}

@@ -1,0 +1,60 @@
+import type { FollowedPet, PetSummary } from '@pet-social/domain';
+import { showToast } from '@pet-social/kit';
+import { petName } from './pets';
+import { askForPushOnce } from './push-permission';
+import { defineEdit } from './queue/define-edit';
+import { showOutcome } from './queue/show-outcome';
+import { usePaged, type PagedRead } from './reads/use-paged';
+import type { Draft } from './records/draft';
+
+export function useFollowing(): PagedRead<FollowedPet> {
+  return usePaged('listFollowing', {}, { membership: { kind: 'pet', includes: ({ following }) => following } });
+}
+
+export function setFollowing(draft: Draft, petId: string, following: boolean, muted?: boolean): void {
+  draft.update('pet', petId, (pet) => {
+    // A list does not say whether a pet is followed, so then the edit is taken to change that.
+    const gained = Number(following) - Number(pet.following ?? !following);
+    const followerCount = pet.followerCount === undefined ? undefined : Math.max(0, pet.followerCount + gained);
+    return { following, muted: following && (muted ?? pet.muted ?? false), followerCount };
+  });
+}
+
+export const followPet = defineEdit('followPet', {
+  label: ({ params }, records) => `Follow ${petName(records, params.id)}`,
+  apply: (draft, { params, body }) => setFollowing(draft, params.id, true, body.muted),
+});
+
+export const mutePet = defineEdit('mutePet', {
+  label: ({ params, body }, records) => `${body.muted ? 'Mute' : 'Unmute'} ${petName(records, params.id)}`,
+  apply: (draft, { params, body }) => draft.update('pet', params.id, body),
+});
+
+export const unfollowPet = defineEdit('unfollowPet', {
+  label: ({ params }, records) => `Unfollow ${petName(records, params.id)}`,
+  apply(draft, { params }) {
+    setFollowing(draft, params.id, false);
+    for (const card of draft.all('card')) if (card.pet?.id === params.id) draft.remove('card', card.id);
+  },
+});
+
+export function follow(pet: Pick<PetSummary, 'id'>): void {
+  void followPet.queue({ params: { id: pet.id }, body: {} });
+  void askForPushOnce();
+}
+
+export function setMuted(pet: PetSummary, muted: boolean): void {
+  const saved = muted ? `${pet.name} is muted. Updates still show on Home.` : `You’ll be notified about ${pet.name}.`;
+  void showOutcome(mutePet.queue({ params: { id: pet.id }, body: { muted } }), { saved });
+}
+
+export async function unfollow(pet: PetSummary & { muted: boolean }): Promise<void> {
+  const params = { id: pet.id };
+  const undo = (): Promise<void> =>
+    showOutcome(followPet.queue({ params, body: { muted: pet.muted } }), { saved: `You follow ${pet.name} again.` });
+  const { state } = await unfollowPet.queue({ params });
+  if (state === 'refused') return;
+  const message =
+    state === 'saved' ? `You no longer follow ${pet.name}.` : `Unfollowing ${pet.name} is waiting to be sent.`;
+  showToast(message, { tone: 'action', action: { label: 'Undo', onPress: undo } });
+}

@@ -1,0 +1,88 @@
+import type { LostReport, NearbyReport, NewLostReport, PetSummary, ReportWithPet, Sighting } from '@pet-social/domain';
+import { ApiError } from '@/lib/api-error';
+import { isOnline } from '@/lib/connection';
+import { petName } from './pets';
+import { defineEdit, sendNow } from './queue/define-edit';
+import type { Lookup } from './queue/edit-rules';
+import { usePaged, type PagedRead } from './reads/use-paged';
+import { useRecord, type Read } from './reads/use-record';
+
+export type LostPet = Pick<PetSummary, 'id' | 'name'>;
+
+export function useReport(id: string): Read<ReportWithPet> {
+  return useRecord('getLostReport', { params: { id } });
+}
+
+/** Only the server knows what is in range, so an edit can close a report here but never adds one. */
+export function useNearbyReports(): PagedRead<NearbyReport> {
+  const includes = ({ state }: Partial<LostReport>): false | undefined => (state === 'active' ? undefined : false);
+  return usePaged('listLostReports', {}, { membership: { kind: 'report', includes } });
+}
+
+export function useSightings(reportId: string): PagedRead<Sighting> {
+  return usePaged(
+    'listSightings',
+    { params: { id: reportId } },
+    {
+      membership: {
+        kind: 'sighting',
+        includes: (sighting) => sighting.reportId === reportId,
+        order: (one, other) => other.seenAt.localeCompare(one.seenAt),
+      },
+    },
+  );
+}
+
+/** Never queued: an owner must know at once whether the alerts went out. */
+export async function markLost(petId: string, body: NewLostReport): Promise<LostReport> {
+  if (!isOnline()) {
+    const detail = 'No alerts were sent. What you entered is kept, so try again once you’re connected.';
+    throw new ApiError({ status: 0, code: 'offline', detail });
+  }
+  return sendNow('markLost', { params: { id: petId }, body }, (draft, { id }) =>
+    draft.update('pet', petId, { status: 'lost', activeReport: { id } }),
+  );
+}
+
+const lostName = (records: Lookup, reportId: string): string =>
+  petName(records, records.get('report', reportId)?.petId);
+
+export const correctReport = defineEdit('updateLostReport', {
+  label: ({ params }, records) => `Correct ${lostName(records, params.id)}’s lost report`,
+  apply: (draft, { params, body }) => draft.update('report', params.id, body),
+});
+
+export const markFound = defineEdit('markFound', {
+  label: ({ params }, records) => `Mark ${lostName(records, params.id)} found`,
+  apply(draft, { params }, closedAt) {
+    const report = draft.get('report', params.id);
+    if (report?.state !== 'active') return;
+    draft.update('report', params.id, { state: 'found', closedAt });
+    draft.update('pet', report.petId ?? '', { status: 'normal', activeReport: null });
+  },
+});
+
+export const renewReport = defineEdit('renewLostReport', {
+  label: ({ params }, records) => `Renew ${lostName(records, params.id)}’s lost report`,
+});
+
+export const reportSighting = defineEdit('reportSighting', {
+  label: ({ params }, records) => `Report a sighting of ${lostName(records, params.id)}`,
+  apply(draft, { params, body }, createdAt) {
+    const report = draft.get('report', params.id);
+    const reporterId = draft.me?.id ?? '';
+    draft.add('sighting', {
+      id: String(body.id),
+      reportId: params.id,
+      reporterId,
+      reporter: { id: reporterId },
+      hasPin: typeof body.lat === 'number',
+      lat: body.lat ?? report?.lat,
+      lng: body.lng ?? report?.lng,
+      note: body.note ?? '',
+      seenAt: body.seenAt ?? createdAt,
+      createdAt,
+      thanked: false,
+    });
+  },
+});
