@@ -86,7 +86,7 @@ test('broken and oversize bodies are refused on every route that takes one', asy
     for (const [type, body] of BROKEN_BODIES) {
       await expectHandled(await fetch(server.url + url, { ...request(type), body }), { name, type });
     }
-    // Not over a socket, whose closing could overtake the answer.
+    // Not over a socket, whose closing could overtake the response.
     const oversize = await server.app.inject({ ...request(JSON_TYPE), url, payload: `"${'x'.repeat(300_000)}"` });
     expect(oversize.statusCode, name).toBe(413);
   }

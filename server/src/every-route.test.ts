@@ -59,8 +59,8 @@ test('until Owner Setup, routes that need an owner say so', async () => {
   const body = { email: 'unfinished@example.test', password: TEST_PASSWORD };
   const newcomer = new Client(server.url, (await server.visitor.call(api.signUp, { body })).token);
   for (const [name, endpoint] of guarded.filter(([, { access }]) => !access)) {
-    const refusal = await newcomer.callForError(endpoint, validRequest(world, name));
-    expect(refusal, name).toMatchObject({ status: 403, code: 'setup_required' });
+    const problem = await newcomer.callForError(endpoint, validRequest(world, name));
+    expect(problem, name).toMatchObject({ status: 403, code: 'setup_required' });
   }
 });
 
@@ -84,7 +84,7 @@ test.each([
   const stranger = await join();
   await server.jobsDone();
   const reads = forMembers.filter(([, { method }]) => method === 'GET');
-  const withoutSignatures = (answers) => JSON.stringify(answers).replace(/(file|thumbnail)\?[^"]*/g, '');
+  const withoutSignatures = (responses) => JSON.stringify(responses).replace(/(file|thumbnail)\?[^"]*/g, '');
   const readEverything = () =>
     Promise.all(reads.map(([name, endpoint]) => world.owner.call(endpoint, validRequest(world, name)))).then(
       withoutSignatures,

@@ -24,7 +24,7 @@ test('every id in a path is a required parameter', () => {
   }
 });
 
-test('it says what a route takes and answers, and who may call it', () => {
+test('it says what a route takes and returns, and who may call it', () => {
   const { post: createPet } = document.paths['/pets'];
   expect(createPet.requestBody.content['application/json'].schema.required).toEqual(['name', 'speciesName']);
   expect(createPet.responses[201].content['application/json'].schema.required).toContain('completeness');

@@ -37,7 +37,9 @@ test('the running server obeys only whoever can read its data folder', async () 
   const elsewhere = await folderForTest();
   const { port } = JSON.parse(await readFile(door, 'utf8'));
   await writeFile(join(elsewhere, 'admin.json'), JSON.stringify({ port, key: '00'.repeat(32) }));
-  await expect(sendToServer(elsewhere, { name: 'suspend', values: [member.handle] })).rejects.toThrow('did not answer');
+  await expect(sendToServer(elsewhere, { name: 'suspend', values: [member.handle] })).rejects.toThrow(
+    'did not respond',
+  );
   expect((await member.call(api.getMe)).id).toBe(member.id);
 });
 

@@ -77,14 +77,14 @@ test.each(DATABASES)('a backup taken under load shows one moment: %s', async (da
   const pets = await db.all(sql`
     select id, bio, follower_count, photo_count, (select count(*) from follows where pet_id = p.id) as follows,
            (select count(*) from media where pet_id = p.id) as photos,
-           (select count(*) from notifications where pet_id = p.id) as told
+           (select count(*) from notifications where pet_id = p.id) as notified
     from pets p`);
   expect(pets.map(({ id }) => id)).toEqual(expect.arrayContaining(finishedBefore));
   for (const pet of pets) {
     expect(pet).toMatchObject({
       follower_count: pet.follows,
       photo_count: pet.photos,
-      told: pet.bio ? pet.follows : 0,
+      notified: pet.bio ? pet.follows : 0,
     });
   }
   expect(Object.keys(await everyFile(media))).toHaveLength(2 * pets.filter(({ photos }) => photos).length);

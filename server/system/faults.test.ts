@@ -18,13 +18,11 @@ async function finishAndCheck(title, env, server, load) {
   await load.finish();
   expect(await server.stop()).toBe(0);
   await expectNothingLost(env, load);
-  const { acknowledged, unanswered, unavailable, petIds } = load.tally;
-  console.log(
-    `${title}: ${acknowledged} writes to ${petIds.length} pets; ${unanswered} cut off, ${unavailable} got 503`,
-  );
+  const { acknowledged, cutOff, unavailable, petIds } = load.tally;
+  console.log(`${title}: ${acknowledged} writes to ${petIds.length} pets; ${cutOff} cut off, ${unavailable} got 503`);
 }
 
-test.each(DATABASES)(`${KILLS} kills under load lose nothing and tell nobody twice: %s`, async (database) => {
+test.each(DATABASES)(`${KILLS} kills under load lose nothing and notify nobody twice: %s`, async (database) => {
   const env = await storage.fresh(database);
   let server = await processForTest(env);
   const load = await startWriteLoad(server.url);
@@ -34,11 +32,11 @@ test.each(DATABASES)(`${KILLS} kills under load lose nothing and tell nobody twi
     server = await load.target;
   }
   await finishAndCheck(`${KILLS} kills, ${database}`, env, server, load);
-  expect(load.tally.unanswered).toBeGreaterThan(0);
+  expect(load.tally.cutOff).toBeGreaterThan(0);
 });
 
 test.skipIf(!hasPostgres())(
-  'while PostgreSQL is away the answer is 503, and the server recovers by itself',
+  'while PostgreSQL is away requests get 503, and the server recovers by itself',
   async () => {
     const env = await storage.fresh('PostgreSQL');
     const server = await processForTest(env);
@@ -54,7 +52,7 @@ test.skipIf(!hasPostgres())(
         expect([status, headers.has('retry-after')]).toEqual([503, true]);
       }
       await storage.postgres.start();
-      // It may have missed events, so it is told to reconnect and refetch.
+      // It may have missed events, so it is asked to reconnect and refetch.
       await closed;
     }
 

@@ -15,7 +15,7 @@ import { PATIENTLY } from '../src/testing/write-load';
 
 const storage = storageForSuite();
 
-/** A request whose headers the server has taken. Answers with the function that sends its body. */
+/** A request whose headers the server has taken. Returns the function that sends its body. */
 async function halfSentPet(member) {
   const headers = { authorization: `Bearer ${member.token}`, 'content-type': 'application/json' };
   const sending = request(`${member.url}/pets`, { method: 'POST', headers: { ...headers, expect: '100-continue' } });

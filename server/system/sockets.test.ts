@@ -50,7 +50,7 @@ test.each(DATABASES)(`one save reaches each of ${SOCKETS} followers' sockets onc
   await new Client(server.url, owner.token).call(api.updatePet, { ...about(pet), body: { bio: 'Famous' } });
   await vi.waitUntil(() => sockets.every(({ events }) => events.length > 0), PATIENTLY);
   const took = Math.round(performance.now() - savedAt);
-  if (FULL) console.log(`All told in ${took} ms, with at most ${Math.round(megabytes(server, 'peak'))} MB`);
+  if (FULL) console.log(`All notified in ${took} ms, with at most ${Math.round(megabytes(server, 'peak'))} MB`);
 
   expect(await server.stop()).toBe(0);
   await Promise.all(sockets.map(({ closed }) => closed));

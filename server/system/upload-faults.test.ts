@@ -1,4 +1,4 @@
-// Only the full fault run has these: one compares times, which a busy machine spoils, and the other takes minutes.
+// Only the full fault run has these: one compares times, which a busy machine distorts, and the other takes minutes.
 import { api } from '@pet-social/domain';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';

@@ -1,4 +1,4 @@
-import { api } from '@pet-social/domain';
+import { api, PREVIEW_SIZES } from '@pet-social/domain';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sql from 'sql-template-tag';
@@ -64,7 +64,7 @@ test('after the purge no table, mail or file holds anything of the member', asyn
   await own.jobsDone();
   expect(await marksFound()).toEqual([]);
 
-  expect(Object.keys(await everyFile(media))).toHaveLength(2);
+  expect(Object.keys(await everyFile(media))).toHaveLength(1 + PREVIEW_SIZES.length);
   expect(await readdir(join(settings.DATA_DIR, 'outbox'))).toHaveLength(1);
   expect(await friend.call(api.getMe)).toMatchObject({ petCount: 2, vouchCount: 0 });
 });

@@ -20,12 +20,12 @@ async function statusesUpToOneTooMany({ allowed }, attempt) {
   return statuses;
 }
 
-const allowedThenRefused = ({ allowed }, status) => [...Array(allowed).fill(status), 429];
+const allowedThenLimited = ({ allowed }, status) => [...Array(allowed).fill(status), 429];
 
 test("a stranger's guesses are stopped, and the member still logs in", async () => {
   const { email } = await server.member();
   const guess = () => post(server, api.logIn, '203.0.113.7', { email, password: 'a wrong guess' });
-  expect(await statusesUpToOneTooMany(PASSWORD_TRIES, guess)).toEqual(allowedThenRefused(PASSWORD_TRIES, 401));
+  expect(await statusesUpToOneTooMany(PASSWORD_TRIES, guess)).toEqual(allowedThenLimited(PASSWORD_TRIES, 401));
   expect(Number((await guess()).headers['retry-after'])).toBeGreaterThan(0);
   expect((await post(server, api.logIn, '198.51.100.1', { email, password: TEST_PASSWORD })).statusCode).toBe(200);
 });
@@ -47,7 +47,7 @@ test('without a configured proxy the forwarded header is ignored', async () => {
 
 test('one network cannot try account after account', async () => {
   const guess = (count) => post(server, api.logIn, '203.0.113.10', { email: `${count}@example.test`, password: 'no' });
-  expect(await statusesUpToOneTooMany(LOG_INS, guess)).toEqual(allowedThenRefused(LOG_INS, 401));
+  expect(await statusesUpToOneTooMany(LOG_INS, guess)).toEqual(allowedThenLimited(LOG_INS, 401));
 });
 
 test('a crowd of 300 can sign up on one network, and the next is told how long to wait', async () => {
@@ -65,7 +65,7 @@ test('strangers cannot flood an inbox, and what they sent still signs the member
   const { email } = await server.member();
   const ask = (count) => post(server, api.sendMagicLink, `192.0.2.${count}`, { email });
   const statuses = await statusesUpToOneTooMany(LINKS_TO_ONE_ADDRESS, ask);
-  expect(statuses).toEqual(allowedThenRefused(LINKS_TO_ONE_ADDRESS, 200));
+  expect(statuses).toEqual(allowedThenLimited(LINKS_TO_ONE_ADDRESS, 200));
   const token = mail.linkFor(email).split('#token=')[1];
   expect((await post(server, api.redeemMagicLink, '198.51.100.1', { token })).statusCode).toBe(200);
 });

@@ -26,7 +26,7 @@ async function mailedToken(email, wish = {}) {
 const redeem = (token) => server.visitor.call(api.redeemMagicLink, { body: { token } });
 const signInByLink = async (email) => new Client(server.url, (await redeem(await mailedToken(email))).token);
 
-test('new and known addresses get the same answer and a link to the public address', async () => {
+test('new and known addresses get the same response and a link to the public address', async () => {
   const member = await server.member();
   for (const email of [member.email, 'new@example.test']) {
     expect(await server.visitor.call(api.sendMagicLink, { body: { email } })).toEqual({ sendsMail: true });
@@ -42,8 +42,8 @@ test('a link makes an account for a new address, which goes on to Owner Setup', 
 
 test('a link works once, even when it is redeemed from many places at once', async () => {
   const body = { token: await mailedToken('once@example.test') };
-  const answers = await Promise.all([1, 2, 3, 4].map(() => server.visitor.send(api.redeemMagicLink, { body })));
-  expect(answers.map(({ status }) => status).sort()).toEqual([200, 400, 400, 400]);
+  const responses = await Promise.all([1, 2, 3, 4].map(() => server.visitor.send(api.redeemMagicLink, { body })));
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 400, 400, 400]);
   expect((await server.visitor.callForError(api.redeemMagicLink, { body })).detail).toMatch(/already used/);
 });
 

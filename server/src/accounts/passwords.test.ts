@@ -19,8 +19,8 @@ async function logIn(email, password = TEST_PASSWORD) {
 }
 
 test('an email is one account whatever its letter case, even when two sign up at once', async () => {
-  const answers = await Promise.all([signUp('Fern@Example.test'), signUp(' fern@example.TEST ')]);
-  expect(answers.map(({ status }) => status).sort()).toEqual([201, 409]);
+  const responses = await Promise.all([signUp('Fern@Example.test'), signUp(' fern@example.TEST ')]);
+  expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
   expect((await logIn('FERN@example.test')).token).toMatch(/^[\w-]{43}$/);
 });
 
@@ -42,7 +42,7 @@ test('any characters will do, and all 128 count however their accents were typed
   await expect(logIn('long@example.test', `${password.slice(0, -1)}e`)).rejects.toThrow('wrong_credentials');
 });
 
-test('a wrong password and an unknown email get the same refusal', async () => {
+test('a wrong password and an unknown email get the same error', async () => {
   const { email } = await server.member();
   const wrong = await server.visitor.callForError(api.logIn, { body: { email, password: NEW_PASSWORD } });
   const body = { email: 'unknown@example.test', password: NEW_PASSWORD };

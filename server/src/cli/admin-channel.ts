@@ -23,7 +23,7 @@ async function obey(services: Services, key: Buffer, socket: Socket): Promise<vo
   socket.end(JSON.stringify(await runCommand(services, call)));
 }
 
-/** Answers with the function that closes the channel. */
+/** Returns the function that closes the channel. */
 export async function openAdminChannel(services: Services): Promise<() => Promise<void>> {
   const key = randomBytes(KEY_BYTES);
   const listener = createServer({ allowHalfOpen: true }, (socket) => {
@@ -47,7 +47,7 @@ export async function sendToServer(dataDir: string, call: CommandCall): Promise<
     socket.end(Buffer.concat([Buffer.from(key, 'hex'), Buffer.from(JSON.stringify(call))]));
     return JSON.parse(await text(socket));
   } catch (cause) {
-    throw new StartupError(`Another process is using ${dataDir}, and did not answer. Try again in a moment.`, {
+    throw new StartupError(`Another process is using ${dataDir}, and did not respond. Try again in a moment.`, {
       cause,
     });
   }

@@ -39,11 +39,11 @@ export class Client {
     });
   }
 
-  /** The answer of a call that must succeed. */
+  /** The response to a call that must succeed. */
   async call<E extends Endpoint>(endpoint: E, input?: TestInput): Promise<EndpointResponse<E>> {
     const response = await this.send(endpoint, input);
     const text = await response.text();
-    if (!response.ok) throw new Error(`${endpoint.method} ${endpoint.path} answered ${text}`);
+    if (!response.ok) throw new Error(`${endpoint.method} ${endpoint.path} failed: ${text}`);
     return text ? JSON.parse(text) : (undefined as EndpointResponse<E>);
   }
 
@@ -57,7 +57,7 @@ export class Client {
   /** The problem details of a call that must fail. */
   async callForError(endpoint: Endpoint, input?: TestInput): Promise<ProblemDetails> {
     const response = await this.send(endpoint, input);
-    if (response.ok) throw new Error(`${endpoint.method} ${endpoint.path} was not refused`);
+    if (response.ok) throw new Error(`${endpoint.method} ${endpoint.path} did not fail`);
     return (await response.json()) as ProblemDetails;
   }
 }

@@ -10,7 +10,7 @@ import { deliverChange, FOLLOWERS_PER_BATCH } from './delivery';
 const server = serverForSuite();
 afterEach(() => vi.restoreAllMocks());
 
-const told = (petId: string) =>
+const notified = (petId: string) =>
   server.services.db.one(sql`
     select count(*) as notifications, count(distinct owner_id) as followers from notifications
     where pet_id = ${petId} and kind = 'pet_updated'`);
@@ -28,11 +28,11 @@ test('fifty simultaneous saves make one notification and one push for each follo
   );
   await server.jobsDone();
 
-  expect(await told(pet.id)).toEqual({ notifications: 31, followers: 31 });
+  expect(await notified(pet.id)).toEqual({ notifications: 31, followers: 31 });
   expect(pushesTo(follower)).toBe(1);
 });
 
-test('members who follow during a storm of saves are each told exactly once', async () => {
+test('members who follow during a storm of saves are each notified exactly once', async () => {
   const { owner, pet, params, edit } = await followedPet(server);
   const newcomers = await Promise.all(Array.from({ length: 8 }, () => server.member()));
   await Promise.all(
@@ -43,22 +43,25 @@ test('members who follow during a storm of saves are each told exactly once', as
     ]),
   );
   await edit({ tricks: ['Roll up'] });
-  expect(await told(pet.id)).toEqual({ notifications: 9, followers: 9 });
+  expect(await notified(pet.id)).toEqual({ notifications: 9, followers: 9 });
 });
 
-test.each([FOLLOWERS_PER_BATCH, FOLLOWERS_PER_BATCH + 1])('each of %i followers is told once', async (followers) => {
-  const { owner, pet, params, edit } = await followedPet(server);
-  await addCrowd(server, pet.id, followers - 1);
-  await owner.call(api.updatePet, { params, body: { bio: 'Naps a lot.' } });
-  await edit({ tricks: ['Roll up'] });
-  expect(await told(pet.id)).toEqual({ notifications: followers, followers });
+test.each([FOLLOWERS_PER_BATCH, FOLLOWERS_PER_BATCH + 1])(
+  'each of %i followers is notified once',
+  async (followers) => {
+    const { owner, pet, params, edit } = await followedPet(server);
+    await addCrowd(server, pet.id, followers - 1);
+    await owner.call(api.updatePet, { params, body: { bio: 'Naps a lot.' } });
+    await edit({ tricks: ['Roll up'] });
+    expect(await notified(pet.id)).toEqual({ notifications: followers, followers });
 
-  server.skip(7 * HOUR);
-  await edit({ name: 'Bramble' });
-  expect(await told(pet.id)).toEqual({ notifications: 2 * followers, followers });
-});
+    server.skip(7 * HOUR);
+    await edit({ name: 'Bramble' });
+    expect(await notified(pet.id)).toEqual({ notifications: 2 * followers, followers });
+  },
+);
 
-test('a job that fails part of the way, or runs again and again, tells nobody twice', async () => {
+test('a job that fails part of the way, or runs again and again, notifies nobody twice', async () => {
   const { owner, pet, params } = await followedPet(server);
   const followers = FOLLOWERS_PER_BATCH + 5;
   await addCrowd(server, pet.id, followers - 1);
@@ -68,10 +71,10 @@ test('a job that fails part of the way, or runs again and again, tells nobody tw
 
   vi.spyOn(server.services.push, 'send').mockRejectedValueOnce(new Error('The channel is down'));
   await expect(deliver(pet.id)).rejects.toThrow('The channel is down');
-  expect(await told(pet.id)).toMatchObject({ notifications: FOLLOWERS_PER_BATCH });
+  expect(await notified(pet.id)).toMatchObject({ notifications: FOLLOWERS_PER_BATCH });
 
   await Promise.all([deliver(pet.id), deliver(pet.id), deliver(pet.id)]);
-  expect(await told(pet.id)).toEqual({ notifications: followers, followers });
+  expect(await notified(pet.id)).toEqual({ notifications: followers, followers });
 });
 
 test('a late delivery goes by the time of each change', async () => {
@@ -88,7 +91,7 @@ test('a late delivery goes by the time of each change', async () => {
   expect(await notificationTexts(latecomer)).toEqual(['Quill learned Roll up']);
 });
 
-test('a delivery whose pet was deleted meanwhile tells nobody', async () => {
+test('a delivery whose pet was deleted meanwhile notifies nobody', async () => {
   const { owner, follower, pet, params } = await followedPet(server);
   holdJobs();
   await owner.call(api.updatePet, { params, body: { bio: 'Naps a lot.' } });

@@ -38,7 +38,7 @@ test('the sibling rule is checked again when a request is accepted', async () =>
 test.each([
   ['acceptLink', 'accepted'],
   ['declineLink', 'declined'],
-])('after %s the requester is told once, and the request is no longer unread', async (route, word) => {
+])('after %s the requester is notified once, and the request is no longer unread', async (route, word) => {
   const { ann, bob, ash, birch } = await twoOwners();
   const link = await ann.call(api.addLink, linking(ash, 'sibling', birch));
   await bob.call(api[route], at(link));

@@ -54,7 +54,7 @@ describe('links between your own pets', () => {
     expect(await why(linking(other, 'sibling', ash))).toMatch(/^409 .* already linked/);
   });
 
-  it('answers a repeated id with the same link', async () => {
+  it('returns the same link for a repeated id', async () => {
     const { ann, bob, ash, birch } = await twoOwners();
     const id = randomUUID();
     const input = { ...at(ash), body: { id, petId: birch.id, relation: 'sibling' } };

@@ -15,7 +15,7 @@ import { petSummaryColumns } from '../columns/pet';
 import { requireVisiblePet } from '../pets/read';
 import { LINK_COLUMNS } from './columns';
 import { FAMILY_REQUESTS, REQUEST_AFTER_DECLINE, requestKey } from './limits';
-import { lockFamilies, refuseDuplicate, refuseImpossibleLink } from './rules';
+import { lockFamilies, requireNoDuplicate, requirePossibleLink } from './rules';
 
 /** The pets `p` at the ends of the link `l` that the viewer may see. */
 function visibleEnds(viewer: Viewer): Sql {
@@ -40,8 +40,8 @@ export function addLink(outer: Services, viewer: Viewer, petId: string, input: N
     const earlier = await tx.first<FamilyLink>(sql`select ${LINK_COLUMNS} from family_links l where l.id = ${id}`);
     if (earlier?.requestedBy === viewer.id) return earlier;
     if (earlier) throw idTaken();
-    await refuseDuplicate(tx, viewer.id, ends);
-    await refuseImpossibleLink(tx, ends);
+    await requireNoDuplicate(tx, viewer.id, ends);
+    await requirePossibleLink(tx, ends);
 
     const link = await tx.one<FamilyLink>(sql`
       insert into family_links as l (id, from_pet_id, to_pet_id, relation, state, requested_by, created_at)
@@ -75,7 +75,7 @@ async function lockOwnLink(tx: Db, viewer: Viewer, linkId: string): Promise<Fami
   return link;
 }
 
-async function tellRequester(services: Services, viewer: Viewer, link: FamilyLink): Promise<void> {
+async function notifyRequester(services: Services, viewer: Viewer, link: FamilyLink): Promise<void> {
   const { id, requestedBy } = link;
   const pet = await services.db.one<{ id: string }>(sql`
     select id from pets where id in (${link.fromPetId}, ${link.toPetId}) and owner_id = ${requestedBy}`);
@@ -98,10 +98,10 @@ export function answerRequest(
     if (link.requestedBy === viewer.id) throw new HttpError(403, 'not_yours', 'Only the other owner can answer this.');
     if (link.state === state) return link;
     if (link.state !== 'pending') throw conflict('already_answered', `This request was already ${link.state}.`);
-    if (state === 'accepted') await refuseImpossibleLink(tx, link);
+    if (state === 'accepted') await requirePossibleLink(tx, link);
     else await rateLimiter.exhaust(REQUEST_AFTER_DECLINE, requestKey(link.requestedBy, link));
     await tx.run(sql`update family_links set state = ${state} where id = ${linkId}`);
-    await tellRequester(services, viewer, { ...link, state });
+    await notifyRequester(services, viewer, { ...link, state });
     return { ...link, state };
   });
 }

@@ -15,14 +15,14 @@ const round = fc.record({ requests: fc.array(request, { minLength: 3, maxLength:
 it('never makes a third parent or a loop, in any sequence of simultaneous requests and acceptances', async () => {
   const owners = await Promise.all([server.member(), server.member(), server.member()]);
   const ownerOf = (index: number) => owners[index % owners.length]!;
-  const refusals = new Set<string>();
+  const rejections = new Set<string>();
 
   async function outcome(sending: Promise<Response>) {
     const response = await sending;
     expect([200, 201, 409]).toContain(response.status);
-    const answer = (await response.json()) as FamilyLink & { code: string };
-    if (!response.ok) refusals.add(`${response.url.endsWith('accept') ? 'accept' : 'request'} ${answer.code}`);
-    return answer;
+    const result = (await response.json()) as FamilyLink & { code: string };
+    if (!response.ok) rejections.add(`${response.url.endsWith('accept') ? 'accept' : 'request'} ${result.code}`);
+    return result;
   }
 
   const property = fc.asyncProperty(fc.array(round, { minLength: 1, maxLength: 3 }), async (rounds) => {
@@ -57,7 +57,7 @@ it('never makes a third parent or a loop, in any sequence of simultaneous reques
 
   // The sequences did press on both rules, at both moments.
   for (const moment of ['request', 'accept']) {
-    expect(refusals).toContain(`${moment} too_many_parents`);
-    expect(refusals).toContain(`${moment} ancestor_loop`);
+    expect(rejections).toContain(`${moment} too_many_parents`);
+    expect(rejections).toContain(`${moment} ancestor_loop`);
   }
 });

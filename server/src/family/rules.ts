@@ -34,7 +34,7 @@ export async function lockFamilies(tx: Db): Promise<void> {
   await tx.run(sql`select pg_advisory_xact_lock(hashtext('family_links'))`);
 }
 
-export async function refuseDuplicate(tx: Db, viewerId: string, ends: LinkEnds): Promise<void> {
+export async function requireNoDuplicate(tx: Db, viewerId: string, ends: LinkEnds): Promise<void> {
   const { fromPetId, toPetId, relation } = ends;
   const twin = await tx.first<Pick<FamilyLink, 'state' | 'requestedBy'>>(sql`
     select state, requested_by as "requestedBy" from family_links
@@ -54,7 +54,7 @@ export async function refuseDuplicate(tx: Db, viewerId: string, ends: LinkEnds):
 const siblingInLine = (): HttpError =>
   conflict('sibling_in_line', 'Two pets cannot be siblings if one descends from the other.');
 
-async function refuseImpossibleParent(tx: Db, { fromPetId, toPetId }: LinkEnds): Promise<void> {
+async function requirePossibleParent(tx: Db, { fromPetId, toPetId }: LinkEnds): Promise<void> {
   const child = await tx.first<{ name: string; parentCount: number; isAncestor: boolean; joinsSiblings: boolean }>(sql`
     with above as (${lineOf('up', fromPetId)}), below as (${lineOf('down', toPetId)})
     select child.name, cardinality(array(${nextInLine('up', sql`child.id`)})) as "parentCount",
@@ -70,12 +70,12 @@ async function refuseImpossibleParent(tx: Db, { fromPetId, toPetId }: LinkEnds):
   if (child.joinsSiblings) throw siblingInLine();
 }
 
-async function refuseImpossibleSibling(tx: Db, { fromPetId, toPetId }: LinkEnds): Promise<void> {
+async function requirePossibleSibling(tx: Db, { fromPetId, toPetId }: LinkEnds): Promise<void> {
   const inOneLine = sql`select where ${fromPetId} in (${lineOf('up', toPetId)}) or ${toPetId} in (${lineOf('up', fromPetId)})`;
   if (await tx.run(inOneLine)) throw siblingInLine();
 }
 
 /** Refuses a third parent, and a link that would make a pet the ancestor of itself or of its sibling. */
-export function refuseImpossibleLink(tx: Db, ends: LinkEnds): Promise<void> {
-  return ends.relation === 'parent_of' ? refuseImpossibleParent(tx, ends) : refuseImpossibleSibling(tx, ends);
+export function requirePossibleLink(tx: Db, ends: LinkEnds): Promise<void> {
+  return ends.relation === 'parent_of' ? requirePossibleParent(tx, ends) : requirePossibleSibling(tx, ends);
 }

@@ -79,7 +79,7 @@ test('a caption and a chosen cover are changes, and a cleared caption drops out'
   await expectNews('Quill has a new cover photo', 'Quill has 2 new photos');
 });
 
-test('a milestone is told by the title it has now, until it is deleted', async () => {
+test('a milestone is shown by the title it has now, until it is deleted', async () => {
   const { owner, params, expectNews } = await scene();
   const { id } = await owner.call(api.createAchievement, { params, body: BATH });
   await owner.call(api.updateAchievement, { params: { id }, body: { title: 'First swim' } });

@@ -79,7 +79,7 @@ test('the window is six hours to the millisecond, and is never extended', async 
   expect(await notificationTexts(follower)).toEqual(['Quill is now called Bramble', 'Bramble learned Roll up']);
 });
 
-test('a server whose clock is behind still tells a new follower', async () => {
+test('a server whose clock is behind still notifies a new follower', async () => {
   const { owner, follower, pet } = await followedPet(server);
   const behind = new Date(+server.services.clock() - HOUR);
   await updatePet(server.services, { id: owner.id, now: behind }, pet.id, { bio: 'Naps a lot.' });
@@ -102,7 +102,7 @@ test('the window survives an unfollow and a refollow, and gathers nothing in bet
   expect(pushesTo(follower)).toBe(1);
 });
 
-test("someone who follows during other people's windows is told of the next change, and has their own window", async () => {
+test("someone who follows during other people's windows is notified of the next change, and has their own window", async () => {
   const pushesTo = countPushes(server);
   const { follower, params, edit } = await followedPet(server);
   await edit({ bio: 'Naps a lot.' });
@@ -124,7 +124,7 @@ test.each<[string, PetPatch]>([
   ['the same values', { name: ' Quill ', bio: 'Naps a lot.', tricks: ['Roll up', 'Sniff'] }],
   ['a new order', { tricks: ['Sniff', 'Roll up'] }],
   ['a removal', { bio: '', breed: null, tricks: ['Sniff'] }],
-])('saving %s tells nobody, and leaves updatedAt alone', async (_, patch) => {
+])('saving %s notifies nobody, and leaves updatedAt alone', async (_, patch) => {
   const fields = { bio: 'Naps a lot.', breed: 'African pygmy', tricks: ['Roll up', 'Sniff'] };
   const { follower, pet, params, edit } = await followedPet(server, fields);
   await edit(patch);

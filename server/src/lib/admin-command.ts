@@ -6,6 +6,6 @@ export interface AdminCommand {
   summary: string;
   /** In order. A `<name>` is required and a `[name]` is not. A path arrives absolute. */
   arguments?: { usage: string; summary: string; isPath?: boolean }[];
-  /** Answers with the text to print. A `StartupError` or a `HttpError` is printed as one sentence. */
+  /** Returns the text to print. A `StartupError` or a `HttpError` is printed as one sentence. */
   run(services: Services, ...values: string[]): Promise<string>;
 }

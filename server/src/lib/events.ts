@@ -7,7 +7,7 @@ import sql from 'sql-template-tag';
 import type { Db } from './database/db';
 import { withDeadline } from './database/stalls';
 
-/** What every server's sockets must hear of. */
+/** An event that is sent to every server. */
 export type ServerEvent =
   | { type: 'send'; ownerIds: string[]; event: SocketEvent }
   | { type: 'push'; pushes: [ownerId: string, notificationId: string][] }
@@ -16,7 +16,7 @@ export type ServerEvent =
   | { type: 'eventsMissed' };
 
 export interface EventBus {
-  /** Heard when the transaction `tx` commits, and never if it does not. */
+  /** Delivered when the transaction `tx` commits, and never if it does not. */
   publish(tx: Db, events: ServerEvent[]): Promise<void>;
   subscribe(listener: (event: ServerEvent) => void): void;
   close(): Promise<void>;

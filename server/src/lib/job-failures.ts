@@ -1,4 +1,4 @@
-// How a job that fails is tried again, and how the operator hears of it.
+// How a job that fails is tried again, and how it is reported to the operator.
 import sql from 'sql-template-tag';
 import type { Db } from './database/db';
 

@@ -61,7 +61,7 @@ test('a failing job waits longer each time, is reported, is given up, and runs a
   await expect.poll(() => server.visitor.call(api.getHealth)).toEqual({ status: 'ok' });
 });
 
-test('a script that fails inside its own transaction does not spoil the connection', async () => {
+test('a script that fails inside its own transaction leaves the connection usable', async () => {
   const { db } = server.services;
   await expect(db.query({ text: 'begin; select 1 / 0; commit' })).rejects.toThrow('division by zero');
   expect(await db.run(sql`select`)).toBe(1);

@@ -6,7 +6,7 @@ const BUFFERED = { sync: false, minLength: 8192, periodicFlush: 250 };
 
 const MAX_UNWRITTEN_BYTES = 4 * 1024 * 1024;
 
-/** When the log's own disk is full, lines wait and are then dropped. An unheard error would end the server. */
+/** When the log's own disk is full, lines wait and are then dropped. An error event with no listener would end the server. */
 function standardOutput(): DestinationStream {
   return pino.destination({ ...BUFFERED, maxLength: MAX_UNWRITTEN_BYTES }).on('error', () => undefined);
 }

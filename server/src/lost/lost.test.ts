@@ -63,7 +63,7 @@ describe('marking lost', () => {
     expect(await db.run(sql`select from notifications where report_id = ${id}`)).toBe(NEIGHBOURS_PER_BATCH + 1);
   });
 
-  it('keeps one active report per pet, and answers a repeated id with the same one', async () => {
+  it('keeps one active report per pet, and returns the same one for a repeated id', async () => {
     const { owner, neighbour, pet, fields } = await town();
     const tries = [randomUUID(), randomUUID(), randomUUID()].map((id) => at(pet, { ...fields, id }));
     const statuses = await Promise.all(tries.map(async (each) => (await owner.send(api.markLost, each)).status));
@@ -122,7 +122,7 @@ describe('an active report', () => {
     }
   });
 
-  it('shows a sighting only to the owner, who is told at once, and to its reporter', async () => {
+  it('shows a sighting only to the owner, who is notified at once, and to its reporter', async () => {
     const { pin, owner, neighbour, markLost } = await town();
     const report = await markLost();
     const { events } = await listenAs(owner);
@@ -161,7 +161,7 @@ describe('an active report', () => {
 });
 
 describe('closing', () => {
-  it('as found tells the alerted and every reporter, and awards Helper', async () => {
+  it('as found notifies the alerted and every reporter, and awards Helper', async () => {
     const { pin, owner, neighbour, pet, markLost } = await town();
     const report = await markLost();
     const passerBy = await server.member();

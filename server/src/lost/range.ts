@@ -3,7 +3,7 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Viewer } from '../lib/viewer';
 import { seesOwner } from '../visibility/visibility';
 
-/** Whether two columns lie in `box`, a row of `boxes_around`. An index on the pair answers this. */
+/** Whether two columns lie in `box`, a row of `boxes_around`. An index on the pair serves this. */
 export function inBox(lat: Sql, lng: Sql): Sql {
   return sql`${lat} between box.south and box.north and ${lng} between box.west and box.east`;
 }

@@ -20,7 +20,7 @@ test('the nearest lost pets are listed first, on every page', async () => {
   expect(await owner.readAll(api.listLostReports)).toHaveLength(23);
 });
 
-test('the owner is told once, 3 days before a report expires, and again after a renewal', async () => {
+test('the owner is notified once, 3 days before a report expires, and again after a renewal', async () => {
   const owner = await server.member();
   const params = { id: (await lose(owner, 'Quill', 50)).id };
   async function remindersAfter(days) {

@@ -8,7 +8,7 @@ import { notify, toOwners } from '../notifications/notify';
 
 const REMINDER_HOURS = 3 * 24;
 
-/** Tells the owner of each report that is about to expire, once. */
+/** Notifies the owner of each report that is about to expire, once. */
 export const remindOfExpiry: Job = {
   name: 'remind-of-expiry',
   cron: '*/10 * * * *',

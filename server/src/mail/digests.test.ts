@@ -72,7 +72,7 @@ test.each([
   expect(await digestsAfter(DAY, scene.follower)).toEqual([]);
 });
 
-test('a lost pet leads, the rest is counted, and a pet that was found is not also told as lost', async () => {
+test('a lost pet leads, the rest is counted, and a pet that was found is not also shown as lost', async () => {
   const { owner, follower, pet } = await reader();
   const report = await lostAndSeen(owner, pet, []);
   await server.jobsDone();

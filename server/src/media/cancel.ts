@@ -23,7 +23,7 @@ export async function cancelUpload(outer: Services, viewer: Viewer, petId: strin
   });
 }
 
-export async function refuseIfCancelled(db: Db, petId: string, mediaId: string): Promise<void> {
+export async function throwIfCancelled(db: Db, petId: string, mediaId: string): Promise<void> {
   if (await db.run(sql`select from cancelled_uploads where pet_id = ${petId} and media_id = ${mediaId}`))
     throw uploadCancelled();
 }

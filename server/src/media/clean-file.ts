@@ -27,7 +27,7 @@ export interface CleanFile extends CleanPaths {
   blur: string;
 }
 
-/** Tells what a file is from its bytes, and writes its clean copy and its previews beside it. */
+/** Identifies a file from its bytes, and writes its clean copy and its previews beside it. */
 export async function cleanFile({ path, posterPath }: ReceivedFiles, purpose: MediaPurpose): Promise<CleanFile> {
   const type = await fileTypeFromFile(path);
   const target = { path: `${path}.clean`, folder: dirname(path) };

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { storageFailed } from '../files/errors';
 import type { CleanFile, CleanPaths, MediaPurpose } from './clean-file';
-import { refuseAsDamaged } from './errors';
+import { throwAsDamaged } from './errors';
 import { openPhoto } from './open-photo';
 import { writePreviews } from './previews';
 import { BACKDROP, loadSharp, within } from './sharp';
@@ -23,7 +23,7 @@ export async function cleanPhoto(source: string, target: CleanPaths, purpose: Me
     .resize(isAvatar ? AVATAR_SIZE : PHOTO_SIZE)
     .toFormat(storedFormat, storedFormat === 'gif' ? GIF_OPTIONS : {})
     .toBuffer()
-    .catch(refuseAsDamaged);
+    .catch(throwAsDamaged);
   await writeFile(target.path, bytes).catch(storageFailed);
   const blur = await writePreviews(sharp(bytes), target.folder);
   return { ...target, kind: 'photo', contentType: `image/${storedFormat}`, durationSec: null, blur };

@@ -4,7 +4,7 @@ export function damagedFile(): HttpError {
   return invalid('file', 'This file is damaged or was cut off. Choose it again, or try another.', 'damaged_file');
 }
 
-export function refuseAsDamaged(): never {
+export function throwAsDamaged(): never {
   throw damagedFile();
 }
 

@@ -75,7 +75,7 @@ describe('the gallery', () => {
 });
 
 describe('addresses', () => {
-  test('a video answers Range requests, under a fixed type', async () => {
+  test('a video serves Range requests, under a fixed type', async () => {
     const { owner, petId } = await ownerWithPet(server);
     const { url, sizeBytes } = await uploadFile(owner, petId, await makeClip({ container: 'mp4' }));
     const whole = await get(url);

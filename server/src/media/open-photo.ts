@@ -1,7 +1,7 @@
 import { withCommas } from '@pet-social/domain';
 import type { FormatEnum, Metadata, Sharp } from 'sharp';
 import { invalid } from '../lib/http/errors';
-import { refuseAsDamaged } from './errors';
+import { throwAsDamaged } from './errors';
 import { decodeHeic } from './heic';
 import { loadSharp } from './sharp';
 
@@ -33,11 +33,11 @@ export async function openPhoto(path: string, { keepsFrames }: { keepsFrames: bo
   const sharp = await loadSharp();
   const open = (animated: boolean): Sharp =>
     sharp(path, { animated, autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { format, compression } = await open(false).metadata().catch(refuseAsDamaged);
+  const { format, compression } = await open(false).metadata().catch(throwAsDamaged);
   // The further pictures in a HEIF file are a burst or a depth map, not frames.
   const photo = open(keepsFrames && format !== 'heif');
-  const error = pixelsError(await photo.metadata().catch(refuseAsDamaged));
+  const error = pixelsError(await photo.metadata().catch(throwAsDamaged));
   if (error) throw invalid('file', error, 'too_many_pixels');
 
-  return { format, photo: compression === 'hevc' ? await decodeHeic(path).catch(refuseAsDamaged) : photo };
+  return { format, photo: compression === 'hevc' ? await decodeHeic(path).catch(throwAsDamaged) : photo };
 }

@@ -8,7 +8,7 @@ import type { Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { savePet } from '../pets/save';
 import { lockOwnPet } from '../pets/stored-pet';
-import { refuseIfCancelled, uploadCancelled } from './cancel';
+import { throwIfCancelled, uploadCancelled } from './cancel';
 import { cleanFile, type CleanFile, type MediaPurpose, type ReceivedFiles } from './clean-file';
 import type { ConversionQueue } from './conversions';
 import { keepFile } from './keep-file';
@@ -48,7 +48,7 @@ export async function uploadMedia(services: Services, upload: Upload, petId: str
     const uploader = { ...viewer, now: services.clock() };
     await keepFile(services, file, (insertRow) =>
       savePet(services, uploader, petId, async (saving) => {
-        await refuseIfCancelled(saving.db, petId, id);
+        await throwIfCancelled(saving.db, petId, id);
         const isNew = await insertRow(saving, { id, ownerId: viewer.id, petId, purpose, caption });
         return { changes: isNew && purpose === 'gallery' ? [{ kind: file.kind, mediaId: id }] : [] };
       }),

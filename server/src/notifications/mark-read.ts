@@ -69,12 +69,12 @@ export async function applyPreferences(tx: Db, member: Viewer, petId?: string): 
     ${petId ? sql`and n.pet_id = ${petId}` : sql``}`;
   await tx.run(sql`
     update notifications n set
-      read = n.read and not is_heard,
+      read = n.read and not is_enabled,
       gaps = case when gathers then n.gaps - future else n.gaps + future end,
-      seen = case when not is_heard then n.seen + future when n.read then '{(,)}' - future else n.seen - future end
+      seen = case when not is_enabled then n.seen + future when n.read then '{(,)}' - future else n.seen - future end
     from (
       select n.id, n.kind <> 'pet_updated' or f.pet_id is not null as gathers,
-             not coalesce(f.muted, false) and not o.notification_switches @> jsonb_build_object(n.kind, false) as is_heard,
+             not coalesce(f.muted, false) and not o.notification_switches @> jsonb_build_object(n.kind, false) as is_enabled,
              tstzmultirange(tstzrange(${latestNews(member, sql`'{}'::tstzmultirange`)}, null, '()')) as future
       from notifications n join owners o on o.id = n.owner_id
         left join follows f on f.pet_id = n.pet_id and f.owner_id = n.owner_id

@@ -1,4 +1,4 @@
-// The news that a closed app is told of, by mail or by the phone's background check.
+// The news that a closed app is notified of, by mail or by the phone's background check.
 import {
   MAX_PENDING_NEWS,
   MAX_UNREAD_COUNT,

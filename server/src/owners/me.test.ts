@@ -30,8 +30,8 @@ describe('Owner Setup', () => {
   test('gives a handle that several ask for at once to one of them', async () => {
     const accounts = await Promise.all([1, 2, 3, 4].map(newAccount));
     const body = { handle: 'wanted', displayName: 'Racer' };
-    const answers = await Promise.all(accounts.map((account) => account.send(api.setUpMe, { body })));
-    expect(answers.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409]);
+    const responses = await Promise.all(accounts.map((account) => account.send(api.setUpMe, { body })));
+    expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409]);
   });
 });
 

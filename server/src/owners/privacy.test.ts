@@ -30,7 +30,7 @@ function privateFieldsIn(json, reader) {
 
 function expectNothingPrivate(text, secrets, reader) {
   for (const secret of secrets) expect(text).not.toContain(secret);
-  // A refusal names the fields of the reader's own request.
+  // An error names the fields of the reader's own request.
   if (text.startsWith('{') && !JSON.parse(text).errors) expect(privateFieldsIn(text, reader)).toEqual([]);
 }
 
@@ -76,7 +76,7 @@ function requestsAboutOwner(world, friendsReport, name) {
   return special[name] ?? [aimed];
 }
 
-test.each(ENDPOINTS)('%s tells another member nothing private', async (name, endpoint) => {
+test.each(ENDPOINTS)('%s shows another member nothing private', async (name, endpoint) => {
   const world = await populate(server.url);
   const secrets = await secretsOf(world);
   const requests = requestsAboutOwner(world, await entangle(world), name);
@@ -106,7 +106,7 @@ test("nothing that another member reads, not even a distance, depends on the own
   expect(await readEverything()).toEqual(before);
 });
 
-test('no socket event tells another member anything private', async () => {
+test('no socket event shows another member anything private', async () => {
   const world = await populate(server.url);
   const { friend } = world;
   const secrets = await secretsOf(world);

@@ -6,7 +6,7 @@ import type { Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
 import { markOutdated } from '../notifications/mark-read';
 
-/** Closes the report, sets its pet back to normal, and tells the sockets of everyone who knows of it. */
+/** Closes the report, sets its pet back to normal, and sends that to the sockets of everyone who knows of it. */
 export async function closeReport(
   services: Services,
   owner: Viewer,

@@ -43,8 +43,8 @@ describe('limits', () => {
   ])('%s is taken at its limit and refused just over it', async (field, most, tooMuch) => {
     const pet = await owner.addPet({ [field]: most });
     expect(pet[field]).toEqual(most);
-    const refusal = await owner.callForError(api.updatePet, { ...about(pet), body: { [field]: tooMuch } });
-    expect(refusal).toMatchObject({ status: 400, errors: { [field]: expect.stringContaining('at most') } });
+    const problem = await owner.callForError(api.updatePet, { ...about(pet), body: { [field]: tooMuch } });
+    expect(problem).toMatchObject({ status: 400, errors: { [field]: expect.stringContaining('at most') } });
     expect((await owner.call(api.getPet, about(pet)))[field]).toEqual(most);
   });
 
@@ -106,8 +106,8 @@ test('a patch changes only what it names, and never what the server works out', 
 test('a create repeated under its id makes one pet, and nobody else can use that id', async () => {
   const keeper = await server.member();
   const id = randomUUID();
-  const answers = await Promise.all([1, 2, 3].map(() => keeper.addPet({ id })));
-  expect(answers).toMatchObject(Array(3).fill({ id, completeness: 15 }));
+  const responses = await Promise.all([1, 2, 3].map(() => keeper.addPet({ id })));
+  expect(responses).toMatchObject(Array(3).fill({ id, completeness: 15 }));
   expect((await keeper.call(api.getMe)).petCount).toBe(1);
   const body = { id, name: 'Copy', speciesName: 'Cat' };
   expect(await other.callForError(api.createPet, { body })).toMatchObject({ status: 409, code: 'id_taken' });

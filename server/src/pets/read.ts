@@ -13,7 +13,7 @@ export async function readPet(db: Db, viewer: Viewer, petId: string): Promise<Pe
   return found(pet, 'pet');
 }
 
-/** Refuses with a 404 unless the viewer may see the pet. */
+/** Throws a 404 unless the viewer may see the pet. */
 export async function requireVisiblePet(db: Db, viewer: Viewer, petId: string): Promise<{ ownerId: string }> {
   const pet = await db.first<{ ownerId: string }>(sql`
     select p.owner_id as "ownerId" from pets p ${joinVisibleOwner(viewer)} where p.id = ${petId}`);

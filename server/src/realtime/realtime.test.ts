@@ -15,7 +15,7 @@ const news = (id: string): SocketEvent => ({ type: 'lost.created', data: { id, p
 const to = (member: Member, event: SocketEvent): ServerEvent => ({ type: 'send', ownerIds: [member.id], event });
 const publish = (...events: ServerEvent[]) => server.services.events.publish(server.services.db, events);
 
-test('a token in the first message is answered with ready, and nothing comes before it', async () => {
+test('a token in the first message gets ready in reply, and nothing comes before it', async () => {
   const member = await server.member();
   const [witness, { socket, events }] = [await listenAs(member), await openSocket(server.url)];
   await publish(to(member, news('early')));
@@ -65,14 +65,14 @@ test('a socket that never sends a token is closed', async () => {
   expect(await closed).toBe(1008);
 });
 
-test('a socket that answers pings is kept, and one that stops is dropped', async () => {
+test('a socket that replies to pings is kept, and one that stops is dropped', async () => {
   const member = await server.member();
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   const { socket, closed } = await listenAs(member);
   for (let beat = 0; beat < 3; beat++) {
     vi.advanceTimersByTime(HEARTBEAT_MS);
     await once(socket, 'ping');
-    // Frames keep their order, so once this is answered the server has had the pong.
+    // Frames keep their order, so once this gets its reply the server has had the pong.
     socket.ping();
     await once(socket, 'pong');
   }

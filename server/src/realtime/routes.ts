@@ -22,15 +22,15 @@ function parseGreeting(message: RawData): SocketGreeting | undefined {
   }
 }
 
-/** Drops a socket that has not answered one ping by the time of the next. */
+/** Drops a socket that has not replied to one ping by the time of the next. */
 function keepAlive(socket: WebSocket): void {
-  let answered = true;
+  let gotPong = true;
   const heartbeat = setInterval(() => {
-    if (!answered) return socket.terminate();
-    answered = false;
+    if (!gotPong) return socket.terminate();
+    gotPong = false;
     socket.ping();
   }, HEARTBEAT_MS);
-  socket.on('pong', () => (answered = true)).once('close', () => clearInterval(heartbeat));
+  socket.on('pong', () => (gotPong = true)).once('close', () => clearInterval(heartbeat));
 }
 
 /** An app cannot see pings, so it needs a message by which to notice a dead socket. */

@@ -7,7 +7,7 @@ import { makePhoto } from './media';
 export type EndpointName = keyof typeof api;
 export const ENDPOINTS = Object.entries(api) as [EndpointName, Endpoint][];
 
-/** What only `World.owner` may ever be told, each value easy to spot in an answer. */
+/** What only `World.owner` may ever receive, each value easy to spot in a response. */
 export const PRIVATE = {
   home: { homeLat: 48.137154, homeLng: 11.576124 },
   location: { lat: 48.141592, lng: 11.565358 },

@@ -8,11 +8,11 @@ export interface FollowedPetScene {
   follower: Member;
   pet: PetProfile;
   params: { id: string };
-  /** Saves as the owner, and waits until followers have been told. */
+  /** Saves as the owner, and waits until followers have been notified. */
   edit(patch: PetPatch): Promise<void>;
 }
 
-/** A pet with one follower, who has not been told of anything yet. */
+/** A pet with one follower, who has not been notified of anything yet. */
 export async function followedPet(server: TestServer, fields?: Partial<NewPet>): Promise<FollowedPetScene> {
   const [owner, follower] = await Promise.all([server.member(), server.member()]);
   const pet = await owner.addPet(fields);

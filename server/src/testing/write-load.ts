@@ -22,10 +22,10 @@ export const PATIENTLY = { timeout: 120_000, interval: 50 };
 export interface WriteLoad {
   /** The server to call. While this is pending, callers wait. */
   target: Promise<{ url: string }>;
-  tally: { acknowledged: number; unanswered: number; unavailable: number; petIds: string[] };
+  tally: { acknowledged: number; cutOff: number; unavailable: number; petIds: string[] };
   /** Waits until about this many more writes have been acknowledged. */
   progress(writes: number): Promise<void>;
-  /** Lets each writer finish its pet. Rejects if any write got an answer other than success or 503. */
+  /** Lets each writer finish its pet. Rejects if any write got a response other than success or 503. */
   finish(): Promise<void>;
 }
 
@@ -34,18 +34,18 @@ export async function startWriteLoad(url: string): Promise<WriteLoad> {
   const members = await Promise.all(Array.from({ length: WRITERS + FOLLOWERS }, () => signUpMember(url)));
   const followers = members.splice(WRITERS);
   const photo = await makePhoto({ width: 64, height: 48 });
-  const tally: WriteLoad['tally'] = { acknowledged: 0, unanswered: 0, unavailable: 0, petIds: [] };
+  const tally: WriteLoad['tally'] = { acknowledged: 0, cutOff: 0, unavailable: 0, petIds: [] };
   let finishing = false;
 
   async function write({ token }: Member, endpoint: Endpoint, input: TestInput): Promise<void> {
     for (let tries = 0; tries < MAX_TRIES; tries++) {
-      const answer = await new Client((await load.target).url, token)
+      const response = await new Client((await load.target).url, token)
         .send(endpoint, input)
         .then(async (response) => ({ status: response.status, text: await response.text() }))
-        .catch(() => void tally.unanswered++);
-      if (answer && answer.status < 300) return void tally.acknowledged++;
-      if (answer && answer.status !== 503) throw new Error(`${endpoint.summary}: ${answer.text}`);
-      if (answer) tally.unavailable++;
+        .catch(() => void tally.cutOff++);
+      if (response && response.status < 300) return void tally.acknowledged++;
+      if (response && response.status !== 503) throw new Error(`${endpoint.summary}: ${response.text}`);
+      if (response) tally.unavailable++;
       await sleep(RETRY_MS);
     }
     throw new Error(`${endpoint.summary}: the server never came back`);
@@ -87,9 +87,9 @@ export async function expectNothingLost(env: NodeJS.ProcessEnv, { tally }: Write
     select p.id, p.bio, p.completeness, p.follower_count as followers, p.photo_count as photos,
            count(n.id) as notifications, count(distinct n.owner_id) as notified
     from pets p left join notifications n on n.pet_id = p.id and n.kind = 'pet_updated' group by p.id order by p.id`);
-  const told = { followers: FOLLOWERS, notifications: FOLLOWERS, notified: FOLLOWERS };
+  const delivered = { followers: FOLLOWERS, notifications: FOLLOWERS, notified: FOLLOWERS };
   expect(pets).toEqual(
-    tally.petIds.toSorted().map((id) => ({ id, bio: `The bio of ${id}`, completeness: 45, photos: 1, ...told })),
+    tally.petIds.toSorted().map((id) => ({ id, bio: `The bio of ${id}`, completeness: 45, photos: 1, ...delivered })),
   );
 
   const keys = await db.one<{ kept: string[]; discarded: string[] }>(sql`

@@ -39,7 +39,7 @@ const action = fc.record({
 });
 const simultaneous = fc.array(action, { minLength: 1, maxLength: 6 });
 
-async function setStage(settled) {
+async function setUpScene(settled) {
   const members = await crowd(server, CAST);
   const pets = await Promise.all(members.map((member) => member.addPet()));
   await vouchFor(members[0], members.slice(2));
@@ -83,13 +83,13 @@ async function stillShown({ members, pets }, outsider) {
 }
 
 /** Compares the stored counts with the list, and with what each member says of their own vouch and follow. */
-async function expectAgreement(stage, outsider, settled) {
-  const shown = await stillShown(stage, outsider);
+async function expectAgreement(scene, outsider, settled) {
+  const shown = await stillShown(scene, outsider);
   async function whoSays(endpoint, subject, field) {
-    const answers = await Promise.all(
+    const responses = await Promise.all(
       shown.map(async ({ member }) => (await member.send(endpoint, about(subject))).json()),
     );
-    return shown.filter((_, index) => answers[index][field]).map(({ member }) => member.id);
+    return shown.filter((_, index) => responses[index][field]).map(({ member }) => member.id);
   }
 
   for (const { member, pet } of shown) {
@@ -97,7 +97,7 @@ async function expectAgreement(stage, outsider, settled) {
     const { vouchCount, badges } = profile;
     const listed = await outsider.readAll(api.listVouches, about(member));
     const vouchers = await whoSays(api.getOwner, member, 'yourVouch');
-    if (member === stage.members[1]) vouchers.push(...settled.map(({ id }) => id));
+    if (member === scene.members[1]) vouchers.push(...settled.map(({ id }) => id));
 
     expect(listed.map(({ voucherId }) => voucherId).sort()).toEqual(vouchers.sort());
     const countOf = (matches) => listed.filter(matches).length;
@@ -121,10 +121,10 @@ async function expectAgreement(stage, outsider, settled) {
 test('counts, lists and badges agree after any mix of vouches, withdrawals, blocks, suspensions and deletions', async () => {
   const [outsider, ...settled] = await crowd(server, SETTLED_VOUCHERS + 1);
   const play = fc.asyncProperty(fc.array(simultaneous, { minLength: 6, maxLength: 10 }), async (moments) => {
-    const stage = await setStage(settled);
+    const scene = await setUpScene(settled);
     for (const actions of moments) {
-      await Promise.all(actions.map((each) => perform(stage, each)));
-      await expectAgreement(stage, outsider, settled);
+      await Promise.all(actions.map((each) => perform(scene, each)));
+      await expectAgreement(scene, outsider, settled);
     }
   });
   await fc.assert(play, { seed: 5, numRuns: 6, endOnFailure: true });

@@ -41,7 +41,7 @@ describe('vouching', () => {
     expect(errors).toEqual({ howKnown: 'Choose one of the listed answers.' });
   });
 
-  test('tells the owner live and once, and never of a withdrawal', async () => {
+  test('notifies the owner live and once, and never of a withdrawal', async () => {
     const [owner, voucher] = await crowd(server, 2);
     const { events } = await listenAs(owner);
     for (let time = 0; time < 3; time++) {
@@ -102,9 +102,9 @@ test('Vouched and Trusted appear at 5 and 25, go at 4 and 24, and are each annou
       expect((await voucher.call(api.withdrawVouch, about(owner))).badges).toEqual(badgesAt(24 - index));
     }
   }
-  const told = await owner.readAll(api.listNotifications);
-  expect(told.flatMap(({ badge }) => badge ?? [])).toEqual(['trusted', 'vouched']);
-  expect(told[0].text).toBe('You earned the Trusted badge');
+  const notifications = await owner.readAll(api.listNotifications);
+  expect(notifications.flatMap(({ badge }) => badge ?? [])).toEqual(['trusted', 'vouched']);
+  expect(notifications[0].text).toBe('You earned the Trusted badge');
 });
 
 describe('who vouched', () => {

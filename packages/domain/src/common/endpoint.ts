@@ -13,7 +13,7 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The text fields of a multipart form, whose `file` part is the upload. */
   form?: z.ZodType;
-  /** Left out, the route answers 204. */
+  /** Left out, the route returns 204. */
   response?: z.ZodType;
   status?: 201;
 }

@@ -1,4 +1,4 @@
-// Tells a trick or habit that was reworded from one that replaced another. A list has no ids, so likeness decides.
+// Distinguishes a trick or habit that was reworded from one that replaced another. A list has no ids, so likeness decides.
 import { searchWords } from '../search/words';
 
 const MIN_LIKENESS = 0.5;

@@ -1,4 +1,4 @@
-// What an owner is told about the completeness bar: each part's state, the steps that are left, and any drop.
+// What an owner is shown about the completeness bar: each part's state, the steps that are left, and any drop.
 import { isolate } from '../common/text';
 import { PART_WORDING } from './checklist-wording';
 import { COMPLETENESS_PARTS, completenessOf, type CompletenessFacts, type CompletenessPart } from './completeness';

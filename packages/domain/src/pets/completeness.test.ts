@@ -108,7 +108,7 @@ describe('a drop', () => {
     ['photo', 'This lowers Quill’s profile by 15%, from 100% to 85%.'],
     ['achievement', 'This lowers Quill’s profile by 10%, from 100% to 90%.'],
     ['healthEntry', 'This lowers Quill’s profile by 10%, from 100% to 90%.'],
-  ])('is told before the last %s goes, and not while another remains', (item, warning) => {
+  ])('is shown before the last %s goes, and not while another remains', (item, warning) => {
     expect(dropWarning(complete, afterRemoval(complete, item))).toBe(warning);
     const two = { ...complete, [`${item}Count`]: 2 };
     expect(dropWarning(two, afterRemoval(two, item))).toBeNull();

@@ -46,7 +46,7 @@ function normalize(typed: string): string {
     .trim();
 }
 
-/** With no decimal point in sight, a comma between digits is a decimal mark. Undefined if that cannot be told. */
+/** With no decimal point in sight, a comma between digits is a decimal mark. Undefined if that is ambiguous. */
 function withDecimalPoints(text: string): string | undefined {
   if (text.includes('.')) return text;
   const paired = text.replace(/^([+-]?\d+,\d+),(\d+,\d+)$/, '$1;$2');

@@ -54,7 +54,7 @@ function readers(query: Db['query']): Omit<Db, 'transaction' | 'afterCommit' | '
 /** This fails only on a lost connection, which has rolled back anyway. */
 const rollBack = (query: Db['query']): Promise<unknown> => query({ text: 'rollback' }).catch(() => undefined);
 
-/** A library's script can fail between its own `begin` and `commit`, which would spoil the connection for good. */
+/** A library's script can fail between its own `begin` and `commit`, which would leave the connection unusable. */
 async function runScript(query: Db['query'], script: pg.QueryConfig): Promise<pg.QueryResult> {
   try {
     return await query(script);
@@ -90,7 +90,7 @@ async function runTransaction<Result>(
   }
 }
 
-/** Unlike `pool.query`, this keeps the connection after a refused statement. */
+/** Unlike `pool.query`, this keeps the connection after a failed statement. */
 export async function withClient<Result>(
   pool: pg.Pool,
   use: (client: pg.PoolClient) => Promise<Result>,

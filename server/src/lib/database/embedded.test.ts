@@ -9,7 +9,7 @@ import { openDurably } from './pglite';
 import { tidyDatabase } from './upkeep';
 
 describe.skipIf(process.env.TEST_DATABASE_URL)('the embedded database', () => {
-  test('flushes its log to disk before each commit is answered', async () => {
+  test('flushes its log to disk before each commit returns', async () => {
     const folder = join(await folderForTest(), 'database');
     const postgres = await openDurably(folder, []);
     onTestFinished(() => postgres.close());

@@ -29,7 +29,7 @@ async function lockFolder(folder: string): Promise<FileHandle> {
   throw new FolderInUse(`Another server is using ${folder}. Stop it, or give this one its own DATA_DIR.`);
 }
 
-/** Starts a thread when one is wanted, and never before the last has exited: two would spoil the folder. */
+/** Starts a thread when one is wanted, and never before the last has exited: two would corrupt the folder. */
 function threadSource(workerData: EmbeddedOptions): ThreadSource & { stop(): Promise<void> } {
   let unclaimed: Promise<Worker> | undefined;
   let exited: Promise<unknown> | undefined;

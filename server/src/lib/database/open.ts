@@ -49,7 +49,7 @@ export async function openDatabase(settings: Settings, log: Logger, only?: strin
       keepAliveInitialDelayMillis: 10_000,
     }),
   });
-  // A lost connection fails its own query and leaves the pool. Unheard, it would end the process.
+  // A lost connection fails its own query and leaves the pool. Without a listener, its error event would end the process.
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'Lost a database connection')));
   pool.on('error', () => undefined);
 

@@ -1,6 +1,6 @@
 import type { ProblemDetails } from '@pet-social/domain';
 
-/** A request that is turned down for a reason its sender can understand. It is answered as problem details. */
+/** A request that is turned down for a reason its sender can understand. It is sent as problem details. */
 export class HttpError extends Error {
   constructor(
     readonly status: number,
@@ -24,7 +24,7 @@ export function notYours(thing: string): HttpError {
   return new HttpError(403, 'not_yours', `Only its owner can change this ${thing}.`);
 }
 
-/** Hidden and missing things get the same answer. */
+/** Hidden and missing things get the same response. */
 export function notFound(thing: string): HttpError {
   return new HttpError(404, 'not_found', `This ${thing} does not exist, or is no longer shown.`);
 }

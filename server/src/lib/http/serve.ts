@@ -64,12 +64,12 @@ export function createServe(
     request.session = session;
   }
 
-  /** Tells the member's other devices of a write. It has committed, so the response neither waits nor fails with this. */
+  /** Notifies the member's other devices of a write. It has committed, so the response neither waits nor fails with this. */
   function announceWrite({ headers, log }: FastifyRequest, ownerId: string): void {
     const clientId = socketClientId.safeParse(headers[CLIENT_ID_HEADER]).data;
     events
       .publish(db, [{ type: 'wrote', ownerId, clientId }])
-      .catch((err) => log.warn({ err }, "A member's other devices could not be told of a write"));
+      .catch((err) => log.warn({ err }, "A member's other devices could not be notified of a write"));
   }
 
   return (endpoint, handler) =>
@@ -93,7 +93,7 @@ export function createServe(
           body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
         } as unknown as Call<typeof endpoint>);
         if (endpoint.method !== 'GET' && session?.ownerId) announceWrite(request, session.ownerId);
-        // A handler that streams a file has answered by itself.
+        // A handler that streams a file has sent its own response.
         if (reply.raw.headersSent) return reply;
         reply.header('cache-control', 'no-store');
         if (!endpoint.response) return reply.code(204).send();
