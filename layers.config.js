@@ -7,7 +7,7 @@ export const LAYERS = {
     'change-log', 'notifications', 'delivery', 'mail',
     'pets', 'owners',
     'follows', 'media', 'achievements', 'health', 'family', 'search', 'trust', 'lost', 'moderation',
-    'accounts', 'realtime', 'backups',
+    'accounts', 'export', 'realtime', 'backups',
     'cli', 'client', 'demo', 'testing',
   ],
   'mobile/src': ['lib', 'data', 'components', 'app'],

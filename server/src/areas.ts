@@ -1,6 +1,7 @@
 import { accounts } from './accounts/routes';
 import { achievements } from './achievements/routes';
 import { backups } from './backups/backup';
+import { dataExport } from './export/routes';
 import { family } from './family/routes';
 import { follows } from './follows/routes';
 import { health } from './health/routes';
@@ -26,6 +27,7 @@ export const AREAS: Area[] = [
   accounts,
   achievements,
   backups,
+  dataExport,
   family,
   follows,
   health,

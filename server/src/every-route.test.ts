@@ -15,6 +15,7 @@ const OPEN_TO_VISITORS = [
   'sendMagicLink',
   'previewMagicLink',
   'redeemMagicLink',
+  'downloadExport',
   'getHealth',
   'getAbout',
   'checkAccount',
@@ -23,7 +24,7 @@ const OPEN_TO_VISITORS = [
   'getMediaTile',
   'getMediaSmall',
 ];
-const NEED_A_MAILED_TOKEN = ['previewMagicLink', 'redeemMagicLink', 'redeemConfirmationLink'];
+const NEED_A_TOKEN = ['previewMagicLink', 'redeemMagicLink', 'redeemConfirmationLink', 'downloadExport'];
 const guarded = ENDPOINTS.filter(([name]) => !OPEN_TO_VISITORS.includes(name));
 const forMembers = guarded.filter(([name]) => !FOR_MODERATORS.includes(name));
 
@@ -38,7 +39,7 @@ test('the server has no route outside the table but the socket, the web build, u
 });
 
 describe('the sample requests are sound: each route accepts its own', () => {
-  test.each(ENDPOINTS.filter(([name]) => !NEED_A_MAILED_TOKEN.includes(name)))('%s', async (name, endpoint) => {
+  test.each(ENDPOINTS.filter(([name]) => !NEED_A_TOKEN.includes(name)))('%s', async (name, endpoint) => {
     const { caller, ...input } = validRequest(await populate(server.url), name);
     const response = await (FOR_MODERATORS.includes(name) ? await moderator(server) : caller).send(endpoint, input);
     expect(response.ok, await response.text()).toBe(true);

@@ -32,12 +32,14 @@ function requestBody({ body, form }: Endpoint): object | undefined {
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }
 
-function success({ method, response, status }: Endpoint): object {
+function success({ fileTypes, response, status }: Endpoint): object {
   if (response) {
     const schema = jsonSchema(response, 'output');
     return { [status ?? 200]: { description: 'The response', content: { 'application/json': { schema } } } };
   }
-  if (method === 'GET') return { '2XX': { description: 'The file', content: { 'image/*': {}, 'video/*': {} } } };
+  if (fileTypes) {
+    return { '2XX': { description: 'The file', content: Object.fromEntries(fileTypes.map((type) => [type, {}])) } };
+  }
   return { 204: { description: 'Done' } };
 }
 

@@ -1,4 +1,5 @@
 import { accountEndpoints } from './accounts/accounts';
+import { exportEndpoints } from './accounts/export';
 import { achievementEndpoints } from './achievements/achievement';
 import { serverEndpoints } from './common/server-info';
 import { familyEndpoints } from './family/family';
@@ -22,6 +23,7 @@ import { speciesEndpoints } from './species/species';
 /** Every route of the API, by name. */
 export const api = {
   ...accountEndpoints,
+  ...exportEndpoints,
   ...familyEndpoints,
   ...cardEndpoints,
   ...lostEndpoints,

@@ -1,4 +1,5 @@
 export * from './accounts/accounts';
+export * from './accounts/export';
 export * from './achievements/achievement';
 export * from './api';
 export * from './common/endpoint';

@@ -92,11 +92,12 @@ test.each(ENDPOINTS)('%s shows another member nothing private', async (name, end
 test("nothing that another member reads, not even a distance, depends on the owner's places or radius", async () => {
   const world = await populate(server.url);
   const friendsReport = await entangle(world);
-  const reads = ENDPOINTS.filter(([, { method }]) => method === 'GET').flatMap(([name, endpoint]) =>
-    requestsAboutOwner(world, friendsReport, name).map((request) => async () => {
-      const text = await (await world.friend.send(endpoint, request)).text();
-      return `${name} ${text.replace(/pass=[\w-]+/g, '')}`;
-    }),
+  const reads = ENDPOINTS.filter(([, { method, response }]) => method === 'GET' && response).flatMap(
+    ([name, endpoint]) =>
+      requestsAboutOwner(world, friendsReport, name).map((request) => async () => {
+        const text = await (await world.friend.send(endpoint, request)).text();
+        return `${name} ${text.replace(/pass=[\w-]+/g, '')}`;
+      }),
   );
   const readEverything = () => Promise.all(reads.map((read) => read()));
 

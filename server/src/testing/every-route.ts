@@ -105,6 +105,7 @@ function details({ owner, friend, sparePetId, photo, mediaPass }: World): Partia
     redeemMagicLink: { body: { token: 'never-sent' } },
     redeemConfirmationLink: { body: { token: 'never-sent' } },
     checkAccount: { body: { authUserId: sparePetId } },
+    downloadExport: { query: { pass: 'never-signed' } },
     setPassword: { body: { password: `new ${TEST_PASSWORD}`, currentPassword: TEST_PASSWORD } },
     setUpMe: { body: { handle: owner.handle, displayName: 'Again' } },
     updateMe: { body: { bio: 'Keeps hedgehogs' } },

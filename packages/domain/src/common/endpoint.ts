@@ -13,7 +13,9 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The text fields of a multipart form, whose `file` part is the upload. */
   form?: z.ZodType;
-  /** Left out, the route returns 204. */
+  /** The media types of a response that is a file. */
+  fileTypes?: readonly string[];
+  /** Left out, as well as `fileTypes`, the route returns 204. */
   response?: z.ZodType;
   status?: 201;
 }

@@ -55,7 +55,13 @@ const mediaPass = z
   });
 export type MediaPass = z.infer<typeof mediaPass>;
 
-const SIGNED_FETCH = { method: 'GET', access: 'visitor', params: byId, query: mediaPass } as const;
+const SIGNED_FETCH = {
+  fileTypes: ['image/*', 'video/*'],
+  method: 'GET',
+  access: 'visitor',
+  params: byId,
+  query: mediaPass,
+} as const;
 
 export const mediaEndpoints = defineEndpoints({
   listGallery: {
