@@ -84,7 +84,7 @@ test.each([
   const world = await populate(server.url);
   const stranger = await join();
   await server.jobsDone();
-  const reads = forMembers.filter(([, { method }]) => method === 'GET');
+  const reads = forMembers.filter(([, { method, response }]) => method === 'GET' && response);
   const withoutSignatures = (responses) => JSON.stringify(responses).replace(/(file|thumbnail)\?[^"]*/g, '');
   const readEverything = () =>
     Promise.all(reads.map(([name, endpoint]) => world.owner.call(endpoint, validRequest(world, name)))).then(

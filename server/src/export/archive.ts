@@ -50,8 +50,10 @@ export async function* archiveEntries(services: Services, viewer: Viewer): Async
   });
 
   yield text('README.txt', README);
-  const { avatar, ...profile } = await readMe(db, viewer);
-  yield text('profile.json', JSON.stringify({ ...profile, avatarMediaId: avatar?.id ?? null }, null, 2));
+  const { avatarUrl, ...profile } = await readMe(db, viewer);
+  const location = await db.one<object>(sql`
+    select last_lat as "lastLat", last_lng as "lastLng" from owners where id = ${viewer.id}`);
+  yield text('profile.json', JSON.stringify({ ...profile, ...location }, null, 2));
   for (const [name, query] of Object.entries(recordLists(viewer))) {
     yield text(`${name}.json`, asJsonList(readRows(db, query)));
   }
