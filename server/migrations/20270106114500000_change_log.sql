@@ -23,11 +23,11 @@ begin
     select * from (select distinct pet_id, card_opened_at from touched) card, lateral (
       select json_agg(json_build_array(kind, subject, label, previous, photo_id)) as changes,
              (array_agg(photo_id) filter (where photo_id is not null))[:4] as photo_ids,
-             min(times[1]) as first_at, max(last_at) as last_at, max(last_at) filter (where not card_only) as combined_at
+             min(times[1]) as first_at, max(made_at) as last_at, max(made_at) filter (where not card_only) as combined_at
       from (
-        select *, times[cardinality(times)] as last_at from pet_changes ch
+        select *, times[cardinality(times)] as made_at from pet_changes ch
         where ch.pet_id = card.pet_id and ch.card_opened_at = card.card_opened_at
-        order by last_at desc, label) newest_first) contents
+        order by made_at desc, label) newest_first) contents
     -- The cards of a pet that is being deleted go with it.
     where (select true from pets where id = card.pet_id)),
   emptied as (
