@@ -75,6 +75,11 @@ export default defineConfig(
     },
     plugins: { '@typescript-eslint': typescript.plugin },
   },
+  {
+    // These tests load the app afresh for each launch.
+    files: ['mobile/test/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   mayNotImport(['mobile/**'], ['**/server/**']),
   mayNotImport(['server/**', 'packages/domain/**'], ['**/mobile/**']),
   mayNotImport(['packages/kit/**'], ['@pet-social/domain', '**/mobile/**', '**/server/**']),

@@ -12,15 +12,20 @@ const UNCOMPILED = [
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
-  roots: ['<rootDir>/src', '<rootDir>/../packages/kit/src'],
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/../packages/kit/src'],
   testMatch: ['**/*.jest.ts?(x)'],
-  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '\\.css$': '<rootDir>/jest.setup.js' },
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '\\.css$': '<rootDir>/test/styles.ts' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',
   ],
 });
 
-// With a cold cache, the first test that renders the app also compiles it.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 240_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/test/before-all.mjs',
+  globalTeardown: '<rootDir>/test/after-all.mjs',
+  // With a cold cache, the first test that renders the app also compiles it.
+  testTimeout: 240_000,
+};

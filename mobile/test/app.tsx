@@ -1,0 +1,84 @@
+// Runs the whole app as a phone does: from a cold start, through the real router, on real time.
+import { cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import * as React from 'react';
+import { networkState, notificationEvents } from './phone/native-modules';
+import { abandonConnections, cutSockets } from './phone/network';
+import { phone } from './phone/state';
+
+configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 30_000) });
+
+const NOTIFICATION_TAP = 'onDidReceiveNotificationResponse';
+
+const timers = new Set<NodeJS.Timeout>();
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = globalThis[name];
+  globalThis[name] = (...args) => {
+    const timer = start(...args);
+    timers.add(timer);
+    return timer;
+  };
+}
+
+/** React Native as the running app sees it. */
+export const native = (): typeof import('react-native') => require('react-native');
+
+/** Ends the app as the system does, with no chance to finish anything. */
+export async function quit(): Promise<void> {
+  await cleanupAsync();
+  abandonConnections();
+  timers.forEach(clearTimeout);
+  timers.clear();
+  notificationEvents.removeAllListeners(NOTIFICATION_TAP);
+}
+
+afterEach(quit);
+
+/** Every module but React is loaded afresh, so the app remembers only what it stored on the phone. */
+export async function launch(url: string | null = null): Promise<void> {
+  await quit();
+  jest.resetModules();
+  jest.doMock('react', () => React);
+  // The server responds in its own time, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  phone.launchUrl = url;
+  native().Linking.getInitialURL.mockResolvedValue(url);
+  native().AppState.currentState = 'active';
+
+  const { ExpoRoot } = require('expo-router');
+  const { requireContext } = require('expo-router/internal/testing');
+  render(<ExpoRoot context={requireContext(`${__dirname}/../src/app`)} />);
+}
+
+/** Waits for the control to be there and enabled. */
+export async function tap(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function type(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** React Native's Jest preset only records the listeners of AppState and Linking. */
+function emit({ addEventListener }, event: string, value: unknown): void {
+  const { calls, results } = addEventListener.mock;
+  const live = calls.filter(([name], index) => name === event && results[index].value.remove.mock.calls.length === 0);
+  for (const [, listener] of live) listener(value);
+}
+
+export function moveApp(state: 'active' | 'background'): void {
+  native().AppState.currentState = state;
+  emit(native().AppState, 'change', state);
+}
+
+export const openLink = (url: string): void => emit(native().Linking, 'url', { url });
+
+export const systemEvent = (name: string, value?: unknown): void => native().DeviceEventEmitter.emit(name, value);
+
+export const tapNotification = (request: object): void =>
+  notificationEvents.emit(NOTIFICATION_TAP, { notification: { request } });
+
+export function changeNetwork(network: Partial<typeof phone.network>): void {
+  Object.assign(phone.network, network);
+  cutSockets();
+  systemEvent('netInfo.networkStatusDidChange', networkState());
+}
