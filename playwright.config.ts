@@ -4,6 +4,7 @@ import { chromiumPath } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.ts',
   globalSetup: './scripts/build-server.ts',
   fullyParallel: true,
   workers: Math.max(2, Math.floor(availableParallelism() / 2)),

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 const MINUTE = 60_000;
@@ -16,6 +17,10 @@ export default defineConfig({
     projects: [
       { test: { name: 'rules', include: ['packages/*/src/**/*.test.ts', 'mobile/src/**/*.test.ts'] } },
       serverProject('server', 'server/src/**/*.test.ts', 2 * MINUTE),
+      {
+        ...serverProject('sync', 'e2e/data/*.test.ts', 3 * MINUTE),
+        resolve: { alias: { '@': join(import.meta.dirname, 'mobile/src') } },
+      },
       serverProject('system', 'server/system/*.test.ts', 15 * MINUTE),
       serverProject('packaging', 'server/packaging.test.ts', 20 * MINUTE),
     ],

@@ -22,13 +22,13 @@ async function installBrowser({ tool }: CheckContext): Promise<void> {
 }
 
 /** Parts of the names of the test files that make up the fault run. */
-const FAULT_TESTS = ['faults', 'sockets', 'backups', 'floods', 'jobs', 'realtime', 'simultaneous'];
+const FAULT_TESTS = ['faults', 'sockets', 'backups', 'floods', 'jobs', 'realtime', 'data/model', 'simultaneous'];
 
 export const CHECKS = {
   format: ({ tool }) => tool('prettier --check --cache .'),
   lint: ({ tool }) => tool('eslint --max-warnings 0 .'),
   types: ({ tool }) => tool('tsc').then(() => tool('tsc --project mobile')),
-  unit: ({ tool }) => tool('vitest run --project rules --project server', { TEST_DATABASE_URL: undefined }),
+  unit: ({ tool }) => tool('vitest run --project rules --project server --project sync', { TEST_DATABASE_URL: undefined }),
   async postgres({ tool }) {
     if (!hasPostgres()) return 'skipped: PostgreSQL is not installed';
     const postgres = await startPostgres({ fsync: 'off', max_connections: '500' });
@@ -44,7 +44,7 @@ export const CHECKS = {
   phones: ({ tool }) => tool('tsx scripts/check-phones.ts'),
   packaging: ({ tool }) => tool('vitest run --project packaging'),
   faults: ({ tool }) =>
-    tool(`vitest run --project system --project server --no-file-parallelism ${FAULT_TESTS.join(' ')}`, {
+    tool(`vitest run --project system --project server --project sync --no-file-parallelism ${FAULT_TESTS.join(' ')}`, {
       FAULT_RUN: 'full',
     }),
 } satisfies Record<string, Check>;

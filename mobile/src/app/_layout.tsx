@@ -1,6 +1,5 @@
 import '../app.css';
 import { AppFrame, palette } from '@pet-social/kit';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, Stack, ThemeProvider, useSitemap } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -11,7 +10,7 @@ import { ConnectionBanner } from '@/components/shell/connection-banner';
 import { CrashScreen } from '@/components/shell/crash-screen';
 import { MemberTasks } from '@/components/shell/member-tasks';
 import { launch } from '@/data/launch';
-import { queryClient } from '@/data/reads/query-client';
+import { DataProvider } from '@/data/provider';
 import { useReturnToInterruptedForm } from '@/lib/forms/interrupted-form';
 import { useSession } from '@/lib/session';
 import { useWantedLink } from '@/lib/use-wanted-link';
@@ -67,13 +66,13 @@ export default function RootLayout(): ReactElement | null {
   useEffect(() => launch(), []);
   if (!restored) return null;
   return (
-    <QueryClientProvider client={queryClient}>
+    <DataProvider>
       <ThemeProvider value={THEME}>
         <StatusBar style="light" />
         <AppFrame banner={<ConnectionBanner />} overlay={isMember && <PushBanner />}>
           <Gates />
         </AppFrame>
       </ThemeProvider>
-    </QueryClientProvider>
+    </DataProvider>
   );
 }

@@ -3,6 +3,7 @@ import { widestWindow, type CropWindow, type PhotoSize } from '@/lib/crop-window
 import { deviceFiles } from '@/lib/device/files';
 import { newId } from '@/lib/new-id';
 import { defineEdit, editQueue } from './queue/define-edit';
+import { showOutcome } from './queue/show-outcome';
 
 export interface AvatarDraft {
   photo: PhotoSize & { uri: string };
@@ -32,6 +33,7 @@ export async function saveAvatar(draft: AvatarDraft | null): Promise<void> {
   const { cropPhoto } = await import('@/lib/device/crop');
   const uri = draft && (await cropPhoto(draft.photo.uri, draft.window));
   editQueue().discard(({ name }) => name === 'setAvatar');
-  if (uri) await setAvatar.upload({ id: newId(), kind: 'photo', uri }, { body: {} });
-  else void removeAvatar.queue({});
+  if (!uri) return void removeAvatar.queue({});
+  const { outcome } = await setAvatar.upload({ id: newId(), kind: 'photo', uri }, { body: {} });
+  void showOutcome(outcome, { saved: 'Your photo is changed.', waiting: 'Your new photo shows once it is sent.' });
 }

@@ -75,10 +75,10 @@ export function useSlotUpload(recordId: string, field: PhotoSlot['field']): Uplo
   return edit && toUpload(edit);
 }
 
-function upload(petId: string, file: PickedFile, purpose: Media['purpose'], next?: QueuedEdit['next']): Promise<void> {
+async function upload(petId: string, file: PickedFile, purpose: Media['purpose'], next?: QueuedEdit['next']): Promise<void> {
   const input = { params: { id: petId }, body: { id: file.id, purpose } };
   const label = `Add a ${file.kind} of ${petName(shownRecords(), petId)}`;
-  return uploadMedia.upload(file, input, { label, next });
+  await uploadMedia.upload(file, input, { label, next });
 }
 
 export const addToGallery = (petId: string, file: PickedFile): Promise<void> => upload(petId, file, 'gallery');

@@ -9,10 +9,10 @@ const without = (fields: Fields, names: string[]): Fields =>
 
 /**
  * A refused edit without the fields that a newer one has typed over, so that trying it again cannot undo the newer.
- * Undefined if that leaves nothing. Lists stay, because they merge.
+ * Undefined if that leaves nothing. Lists stay, because they merge, and a clash stays until the member chooses.
  */
 export function withoutTypedOver(refused: QueuedEdit, newer: QueuedEdit): QueuedEdit | undefined {
-  if (refused.name !== newer.name || subjectOf(refused) !== subjectOf(newer)) return refused;
+  if (refused.failure?.current || refused.name !== newer.name || subjectOf(refused) !== subjectOf(newer)) return refused;
   const { base, ...fields } = (refused.input.body ?? {}) as Fields & { base?: Fields };
   // A field that is sent unchanged only guards the others.
   const changed = Object.keys(fields).filter((name) => fields[name] !== base?.[name]);
@@ -22,8 +22,7 @@ export function withoutTypedOver(refused: QueuedEdit, newer: QueuedEdit): Queued
   if (typedOver.length === changed.length) return undefined;
   if (typedOver.length === 0) return refused;
   const body = { ...without(fields, typedOver), ...(base && { base: without(base, typedOver) }) };
-  const current = refused.failure?.current && without(refused.failure.current, typedOver);
-  return { ...refused, input: { ...refused.input, body }, failure: refused.failure && { ...refused.failure, current } };
+  return { ...refused, input: { ...refused.input, body } };
 }
 
 export interface Clash {

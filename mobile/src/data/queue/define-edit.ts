@@ -1,4 +1,5 @@
 // How an area declares an edit, and how screens make one.
+import { ApiError } from '@/lib/api-error';
 import { callApi } from '@/lib/client';
 import type { PickedFile } from '@/lib/device/picker';
 import type { AnyInput, ApiResponse, Input, WriteName } from '@/lib/endpoints';
@@ -52,12 +53,13 @@ export class Edit<Name extends WriteName> {
     return outcome;
   }
 
-  /** Queues an upload under its file's id. Resolves once the file is in the queue. */
-  async upload(picked: PickedFile, input: Input<Name>, options?: Options): Promise<void> {
+  /** Queues an upload under its file's id. Resolves once the file is in the queue, well before its outcome. */
+  async upload(picked: PickedFile, input: Input<Name>, options?: Options): Promise<{ outcome: Promise<Outcome> }> {
     const queue = editQueue();
     // With no room for a copy, the picked file itself is sent.
     const file = await holdFile(queue.account, picked).catch(() => picked);
-    if (queue === openQueue) void this.add({ id: file.id, file, ...this.request(input), ...options });
+    if (queue !== openQueue) throw ApiError.signedOut();
+    return { outcome: this.add({ id: file.id, file, ...this.request(input), ...options }) };
   }
 
   /** For another edit's `next`. */
