@@ -72,9 +72,7 @@ test('two members sign up, add, follow, hear and vouch, and it all survives a re
       server = await spawnServer({ DATA_DIR, PORT: new URL(server.url).port });
       for (const page of [owner, follower]) {
         // Only the session stays on the device, so what shows next has come from the server.
-        await page.addInitScript(() =>
-          Object.keys(localStorage).forEach((key) => key !== 'session' && localStorage.removeItem(key)),
-        );
+        await page.addInitScript(() => indexedDB.deleteDatabase('pet-social-profile'));
         await page.reload();
       }
       await expectPercent(owner, 45);

@@ -2,10 +2,10 @@ import { api } from '@pet-social/domain';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, shown, test } from './support';
 import { expectTabs, logIn } from './support/entry';
-import { addPetInApp, editBioInApp } from './support/pets';
+import { addPetInApp, button, editBioInApp } from './support/pets';
+import { storedText } from './support/storage';
 
 const BIO = 'Rolls into a ball at the first sign of a bath.';
-const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function goOffline(page: Page) {
   await page.context().setOffline(true);
@@ -31,7 +31,7 @@ test.describe('after a cold start with no connection', () => {
     const [owner, viewer] = await Promise.all([server.member(), server.member()]);
     const [seen, unseen] = [await owner.addPet({ bio: BIO }), await owner.addPet({ name: 'Stranger' })];
     const page = await openAs(viewer, `/pet/${seen.id}`);
-    await expect.poll(() => stored(page)).toContain(BIO);
+    await expect.poll(() => storedText(page)).toContain(BIO);
     await copyIsKept(page);
 
     await goOffline(page);
@@ -47,7 +47,7 @@ test.describe('after a cold start with no connection', () => {
     const owner = await server.member();
     const page = await openAs(owner, '/me');
     await expect(shown(page, 'No pets yet')).toBeVisible();
-    await expect.poll(() => stored(page)).toContain('listMyPets');
+    await expect.poll(() => storedText(page)).toContain('listMyPets');
     await copyIsKept(page);
     const writes = watchWrites(page);
 
@@ -67,13 +67,13 @@ test.describe('after a cold start with no connection', () => {
     expect(items).toMatchObject([{ name: 'Quill', bio: BIO }]);
     expect(writes).toEqual([
       { call: 'POST /pets', body: expect.objectContaining({ id: items[0].id }) },
-      { call: `PATCH /pets/${items[0].id}`, body: { bio: 'A first draft.' } },
-      { call: `PATCH /pets/${items[0].id}`, body: { bio: BIO } },
+      { call: `PATCH /pets/${items[0].id}`, body: { bio: 'A first draft.', base: { bio: '' } } },
+      { call: `PATCH /pets/${items[0].id}`, body: { bio: BIO, base: { bio: 'A first draft.' } } },
     ]);
   });
 });
 
-test('a save whose answer was lost makes no duplicate', async ({ server, openAs }) => {
+test('a save whose reply was lost makes no duplicate', async ({ server, openAs }) => {
   const owner = await server.member();
   const page = await openAs(owner, '/me');
   await page.route('/pets', async (route) => {
@@ -104,6 +104,37 @@ test('two tabs keep each other’s waiting edits', async ({ server, openAs }) =>
 
   await second.context().setOffline(false);
   await expect.poll(async () => (await owner.call(api.listMyPets)).items).toHaveLength(2);
+});
+
+test('a second tab that is online leaves the first tab’s refused edit alone', async ({ server, openAs }) => {
+  const owner = await server.member();
+  const [gone, kept] = [await owner.addPet(), await owner.addPet({ name: 'Moss' })];
+  const first = await openAs(owner, `/pet/${gone.id}`);
+  const second = await first.context().newPage();
+  await second.goto(`/app/pet/${kept.id}`);
+  for (const page of [first, second]) await expect(button(page, 'Edit')).toBeVisible();
+  await goOffline(first);
+  await editBioInApp(first, BIO);
+  await owner.call(api.deletePet, { params: { id: gone.id } });
+  await first.context().setOffline(false);
+  await expect(shown(first, '1 change couldn’t be saved.')).toBeVisible();
+
+  await editBioInApp(second, 'Slow and sure.');
+  await first.reload();
+  for (const page of [first, second]) await expect(shown(page, '1 change couldn’t be saved.')).toBeVisible();
+});
+
+test('discarding a new pet warns of the edits that depend on it', async ({ server, openAs }) => {
+  const page = await openAs(await server.member(), '/me');
+  await expect(shown(page, 'No pets yet')).toBeVisible();
+  await goOffline(page);
+  await addPetInApp(page, 'Quill', 'Hedgehog');
+  await editBioInApp(page, BIO);
+  await button(page, 'Review').click();
+  await button(page, 'Discard').first().click();
+  await expect(page.getByRole('dialog')).toContainText(/1 other change depends on it.*Edit Quill’s profile/s);
+  await button(page, 'Discard change').click();
+  await expect(shown(page, 'Everything is saved')).toBeVisible();
 });
 
 test('a refused edit stays with its reason until it is fixed or discarded', async ({ server, openAs }) => {
@@ -177,18 +208,18 @@ test('logging out warns of waiting edits, then erases the cache and the queue', 
   await page.getByRole('button', { name: 'Log out' }).click();
   await expect(page.getByRole('dialog')).toContainText('1 change hasn’t reached the server');
   await page.getByRole('button', { name: 'Stay logged in' }).click();
-  expect(await stored(page)).toContain('Quill');
+  expect(await storedText(page)).toContain('Quill');
 
   await page.getByRole('button', { name: 'Log out' }).click();
   await page.getByRole('button', { name: 'Log out anyway' }).click();
   await expect(page.getByRole('button', { name: 'Log in' })).toBeVisible();
-  await expect.poll(() => stored(page)).toBe('{}');
+  await expect.poll(() => storedText(page)).toBe('[]');
 });
 
 test('an unreachable server shows the retry banner and keeps the session', async ({ server, openAs }) => {
   const member = await server.member();
   const page = await openAs(member, '/me');
-  await expect.poll(() => stored(page)).toContain(member.handle);
+  await expect.poll(() => storedText(page)).toContain(member.handle);
   await page.route(
     (url) => !url.pathname.startsWith('/app'),
     (route) => route.abort(),

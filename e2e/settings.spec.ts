@@ -2,6 +2,7 @@ import { api } from '@pet-social/domain';
 import { TEST_PASSWORD } from '../server/src/testing/members';
 import { expect, expectAccessible, shown, test } from './support';
 import { expectTabs, logIn } from './support/entry';
+import { storedText } from './support/storage';
 
 test('a password is changed only with the current one, and works at the next log-in', async ({ server, openAs }) => {
   const member = await server.member();
@@ -60,7 +61,7 @@ test('deleting an account asks first, then hides it and empties the device', asy
   await page.getByRole('button', { name: 'Delete everything' }).click();
   await expect(page.getByRole('button', { name: 'Log in' })).toBeVisible();
   expect(await neighbour.callForError(api.getPet, { params })).toMatchObject({ status: 404 });
-  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  await expect.poll(() => storedText(page)).toBe('[]');
 });
 
 test('home area, radius and location sharing are checked, saved and shown again', async ({ server, openAs }) => {

@@ -31,7 +31,7 @@ const ids = (items) => items.map(({ id }) => id).sort();
 function summarize({ pet, photos, entries, milestones, pets }) {
   const { bio, tricks, completeness, coverMediaId, followerCount, following, ownerOnly } = pet ?? {};
   return {
-    pet: { bio, tricks, completeness, coverMediaId, followerCount, following, ownerOnly },
+    pet: { bio, tricks, completeness, coverMediaId, following, ownerOnly, followerCount: ownerOnly ? undefined : followerCount },
     photos: ids(photos),
     entries: entries.map(({ id, notes }) => `${id} ${notes}`).sort(),
     milestones: ids(milestones),

@@ -64,10 +64,11 @@ export class StoredQueue {
 
   /** Waits until an edit is stored, then catches up with whatever another tab has done with it. */
   reload(id: string): Promise<void> {
+    const before = queuedEdit(id);
     return this.inTurn(async () => {
       if (useQueue.getState().unstored.includes(id)) return;
-      const before = queuedEdit(id);
       const edit = await this.rows.read(id);
+      // A change that this tab made meanwhile is newer than the row.
       if (queuedEdit(id) === before) await this.adopt({ id, edit });
     });
   }
