@@ -18,7 +18,10 @@ async function goOffline(page: Page) {
 async function editEntry(server, openAs, fields = async (_owner, _petId) => ({})) {
   const owner = await server.member();
   const params = { id: (await owner.addPet()).id };
-  const entry = await owner.call(api.createHealthEntry, { params, body: { ...ENTRY, ...(await fields(owner, params.id)) } });
+  const entry = await owner.call(api.createHealthEntry, {
+    params,
+    body: { ...ENTRY, ...(await fields(owner, params.id)) },
+  });
   const page = await openAs(owner, `/pet/${params.id}?section=health`);
   await button(page, 'Edit Sore paw').click();
   const stored = async () => (await owner.readAll(api.listHealthEntries, { params }))[0];
@@ -50,7 +53,6 @@ test('a real clash shows both values, and the rest of the edit is saved with eit
 
   await expect(page.getByRole('dialog')).toContainText(/Written here\..*Written there\./);
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/shots/data/clash.png' });
   await button(page, 'Keep the other').click();
   await expect.poll(() => owner.call(api.getPet, { params })).toMatchObject({ name: 'Quillon', bio: 'Written there.' });
   await expect(shown(page, 'Written there.')).toBeVisible();
@@ -72,7 +74,9 @@ test('a replaced health photo stays, unpublished, until the new one is stored', 
   const { page, entry, stored } = await editEntry(server, openAs, async (owner, petId) => ({
     beforeMediaId: (await uploadPhoto(owner, petId, { purpose: 'health' })).id,
   }));
-  await page.route('/pets/*/media', (route) => (route.request().method() === 'POST' ? route.abort() : route.continue()));
+  await page.route('/pets/*/media', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.continue(),
+  );
   await chooseFiles(page, 'Change before photo', await photoFile());
   await page.getByRole('switch').click();
   await save(page);
@@ -84,10 +88,12 @@ test('a replaced health photo stays, unpublished, until the new one is stored', 
   await page.reload();
   await button(page, 'Review').click();
   await expect(shown(page, 'Everything is saved')).toBeHidden();
-  await page.screenshot({ path: '/tmp/shots/data/unsent.png' });
   await page.getByRole('group', { name: 'Add a photo of Quill' }).getByRole('button', { name: 'Retry' }).click();
   await expect(shown(page, 'Everything is saved')).toBeVisible();
-  expect(await stored()).toMatchObject({ isPublic: true, beforeMediaId: expect.not.stringMatching(entry.beforeMediaId) });
+  expect(await stored()).toMatchObject({
+    isPublic: true,
+    beforeMediaId: expect.not.stringMatching(entry.beforeMediaId),
+  });
 });
 
 test('an avatar that is discarded during a slow upload is not published', async ({ server, openAs }) => {
@@ -124,19 +130,18 @@ test('a pet is not called deleted while its deletion waits', async ({ server, op
 });
 
 test('an ended session says why, and what was typed comes back after logging in', async ({ server, openAs }) => {
-  const owner = await server.member();
-  const page = await openAs(owner, '/me');
-  await page.goto(`/app/pet/${(await owner.addPet()).id}`);
+  const [owner, neighbour] = [await server.member(), await server.member()];
+  const params = { id: (await owner.addPet()).id };
+  const page = await openAs(owner, `/pet/${params.id}`);
   await button(page, 'Edit').click();
   await field(page, 'Bio').fill('Half a thought');
   await owner.call(api.logOut);
   await expect(shown(page, 'You were logged out')).toBeVisible();
-  await page.screenshot({ path: '/tmp/shots/data/ended.png' });
 
   await logIn(page, owner.email);
   await expect(field(page, 'Bio')).toHaveValue('Half a thought');
   await save(page);
-  await expect(shown(page, 'Half a thought')).toBeVisible();
+  await expect.poll(() => neighbour.call(api.getPet, { params })).toMatchObject({ bio: 'Half a thought' });
 });
 
 test('an account that is deleted elsewhere leaves nothing in this browser', async ({ server, openAs }) => {

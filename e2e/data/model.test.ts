@@ -31,7 +31,15 @@ const ids = (items) => items.map(({ id }) => id).sort();
 function summarize({ pet, photos, entries, milestones, pets }) {
   const { bio, tricks, completeness, coverMediaId, followerCount, following, ownerOnly } = pet ?? {};
   return {
-    pet: { bio, tricks, completeness, coverMediaId, following, ownerOnly, followerCount: ownerOnly ? undefined : followerCount },
+    pet: {
+      bio,
+      tricks,
+      completeness,
+      coverMediaId,
+      following,
+      ownerOnly,
+      followerCount: ownerOnly ? undefined : followerCount,
+    },
     photos: ids(photos),
     entries: entries.map(({ id, notes }) => `${id} ${notes}`).sort(),
     milestones: ids(milestones),
@@ -65,7 +73,10 @@ const OWNER_STEPS = {
   addTrick({ app }, { pet }, ledger, word) {
     if (ledger.tricks.size >= 15) return;
     ledger.tricks.add(word);
-    app.updatePet.queue({ params: { id: pet.id }, body: { tricks: [...pet.tricks, word], base: { tricks: pet.tricks } } });
+    app.updatePet.queue({
+      params: { id: pet.id },
+      body: { tricks: [...pet.tricks, word], base: { tricks: pet.tricks } },
+    });
   },
   removeTrick({ app }, { pet }, ledger) {
     const [removed, ...tricks] = pet.tricks;
@@ -154,7 +165,9 @@ test.each(SEEDS)('three devices end up agreeing with the server, and nothing is 
   const ledger = newLedger();
   let follows = false;
 
-  for (const [index, { device: which, edit, fault, pick, pauseMs }] of fc.sample(fc.noBias(step), { seed, numRuns: STEPS }).entries()) {
+  for (const [index, { device: which, edit, fault, pick, pauseMs }] of fc
+    .sample(fc.noBias(step), { seed, numRuns: STEPS })
+    .entries()) {
     const device = devices[which];
     if (fault) await FAULTS[fault](device);
     if (fault === 'restart') {

@@ -119,7 +119,9 @@ test('Mute on a stale list does not follow the pet again', async () => {
   const [owner, follower] = [await server.member(), await server.member()];
   const params = { id: (await owner.addPet()).id };
   const { app } = await deviceOf(follower);
-  expect(await app.mutePet.queue({ params, body: { muted: true } })).toMatchObject({ error: { code: 'not_following' } });
+  expect(await app.mutePet.queue({ params, body: { muted: true } })).toMatchObject({
+    error: { code: 'not_following' },
+  });
   expect(await follower.call(api.getPet, { params })).toMatchObject({ following: false });
 });
 
@@ -133,7 +135,9 @@ test('a stalled upload fails, and Retry stores it once', async () => {
   vi.advanceTimersByTime(46_000);
   await expect.poll(() => screen.shown.uploads).toMatchObject([{ state: 'failed' }]);
   app.retryUpload(photo.id);
-  await expect.poll(() => screen.shown).toMatchObject({ uploads: [], photos: [{ id: photo.id }], pet: { completeness: 30 } });
+  await expect
+    .poll(() => screen.shown)
+    .toMatchObject({ uploads: [], photos: [{ id: photo.id }], pet: { completeness: 30 } });
   expect(await storedPhotos()).toHaveLength(1);
 });
 
@@ -183,13 +187,20 @@ test('the edits and uploads that 1.0.0 left waiting are all there, and are sent'
     Object.assign(ids, { account, photo: (await old.pickPhoto()).id, healthPhoto: (await old.pickPhoto()).id });
     for (const [key, row] of Object.entries(rowsOf100(ids))) old.hardware.storage.set(key, row);
   });
-  await expect.poll(() => device.edits).toMatchObject([
-    { input: { body: { handle: 'taken' } }, failure: { state: 'refused', message: 'That handle is taken.' } },
-    { id: ids.photo, failure: { state: 'failed' } },
-  ]);
+  await expect
+    .poll(() => device.edits)
+    .toMatchObject([
+      { input: { body: { handle: 'taken' } }, failure: { state: 'refused', message: 'That handle is taken.' } },
+      { id: ids.photo, failure: { state: 'failed' } },
+    ]);
   device.app.retryUpload(ids.photo);
-  await expect.poll(() => owner.call(api.getPet, { params: { id: pet.id } })).toMatchObject({ coverMediaId: ids.photo });
-  expect(await owner.call(api.getPet, { params: { id: ids.newPet } })).toMatchObject({ bio: 'Slow and sure.', tricks: ['Climbs'] });
+  await expect
+    .poll(() => owner.call(api.getPet, { params: { id: pet.id } }))
+    .toMatchObject({ coverMediaId: ids.photo });
+  expect(await owner.call(api.getPet, { params: { id: ids.newPet } })).toMatchObject({
+    bio: 'Slow and sure.',
+    tricks: ['Climbs'],
+  });
   expect(await owner.readAll(api.listHealthEntries, { params: { id: pet.id } })).toMatchObject([
     { title: 'Paw', beforeMediaId: ids.healthPhoto },
   ]);

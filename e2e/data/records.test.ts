@@ -100,7 +100,9 @@ test('offline, a vouch is in both the count and the list, and a block hides the 
       count: app.useOwner(params).data?.vouchCount,
       vouches: app.useVouches(params, owner.id).data?.items.length,
       pet: app.usePet(pets[0].id).data?.name,
-      lists: [app.useFollowing(), app.usePaged('listFeed', {}), app.useNotifications()].map(({ items }) => items.length),
+      lists: [app.useFollowing(), app.usePaged('listFeed', {}), app.useNotifications()].map(
+        ({ items }) => items.length,
+      ),
       blocked: app.useBlocked().items.length,
     };
   });
@@ -111,13 +113,16 @@ test('offline, a vouch is in both the count and the list, and a block hides the 
   device.app.giveVouch.queue({ params, body: {} });
   await expect.poll(() => screen.shown).toEqual({ ...before, count: 1, vouches: 1 });
   device.app.blockOwner.queue({ params });
-  await expect.poll(() => screen.shown).toMatchObject({ count: undefined, pet: undefined, lists: [0, 0, 0], blocked: 1 });
+  await expect
+    .poll(() => screen.shown)
+    .toMatchObject({ count: undefined, pet: undefined, lists: [0, 0, 0], blocked: 1 });
 });
 
 test('Mark all read, offline, spares what arrives later', async () => {
   const owner = await server.member();
   const { follower, pets } = await followerOf(owner, 2);
-  const announce = ({ id }) => owner.call(api.updatePet, { params: { id }, body: { bio: 'News' } }).then(server.jobsDone);
+  const announce = ({ id }) =>
+    owner.call(api.updatePet, { params: { id }, body: { bio: 'News' } }).then(server.jobsDone);
   await announce(pets[0]);
   const device = await deviceOf(follower);
   const screen = await device.open((app) => app.useNotifications());
@@ -128,7 +133,9 @@ test('Mark all read, offline, spares what arrives later', async () => {
   await announce(pets[1]);
   device.setOnline(true);
   await expect.poll(() => device.edits).toEqual([]);
-  await expect.poll(() => screen.shown.data).toMatchObject({ unreadCount: 1, items: [{ read: false }, { read: true }] });
+  await expect
+    .poll(() => screen.shown.data)
+    .toMatchObject({ unreadCount: 1, items: [{ read: false }, { read: true }] });
   expect(await follower.call(api.listNotifications)).toMatchObject({ unreadCount: 1 });
 });
 
@@ -150,7 +157,9 @@ test('one notification costs at most 3 requests, however far the lists were scro
 
   device.link.calls.length = 0;
   await announce(pets[0]);
-  const expected = [0, ...pets.keys()].map((index, at) => `Pet ${at === 0 ? index : 66 - index}`).filter((name) => name !== 'Pet 66');
+  const expected = [0, ...pets.keys()]
+    .map((index, at) => `Pet ${at === 0 ? index : 66 - index}`)
+    .filter((name) => name !== 'Pet 66');
   await expect.poll(() => screen.shown).toEqual([expected, expected]);
   await sleep(500);
   expect(device.link.calls.length).toBeLessThanOrEqual(3);

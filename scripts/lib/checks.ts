@@ -28,7 +28,8 @@ export const CHECKS = {
   format: ({ tool }) => tool('prettier --check --cache .'),
   lint: ({ tool }) => tool('eslint --max-warnings 0 .'),
   types: ({ tool }) => tool('tsc').then(() => tool('tsc --project mobile')),
-  unit: ({ tool }) => tool('vitest run --project rules --project server --project sync', { TEST_DATABASE_URL: undefined }),
+  unit: ({ tool }) =>
+    tool('vitest run --project rules --project server --project sync', { TEST_DATABASE_URL: undefined }),
   async postgres({ tool }) {
     if (!hasPostgres()) return 'skipped: PostgreSQL is not installed';
     const postgres = await startPostgres({ fsync: 'off', max_connections: '500' });

@@ -33,7 +33,15 @@ export function rowsOf100(ids: Record<'account' | 'pet' | 'newPet' | 'entry' | '
     },
   ];
   const uploads = [
-    { id: ids.photo, kind: 'photo', uri: ids.photo, petId: ids.pet, purpose: 'gallery', state: 'failed', reason: 'No link.' },
+    {
+      id: ids.photo,
+      kind: 'photo',
+      uri: ids.photo,
+      petId: ids.pet,
+      purpose: 'gallery',
+      state: 'failed',
+      reason: 'No link.',
+    },
     {
       id: ids.healthPhoto,
       kind: 'photo',

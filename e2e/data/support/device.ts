@@ -106,8 +106,13 @@ export class Device {
 }
 
 /** A device on which `member` is signed in. `prepare` runs before the app's first start. */
-export async function deviceOf(member: Client, prepare?: (device: Device, account: string) => unknown): Promise<Device> {
-  vi.stubGlobal('fetch', linkFetch).stubGlobal('WebSocket', LinkSocket).stubGlobal('IS_REACT_NATIVE_TEST_ENVIRONMENT', true);
+export async function deviceOf(
+  member: Client,
+  prepare?: (device: Device, account: string) => unknown,
+): Promise<Device> {
+  vi.stubGlobal('fetch', linkFetch)
+    .stubGlobal('WebSocket', LinkSocket)
+    .stubGlobal('IS_REACT_NATIVE_TEST_ENVIRONMENT', true);
   const { authUserId } = await member.call(api.getMe);
   const device = new Device(member.url);
   device.hardware.session = JSON.stringify({ token: member.token, authUserId, needsSetup: false });

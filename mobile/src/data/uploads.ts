@@ -75,7 +75,12 @@ export function useSlotUpload(recordId: string, field: PhotoSlot['field']): Uplo
   return edit && toUpload(edit);
 }
 
-async function upload(petId: string, file: PickedFile, purpose: Media['purpose'], next?: QueuedEdit['next']): Promise<void> {
+async function upload(
+  petId: string,
+  file: PickedFile,
+  purpose: Media['purpose'],
+  next?: QueuedEdit['next'],
+): Promise<void> {
   const input = { params: { id: petId }, body: { id: file.id, purpose } };
   const label = `Add a ${file.kind} of ${petName(shownRecords(), petId)}`;
   await uploadMedia.upload(file, input, { label, next });

@@ -12,7 +12,8 @@ const without = (fields: Fields, names: string[]): Fields =>
  * Undefined if that leaves nothing. Lists stay, because they merge, and a clash stays until the member chooses.
  */
 export function withoutTypedOver(refused: QueuedEdit, newer: QueuedEdit): QueuedEdit | undefined {
-  if (refused.failure?.current || refused.name !== newer.name || subjectOf(refused) !== subjectOf(newer)) return refused;
+  if (refused.failure?.current || refused.name !== newer.name || subjectOf(refused) !== subjectOf(newer))
+    return refused;
   const { base, ...fields } = (refused.input.body ?? {}) as Fields & { base?: Fields };
   // A field that is sent unchanged only guards the others.
   const changed = Object.keys(fields).filter((name) => fields[name] !== base?.[name]);

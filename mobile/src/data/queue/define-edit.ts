@@ -20,7 +20,7 @@ type Options = Partial<Pick<NewEdit, 'label' | 'next' | 'after'>>;
 let openQueue: EditQueue | undefined;
 
 export function editQueue(): EditQueue {
-  if (!openQueue) throw new Error('Edits need a signed-in account.');
+  if (!openQueue) throw ApiError.signedOut();
   return openQueue;
 }
 

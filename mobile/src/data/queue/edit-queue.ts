@@ -53,6 +53,7 @@ export class EditQueue {
     this.isOpen = false;
     for (const stop of this.stops) stop();
     for (const request of this.running.values()) request.abort();
+    for (const { id } of edits()) this.outcomes.settle(id, { state: 'waiting' });
     this.retries.reset();
     this.stored.close();
   }

@@ -22,7 +22,8 @@ const interrupted = deviceValue<InterruptedForm | false>('interrupted-form', fal
 const isSameScreen = (one: InterruptedForm['route'], other: InterruptedForm['route']): boolean =>
   JSON.stringify(one) === JSON.stringify(other);
 
-export function useInterruptedForm({ changes, restart }: FormBase, getValues: () => FieldValues): void {
+/** Returns what to call after a save: one that the session's end has interrupted is in the queue already. */
+export function useInterruptedForm({ changes, restart }: FormBase, getValues: () => FieldValues): () => void {
   const { name = '', params } = use(NavigationRouteContext) ?? {};
   const route = { pathname: `/${name.replace(/\/?index$/, '')}`, params };
 
@@ -49,6 +50,11 @@ export function useInterruptedForm({ changes, restart }: FormBase, getValues: ()
     resume();
     return useSession.subscribe(({ ended }, before) => ended && ended === before.session && keep(ended.authUserId));
   }, []);
+
+  return () => {
+    const { ended } = useSession.getState();
+    if (ended) interrupted.setFor(ended.authUserId, false);
+  };
 }
 
 /** Opens that form again once its member is back. */

@@ -48,7 +48,7 @@ export function useValidatedForm<Typed extends FieldValues, Checked extends Fiel
   const form = useForm<Typed, unknown, Checked>({ resolver: zodResolver(schema), defaultValues, mode });
   const { control, getValues, setValue, setFocus, reset } = form;
   const base = useFormBase(form, defaultValues, options);
-  useInterruptedForm(base, getValues);
+  const forgetInterruption = useInterruptedForm(base, getValues);
   const { isDirty, isSubmitting } = useFormState({ control });
   const [refusal, setRefusal] = useState<string>();
   const saving = useRef(false);
@@ -65,6 +65,7 @@ export function useValidatedForm<Typed extends FieldValues, Checked extends Fiel
   async function saveAndSettle(values: Checked): Promise<void> {
     if (!confirm || (await confirm(values))) {
       await save(values, base.changes());
+      forgetInterruption();
       base.restart(getValues());
     }
     // The router acts on a navigation a moment after `save` asks for it, by when the form is clean.
