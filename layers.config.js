@@ -14,7 +14,7 @@ export const LAYERS = {
   'mobile/src/components': [
     'common', 'about', 'media', 'places', 'owners', 'pets',
     'trust', 'follows', 'completeness',
-    'gallery', 'milestones', 'health', 'family', 'lost', 'pet-editor', 'feed', 'notifications', 'explore',
+    'gallery', 'milestones', 'health', 'family', 'lost', 'pet-editor', 'guided-run', 'feed', 'notifications', 'explore',
     'pet-profile', 'owner-profile', 'settings', 'entry', 'shell',
   ],
 };

@@ -7,6 +7,9 @@ export const button = (page: Page, name: string | RegExp): Locator => page.getBy
 
 export const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name, exact: true });
 
+/** The button on a pet's profile that opens the guided run. */
+export const nextStep = (page: Page): Locator => button(page, /, \+\d+%$/);
+
 /** Saves a form, and waits for it to close. */
 export async function save(page: Page): Promise<void> {
   await button(page, 'Save').click();
@@ -18,7 +21,7 @@ export async function expectPercent(page: Page, percent: number): Promise<void> 
   await expect(bar).toHaveAttribute('aria-valuenow', String(percent));
 }
 
-/** On the cover screen. `meanwhile` runs while the library is open. */
+/** Where the picker's choices are shown. `meanwhile` runs while the library is open. */
 export async function pickPhoto(page: Page, meanwhile?: () => Promise<void>): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose from library').click();

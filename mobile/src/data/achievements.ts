@@ -5,12 +5,13 @@ import { addToCount, pictureOf } from './pets';
 import { defineEdit } from './queue/define-edit';
 import type { Lookup } from './queue/edit-rules';
 import { usePaged, type PagedRead } from './reads/use-paged';
+import type { ReadOptions } from './reads/use-pages';
 
-export function useAchievements(petId: string): PagedRead<Achievement> {
+export function useAchievements(petId: string, options?: ReadOptions): PagedRead<Achievement> {
   return usePaged(
     'listAchievements',
     { params: { id: petId } },
-    { membership: { kind: 'achievement', includes: (each) => each.petId === petId, order: latestFirst } },
+    { ...options, membership: { kind: 'achievement', includes: (each) => each.petId === petId, order: latestFirst } },
   );
 }
 

@@ -2,6 +2,8 @@ import {
   BLANK_PET_VALUES,
   completenessFacts,
   completenessOf,
+  litterValues,
+  PART_WORDING,
   petPatch,
   withPetPatch,
   type OwnerSummary,
@@ -12,7 +14,7 @@ import {
 import { patched } from './patched';
 import { defineEdit } from './queue/define-edit';
 import type { Lookup } from './queue/edit-rules';
-import { usePaged, type PagedRead } from './reads/use-paged';
+import { useLoadWhile, usePaged, type PagedRead } from './reads/use-paged';
 import { useRecord, type Read } from './reads/use-record';
 import type { Draft } from './records/draft';
 import type { Fields } from './records/kinds';
@@ -21,19 +23,25 @@ export function usePet(id: string): Read<PetProfile> {
   return useRecord('getPet', { params: { id } });
 }
 
-/** Least complete first. */
+const byName = (one: PetProfile, other: PetProfile): number =>
+  Number(one.diedOn !== null) - Number(other.diedOn !== null) ||
+  one.name.localeCompare(other.name, undefined, { numeric: true }) ||
+  one.id.localeCompare(other.id);
+
+/** By name, with those that have died last. */
 export function useMyPets(): PagedRead<PetProfile> {
   return usePaged(
     'listMyPets',
-    {},
-    {
-      membership: {
-        kind: 'pet',
-        includes: ({ ownerOnly }) => Boolean(ownerOnly),
-        order: (one, other) => one.completeness - other.completeness,
-      },
-    },
+    { query: { order: 'name' } },
+    { membership: { kind: 'pet', includes: ({ ownerOnly }) => Boolean(ownerOnly), order: byName } },
   );
+}
+
+/** Loads every page, for a screen that counts the pets or looks through them. */
+export function useAllMyPets(): PagedRead<PetProfile> {
+  const list = useMyPets();
+  useLoadWhile(list, true);
+  return list;
 }
 
 export const petName = (records: Lookup, id: string | undefined): string =>
@@ -102,6 +110,17 @@ export const createPet = defineEdit('createPet', {
   apply: (draft, { body }, madeAt) => addOwnPet(draft, String(body.id), body, madeAt),
 });
 
+/** Its family links are made by the server, and show once it is saved. */
+export const addLittermate = defineEdit('addLittermate', {
+  label: ({ params, body }, records) => `Add ${body.name} to ${petName(records, params.id)}’s litter`,
+  apply(draft, { params, body }, madeAt) {
+    const sibling = { ...BLANK_PET_VALUES, ...draft.get('pet', params.id) };
+    addOwnPet(draft, String(body.id), { ...litterValues(sibling), ...body }, madeAt);
+  },
+  // The server copies what it has of the sibling.
+  alsoAfter: ({ params }) => [params.id],
+});
+
 export const updatePet = defineEdit('updatePet', {
   label: ({ params }, records) => `Edit ${petName(records, params.id)}’s profile`,
   apply: (draft, { params, body }) =>
@@ -114,6 +133,20 @@ export const updatePet = defineEdit('updatePet', {
 export const celebratePet = defineEdit('celebratePet', {
   label: ({ params }, records) => `Mark ${petName(records, params.id)}’s profile as celebrated`,
   apply: (draft, { params }) => changeOwnerOnly(draft, params.id, () => ({ celebrated: true })),
+  isSelfContained: true,
+});
+
+export const skipPart = defineEdit('skipPart', {
+  label: ({ params }, records) => `Skip “${PART_WORDING[params.part].title}” for ${petName(records, params.id)}`,
+  apply: (draft, { params: { id, part } }) =>
+    changeOwnerOnly(draft, id, ({ skippedParts }) => ({ skippedParts: [...new Set([...skippedParts, part])] })),
+  isSelfContained: true,
+});
+
+export const unskipPart = defineEdit('unskipPart', {
+  label: ({ params }, records) => `Take up “${PART_WORDING[params.part].title}” for ${petName(records, params.id)}`,
+  apply: (draft, { params: { id, part } }) =>
+    changeOwnerOnly(draft, id, ({ skippedParts }) => ({ skippedParts: skippedParts.filter((each) => each !== part) })),
   isSelfContained: true,
 });
 

@@ -4,6 +4,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { PagedList } from '@/components/common/paged-list';
+import { FirstPetInvitation } from '@/components/completeness/first-pet-invitation';
 import { NewUpdates } from '@/components/feed/new-updates';
 import { UpdateCard } from '@/components/feed/update-card';
 import { useFeed } from '@/data/feed';
@@ -35,12 +36,15 @@ export default function HomeScreen(): ReactElement {
         renderItem={(card) => <UpdateCard card={card} now={now} updatedSinceSeen={feed.isUpdatedSinceSeen(card)} />}
         skeleton={<Skeleton count={2} className="h-80" />}
         empty={
-          <EmptyState
-            icon="paw-outline"
-            title="Follow pets to see updates"
-            message="Their new photos, tricks and milestones will show here."
-            action={{ label: 'Explore pets', onPress: () => router.navigate('/explore') }}
-          />
+          <>
+            <FirstPetInvitation />
+            <EmptyState
+              icon="paw-outline"
+              title="Follow pets to see updates"
+              message="Their new photos, tricks and milestones will show here."
+              action={{ label: 'Explore pets', onPress: () => router.navigate('/explore') }}
+            />
+          </>
         }
       />
     </ScreenFrame>

@@ -1,59 +1,78 @@
-import type { ChecklistRow, CompletenessPart } from '@pet-social/domain';
-import { Icon, Pressable, Text } from '@pet-social/kit';
+import type { ChecklistRow, PetProfile } from '@pet-social/domain';
+import { Button, Icon, Pressable, Text, useLargeText } from '@pet-social/kit';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
+import { skipPart, unskipPart } from '@/data/pets';
 import { openStep } from './steps';
 
 /** By pet. The list is mounted anew with each section of the profile, so it cannot hold this itself. */
-const useCollapsed = create<Record<string, boolean>>(() => ({}));
+const useExpanded = create<Record<string, boolean>>(() => ({}));
 
-const NOTES: Partial<Record<CompletenessPart, string>> = { health: 'A private entry counts, and stays private.' };
+function statusOf({ part, earned, skipped, shortfall, points }: ChecklistRow): string {
+  if (earned) return `${points}% earned`;
+  if (skipped) return 'Skipped';
+  return `${shortfall} · +${points}%${part === 'health' ? ' · Can be private' : ''}`;
+}
 
-function Row({ petId, row }: { petId: string; row: ChecklistRow }): ReactElement {
-  const { part, title, points, earned, shortfall } = row;
-  const note = NOTES[part];
-  const status = earned ? `${points}% earned` : `${shortfall}, ${points}% to earn`;
+function SkipButton({ pet, row: { part, title, skipped } }: { pet: PetProfile; row: ChecklistRow }): ReactElement {
+  const label = skipped ? 'Take up' : 'Skip';
+  const toggle = (): void => void (skipped ? unskipPart : skipPart).queue({ params: { id: pet.id, part } });
   return (
-    <Pressable
-      role="button"
-      aria-label={[`${title}: ${status}`, note].filter(Boolean).join('. ')}
-      onPress={() => openStep(petId, part)}
-      className="min-h-11 flex-row items-center gap-2.5 border-t border-hairline px-4 py-2 active:bg-pressed"
-    >
-      <Icon name={earned ? 'checkmark-circle' : 'ellipse-outline'} tone={earned ? 'good' : 'quiet'} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <Text tone={earned ? 'soft' : 'bright'}>{title}</Text>
-          {!earned && <Text variant="note">{shortfall}</Text>}
-        </View>
-        {note !== undefined && <Text variant="note">{note}</Text>}
-      </View>
-      <Text variant="note" tone={earned ? 'good' : 'action'} className="min-w-10 text-right font-semibold">
-        {earned ? `${points}%` : `+${points}%`}
-      </Text>
-    </Pressable>
+    <Button variant="plain" compact label={label} aria-label={`${label}: ${title}`} className="mx-1" onPress={toggle} />
   );
 }
 
-export function Checklist({ petId, rows }: { petId: string; rows: ChecklistRow[] }): ReactElement {
-  const collapsed = useCollapsed((pets) => pets[petId] ?? false);
+function Row({ pet, row }: { pet: PetProfile; row: ChecklistRow }): ReactElement {
+  const { part, title, earned, skipped } = row;
+  const stacked = useLargeText();
+  const status = statusOf(row);
+  return (
+    <View className={clsx('border-t border-hairline', !stacked && 'flex-row items-center')}>
+      <Pressable
+        role="button"
+        aria-label={`${title}: ${status}`}
+        onPress={() => openStep(pet.id, row)}
+        className={clsx('min-h-11 flex-row items-center gap-2.5 px-4 py-2 active:bg-pressed', !stacked && 'flex-1')}
+      >
+        <Icon
+          name={earned ? 'checkmark-circle' : skipped ? 'remove-circle-outline' : 'ellipse-outline'}
+          tone={earned ? 'good' : 'quiet'}
+        />
+        <View className={clsx('flex-1', earned && 'flex-row flex-wrap items-baseline justify-between gap-x-2')}>
+          <Text tone={earned || skipped ? 'soft' : 'bright'}>{title}</Text>
+          <Text variant="note" tone={earned ? 'good' : 'soft'}>
+            {status}
+          </Text>
+        </View>
+      </Pressable>
+      {!earned && part !== 'basics' && <SkipButton pet={pet} row={row} />}
+    </View>
+  );
+}
+
+/** It starts closed, which keeps the profile's sections within easy reach. */
+export function Checklist({ pet, rows }: { pet: PetProfile; rows: ChecklistRow[] }): ReactElement {
+  const expanded = useExpanded((pets) => pets[pet.id] ?? false);
   const missingFirst = [...rows].sort((one, other) => Number(one.earned) - Number(other.earned));
   return (
     <View role="group" aria-label="Checklist" className="rounded-b-card border border-t-0 border-hairline">
       <Pressable
         role="button"
-        aria-expanded={!collapsed}
-        onPress={() => useCollapsed.setState({ [petId]: !collapsed })}
+        aria-expanded={expanded}
+        onPress={() => useExpanded.setState({ [pet.id]: !expanded })}
         className="min-h-11 flex-row items-center gap-2 px-4 py-2 active:bg-pressed"
       >
-        <Text variant="label">Checklist</Text>
-        <Text variant="note" tone="quiet" className="flex-1 text-right">
-          Only you see this
-        </Text>
-        <Icon name={collapsed ? 'chevron-down' : 'chevron-up'} size={18} tone="quiet" />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label">Checklist</Text>
+          <Text variant="note" tone="quiet">
+            Only you see this
+          </Text>
+        </View>
+        <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} tone="quiet" />
       </Pressable>
-      {!collapsed && missingFirst.map((row) => <Row key={row.part} petId={petId} row={row} />)}
+      {expanded && missingFirst.map((row) => <Row key={row.part} pet={pet} row={row} />)}
     </View>
   );
 }

@@ -18,18 +18,19 @@ function useSeenPercent(percent: number): number {
   return seen;
 }
 
-/** The percent for everyone. An owner with something left to add also gets the next step and the checklist. */
+/** The percent for everyone. Its owner also gets the checklist, and the guided run while there is something to ask. */
 export function CompletenessCard({ pet }: { pet: PetProfile }): ReactElement {
   const percent = useSeenPercent(pet.completeness);
-  const { rows, next, waiting, coverUpload } = useGuide(pet);
-  const missing = rows.filter(({ earned }) => !earned).length;
-  const guiding = missing > 0;
+  const { rows, steps, waiting, coverUpload } = useGuide(pet);
+  const [next] = steps;
+  const guiding = next !== undefined;
+  const hasChecklist = rows.some(({ earned }) => !earned);
   const tone = percentTone(percent);
   const bar = <ProgressBar percent={percent} label="Profile completeness" tone={tone} />;
 
   return (
     <View className="overflow-hidden rounded-card bg-card">
-      <Card tint={tone} className={guiding ? 'rounded-b-none' : undefined}>
+      <Card tint={tone} className={hasChecklist ? 'rounded-b-none' : undefined}>
         <View className="flex-row flex-wrap items-center gap-x-4">
           <RollingPercent percent={percent} tone={tone} variant={guiding ? 'hero' : 'heading'} />
           <View className="max-w-full grow gap-1.5">
@@ -40,18 +41,16 @@ export function CompletenessCard({ pet }: { pet: PetProfile }): ReactElement {
             {waiting ? (
               <Tag label="Waiting to sync" tone="caution" icon="time-outline" className="self-start" />
             ) : (
-              guiding && <Text>{counted(missing, 'step')} to go</Text>
+              guiding && <Text>{counted(steps.length, 'step')} to go</Text>
             )}
           </View>
         </View>
         {guiding && bar}
         <SpokenPercent percent={percent} />
         {coverUpload && <CoverUploadNotice upload={coverUpload} />}
-        {next && (
-          <Button icon={stepIcon(next.part)} label={stepLabel(next)} onPress={() => openStep(pet.id, next.part)} />
-        )}
+        {next && <Button icon={stepIcon(next.part)} label={stepLabel(next)} onPress={() => openStep(pet.id, next)} />}
       </Card>
-      {guiding && <Checklist petId={pet.id} rows={rows} />}
+      {hasChecklist && <Checklist pet={pet} rows={rows} />}
     </View>
   );
 }

@@ -3,26 +3,41 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { cancelUpload, retryUpload, type Upload } from '@/data/uploads';
 
-const WHY = {
-  pending: { tone: 'action', icon: 'cloud-upload-outline', message: 'The cover photo counts once it has uploaded.' },
-  failed: { tone: 'caution', message: 'The cover photo hasn’t counted, because its upload failed.' },
-  refused: { tone: 'alarm', message: 'The cover photo hasn’t counted.' },
-} as const;
+const FIRST = {
+  pending: 'The cover photo counts once it has uploaded.',
+  failed: 'The cover photo hasn’t counted, because its upload failed.',
+  refused: 'The cover photo hasn’t counted.',
+};
+const REPLACEMENT = {
+  pending: 'The new cover shows once it has uploaded.',
+  failed: 'The cover hasn’t changed, because the upload failed.',
+  refused: 'The cover hasn’t changed.',
+};
 
-/** Says why a photo that the owner picked has not moved the bar. */
-export function CoverUploadNotice({ upload, className }: { upload: Upload; className?: string }): ReactElement {
+interface CoverUploadNoticeProps {
+  upload: Upload;
+  /** No points are at stake. */
+  isReplacement?: boolean;
+  className?: string;
+}
+
+/** Says why a photo that the owner picked is not the cover yet. */
+export function CoverUploadNotice({ upload, isReplacement, className }: CoverUploadNoticeProps): ReactElement {
   const { id, state, reason } = upload;
-  const why = WHY[state];
-  const actions = {
-    pending: undefined,
-    failed: { label: 'Try again', onPress: () => retryUpload(id) },
-    refused: { label: 'OK', onPress: () => cancelUpload(id) },
-  };
-  const message = state === 'refused' ? `${why.message} ${reason}` : why.message;
+  const message = (isReplacement ? REPLACEMENT : FIRST)[state];
+  const notices = {
+    pending: { message, icon: 'cloud-upload-outline' },
+    failed: { message, tone: 'caution', action: { label: 'Try again', onPress: () => retryUpload(id) } },
+    refused: {
+      message: `${message} ${reason}`,
+      tone: 'alarm',
+      action: { label: 'OK', onPress: () => cancelUpload(id) },
+    },
+  } as const;
   return (
     <View className={className}>
       <View className="rounded-inset bg-card">
-        <Notice {...why} message={message} action={actions[state]} />
+        <Notice {...notices[state]} />
       </View>
     </View>
   );

@@ -1,58 +1,23 @@
 import type { PetProfile } from '@pet-social/domain';
-import { Button, EmptyState, Icon, Pressable, Tag, Text } from '@pet-social/kit';
+import { Button, EmptyState, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
-import { PetAvatar } from '@/components/pets/pet-avatar';
-import { SmallBar } from '@/components/pets/small-bar';
-import { useGuide } from '@/data/completeness';
-import { useMyPets } from '@/data/pets';
-import { Celebration } from './celebration';
-import { CoverUploadNotice } from './cover-upload-notice';
-import { openStep, stepIcon, stepLabel } from './steps';
+import { stepsFor } from '@/data/completeness';
+import { useAllMyPets } from '@/data/pets';
+import { MyPetRow } from './my-pet-row';
 
-function MyPet({ pet }: { pet: PetProfile }): ReactElement {
-  const { next, waiting, coverUpload } = useGuide(pet);
-  return (
-    <View role="group" aria-label={pet.name} className="overflow-hidden rounded-card border border-hairline bg-card">
-      <Pressable
-        role="link"
-        onPress={() => router.push(`/pet/${pet.id}`)}
-        className="flex-row items-center gap-3 px-4 py-3 active:bg-pressed"
-      >
-        <PetAvatar pet={pet} size={48} />
-        <View className="flex-1 gap-1">
-          <View className="flex-row items-center gap-2">
-            <Text variant="strong" numberOfLines={1} className="shrink">
-              {pet.name}
-            </Text>
-            <Text variant="note" numberOfLines={1} className="flex-1">
-              {pet.speciesName}
-            </Text>
-            {pet.status === 'lost' && <Tag label="Lost" tone="alarm" icon="alert-circle" />}
-            {waiting && <Tag label="Waiting" tone="caution" icon="time-outline" />}
-          </View>
-          <SmallBar pet={pet} />
-        </View>
-      </Pressable>
-      {coverUpload && <CoverUploadNotice upload={coverUpload} className="mx-4 mb-3" />}
-      {next && (
-        <Pressable
-          role="button"
-          aria-label={`${stepLabel(next)}, for ${pet.name}`}
-          onPress={() => openStep(pet.id, next.part)}
-          className="min-h-11 flex-row items-center gap-2 border-t border-hairline px-4 py-2 active:bg-pressed"
-        >
-          <Icon name={stepIcon(next.part)} size={18} tone="action" />
-          <Text variant="note" tone="action" className="flex-1 font-semibold">
-            {stepLabel(next)}
-          </Text>
-          <Icon name="chevron-forward" size={18} tone="quiet" />
-        </Pressable>
-      )}
-    </View>
-  );
+const ROW_GAP = 6;
+
+/** "3 of 12 complete · 7 with steps to go". Pets that have died are not counted. */
+function tally(pets: PetProfile[]): string | undefined {
+  const living = pets.filter(({ diedOn }) => !diedOn);
+  if (living.length < 2) return undefined;
+  const complete = living.filter(({ completeness }) => completeness === 100).length;
+  const unfinished = living.filter((pet) => stepsFor(pet).length > 0).length;
+  if (complete === living.length) return `All ${complete} complete`;
+  return `${complete} of ${living.length} complete${unfinished > 0 ? ` · ${unfinished} with steps to go` : ''}`;
 }
 
 interface MyPetsProps {
@@ -61,40 +26,42 @@ interface MyPetsProps {
   onRefresh: () => Promise<unknown>;
 }
 
-/** The member's pets, least complete first, each with its next step. Put it in a `ScreenFrame`. */
+/** The member's pets by name, so that no row moves when its percent does. Put it in a `ScreenFrame`. */
 export function MyPets({ header, onRefresh }: MyPetsProps): ReactElement {
-  const list = useMyPets();
+  const list = useAllMyPets();
   const addPet = { label: 'Add a pet', onPress: () => router.push('/pet/new') };
+  const line = list.hasMore ? undefined : tally(list.items);
   const heading = list.items.length > 0 && (
-    <View className="-mb-2 flex-row items-center justify-between">
-      <Text variant="label" role="heading" aria-level={2}>
-        My pets
-      </Text>
+    <View className="flex-row flex-wrap items-center justify-between">
+      <View className="max-w-full">
+        <Text variant="label" role="heading" aria-level={2}>
+          My pets
+        </Text>
+        {line !== undefined && <Text variant="note">{line}</Text>}
+      </View>
       <Button variant="plain" compact icon="add" {...addPet} />
     </View>
   );
   return (
-    <>
-      <PagedList
-        list={list}
-        onRefresh={onRefresh}
-        header={
-          <>
-            {header}
-            {heading}
-          </>
-        }
-        renderItem={(pet) => <MyPet pet={pet} />}
-        empty={
-          <EmptyState
-            icon="paw-outline"
-            title="No pets yet"
-            message="Any kind of animal can have a profile. A name and a species are enough to start."
-            action={addPet}
-          />
-        }
-      />
-      <Celebration pets={list.items} />
-    </>
+    <PagedList
+      list={list}
+      gap={ROW_GAP}
+      onRefresh={onRefresh}
+      header={
+        <>
+          {header}
+          {heading}
+        </>
+      }
+      renderItem={(pet) => <MyPetRow pet={pet} />}
+      empty={
+        <EmptyState
+          icon="paw-outline"
+          title="No pets yet"
+          message="Any kind of animal can have a profile. A name and a species are enough to start."
+          action={addPet}
+        />
+      }
+    />
   );
 }

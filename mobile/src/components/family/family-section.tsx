@@ -27,6 +27,15 @@ export function FamilySection({ pet, header, onRefresh }: SectionProps): ReactEl
           <AddLinkButton pet={pet} className="flex-1" />
         </View>
       )}
+      {pet.ownerOnly && (
+        <Button
+          variant="outlined"
+          compact
+          icon="paw-outline"
+          label="Add a littermate"
+          onPress={() => router.push(`/pet/${pet.id}/littermate`)}
+        />
+      )}
     </>
   );
   return <RelativeList pet={pet} read={read} header={top} onRefresh={onRefresh} />;

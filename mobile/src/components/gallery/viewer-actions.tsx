@@ -7,15 +7,17 @@ import { deleteMedia } from '@/data/gallery';
 import { showOutcome } from '@/data/queue/show-outcome';
 import { chooseCover } from '@/data/uploads';
 import { CaptionSheet } from './caption-sheet';
+import { useMilestoneWarning } from './use-milestone-warning';
 
 export function ViewerActions({ pet, media }: { pet: PetProfile; media: Media }): ReactElement | null {
   const [sheetIsOpen, setSheetIsOpen] = useState(false);
   const open = (): void => setSheetIsOpen(true);
   const close = (): void => setSheetIsOpen(false);
   const { id, kind } = media;
+  const milestoneWarning = useMilestoneWarning(pet, media);
 
   async function remove(): Promise<void> {
-    if (!(await confirmRemoval(pet, kind, kind === 'photo' ? kind : null))) return;
+    if (!(await confirmRemoval(pet, kind, kind === 'photo' ? kind : null, milestoneWarning))) return;
     void deleteMedia.queue({ params: { id } });
     goBack();
   }

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormDate, FormSubmit, FormText } from '@/components/common/form-parts';
+import { showPartAdded } from '@/components/completeness/show-part-added';
 import { AudienceNote } from '@/components/follows/audience-note';
 import { PhotoField, photoValue } from '@/components/media/photo-field';
 import { confirmRemoval } from '@/components/pets/confirm-removal';
@@ -34,7 +35,11 @@ export function EntryForm({ pet, saved }: EntryFormProps): ReactElement {
     defaultValues: { ...(saved ?? { ...BLANK_ENTRY, type: 'vet_visit', date: today(), title: '' }), before, after },
     live: saved !== undefined,
     guards: ['isPublic'],
-    save: (values, changes) => saveHealthEntry(pet.id, id, values, saved && changes).then(goBack),
+    async save(values, changes) {
+      const outcome = await saveHealthEntry(pet.id, id, values, saved && changes);
+      if (!saved) showPartAdded(outcome, pet, 'health');
+      goBack();
+    },
   });
   const { field: typeField } = useController({ control: form.control, name: 'type' });
   const { field: publicField } = useController({ control: form.control, name: 'isPublic' });

@@ -3,10 +3,11 @@ import { goBack, IconButton, Screen, Text } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FormDate, FormSubmit, FormText } from '@/components/common/form-parts';
+import { showPartAdded } from '@/components/completeness/show-part-added';
 import { AudienceNote } from '@/components/follows/audience-note';
 import { PhotoField, photoValue } from '@/components/media/photo-field';
 import { confirmRemoval } from '@/components/pets/confirm-removal';
-import { createAchievement, deleteAchievement, updateAchievement, useAchievements } from '@/data/achievements';
+import { createAchievement, deleteAchievement, updateAchievement } from '@/data/achievements';
 import { fillSlot, useSlotUpload } from '@/data/uploads';
 import { patchFrom } from '@/lib/forms/changed-fields';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
@@ -26,7 +27,6 @@ interface MilestoneFormProps {
 export function MilestoneForm({ pet, saved, suggestedTitle = '' }: MilestoneFormProps): ReactElement {
   const [id] = useState(() => saved?.id ?? newId());
   const upload = useSlotUpload(id, 'mediaId');
-  const { items: earned } = useAchievements(pet.id);
   const form = useValidatedForm({
     schema,
     defaultValues: {
@@ -41,7 +41,8 @@ export function MilestoneForm({ pet, saved, suggestedTitle = '' }: MilestoneForm
         const body = { ...patchFrom(changes, fields), ...(isPhotoRemoved && { mediaId: null }) };
         if (Object.keys(body).length > 0) await updateAchievement.submit({ params: { id }, body });
       } else {
-        await createAchievement.submit({ params: { id: pet.id }, body: { id, ...fields } });
+        const outcome = await createAchievement.submit({ params: { id: pet.id }, body: { id, ...fields } });
+        showPartAdded(outcome, pet, 'achievements');
       }
       await fillSlot(pet.id, { field: 'mediaId', recordId: id }, photo);
       goBack();
@@ -71,7 +72,7 @@ export function MilestoneForm({ pet, saved, suggestedTitle = '' }: MilestoneForm
       <FormText form={form} name="title" label="Title" max={ACHIEVEMENT_TITLE_LIMIT} />
       {!saved && (
         <Suggestions
-          earned={earned}
+          pet={pet}
           onChoose={(title) => form.setValue('title', title, { shouldDirty: true, shouldValidate: true })}
         />
       )}

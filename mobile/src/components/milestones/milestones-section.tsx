@@ -1,4 +1,4 @@
-import type { Achievement } from '@pet-social/domain';
+import { isolate, type Achievement } from '@pet-social/domain';
 import { Button, Card, EmptyState, IconButton, IconDisc, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -57,7 +57,7 @@ export function MilestonesSection({ pet, header, onRefresh }: SectionProps): Rea
           {isOwner && (
             <>
               <Button variant="outlined" icon="add" label="Add a milestone" onPress={() => openEditor(pet.id)} />
-              <Suggestions earned={list.items} most={4} onChoose={(title) => openEditor(pet.id, { title })} />
+              <Suggestions pet={pet} max={4} onChoose={(title) => openEditor(pet.id, { title })} />
             </>
           )}
         </>
@@ -67,7 +67,11 @@ export function MilestonesSection({ pet, header, onRefresh }: SectionProps): Rea
         <EmptyState
           icon="trophy-outline"
           title="No milestones yet"
-          message={isOwner ? 'Pick a suggestion, or add your own.' : `${pet.name}’s firsts will show here.`}
+          message={
+            isOwner && !pet.diedOn
+              ? 'Pick a suggestion, or add your own.'
+              : `${isolate(pet.name)}’s big days show here.`
+          }
         />
       }
     />

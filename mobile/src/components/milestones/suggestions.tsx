@@ -1,20 +1,23 @@
-import { ACHIEVEMENT_SUGGESTIONS, normalizeForSearch, type Achievement } from '@pet-social/domain';
+import { milestoneIdeas, normalizeForSearch, type PetProfile } from '@pet-social/domain';
 import { Chip, ChipRow } from '@pet-social/kit';
 import type { ReactElement } from 'react';
+import { useAnimalKind } from '@/components/pets/use-animal-kind';
+import { useAchievements } from '@/data/achievements';
 
 interface SuggestionsProps {
-  /** These are not suggested again. */
-  earned: Achievement[];
-  most?: number;
+  pet: PetProfile;
+  max?: number;
   onChoose: (title: string) => void;
 }
 
-export function Suggestions({ earned, most, onChoose }: SuggestionsProps): ReactElement {
-  const titles = earned.map(({ title }) => normalizeForSearch(title));
-  const fresh = ACHIEVEMENT_SUGGESTIONS.filter((title) => !titles.includes(normalizeForSearch(title)));
+/** Milestones that fit the animal and that it has not reached. A pet that has died gets none. */
+export function Suggestions({ pet, max, onChoose }: SuggestionsProps): ReactElement | null {
+  const reached = useAchievements(pet.id).items.map(({ title }) => normalizeForSearch(title));
+  const ideas = milestoneIdeas(useAnimalKind(pet)).filter((title) => !reached.includes(normalizeForSearch(title)));
+  if (pet.diedOn) return null;
   return (
     <ChipRow>
-      {fresh.slice(0, most).map((title) => (
+      {ideas.slice(0, max).map((title) => (
         <Chip key={title} icon="add" label={title} onPress={() => onChoose(title)} />
       ))}
     </ChipRow>

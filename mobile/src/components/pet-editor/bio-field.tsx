@@ -6,7 +6,15 @@ import { FormText } from '@/components/common/form-parts';
 import type { PetForm } from './pet-form';
 import { useIdeas } from './use-ideas';
 
-export function BioField({ form, autoFocus }: { form: PetForm; autoFocus: boolean }): ReactElement {
+export function BioField({
+  form,
+  autoFocus,
+  hint,
+}: {
+  form: PetForm;
+  autoFocus: boolean;
+  hint?: string;
+}): ReactElement {
   const { bioPrompts } = useIdeas(form);
   const [turn, setTurn] = useState(0);
   // A browser would put the caret before a bio that is waiting to be finished.
@@ -26,6 +34,7 @@ export function BioField({ form, autoFocus }: { form: PetForm; autoFocus: boolea
         label="Bio"
         hideLabel
         multiline
+        hint={hint}
         max={PET_LIMITS.bio}
         autoFocus={autoFocus}
         selection={caret}

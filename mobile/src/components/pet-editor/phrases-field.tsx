@@ -12,7 +12,7 @@ const MAX_IDEAS = 4;
 interface PhrasesFieldProps {
   form: PetForm;
   name: keyof typeof NOUNS;
-  autoFocus: boolean;
+  autoFocus?: boolean;
 }
 
 /** A line for each habit or trick, and a blank one to type the next in, so that nothing typed waits for an Add button. */

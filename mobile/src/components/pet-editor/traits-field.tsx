@@ -1,4 +1,4 @@
-import { PET_LIMITS, TRAIT_KEYS, traitName } from '@pet-social/domain';
+import { COMPLETENESS_PARTS, PET_LIMITS, TRAIT_KEYS, traitName } from '@pet-social/domain';
 import { Button, Chip, ChipRow, Field } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -21,7 +21,11 @@ export function TraitsField({ form, likely }: TraitsFieldProps): ReactElement {
     <Field
       label="Traits"
       hideLabel
-      hint={full ? 'That is the most a pet can have. Unpick one to pick another.' : `Pick up to ${PET_LIMITS.traits}.`}
+      hint={
+        full
+          ? 'That is the most a pet can have. Unpick one to pick another.'
+          : `Pick ${COMPLETENESS_PARTS.traits.needs}, or up to ${PET_LIMITS.traits}.`
+      }
       error={fieldState.error?.message}
       counter={{ used: picked.length, max: PET_LIMITS.traits }}
     >

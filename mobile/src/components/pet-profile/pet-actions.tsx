@@ -1,5 +1,5 @@
 import type { PetProfile } from '@pet-social/domain';
-import { Button, IconButton } from '@pet-social/kit';
+import { Button, IconButton, useLargeText } from '@pet-social/kit';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { MarkLostButton } from '@/components/lost/report-buttons';
@@ -14,11 +14,12 @@ interface PetActionsProps {
 /** In the title bar, so always in reach: Mark lost and Edit for the owner, Report for everyone else. */
 export function PetActions({ pet, besideTitle }: PetActionsProps): ReactElement {
   const [reporting, setReporting] = useState(false);
+  const largeText = useLargeText();
   if (pet.ownerOnly) {
     const edit = (): void => router.push(`/pet/${pet.id}/edit`);
     return (
       <>
-        {!pet.activeReport && !pet.diedOn && <MarkLostButton petId={pet.id} iconOnly={besideTitle} />}
+        {!pet.activeReport && !pet.diedOn && <MarkLostButton petId={pet.id} iconOnly={besideTitle || largeText} />}
         <Button variant="outlined" compact icon="create-outline" label="Edit" className="mr-2" onPress={edit} />
       </>
     );

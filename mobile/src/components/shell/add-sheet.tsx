@@ -10,6 +10,7 @@ const PARTS = [
   { screen: 'gallery', icon: 'images-outline', label: 'Photo or video', caption: 'For a pet’s gallery' },
   { screen: 'achievement', icon: 'trophy-outline', label: 'Milestone', caption: 'A first, or something learned' },
   { screen: 'health-entry', icon: 'medkit-outline', label: 'Health entry', caption: 'A vet visit or a vaccination' },
+  { screen: 'littermate', icon: 'git-network-outline', label: 'Littermate', caption: 'A pet’s brother or sister' },
 ] as const;
 
 type Part = (typeof PARTS)[number];

@@ -8,16 +8,6 @@ import { signedPicture } from '../media/picture';
 
 export const ACHIEVEMENT_TITLE_LIMIT = 60;
 
-/** Chosen to suit most kinds of animal. */
-export const ACHIEVEMENT_SUGGESTIONS = [
-  'First bath',
-  'Came home',
-  'First birthday',
-  'First outing',
-  'Ate from my hand',
-  'Made a friend',
-] as const;
-
 export const achievement = z.object({
   id: z.string(),
   petId: z.string(),

@@ -64,8 +64,3 @@ export function afterRemoval<Pet extends CompletenessFacts & { photoCount: numbe
   const after = { ...pet, [count]: Math.max(0, pet[count] - 1) };
   return removal === 'photo' && after.photoCount === 0 ? { ...after, coverMediaId: null } : after;
 }
-
-/** The next step, other than a part that is already under way. */
-export function nextStepOf(pet: ChecklistFacts, underWay?: CompletenessPart): ChecklistRow | undefined {
-  return stepsLeft(pet).find(({ part }) => part !== underWay);
-}

@@ -1,9 +1,10 @@
 import { dropWarning, petFields, type PetProfile } from '@pet-social/domain';
-import { askToConfirm, Button } from '@pet-social/kit';
+import { askToConfirm, Button, MenuGroup, MenuRow } from '@pet-social/kit';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PetEditor } from '@/components/pet-editor/pet-editor';
 import { draftFacts, petChanges, typedFields, type ParsedPet } from '@/components/pet-editor/pet-form';
+import { leaveForProfile } from '@/components/pets/leave-for-profile';
 import { OwnPet } from '@/components/pets/own-pet';
 import { deletePet, updatePet } from '@/data/pets';
 import { showOutcome } from '@/data/queue/show-outcome';
@@ -12,7 +13,7 @@ import { useValidatedForm } from '@/lib/forms/use-validated-form';
 async function acceptsDrop(pet: PetProfile, changes: Partial<ParsedPet>): Promise<boolean> {
   const saved = typedFields(pet);
   const message = dropWarning(draftFacts(pet, saved), draftFacts(pet, { ...saved, ...changes }));
-  if (!message) return true;
+  if (!message || pet.diedOn) return true;
   return askToConfirm({
     title: 'Save with a lower percent?',
     message,
@@ -32,8 +33,7 @@ function EditPet({ pet, focus }: { pet: PetProfile; focus?: string }): ReactElem
     async save(fields, changes) {
       const body = petChanges(changes, fields);
       if (body) await updatePet.submit({ params, body });
-      if (router.canGoBack()) router.back();
-      else router.replace(`/pet/${pet.id}`);
+      leaveForProfile(pet.id);
     },
   });
 
@@ -53,6 +53,15 @@ function EditPet({ pet, focus }: { pet: PetProfile; focus?: string }): ReactElem
 
   return (
     <PetEditor title={`Edit ${pet.name}`} form={form} pet={pet} focus={focus}>
+      <MenuGroup>
+        <MenuRow
+          icon="flower-outline"
+          tone="soft"
+          label={pet.diedOn ? 'Memorial' : 'Make this a memorial'}
+          caption={pet.diedOn ? 'Change the date, or undo it' : 'For a pet that has died'}
+          onPress={() => router.push(`/pet/${pet.id}/memorial`)}
+        />
+      </MenuGroup>
       <Button variant="alarm-outlined" icon="trash-outline" label="Delete this pet" onPress={remove} />
     </PetEditor>
   );

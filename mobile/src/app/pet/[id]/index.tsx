@@ -10,18 +10,12 @@ import { PetAbout } from '@/components/pet-profile/pet-about';
 import { PetActions } from '@/components/pet-profile/pet-actions';
 import { PetCover } from '@/components/pet-profile/pet-cover';
 import { PetHeading } from '@/components/pet-profile/pet-heading';
+import { PetPreview } from '@/components/pet-profile/pet-preview';
 import { PetSections } from '@/components/pet-profile/pet-sections';
 import { usePet } from '@/data/pets';
 
 /** By about here the name has left the screen, and the title bar takes it over. */
 const NAME_OFFSET = 280;
-
-const SKELETON = (
-  <>
-    <Skeleton className="aspect-[4/3]" />
-    <Skeleton count={2} className="h-28" />
-  </>
-);
 
 export default function PetProfileScreen(): ReactElement {
   const { id, section } = useLocalSearchParams<{ id: string; section?: string }>();
@@ -31,7 +25,8 @@ export default function PetProfileScreen(): ReactElement {
   if (!pet) {
     return (
       <Screen back>
-        <ReadState read={read} skeleton={SKELETON} />
+        {!read.error?.isGone && <PetPreview id={id} isLoading={!read.error} />}
+        <ReadState read={read} skeleton={<Skeleton count={2} className="h-28" />} />
       </Screen>
     );
   }
@@ -45,7 +40,7 @@ export default function PetProfileScreen(): ReactElement {
         <PetAbout pet={pet} />
         {!pet.ownerOnly && <OwnerChip owner={pet.owner} framed />}
       </PetSections>
-      <Celebration pets={[pet]} />
+      <Celebration key={pet.id} pet={pet} />
     </ScreenFrame>
   );
 }

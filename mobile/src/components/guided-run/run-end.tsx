@@ -1,0 +1,80 @@
+import { counted, isolate, type PetProfile } from '@pet-social/domain';
+import { Button, MenuGroup, MenuRow, Text } from '@pet-social/kit';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CoverUploadNotice } from '@/components/completeness/cover-upload-notice';
+import { Portrait } from '@/components/completeness/portrait';
+import { stepIcon } from '@/components/completeness/steps';
+import { useCelebration } from '@/components/completeness/use-celebration';
+import { leaveForProfile } from '@/components/pets/leave-for-profile';
+import { PetAvatar } from '@/components/pets/pet-avatar';
+import { stepsFor } from '@/data/completeness';
+import { useAllMyPets } from '@/data/pets';
+import { RunHeading } from './run-heading';
+import { RunPage } from './run-page';
+import type { Run } from './use-run';
+
+function summary(pet: PetProfile, { waiting, coverUpload }: Run): string {
+  if (pet.diedOn) return 'There is nothing more to ask.';
+  if (waiting) return 'Your answers are kept on this device, and will be sent by themselves.';
+  if (coverUpload) return 'Your answers are saved.';
+  if (pet.completeness === 100) return 'Everything is filled in. You can still edit anything, any time.';
+  return 'That is all for now. What you skipped won’t be asked again unless you take it up.';
+}
+
+/** The next of the member's pets that has steps left, going round from this one. */
+function useNextPet(pet: PetProfile): PetProfile | undefined {
+  const { items } = useAllMyPets();
+  const here = items.findIndex(({ id }) => id === pet.id);
+  return [...items.slice(here + 1), ...items.slice(0, Math.max(here, 0))].find((each) => stepsFor(each).length > 0);
+}
+
+export function RunEnd({ pet, run }: { pet: PetProfile; run: Run }): ReactElement {
+  const celebrating = useCelebration(pet);
+  const next = useNextPet(pet);
+  const missing = run.rows.filter(({ part, earned }) => !earned && !(part === 'cover' && run.coverUpload));
+  return (
+    <RunPage
+      footer={<Button label="Done" variant={next ? 'outlined' : 'filled'} onPress={() => leaveForProfile(pet.id)} />}
+    >
+      <View className="items-center gap-1">
+        <Portrait pet={pet} confetti={celebrating} />
+        <RunHeading text={`${isolate(pet.name)} is at ${pet.completeness}%`} className="text-center" />
+        <Text tone="soft" className="text-center">
+          {summary(pet, run)}
+        </Text>
+      </View>
+      {run.coverUpload && <CoverUploadNotice upload={run.coverUpload} />}
+      <MenuGroup>
+        {next && (
+          <MenuRow
+            leading={<PetAvatar pet={next} />}
+            label={`Next: ${isolate(next.name)}`}
+            caption={`${next.completeness}% · ${counted(stepsFor(next).length, 'step')} to go`}
+            onPress={() => router.replace(`/pet/${next.id}/guide`)}
+          />
+        )}
+        <MenuRow
+          icon="git-network-outline"
+          label="Add a littermate"
+          caption="Same species, breed, age and parents"
+          onPress={() => router.replace(`/pet/${pet.id}/littermate`)}
+        />
+      </MenuGroup>
+      {missing.length > 0 && (
+        <MenuGroup label="Take up again">
+          {missing.map(({ part, title, points }) => (
+            <MenuRow
+              key={part}
+              icon={stepIcon(part)}
+              tone="soft"
+              label={`${title}, +${points}%`}
+              onPress={() => run.ask(part)}
+            />
+          ))}
+        </MenuGroup>
+      )}
+    </RunPage>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ChecklistRow, CompletenessPart, PetProfile } from '@pet-social/domain';
+import { useState } from 'react';
+import { useGuide, type Guide } from '@/data/completeness';
+
+export interface Run extends Guide {
+  /** The part on the screen. There is none at the end. */
+  asked?: ChecklistRow;
+  /** The part that was last answered or skipped. */
+  previous?: ChecklistRow;
+  /** Such as "Step 2 of 7". */
+  position: string;
+  moveOn: () => void;
+  ask: (part: CompletenessPart) => void;
+}
+
+/** Walks through what a pet lacks. The pet itself holds the progress, so a run resumes anywhere, on any device. */
+export function useRun(pet: PetProfile, startAt?: string): Run {
+  const guide = useGuide(pet);
+  const rowOf = (wanted?: string): ChecklistRow | undefined => guide.rows.find(({ part }) => part === wanted);
+  const [passed, setPassed] = useState<CompletenessPart[]>([]);
+  // Held, so that a question stays until its save is answered, although the pet shows that save at once.
+  const [part, setPart] = useState(rowOf(startAt)?.earned === false ? rowOf(startAt)?.part : undefined);
+  const ahead = guide.steps.filter((step) => step.part !== part && !passed.includes(step.part));
+  if (!part && ahead[0]) setPart(ahead[0].part);
+
+  return {
+    ...guide,
+    asked: rowOf(part),
+    previous: rowOf(passed.at(-1)),
+    position: `Step ${passed.length + 1} of ${passed.length + 1 + ahead.length}`,
+    moveOn() {
+      if (part) setPassed([...passed, part]);
+      setPart(undefined);
+    },
+    ask(wanted) {
+      setPassed(passed.filter((each) => each !== wanted));
+      setPart(wanted);
+    },
+  };
+}
