@@ -15,7 +15,7 @@ async function goOffline(page: Page) {
   await expect(shown(page, /You’re offline/)).toBeVisible();
 }
 
-async function editEntry(server, openAs, fields = async (_owner, _petId) => ({})) {
+async function editEntry(server, openAs, fields = async () => ({})) {
   const owner = await server.member();
   const params = { id: (await owner.addPet()).id };
   const entry = await owner.call(api.createHealthEntry, {

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { afterEach, expect, test, vi } from 'vitest';
 import { uploadPhoto } from '../../server/src/testing/media';
 import { serverForSuite } from '../../server/src/testing/suite';
-import { rowsOf100 } from './samples/1.0.0';
+import { EDITS_OF_100, rowsOf100 } from './samples/1.0.0';
 import { deviceOf } from './support/device';
 
 const server = serverForSuite();
@@ -204,5 +204,6 @@ test('the edits and uploads that 1.0.0 left waiting are all there, and are sent'
   expect(await owner.readAll(api.listHealthEntries, { params: { id: pet.id } })).toMatchObject([
     { title: 'Paw', beforeMediaId: ids.healthPhoto },
   ]);
+  expect([...device.app.editTable().keys()]).toEqual(expect.arrayContaining(EDITS_OF_100));
   expect(device.hardware.storage.has(`${ids.account}/edits`)).toBe(false);
 });

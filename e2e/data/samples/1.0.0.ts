@@ -58,3 +58,12 @@ export function rowsOf100(ids: Record<'account' | 'pet' | 'newPet' | 'entry' | '
     [`${ids.account}/cache`]: JSON.stringify({ buster: '1', clientState: { mutations: [], queries: [] } }),
   };
 }
+
+/** Every kind of edit that it could queue. */
+export const EDITS_OF_100 =
+  `acceptLink addLink blockOwner celebratePet createAchievement createHealthEntry createPet declineLink
+  deleteAchievement deleteHealthEntry deleteMedia deletePet followPet giveVouch
+  markFound markNotificationsRead removeAvatar removeLink renewLostReport reportAbuse reportSighting
+  unblockOwner unfollowPet updateAchievement updateHealthEntry updateLostReport updateMe updateMedia updatePet withdrawVouch`.split(
+    /\s+/,
+  );

@@ -13,6 +13,7 @@ async function loadApp() {
   return {
     ...(await import('@/data/launch')),
     ...(await import('@/data/achievements')),
+    ...(await import('@/data/edit-table')),
     ...(await import('@/data/follows')),
     ...(await import('@/data/gallery')),
     ...(await import('@/data/health')),
