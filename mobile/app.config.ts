@@ -16,7 +16,7 @@ const withoutPushEntitlement: ConfigPlugin = (app) =>
 const config: ExpoConfig = {
   name: 'Pet Social Profile',
   slug: 'pet-social-profile',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: APP_SCHEME,
   icon: './assets/icon.png',
   orientation: 'portrait',
