@@ -10,6 +10,7 @@ it('draws the tree on a phone, and opens a tapped relative', () => {
     { id: 'fern', name: 'Fern', generation: -1 },
   ];
   render(<FamilyTree family={{ pets, links: [{ fromPetId: 'fern', toPetId: 'quill', relation: 'parent_of' }] }} />);
+  fireEvent(screen.getByTestId('family-tree'), 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
   fireEvent.press(screen.getByRole('button', { name: 'Fern, Parent' }));
   expect(push).toHaveBeenCalledWith('/pet/fern');
 });

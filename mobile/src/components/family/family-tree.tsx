@@ -2,22 +2,23 @@ import type { Family } from '@pet-social/domain';
 import { IconButton, palette, Pressable, Text } from '@pet-social/kit';
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { PetAvatar } from '@/components/pets/pet-avatar';
+import { fitTree } from './fit-tree';
 import { kinshipOf } from './kinship';
-import { layOutTree, NODE, type TreeLayout } from './tree-layout';
+import { NODES, type Size, type TreeLayout } from './tree-layout';
 import { usePanZoom } from './use-pan-zoom';
 
 const ZOOM_STEP = 1.5;
 /** Android draws an SVG into one bitmap and crashes on a huge one, so a wide tree's lines are drawn small and enlarged. */
-const LONGEST_DRAWN_SIDE = 1200;
+const MAX_DRAWN_SIDE = 1200;
 
 function TreeLines({ width, height, lines }: TreeLayout): ReactElement {
-  const scale = Math.max(1, Math.max(width, height) / LONGEST_DRAWN_SIDE);
+  const scale = Math.max(1, Math.max(width, height) / MAX_DRAWN_SIDE);
   const stroke = { fill: 'none', stroke: palette.outline, strokeWidth: 2 };
   return (
     <View aria-hidden className="absolute" style={{ transformOrigin: 'top left', transform: [{ scale }] }}>
@@ -29,11 +30,12 @@ function TreeLines({ width, height, lines }: TreeLayout): ReactElement {
   );
 }
 
-export default function FamilyTree({ family }: { family: Family }): ReactElement {
-  const tree = layOutTree(family);
-  const { width, height, nodes } = tree;
-  const [x, y] = [Math.round(nodes[0]?.x ?? 0), Math.round(nodes[0]?.y ?? 0)];
-  const { gesture, onLayout, style, zoomBy, recentre, wasJustDragged } = usePanZoom({ width, height, x, y });
+function TreeCanvas({ family, view }: { family: Family; view: Size }): ReactElement {
+  const { tree, scale, focus: { x, y } } = fitTree(family, view);
+  const { width, height, nodes, direction } = tree;
+  const box = NODES[direction];
+  const isUpright = direction === 'down';
+  const { gesture, style, zoomBy, recentre, wasJustDragged } = usePanZoom({ width, height, x, y, scale }, view);
   const centred = { width, height, marginLeft: -x, marginTop: -y, transformOrigin: `${x}px ${y}px` };
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
@@ -42,7 +44,6 @@ export default function FamilyTree({ family }: { family: Family }): ReactElement
           role="group"
           aria-label="Family tree"
           collapsable={false}
-          onLayout={onLayout}
           className="flex-1 overflow-hidden"
         >
           <Animated.View style={[{ position: 'absolute', left: '50%', top: '50%' }, centred, style]}>
@@ -56,20 +57,21 @@ export default function FamilyTree({ family }: { family: Family }): ReactElement
                 tabIndex={-1}
                 onPress={() => wasJustDragged() || router.push(`/pet/${pet.id}`)}
                 className={clsx(
-                  'absolute items-center justify-center gap-1 rounded-inset bg-card px-1 active:bg-pressed',
+                  'absolute items-center rounded-inset bg-card active:bg-pressed',
+ isUpright ? 'justify-center gap-1 px-1' : 'flex-row gap-2 px-2',
                   index === 0 ? 'border-2 border-action' : 'border border-hairline',
                 )}
-                style={{ ...NODE, left: spot.x - NODE.width / 2, top: spot.y - NODE.height / 2 }}
+                style={{ ...box, left: spot.x - box.width / 2, top: spot.y - box.height / 2 }}
               >
                 <View pointerEvents="none">
-                  <PetAvatar pet={pet} size={48} />
+                  <PetAvatar pet={pet} size={isUpright ? 48 : 36} />
                 </View>
                 <Text
                   variant="note"
                   tone="bright"
                   numberOfLines={2}
                   maxFontSizeMultiplier={1.2}
-                  className="text-center font-semibold"
+                  className={clsx('font-semibold', isUpright ? 'text-center' : 'flex-1')}
                 >
                   {pet.name}
                 </Text>
@@ -78,11 +80,22 @@ export default function FamilyTree({ family }: { family: Family }): ReactElement
           </Animated.View>
         </View>
       </GestureDetector>
-      <View className="absolute bottom-3 right-gutter flex-row rounded-full border border-hairline bg-raised">
+      <View className="absolute bottom-3 left-gutter flex-row rounded-full border border-hairline bg-raised">
         <IconButton icon="remove" label="Zoom out" repeatable onPress={() => zoomBy(1 / ZOOM_STEP)} />
         <IconButton icon="locate" label="Centre the tree" onPress={recentre} />
         <IconButton icon="add" label="Zoom in" repeatable onPress={() => zoomBy(ZOOM_STEP)} />
       </View>
     </GestureHandlerRootView>
+  );
+}
+
+export default function FamilyTree({ family }: { family: Family }): ReactElement {
+  const [view, setView] = useState<Size>();
+  // A browser reports no size while another screen is in front.
+  const measure = ({ width, height }: Size): unknown => height > 0 && setView({ width, height });
+  return (
+    <View testID="family-tree" className="flex-1" onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}>
+      {view && <TreeCanvas key={family.pets.length} family={family} view={view} />}
+    </View>
   );
 }

@@ -10,11 +10,19 @@ const KINSHIPS: Record<number, string> = {
   3: 'Great-grandchild',
 };
 
-/** The links that join a relative to the family's own pet. A parent's is first, if it is a sibling too. */
-export function directLinks({ pets: [self], links }: Family, relative: Relative): TreeLink[] {
+/** The links that join a relative to the family's own pet. Only an old, mistaken sibling link can be a second one. */
+function directLinks({ pets: [self], links }: Family, relative: Relative): TreeLink[] {
   return links
     .filter(({ fromPetId, toPetId }) => [self?.id, relative.id].every((id) => id === fromPetId || id === toPetId))
     .sort((one, other) => one.relation.localeCompare(other.relation));
+}
+
+/** The links to a relative that are stored, and so can be removed, each with the word for it. */
+export function removableLinks(family: Family, relative: Relative): { id: string; word: string }[] {
+  return directLinks(family, relative).flatMap(({ id, relation, fromPetId }) => {
+    const word = relation === 'sibling_of' ? 'sibling' : fromPetId === relative.id ? 'parent' : 'offspring';
+    return id ? [{ id, word }] : [];
+  });
 }
 
 export function kinshipOf(family: Family, relative: Relative): string {

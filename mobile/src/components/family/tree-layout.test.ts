@@ -1,12 +1,14 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { layOutTree, NODE } from './tree-layout';
+import { fitTree } from './fit-tree';
+import { layOutTree, NODES } from './tree-layout';
 
+const NODE = NODES.down;
 const link = (relation) => (fromPetId, toPetId) => ({ relation, fromPetId, toPetId });
 const [parentOf, siblingOf] = [link('parent_of'), link('sibling_of')];
 
 function layOut(ids, links) {
-  const tree = layOutTree({ pets: ids.map((id) => ({ id })), links });
+  const tree = layOutTree({ pets: ids.map((id) => ({ id })), links }, 'down');
   return { ...tree, at: Object.fromEntries(tree.nodes.map((node) => [node.pet.id, node])) };
 }
 
@@ -41,4 +43,23 @@ it('draws parents above their young and no pet over another, however many ancest
     expect(lines.solid).not.toContain('NaN');
   });
   fc.assert(property, { seed: 7, numRuns: 100 });
+});
+
+it('draws a parent who was also linked as a sibling as a parent alone', () => {
+  const pets = [{ id: 'self', generation: 0 }, { id: 'dam', generation: -1 }];
+  const { lines } = layOutTree({ pets, links: [parentOf('dam', 'self'), siblingOf('dam', 'self')] }, 'down');
+  expect([lines.solid.match(/M/g).length, lines.dashed]).toEqual([2, '']);
+});
+
+it.each([[2, 0], [5, 0], [5, 4], [12, 0]])('opens a litter of %i with %i half-siblings whole, at a size that can be read', (full, half) => {
+  const young = Array.from({ length: full + half }, (_, index) => `pup ${index}`);
+  const links = young.flatMap((id, index) => [parentOf('dam', id), ...(index < full ? [parentOf('sire', id)] : [])]);
+  const view = { width: 390, height: 620 };
+  const { tree, scale, focus } = fitTree({ pets: [...young, 'dam', 'sire'].map((id) => ({ id })), links }, view);
+  const { width, height } = NODES[tree.direction];
+  expect(scale).toBeGreaterThanOrEqual(0.75);
+  for (const { x, y } of tree.nodes) {
+    expect((Math.abs(x - focus.x) + width / 2) * scale).toBeLessThanOrEqual(view.width / 2);
+    expect((Math.abs(y - focus.y) + height / 2) * scale).toBeLessThanOrEqual(view.height / 2);
+  }
 });

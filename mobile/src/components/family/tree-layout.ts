@@ -1,17 +1,24 @@
 import { Graph, layout } from '@dagrejs/dagre';
 import type { Family, Relative, TreeLink } from '@pet-social/domain';
 
-export const NODE = { width: 88, height: 104 };
+/** Generations run down the screen, or across it, where a large litter can stand in a column. */
+export type Direction = 'down' | 'across';
+
+export const NODES: Record<Direction, Size> = { down: { width: 88, height: 104 }, across: { width: 148, height: 52 } };
 const GAPS = { nodesep: 8, edgesep: 8, ranksep: 28, marginx: 8, marginy: 8 };
 
-interface Spot {
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Spot {
   x: number;
   y: number;
 }
 
-export interface TreeLayout {
-  width: number;
-  height: number;
+export interface TreeLayout extends Size {
+  direction: Direction;
   /** Each pet at the centre of its box, the family's own pet first. */
   nodes: (Spot & { pet: Relative })[];
   /** SVG paths. Dashed lines join siblings who share no parent in the tree. */
@@ -24,7 +31,7 @@ interface Brood {
   childIds: string[];
 }
 
-function broodsOf(selfId: string, links: TreeLink[]): Brood[] {
+function broodsOf(selfId: string, { pets, links }: Pick<Family, 'pets' | 'links'>): Brood[] {
   const parents = new Map<string, string[]>();
   for (const { relation, fromPetId, toPetId } of links) {
     if (relation === 'parent_of') parents.set(toPetId, [...(parents.get(toPetId) ?? []), fromPetId].sort());
@@ -40,7 +47,8 @@ function broodsOf(selfId: string, links: TreeLink[]): Brood[] {
   const siblingIds = links
     .filter(({ relation, fromPetId, toPetId }) => relation === 'sibling_of' && [fromPetId, toPetId].includes(selfId))
     .map(({ fromPetId, toPetId }) => (fromPetId === selfId ? toPetId : fromPetId))
-    .filter((id) => !sharesParent(id));
+    // An old link may name an ancestor or a descendant as a sibling too. It is drawn in its own generation.
+    .filter((id) => !sharesParent(id) && !pets.find((pet) => pet.id === id)?.generation);
   const linked = siblingIds.length > 0 ? [{ parentIds: [], childIds: [selfId, ...siblingIds] }] : [];
   return [...broods.values(), ...linked];
 }
@@ -52,21 +60,29 @@ function withSelfInMiddle(selfId: string, ids: string[]): string[] {
   return others;
 }
 
-/** A line that leaves and reaches each spot vertically. */
-function curveThrough(spots: Spot[]): string {
+/** A line that leaves and reaches each spot in the tree's direction. */
+function curveThrough(spots: Spot[], direction: Direction): string {
   return spots
     .map(({ x, y }, index) => {
       const from = spots[index - 1];
-      return from ? `C${from.x} ${(from.y + y) / 2} ${x} ${(from.y + y) / 2} ${x} ${y}` : `M${x} ${y}`;
+      if (!from) return `M${x} ${y}`;
+      const [midX, midY] = [(from.x + x) / 2, (from.y + y) / 2];
+      return direction === 'down' ? `C${from.x} ${midY} ${x} ${midY} ${x} ${y}` : `C${midX} ${from.y} ${midX} ${y} ${x} ${y}`;
     })
     .join('');
 }
 
-export function layOutTree({ pets, links }: Pick<Family, 'pets' | 'links'>): TreeLayout {
+/** The middle of the side of a box where a line leaves it (1) or reaches it (-1). */
+function sideOf({ x, y, width, height }: Spot & Size, side: 1 | -1, direction: Direction): Spot {
+  return direction === 'down' ? { x, y: y + (side * height) / 2 } : { x: x + (side * width) / 2, y };
+}
+
+export function layOutTree(family: Pick<Family, 'pets' | 'links'>, direction: Direction): TreeLayout {
+  const { pets } = family;
   const selfId = pets[0]?.id ?? '';
-  const graph = new Graph().setGraph({ ...GAPS });
-  for (const { id } of pets) graph.setNode(id, { ...NODE });
-  for (const [index, { parentIds, childIds }] of broodsOf(selfId, links).entries()) {
+  const graph = new Graph().setGraph({ ...GAPS, rankdir: direction === 'down' ? 'TB' : 'LR' });
+  for (const { id } of pets) graph.setNode(id, { ...NODES[direction] });
+  for (const [index, { parentIds, childIds }] of broodsOf(selfId, family).entries()) {
     const fork = `fork ${index}`;
     graph.setNode(fork, { width: 0, height: 0 });
     for (const id of parentIds) graph.setEdge(id, fork, {});
@@ -76,17 +92,13 @@ export function layOutTree({ pets, links }: Pick<Family, 'pets' | 'links'>): Tre
 
   const lines = { solid: '', dashed: '' };
   for (const edge of graph.edges()) {
-    const [from, to] = [graph.node(edge.v), graph.node(edge.w)];
     const { points, dashed } = graph.edge(edge);
     // A line that skips a generation keeps the bends that lead it past other pets.
     const bends: Spot[] = points.length > 3 ? points.slice(1, -1) : [];
-    const [start, end] = [
-      { x: from.x, y: from.y + from.height / 2 },
-      { x: to.x, y: to.y - to.height / 2 },
-    ];
-    lines[dashed ? 'dashed' : 'solid'] += curveThrough([start, ...bends, end]);
+    const spots = [sideOf(graph.node(edge.v), 1, direction), ...bends, sideOf(graph.node(edge.w), -1, direction)];
+    lines[dashed ? 'dashed' : 'solid'] += curveThrough(spots, direction);
   }
   const { width, height } = graph.graph();
   const nodes = pets.map((pet) => ({ pet, x: graph.node(pet.id).x, y: graph.node(pet.id).y }));
-  return { width, height, nodes, lines };
+  return { direction, width, height, nodes, lines };
 }

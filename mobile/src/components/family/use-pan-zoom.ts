@@ -1,20 +1,20 @@
-import type { LayoutChangeEvent, ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
+import type { Size } from './tree-layout';
 
-const SCALE = { least: 0.25, most: 2 };
+const SCALE = { min: 0.25, max: 2 };
 
-interface Canvas {
-  width: number;
-  height: number;
+interface Canvas extends Size {
   /** The point that starts in the middle of the view. */
   x: number;
   y: number;
+  /** The zoom at the start. */
+  scale: number;
 }
 
 interface PanZoom {
   gesture: ComposedGesture;
-  onLayout: (event: LayoutChangeEvent) => void;
   style: AnimatedStyle<ViewStyle>;
   zoomBy: (factor: number) => void;
   recentre: () => void;
@@ -23,11 +23,10 @@ interface PanZoom {
 }
 
 type Camera = Record<'x' | 'y' | 'scale', number>;
-const AT_REST: Camera = { x: 0, y: 0, scale: 1 };
 
-function clamp(value: number, least: number, most: number): number {
+function clamp(value: number, min: number, max: number): number {
   'worklet';
-  return Math.min(most, Math.max(least, value));
+  return Math.min(max, Math.max(min, value));
 }
 
 /** Some part of the canvas always stays under the middle of the view. */
@@ -43,14 +42,14 @@ function moved({ x, y, scale }: Camera, canvas: Canvas, dx: number, dy: number):
 /** Keeps still what lies at the focus, which is measured from the middle of the view. */
 function zoomed(camera: Camera, factor: number, focusX: number, focusY: number): Camera {
   'worklet';
-  const scale = clamp(camera.scale * factor, SCALE.least, SCALE.most);
+  const scale = clamp(camera.scale * factor, SCALE.min, SCALE.max);
   const growth = scale / camera.scale;
   return { scale, x: focusX + (camera.x - focusX) * growth, y: focusY + (camera.y - focusY) * growth };
 }
 
-export function usePanZoom(canvas: Canvas): PanZoom {
-  const camera = useSharedValue(AT_REST);
-  const view = useSharedValue({ width: 0, height: 0 });
+export function usePanZoom(canvas: Canvas, { width, height }: Size): PanZoom {
+  const atRest: Camera = { x: 0, y: 0, scale: canvas.scale };
+  const camera = useSharedValue(atRest);
   const dragged = useSharedValue(false);
 
   const pan = Gesture.Pan()
@@ -59,7 +58,6 @@ export function usePanZoom(canvas: Canvas): PanZoom {
     .onStart(() => dragged.set(true))
     .onChange(({ changeX, changeY }) => camera.set(moved(camera.get(), canvas, changeX, changeY)));
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    const { width, height } = view.get();
     camera.set(moved(zoomed(camera.get(), scaleChange, focalX - width / 2, focalY - height / 2), canvas, 0, 0));
   });
   const style = useAnimatedStyle(() => {
@@ -69,10 +67,9 @@ export function usePanZoom(canvas: Canvas): PanZoom {
 
   return {
     gesture: Gesture.Simultaneous(pan, pinch),
-    onLayout: ({ nativeEvent }) => view.set(nativeEvent.layout),
     style,
     zoomBy: (factor) => camera.set(withTiming(zoomed(camera.get(), factor, 0, 0))),
-    recentre: () => camera.set(withTiming(AT_REST)),
+    recentre: () => camera.set(withTiming(atRest)),
     wasJustDragged: () => dragged.get(),
   };
 }
