@@ -45,3 +45,34 @@ test('pets are found by name and by breed, and the last results stay offline', a
   await zephyrine.click();
   await expect(page).toHaveURL(/\/pet\//);
 });
+
+test('Back from a result finds the list where it was, and nothing moves', async ({ server, openAs }) => {
+  const owner = await server.member();
+  for (let count = 10; count < 34; count++) await owner.addPet({ name: `Sunny ${count}`, breed: 'Golden Retriever' });
+  const page = await openAs(await server.member());
+  await page.getByRole('tab', { name: 'Explore' }).click();
+  await page.getByRole('tab', { name: 'Breed' }).click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('retriever');
+  await expect(page.getByRole('link').first()).toHaveAccessibleName(/^Sunny 10/);
+  const result = page.getByRole('link', { name: /^Sunny 27/ });
+  await page.getByRole('link').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    await expect(result).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await result.hover();
+  const place = await result.boundingBox();
+
+  await result.click();
+  await expect(page.getByRole('heading', { name: 'Sunny 27' })).toBeVisible();
+  await expect(page.getByPlaceholder('By breed')).toBeHidden();
+  await page.evaluate(() => {
+    window.shift = 0;
+    const add = (list) => list.getEntries().forEach(({ value }) => (window.shift += value));
+    new PerformanceObserver(add).observe({ type: 'layout-shift' });
+  });
+  await page.goBack();
+  await result.hover({ trial: true });
+  expect(await result.boundingBox()).toEqual(place);
+  expect(await page.evaluate(() => window.shift)).toBeLessThan(0.1);
+});

@@ -9,6 +9,7 @@ import { ClashSheet } from '@/components/settings/clash-choice';
 import { ConnectionBanner } from '@/components/shell/connection-banner';
 import { CrashScreen } from '@/components/shell/crash-screen';
 import { MemberTasks } from '@/components/shell/member-tasks';
+import { STACK_OPTIONS } from '@/components/shell/stack-options';
 import { launch } from '@/data/launch';
 import { DataProvider } from '@/data/provider';
 import { useReturnToInterruptedForm } from '@/lib/forms/interrupted-form';
@@ -21,9 +22,6 @@ const THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, primary: palette.action, background: palette.page, card: palette.card },
 };
-
-// From iOS 26 a drag anywhere would go back, and take the drag from the photo viewer, the cropper and the tree.
-const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 /** Every route but the entry screens needs a member, so a new screen is guarded without being listed. */
 function useMemberRoutes(): string[] {
@@ -39,7 +37,7 @@ function Gates(): ReactElement {
   useReturnToInterruptedForm(stage === 'member');
   return (
     <>
-      <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={CrashScreen}>
+      <Stack {...STACK_OPTIONS} unstable_screenErrorBoundary={CrashScreen}>
         <Stack.Protected guard={stage === 'member'}>
           <Stack.Screen name="(tabs)" />
           {memberRoutes.map((name) => (

@@ -13,7 +13,11 @@ const SCOPES = [
   { value: 'owner', label: 'Owner' },
 ] as const;
 
-const SEARCHED: Record<SearchScope, string> = { name: 'pet’s name', breed: 'breed', owner: 'handle' };
+const SEARCHED: Record<SearchScope, string> = {
+  name: 'pet’s name',
+  breed: 'breed or species',
+  owner: 'name or @handle',
+};
 
 export default function ExploreScreen(): ReactElement {
   const [typed, setTyped] = useState('');

@@ -21,7 +21,7 @@ export function SearchResults({ list, searched, onClear }: SearchResultsProps): 
     <EmptyState
       icon="search-outline"
       title="No matches"
-      message={`No ${searched} starts with that.`}
+      message={`No ${searched} has a word that starts with that.`}
       action={{ label: 'Show recent pets', onPress: onClear }}
     />
   );
