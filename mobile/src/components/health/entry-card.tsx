@@ -25,12 +25,23 @@ function BeforeAndAfter({ entry }: { entry: HealthEntry }): ReactElement | null 
   );
 }
 
-/** `onEdit` is given only to the owner, who is also told who can see the entry. */
-export function EntryCard({ entry, onEdit }: { entry: HealthEntry; onEdit?: () => void }): ReactElement {
+const DUE_TAGS = {
+  due: { label: 'Due soon', icon: 'time-outline', tone: 'caution' },
+  overdue: { label: 'Overdue', icon: 'alert-circle-outline', tone: 'alarm' },
+} as const;
+
+interface EntryCardProps {
+  entry: HealthEntry;
+  due?: keyof typeof DUE_TAGS;
+  /** Given only to the owner, who is also told who can see the entry. */
+  onEdit?: () => void;
+}
+
+export function EntryCard({ entry, due, onEdit }: EntryCardProps): ReactElement {
   const { type, date, title, notes, clinic, vaccine, nextDueDate, isPublic } = entry;
   const facts = Object.entries({
     Clinic: clinic,
-    Vaccine: vaccine,
+    Vaccine: vaccine === title ? null : vaccine,
     'Next due': nextDueDate && formatDay(nextDueDate),
   });
   const audience = isPublic ? (
@@ -64,6 +75,7 @@ export function EntryCard({ entry, onEdit }: { entry: HealthEntry; onEdit?: () =
             </View>
           ),
       )}
+      {due && <Tag {...DUE_TAGS[due]} className="self-start" />}
       <BeforeAndAfter entry={entry} />
     </Card>
   );

@@ -1,4 +1,4 @@
-import { HEALTH_LIMITS, healthEntryFields, type HealthEntry, type PetProfile } from '@pet-social/domain';
+import { HEALTH_LIMITS, type HealthEntry, type PetProfile } from '@pet-social/domain';
 import { Card, Field, goBack, IconButton, Screen, Segments, SwitchRow, Text } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { FormDate, FormSubmit, FormText } from '@/components/common/form-parts';
 import { showPartAdded } from '@/components/completeness/show-part-added';
 import { AudienceNote } from '@/components/follows/audience-note';
-import { PhotoField, photoValue } from '@/components/media/photo-field';
+import { PhotoField } from '@/components/media/photo-field';
 import { confirmRemoval } from '@/components/pets/confirm-removal';
 import { BLANK_ENTRY, deleteHealthEntry } from '@/data/health';
 import { saveHealthEntry } from '@/data/save-health-entry';
@@ -14,11 +14,9 @@ import { useSlotUpload } from '@/data/uploads';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 import { today } from '@/lib/timeline';
+import { entrySchema } from './entry-schema';
 import { ENTRY_TYPE_OPTIONS } from './entry-types';
-
-const schema = healthEntryFields
-  .omit({ beforeMediaId: true, afterMediaId: true })
-  .extend({ before: photoValue, after: photoValue });
+import { revealEntry } from './type-filter';
 
 interface EntryFormProps {
   pet: PetProfile;
@@ -31,18 +29,22 @@ export function EntryForm({ pet, saved }: EntryFormProps): ReactElement {
   const before = useSlotUpload(id, 'beforeMediaId') ?? saved?.beforeMedia ?? null;
   const after = useSlotUpload(id, 'afterMediaId') ?? saved?.afterMedia ?? null;
   const form = useValidatedForm({
-    schema,
+    schema: entrySchema(saved),
     defaultValues: { ...(saved ?? { ...BLANK_ENTRY, type: 'vet_visit', date: today(), title: '' }), before, after },
     live: saved !== undefined,
     guards: ['isPublic'],
     async save(values, changes) {
       const outcome = await saveHealthEntry(pet.id, id, values, saved && changes);
       if (!saved) showPartAdded(outcome, pet, 'health');
+      revealEntry(values.type);
       goBack();
     },
   });
   const { field: typeField } = useController({ control: form.control, name: 'type' });
   const { field: publicField } = useController({ control: form.control, name: 'isPublic' });
+  const isVaccination = typeField.value === 'vaccination';
+  const vaccineField = <FormText form={form} name="vaccine" label="Vaccine name" />;
+  const dueField = <FormDate form={form} name="nextDueDate" label="Next due date" optional />;
 
   async function remove(): Promise<void> {
     if (!(await confirmRemoval(pet, 'health entry', 'healthEntry'))) return;
@@ -73,14 +75,20 @@ export function EntryForm({ pet, saved }: EntryFormProps): ReactElement {
           onChange={typeField.onChange}
         />
       </Field>
-      <FormText form={form} name="title" label="Title" max={HEALTH_LIMITS.title} />
+      {isVaccination && vaccineField}
+      <FormText
+        form={form}
+        name="title"
+        label="Title"
+        hint={isVaccination ? 'Leave it empty to use the vaccine’s name.' : undefined}
+        max={HEALTH_LIMITS.title}
+      />
       <FormDate form={form} name="date" label="Date" />
+      {isVaccination && dueField}
       <Card>
         <SwitchRow
-          label="Public"
-          caption={
-            publicField.value ? 'Every member can see this entry and its photos.' : 'Only you can see this entry.'
-          }
+          label="Make this entry public"
+          caption={publicField.value ? 'On: every member can see it and its photos.' : 'Off: only you can see it.'}
           value={Boolean(publicField.value)}
           onChange={publicField.onChange}
         />
@@ -93,8 +101,8 @@ export function EntryForm({ pet, saved }: EntryFormProps): ReactElement {
       </Text>
       <FormText form={form} name="notes" label="Notes" multiline max={HEALTH_LIMITS.notes} />
       <FormText form={form} name="clinic" label="Clinic name" />
-      <FormText form={form} name="vaccine" label="Vaccine name" />
-      <FormDate form={form} name="nextDueDate" label="Next due date" optional />
+      {!isVaccination && vaccineField}
+      {!isVaccination && dueField}
       <View className="flex-row gap-3">
         <PhotoField control={form.control} name="before" label="Before photo" />
         <PhotoField control={form.control} name="after" label="After photo" />

@@ -1,17 +1,19 @@
-import { PAGE_SIZE, type HealthEntryType } from '@pet-social/domain';
+import { dueStatus, PAGE_SIZE } from '@pet-social/domain';
 import { Button, Chip, ChipRow, EmptyState } from '@pet-social/kit';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PagedList } from '@/components/common/paged-list';
 import type { SectionProps } from '@/components/pets/section-props';
 import { useHealthEntries } from '@/data/health';
 import { useLoadWhile } from '@/data/reads/use-paged';
+import { today } from '@/lib/timeline';
 import { EntryCard } from './entry-card';
 import { ENTRY_TYPE_OPTIONS } from './entry-types';
+import { useTypeFilter } from './type-filter';
 
 export function HealthSection({ pet, header, onRefresh }: SectionProps): ReactElement {
   const list = useHealthEntries(pet.id);
-  const [type, setType] = useState<HealthEntryType>();
+  const [type, setType] = useTypeFilter();
   const items = type ? list.items.filter((entry) => entry.type === type) : list.items;
   useLoadWhile(list, items.length < PAGE_SIZE);
   const isOwner = pet.ownerOnly !== null;
@@ -57,9 +59,18 @@ export function HealthSection({ pet, header, onRefresh }: SectionProps): ReactEl
           )}
         </>
       }
-      renderItem={(entry) => (
-        <EntryCard entry={entry} onEdit={isOwner ? () => openEditor({ entryId: entry.id }) : undefined} />
-      )}
+      renderItem={(entry) =>
+        // Others are not told what is due, because the entry that settles it may be private.
+        isOwner ? (
+          <EntryCard
+            entry={entry}
+            due={dueStatus(entry, list.items, today())}
+            onEdit={() => openEditor({ entryId: entry.id })}
+          />
+        ) : (
+          <EntryCard entry={entry} />
+        )
+      }
       empty={empty}
     />
   );
