@@ -1,10 +1,14 @@
 import type { PetProfile } from '@pet-social/domain';
-import { Button } from '@pet-social/kit';
+import { Button, IconButton } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-export function AddLinkButton({ pet, className }: { pet: PetProfile; className: string }): ReactElement | null {
+export function addLinkAction(petId: string): { label: string; onPress: () => void } {
+  return { label: 'Add family link', onPress: () => router.push(`/pet/${petId}/add-link`) };
+}
+
+export function AddLinkButton({ pet, iconOnly }: { pet: PetProfile; iconOnly?: boolean }): ReactElement | null {
   if (!pet.ownerOnly) return null;
-  const open = (): void => router.push(`/pet/${pet.id}/add-link`);
-  return <Button variant="outlined" compact icon="add" label="Add link" className={className} onPress={open} />;
+  if (iconOnly) return <IconButton icon="add" {...addLinkAction(pet.id)} />;
+  return <Button variant="outlined" compact icon="add" className="grow" {...addLinkAction(pet.id)} />;
 }

@@ -16,15 +16,15 @@ export function FamilySection({ pet, header, onRefresh }: SectionProps): ReactEl
       {header}
       {pet.ownerOnly && <LinkRequests petId={pet.id} />}
       {hasRelatives && (
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <Button
             compact
             icon="git-network-outline"
             label="Family tree"
-            className="flex-1"
+            className="grow"
             onPress={() => router.push(`/pet/${pet.id}/family`)}
           />
-          <AddLinkButton pet={pet} className="flex-1" />
+          <AddLinkButton pet={pet} />
         </View>
       )}
       {pet.ownerOnly && (

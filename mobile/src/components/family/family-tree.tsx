@@ -31,7 +31,11 @@ function TreeLines({ width, height, lines }: TreeLayout): ReactElement {
 }
 
 function TreeCanvas({ family, view }: { family: Family; view: Size }): ReactElement {
-  const { tree, scale, focus: { x, y } } = fitTree(family, view);
+  const {
+    tree,
+    scale,
+    focus: { x, y },
+  } = fitTree(family, view);
   const { width, height, nodes, direction } = tree;
   const box = NODES[direction];
   const isUpright = direction === 'down';
@@ -40,12 +44,7 @@ function TreeCanvas({ family, view }: { family: Family; view: Size }): ReactElem
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <GestureDetector gesture={gesture}>
-        <View
-          role="group"
-          aria-label="Family tree"
-          collapsable={false}
-          className="flex-1 overflow-hidden"
-        >
+        <View role="group" aria-label="Family tree" collapsable={false} className="flex-1 overflow-hidden">
           <Animated.View style={[{ position: 'absolute', left: '50%', top: '50%' }, centred, style]}>
             <TreeLines {...tree} />
             {nodes.map(({ pet, ...spot }, index) => (
@@ -58,7 +57,7 @@ function TreeCanvas({ family, view }: { family: Family; view: Size }): ReactElem
                 onPress={() => wasJustDragged() || router.push(`/pet/${pet.id}`)}
                 className={clsx(
                   'absolute items-center rounded-inset bg-card active:bg-pressed',
- isUpright ? 'justify-center gap-1 px-1' : 'flex-row gap-2 px-2',
+                  isUpright ? 'justify-center gap-1 px-1' : 'flex-row gap-2 px-2',
                   index === 0 ? 'border-2 border-action' : 'border border-hairline',
                 )}
                 style={{ ...box, left: spot.x - box.width / 2, top: spot.y - box.height / 2 }}
@@ -91,10 +90,8 @@ function TreeCanvas({ family, view }: { family: Family; view: Size }): ReactElem
 
 export default function FamilyTree({ family }: { family: Family }): ReactElement {
   const [view, setView] = useState<Size>();
-  // A browser reports no size while another screen is in front.
-  const measure = ({ width, height }: Size): unknown => height > 0 && setView({ width, height });
   return (
-    <View testID="family-tree" className="flex-1" onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}>
+    <View testID="family-tree" className="flex-1" onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}>
       {view && <TreeCanvas key={family.pets.length} family={family} view={view} />}
     </View>
   );

@@ -4,7 +4,7 @@ import { layOutTree, type Size, type Spot, type TreeLayout } from './tree-layout
 /** A tree that needs to be smaller than this runs across the screen, if that shows it larger. */
 const COMFORTABLE_SCALE = 0.75;
 /** Names cannot be read below this, so a larger tree opens on the part around its own pet. */
-const MIN_OPENING_SCALE = 0.6;
+const MIN_OPENING_SCALE = 0.7;
 
 export interface FittedTree {
   tree: TreeLayout;

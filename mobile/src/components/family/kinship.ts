@@ -18,10 +18,10 @@ function directLinks({ pets: [self], links }: Family, relative: Relative): TreeL
 }
 
 /** The links to a relative that are stored, and so can be removed, each with the word for it. */
-export function removableLinks(family: Family, relative: Relative): { id: string; word: string }[] {
+export function removableLinks(family: Family, relative: Relative): { linkId: string; word: string }[] {
   return directLinks(family, relative).flatMap(({ id, relation, fromPetId }) => {
     const word = relation === 'sibling_of' ? 'sibling' : fromPetId === relative.id ? 'parent' : 'offspring';
-    return id ? [{ id, word }] : [];
+    return id ? [{ linkId: id, word }] : [];
   });
 }
 

@@ -1,58 +1,10 @@
-import { FAMILY_LIMITS, type Family, type PetProfile, type Relative } from '@pet-social/domain';
-import { askToConfirm, EmptyState, IconButton, Notice } from '@pet-social/kit';
-import { router } from 'expo-router';
+import { FAMILY_LIMITS, type Family, type PetProfile } from '@pet-social/domain';
+import { EmptyState, Notice } from '@pet-social/kit';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
-import { PetRow } from '@/components/pets/pet-row';
-import { removeLink } from '@/data/family';
-import { useMe } from '@/data/me';
 import type { Read } from '@/data/reads/use-record';
-import { directLinks, kinshipOf } from './kinship';
-
-interface RelativeRowProps {
-  pet: PetProfile;
-  family: Family;
-  relative: Relative;
-}
-
-function RelativeRow({ pet, family, relative }: RelativeRowProps): ReactElement {
-  const myId = useMe().data?.id;
-  const linkId = [pet.ownerId, relative.ownerId].some((id) => id === myId) && directLinks(family, relative)[0]?.id;
-
-  async function remove(id: string): Promise<void> {
-    const names = `${pet.name} and ${relative.name}`;
-    const agreed = await askToConfirm({
-      title: 'Remove this link?',
-      message: `The link between ${names} goes from both of their trees.`,
-      confirmLabel: 'Remove',
-      destructive: true,
-    });
-    if (agreed) void removeLink.queue({ params: { id } }, { label: `Remove the link between ${names}` });
-  }
-
-  return (
-    <View className="flex-row items-center overflow-hidden rounded-card border border-hairline bg-card">
-      <View className="flex-1">
-        <PetRow
-          pet={relative}
-          caption={`${kinshipOf(family, relative)} · @${relative.ownerHandle}`}
-          trailing={linkId ? false : undefined}
-          onPress={() => router.push(`/pet/${relative.id}`)}
-        />
-      </View>
-      {linkId && (
-        <IconButton
-          icon="unlink-outline"
-          tone="soft"
-          label={`Remove the link to ${relative.name}`}
-          className="mr-1"
-          onPress={() => remove(linkId)}
-        />
-      )}
-    </View>
-  );
-}
+import { addLinkAction } from './add-link-button';
+import { RelativeRow } from './relative-row';
 
 interface RelativeListProps {
   pet: PetProfile;
@@ -85,9 +37,7 @@ export function RelativeList({ pet, read, header, onRefresh }: RelativeListProps
           icon="git-network-outline"
           title="No relatives yet"
           message={pet.ownerOnly ? `Link ${pet.name} to a parent, a sibling or offspring.` : undefined}
-          action={
-            pet.ownerOnly ? { label: 'Add link', onPress: () => router.push(`/pet/${pet.id}/add-link`) } : undefined
-          }
+          action={pet.ownerOnly ? addLinkAction(pet.id) : undefined}
         />
       }
     />

@@ -46,12 +46,20 @@ it('draws parents above their young and no pet over another, however many ancest
 });
 
 it('draws a parent who was also linked as a sibling as a parent alone', () => {
-  const pets = [{ id: 'self', generation: 0 }, { id: 'dam', generation: -1 }];
+  const pets = [
+    { id: 'self', generation: 0 },
+    { id: 'dam', generation: -1 },
+  ];
   const { lines } = layOutTree({ pets, links: [parentOf('dam', 'self'), siblingOf('dam', 'self')] }, 'down');
   expect([lines.solid.match(/M/g).length, lines.dashed]).toEqual([2, '']);
 });
 
-it.each([[2, 0], [5, 0], [5, 4], [12, 0]])('opens a litter of %i with %i half-siblings whole, at a size that can be read', (full, half) => {
+it.each([
+  [2, 0],
+  [5, 0],
+  [5, 4],
+  [12, 0],
+])('opens a litter of %i with %i half-siblings whole, at a size that can be read', (full, half) => {
   const young = Array.from({ length: full + half }, (_, index) => `pup ${index}`);
   const links = young.flatMap((id, index) => [parentOf('dam', id), ...(index < full ? [parentOf('sire', id)] : [])]);
   const view = { width: 390, height: 620 };

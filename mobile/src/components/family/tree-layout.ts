@@ -1,5 +1,5 @@
 import { Graph, layout } from '@dagrejs/dagre';
-import type { Family, Relative, TreeLink } from '@pet-social/domain';
+import type { Family, Relative } from '@pet-social/domain';
 
 /** Generations run down the screen, or across it, where a large litter can stand in a column. */
 export type Direction = 'down' | 'across';
@@ -67,7 +67,9 @@ function curveThrough(spots: Spot[], direction: Direction): string {
       const from = spots[index - 1];
       if (!from) return `M${x} ${y}`;
       const [midX, midY] = [(from.x + x) / 2, (from.y + y) / 2];
-      return direction === 'down' ? `C${from.x} ${midY} ${x} ${midY} ${x} ${y}` : `C${midX} ${from.y} ${midX} ${y} ${x} ${y}`;
+      return direction === 'down'
+        ? `C${from.x} ${midY} ${x} ${midY} ${x} ${y}`
+        : `C${midX} ${from.y} ${midX} ${y} ${x} ${y}`;
     })
     .join('');
 }

@@ -9,6 +9,8 @@ import { speciesAndBreed } from '@/components/pets/pet-words';
 import { useSearch } from '@/data/explore';
 import { usePaged, type PagedRead } from '@/data/reads/use-paged';
 
+const TITLE = 'Add family link';
+
 interface Candidates {
   title: string;
   list: PagedRead<PetSummary, unknown>;
@@ -48,7 +50,7 @@ function AddLink({ pet }: { pet: PetProfile }): ReactElement {
     />
   );
   return (
-    <ScreenFrame back title="Add link" caption={`Find a relative of ${pet.name}`} header={search}>
+    <ScreenFrame back title={TITLE} caption={`Find ${pet.name}’s parent, sibling or offspring`} header={search}>
       <PagedList
         list={list}
         header={
@@ -69,7 +71,7 @@ function AddLink({ pet }: { pet: PetProfile }): ReactElement {
           <EmptyState
             icon="search"
             title="No pets here"
-            message="Type the start of a pet’s name, or an owner’s whole @handle."
+            message="Type a word of a pet’s name, or an owner’s whole @handle."
           />
         }
       />
@@ -79,5 +81,5 @@ function AddLink({ pet }: { pet: PetProfile }): ReactElement {
 }
 
 export default function AddLinkScreen(): ReactElement {
-  return <OwnPet title="Add link">{(pet) => <AddLink pet={pet} />}</OwnPet>;
+  return <OwnPet title={TITLE}>{(pet) => <AddLink pet={pet} />}</OwnPet>;
 }

@@ -41,7 +41,7 @@ export default function FamilyTreeScreen(): ReactElement {
     <ScreenFrame
       back
       title={`${pet.name}’s family`}
-      actions={hasRelatives && <AddLinkButton pet={pet} className="mr-2" />}
+      actions={hasRelatives && <AddLinkButton pet={pet} iconOnly />}
       header={hasRelatives && <Segments label="View" options={VIEWS} value={view} onChange={setView} />}
     >
       {hasRelatives && view === 'tree' ? (
