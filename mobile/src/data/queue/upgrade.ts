@@ -56,5 +56,5 @@ export async function upgradeQueue(account: string, rows: Rows<QueuedEdit>): Pro
   ];
   const start = Date.now() - upgraded.length;
   await rows.write(upgraded.map((edit, index) => [edit.id, { ...edit, queuedAt: start + index }]));
-  await AsyncStorage.multiRemove([...oldKeys, `${account}/cache`]);
+  await AsyncStorage.multiRemove([...oldKeys, `${account}/cache`, `${account}/asked-for-push`]);
 }
