@@ -37,7 +37,7 @@ async function logInMs(member, keepsGoing) {
 
 describe.skipIf(process.env.FAULT_RUN !== 'full')('uploads', () => {
   test.for([
-    ['4 GIFs of 25 MB', 4, () => makeGrainyGif(85)],
+    ['4 GIFs of 25 MB', 4, () => makeGrainyGif(100)],
     ['20 photos of 12 megapixels', 20, () => makeGrainyPhoto(1, { width: 4000, height: 3000 })],
   ])('%s at once hold up no log-in, and take little memory', async ([burst, count, make]) => {
     const file = await make();

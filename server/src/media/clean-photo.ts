@@ -1,4 +1,6 @@
+import { AVATAR_SIDE } from '@pet-social/domain';
 import { writeFile } from 'node:fs/promises';
+import type { FormatEnum, GifOptions, JpegOptions } from 'sharp';
 import { storageFailed } from '../files/errors';
 import type { CleanFile, CleanPaths, MediaPurpose } from './clean-file';
 import { throwAsDamaged } from './errors';
@@ -7,9 +9,13 @@ import { writePreviews } from './previews';
 import { BACKDROP, loadSharp, within } from './sharp';
 
 const PHOTO_SIZE = within(4096);
-const AVATAR_SIZE = { width: 512, height: 512, fit: 'cover' } as const;
-/** At its default, choosing a long GIF's colours takes about a second for each megabyte. */
-const GIF_OPTIONS = { effort: 1 };
+const AVATAR_SIZE = { width: AVATAR_SIDE, height: AVATAR_SIDE, fit: 'cover' } as const;
+const ENCODING: Partial<Record<keyof FormatEnum, GifOptions | JpegOptions>> = {
+  // At its default, choosing a long GIF's colours takes about a second for each megabyte.
+  gif: { effort: 1 },
+  // Optimising holds the whole picture in memory, which takes four times as much for a file that is 8% smaller.
+  jpeg: { optimiseCoding: false },
+};
 
 /** Encoding the pixels afresh leaves every kind of metadata behind. */
 export async function cleanPhoto(source: string, target: CleanPaths, purpose: MediaPurpose): Promise<CleanFile> {
@@ -21,7 +27,7 @@ export async function cleanPhoto(source: string, target: CleanPaths, purpose: Me
   const bytes = await photo
     .flatten(BACKDROP)
     .resize(isAvatar ? AVATAR_SIZE : PHOTO_SIZE)
-    .toFormat(storedFormat, storedFormat === 'gif' ? GIF_OPTIONS : {})
+    .toFormat(storedFormat, ENCODING[storedFormat])
     .toBuffer()
     .catch(throwAsDamaged);
   await writeFile(target.path, bytes).catch(storageFailed);

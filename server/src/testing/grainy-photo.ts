@@ -31,7 +31,7 @@ export async function makeGrainyPhoto(seed: number, { width = 2048, height = 153
     .toBuffer();
 }
 
-/** A GIF of grainy frames, which is the slowest kind of picture to convert. Each frame adds about 0.3 MB. */
+/** A GIF of grainy frames, which is the slowest kind of picture to convert. Each frame adds about 0.25 MB. */
 export async function makeGrainyGif(frameCount: number): Promise<Buffer> {
   const frames = Array.from({ length: frameCount }, (_, seed) => makeGrainyPhoto(seed, { width: 640, height: 480 }));
   return sharp(await Promise.all(frames), { join: { animated: true } })

@@ -1,6 +1,6 @@
-import { askToConfirm, Button, goBack, ScreenFrame, spacing, Text } from '@pet-social/kit';
+import { askToConfirm, Button, goBack, ScreenFrame, Text, useLargeText } from '@pet-social/kit';
 import { useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { FormSubmit } from '@/components/common/form-parts';
 import { ReadState } from '@/components/common/read-state';
 import { PickerSheet } from '@/components/media/picker-sheet';
@@ -12,8 +12,7 @@ import { moveWindow, type CropMove } from '@/lib/crop-window';
 import { useAction } from '@/lib/forms/use-action';
 import { useLeaveGuard } from '@/lib/forms/use-leave-guard';
 
-const LARGEST_CROPPER = 400;
-const SHARE_OF_HEIGHT = 0.42;
+const AVATAR_POINTS = 160;
 
 async function askAndRemove(): Promise<void> {
   const agreed = await askToConfirm({
@@ -31,8 +30,7 @@ export default function ProfilePhotoScreen(): ReactElement {
   const me = read.data;
   const [picking, setPicking] = useState(me?.avatarUrl === null);
   const [draft, setDraft] = useState<AvatarDraft>();
-  const { width, height } = useWindowDimensions();
-  const size = Math.floor(Math.min(width - 2 * spacing.gutter, height * SHARE_OF_HEIGHT, LARGEST_CROPPER));
+  const largeText = useLargeText();
 
   const saved = useRef(false);
   useLeaveGuard(draft !== undefined, () => saved.current);
@@ -59,14 +57,16 @@ export default function ProfilePhotoScreen(): ReactElement {
 
   return (
     <ScreenFrame back title="Profile photo" footer={buttons}>
-      <View className="flex-1 items-center justify-center gap-4 px-gutter">
-        {draft && <SquareCropper {...draft} size={size} onMove={move} />}
-        {!draft && (me ? <OwnerAvatar owner={me} size={size / 2} /> : <ReadState read={read} />)}
-        <Text variant="note" className="max-w-sm text-center">
-          {draft
-            ? 'Drag and pinch to fit the circle. Only this square is sent.'
-            : 'Every member can see your photo. Where it was taken is removed from it.'}
-        </Text>
+      <View className="flex-1 items-center justify-center gap-3 overflow-hidden px-gutter pb-3">
+        {draft && <SquareCropper {...draft} onMove={move} />}
+        {!draft && (me ? <OwnerAvatar owner={me} size={AVATAR_POINTS} /> : <ReadState read={read} />)}
+        {!(draft && largeText) && (
+          <Text variant="note" className="max-w-sm text-center">
+            {draft
+              ? 'Drag and pinch to fit the circle. Only this square is sent.'
+              : 'Every member can see your photo. Where it was taken is removed from it.'}
+          </Text>
+        )}
       </View>
       {picking && (
         <PickerSheet

@@ -17,7 +17,12 @@ export function Mosaic({ pictures, total }: { pictures: SignedPicture[]; total: 
       {others.length > 0 && (
         <View className="flex-1 gap-0.5">
           {others.map((picture) => (
-            <Picture key={picture.id} picture={picture} className="flex-1" />
+            <Picture
+              key={picture.id}
+              picture={picture}
+              size={others.length > 1 ? 'tile' : 'thumbnail'}
+              className="flex-1"
+            />
           ))}
         </View>
       )}

@@ -1,34 +1,43 @@
 import type { Media } from '@pet-social/domain';
-import { ErrorState } from '@pet-social/kit';
-import { useEvent } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { EmptyState, ErrorState } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
+import { ClipView } from '@/lib/device/clip-view';
 import { serverUrl } from '@/lib/server-address';
 
-export default function ClipPlayer({ clip }: { clip: Media }): ReactElement {
+const UNDECODABLE =
+  Platform.OS === 'web'
+    ? { title: 'This browser can’t play this video', message: 'Try another browser, or the app on a phone.' }
+    : { title: 'This phone can’t play this video', message: 'It was recorded in a format that this phone lacks.' };
+
+/** Players report a lost connection and an unknown format alike. If the file can be fetched, it is the format. */
+async function diagnose(uri: string): Promise<'undecodable' | 'unreachable'> {
+  const response = await fetch(uri, { headers: { Range: 'bytes=0-0' }, cache: 'no-store' }).catch(() => undefined);
+  return response?.ok ? 'undecodable' : 'unreachable';
+}
+
+export function ClipPlayer({ clip }: { clip: Media }): ReactElement {
   // A refetch can sign the address afresh, and that must not restart the clip.
-  const [address] = useState(serverUrl(clip.url));
-  const player = useVideoPlayer(address);
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const [uri, setUri] = useState(serverUrl(clip.url));
+  const [failure, setFailure] = useState<Awaited<ReturnType<typeof diagnose>>>();
+
+  function retry(): void {
+    setUri(serverUrl(clip.url));
+    setFailure(undefined);
+  }
+
+  if (failure) {
+    return (
+      <ScrollView tabIndex={0} contentContainerClassName="grow justify-center">
+        {failure === 'undecodable' ? (
+          <EmptyState icon="videocam-off-outline" tone="caution" {...UNDECODABLE} />
+        ) : (
+          <ErrorState title="This video didn’t load" message="Check your connection." onRetry={retry} />
+        )}
+      </ScrollView>
+    );
+  }
   return (
-    <View className="flex-1 justify-center">
-      <VideoView
-        player={player}
-        nativeControls
-        playsInline
-        contentFit="contain"
-        style={{ flex: 1, width: '100%', minHeight: 0 }}
-      />
-      {status === 'error' && (
-        <View className="absolute inset-0 justify-center bg-page">
-          <ErrorState
-            title="This video didn’t play"
-            message="Check your connection. It may also be in a format that this device can’t play."
-            onRetry={() => player.replaceAsync(serverUrl(clip.url))}
-          />
-        </View>
-      )}
-    </View>
+      <ClipView uri={uri} posterUri={serverUrl(clip.thumbnailUrl)} onError={() => diagnose(uri).then(setFailure)} />
   );
 }

@@ -1,4 +1,4 @@
-import type { Media } from '@pet-social/domain';
+import type { Media, PetProfile } from '@pet-social/domain';
 import { Button, EmptyState, Notice } from '@pet-social/kit';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -33,6 +33,11 @@ function UploadNotices({ uploads }: { uploads: Upload[] }): ReactElement {
       )}
     </>
   );
+}
+
+function emptyMessage({ name, ownerOnly, following }: PetProfile): string {
+  if (ownerOnly) return 'The first photo you add becomes the cover.';
+  return following ? 'The first one will show here and on Home.' : `Follow ${name} to see the first one.`;
 }
 
 export function GallerySection({ pet, header, onRefresh }: SectionProps): ReactElement {
@@ -70,15 +75,7 @@ export function GallerySection({ pet, header, onRefresh }: SectionProps): ReactE
             />
           )
         }
-        empty={
-          <EmptyState
-            icon="images-outline"
-            title="No photos yet"
-            message={
-              isOwner ? 'The first photo you add becomes the cover.' : `Follow ${pet.name} to see the first one.`
-            }
-          />
-        }
+        empty={<EmptyState icon="images-outline" title="No photos yet" message={emptyMessage(pet)} />}
       />
       {picking && <GalleryPicker petId={pet.id} onClose={() => setPicking(false)} />}
     </>

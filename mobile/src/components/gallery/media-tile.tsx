@@ -33,11 +33,12 @@ export function MediaTile({ media, position, isCover, onPress }: MediaTileProps)
       className="active:opacity-80"
     >
       <Picture
-        picture={isVideo ? null : media}
-        icon={isVideo ? 'play-circle' : 'image-outline'}
+        picture={media}
+        size="tile"
+        icon={isVideo ? 'videocam-outline' : 'image-outline'}
         className="aspect-square rounded-inset"
       />
-      {isVideo && <Corner label={`${media.durationSec} s`} icon="videocam" />}
+      {isVideo && <Corner label={`${media.durationSec} s`} icon="play" />}
       {isCover && <Corner label="Cover" tone="action" />}
     </Pressable>
   );

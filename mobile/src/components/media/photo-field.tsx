@@ -32,7 +32,7 @@ export function PhotoField<Typed extends FieldValues, Checked>(props: PhotoField
             className="aspect-square items-center justify-center gap-1 overflow-hidden rounded-inset border border-outline bg-raised active:opacity-80"
           >
             {photo ? (
-              <Picture picture={photo} className="h-full w-full" />
+              <Picture picture={photo} size="tile" className="h-full w-full" />
             ) : (
               <>
                 <Icon name="camera-outline" size={28} tone="action" />

@@ -1,33 +1,48 @@
-import { addressAtSize, type SignedPicture } from '@pet-social/domain';
+import { addressAtSize, PREVIEW_SIZES, type PictureSize, type SignedPicture } from '@pet-social/domain';
 import { Icon, type IconName } from '@pet-social/kit';
 import { clsx } from 'clsx';
-import { Image, type ImageSource } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useConnection } from '@/lib/connection';
+import { ImageView } from '@/lib/device/image-view';
+import type { ImageViewProps } from '@/lib/device/media-types';
 import type { PickedFile } from '@/lib/device/picker';
 import { serverUrl } from '@/lib/server-address';
 
+const LARGEST_FIRST: PictureSize[] = ['file', ...PREVIEW_SIZES];
+const MAX_SMALL_POINTS = 64;
+
 interface PictureProps {
-  /** A stored photo, or one that is still on the device. */
+  /** A stored photo or video, or one that is still on the device. A video shows its poster. */
   picture: SignedPicture | PickedFile | null | undefined;
   /** What a screen reader says. Left out, the picture is decoration. */
   label?: string;
-  size?: 'thumbnail' | 'full';
-  fit?: 'cover' | 'contain';
+  /** `small` for faces and rows, `tile` for grids, `thumbnail` for covers and cards, `file` for the whole screen. */
+  size?: PictureSize;
+  fit?: ImageViewProps['fit'];
   /** Drawn while there is no picture to show. */
   icon?: IconName;
   /** Gives the box its size and corners. */
   className?: string;
 }
 
-/** The signature in an address changes every hour, so the cache goes by the media id. */
-function sourceOf(picture: SignedPicture | PickedFile, size: PictureProps['size']): ImageSource {
-  if ('uri' in picture) return { uri: picture.uri };
-  return {
-    uri: serverUrl(size === 'full' ? picture.url : addressAtSize(picture.url, 'thumbnail')),
-    cacheKey: `${picture.id}/${size}`,
-  };
+/** The smallest size that is sharp in a square of this many points. */
+export const squareSize = (points: number): PictureSize => (points <= MAX_SMALL_POINTS ? 'small' : 'tile');
+
+export function storedImage(url: string, size: PictureSize): Pick<ImageViewProps, 'uri' | 'cacheKey'> {
+  const address = addressAtSize(url, size);
+  return { uri: serverUrl(address), cacheKey: address.split('?')[0] };
+}
+
+/** In the order to try them. Offline, a smaller size may be in the cache when the wanted one is not. */
+function imagesOf(picture: PictureProps['picture'], size: PictureSize): ImageViewProps[] {
+  if (!picture) return [];
+  if ('uri' in picture) {
+    const uri = picture.kind === 'video' ? picture.posterUri : picture.uri;
+    return uri ? [{ uri }] : [];
+  }
+  const sizes = LARGEST_FIRST.slice(LARGEST_FIRST.indexOf(size));
+  return sizes.map((each) => ({ ...storedImage(picture.url, each), blur: picture.blur }));
 }
 
 export function Picture(props: PictureProps): ReactElement {
@@ -35,27 +50,19 @@ export function Picture(props: PictureProps): ReactElement {
   const connection = useConnection();
   const [failedAttempts, setFailedAttempts] = useState<string[]>([]);
   // A picture that failed is tried again when its address or the connection changes.
-  const attemptAt = ({ uri }: ImageSource): string => `${connection} ${uri}`;
-  const sources = picture ? [sourceOf(picture, size), sourceOf(picture, 'thumbnail')] : [];
-  const source = sources.find((each) => !failedAttempts.includes(attemptAt(each)));
+  const attemptAt = ({ uri }: ImageViewProps): string => `${connection} ${uri}`;
+  const image = imagesOf(picture, size).find((each) => !failedAttempts.includes(attemptAt(each)));
   return (
     <View
       {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       className={clsx(
         'items-center justify-center overflow-hidden',
-        (fit === 'cover' || !source) && 'bg-raised',
+        (fit === 'cover' || !image) && 'bg-raised',
         className,
       )}
     >
-      {source ? (
-        <Image
-          source={source}
-          recyclingKey={picture?.id}
-          contentFit={fit}
-          accessibilityLabel=""
-          onError={() => setFailedAttempts((failed) => [...failed, attemptAt(source)])}
-          style={StyleSheet.absoluteFill}
-        />
+      {image ? (
+        <ImageView {...image} fit={fit} onError={() => setFailedAttempts((failed) => [...failed, attemptAt(image)])} />
       ) : (
         <Icon name={icon} size={28} tone="quiet" />
       )}

@@ -25,7 +25,7 @@ export function SlotPhoto({ petId, label, stored, upload }: SlotPhotoProps): Rea
       onPress={() => router.push(`/pet/${petId}/media/${stored.id}`)}
       className="active:opacity-80"
     >
-      <Picture picture={stored} icon="image-outline" className="aspect-square rounded-inset" />
+      <Picture picture={stored} size="tile" icon="image-outline" className="aspect-square rounded-inset" />
     </Pressable>
   );
 }

@@ -26,11 +26,7 @@ export function UploadTile({ upload }: { upload: Upload }): ReactElement {
       aria-label={`${state === 'pending' ? 'Pending' : 'Failed'} ${kind}`}
       className="aspect-square overflow-hidden rounded-inset"
     >
-      <Picture
-        picture={kind === 'photo' ? upload : null}
-        icon={kind === 'photo' ? 'image-outline' : 'videocam-outline'}
-        className="flex-1"
-      />
+      <Picture picture={upload} icon={kind === 'photo' ? 'image-outline' : 'videocam-outline'} className="flex-1" />
       <View className="absolute inset-0 justify-between bg-page/80">
         <View className="flex-row items-center pl-2">
           <Text variant="note" tone="alarm" numberOfLines={1} className="flex-1 font-semibold">

@@ -41,7 +41,7 @@ export function NotificationRow({ notification, first, last }: NotificationRowPr
             {caption}
           </Text>
         </View>
-        {picture && <Picture picture={picture} className="h-11 w-11 rounded-control" />}
+        {picture && <Picture picture={picture} size="small" className="h-11 w-11 rounded-control" />}
       </Pressable>
       {!read && (
         <Pressable

@@ -6,7 +6,8 @@ const fingersAt = (...points) => ({ nativeEvent: { touches: points.map(([pageX, 
 it('drags with one finger and zooms with two, without a jump when one lands or lifts', () => {
   const onMove = jest.fn();
   const photo = { uri: 'file:///me.jpg', width: 800, height: 600 };
-  render(<SquareCropper photo={photo} window={{ left: 100, top: 0, side: 600 }} size={200} onMove={onMove} />);
+  render(<SquareCropper photo={photo} window={{ left: 100, top: 0, side: 600 }} onMove={onMove} />);
+  fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width: 280, height: 200 } } });
   const touch = (name, ...points) => fireEvent(screen.getByRole('img'), `responder${name}`, fingersAt(...points));
 
   touch('Start', [50, 50]);

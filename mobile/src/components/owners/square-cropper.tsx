@@ -1,8 +1,8 @@
 import { IconButton, type IconName } from '@pet-social/kit';
-import { Image } from 'expo-image';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import type { CropMove, CropWindow, PhotoSize } from '@/lib/crop-window';
+import { ImageView } from '@/lib/device/image-view';
 
 const STEP = 0.1;
 const ZOOM_STEP = 1.25;
@@ -36,12 +36,10 @@ function gripOf({ nativeEvent }: GestureResponderEvent): Grip {
 interface SquareCropperProps {
   photo: PhotoSize & { uri: string };
   window: CropWindow;
-  /** The length of a side on screen. */
-  size: number;
   onMove: (move: CropMove) => void;
 }
 
-export function SquareCropper({ photo, window, size, onMove }: SquareCropperProps): ReactElement {
+function CropSquare({ photo, window, size, onMove }: SquareCropperProps & { size: number }): ReactElement {
   const lastGrip = useRef<Grip>(null);
   const scale = size / window.side;
 
@@ -54,38 +52,51 @@ export function SquareCropper({ photo, window, size, onMove }: SquareCropperProp
   }
 
   return (
-    <View className="items-center gap-3">
-      <View
-        accessible
-        role="img"
-        aria-label="Your photo, as it will be cropped"
-        className="overflow-hidden rounded-card bg-raised web:cursor-move web:touch-none web:select-none"
-        style={{ width: size, height: size }}
-        onStartShouldSetResponder={() => true}
-        onResponderTerminationRequest={() => false}
-        // A finger that lands or lifts moves the middle of the grip, which must not move the photo.
-        onResponderStart={(event) => (lastGrip.current = gripOf(event))}
-        onResponderEnd={() => (lastGrip.current = null)}
-        onResponderMove={follow}
-      >
-        <View aria-hidden pointerEvents="none" className="absolute inset-0">
-          <Image
-            source={{ uri: photo.uri }}
-            autoplay={false}
-            allowDownscaling={false}
-            style={{
-              width: photo.width * scale,
-              height: photo.height * scale,
-              transform: [{ translateX: -window.left * scale }, { translateY: -window.top * scale }],
-            }}
-          />
-          {/* A ring whose hole is the circle that others will see. */}
-          <View className="absolute rounded-full border-page/70" style={{ inset: -size / 2, borderWidth: size / 2 }} />
+    <View
+      accessible
+      role="img"
+      aria-label="Your photo, as it will be cropped"
+      className="absolute overflow-hidden rounded-card web:cursor-move web:touch-none web:select-none"
+      // The server puts transparent parts on white.
+      style={{ width: size, height: size, backgroundColor: 'white' }}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      // A finger that lands or lifts moves the middle of the grip, which must not move the photo.
+      onResponderStart={(event) => (lastGrip.current = gripOf(event))}
+      onResponderEnd={() => (lastGrip.current = null)}
+      onResponderMove={follow}
+    >
+      <View aria-hidden pointerEvents="none" className="absolute inset-0">
+        <View
+          style={{
+            width: photo.width * scale,
+            height: photo.height * scale,
+            transform: [{ translateX: -window.left * scale }, { translateY: -window.top * scale }],
+          }}
+        >
+          <ImageView uri={photo.uri} zoomable />
         </View>
+        {/* A ring whose hole is the circle that others will see. */}
+        <View className="absolute rounded-full border-page/70" style={{ inset: -size / 2, borderWidth: size / 2 }} />
+      </View>
+    </View>
+  );
+}
+
+/** Takes the room that is left, so that an error or large text shrinks the photo and covers nothing. */
+export function SquareCropper(props: SquareCropperProps): ReactElement {
+  const [size, setSize] = useState(0);
+  return (
+    <View className="w-full max-w-sm shrink items-center gap-3">
+      <View
+        className="aspect-square w-full shrink items-center"
+        onLayout={({ nativeEvent: { layout } }) => setSize(Math.floor(Math.min(layout.width, layout.height)))}
+      >
+        <CropSquare {...props} size={size} />
       </View>
       <View className="flex-row">
         {BUTTONS.map(([icon, label, move]) => (
-          <IconButton key={label} icon={icon} label={label} onPress={() => onMove(move)} />
+          <IconButton key={label} icon={icon} label={label} onPress={() => props.onMove(move)} />
         ))}
       </View>
     </View>

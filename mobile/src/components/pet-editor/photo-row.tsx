@@ -21,7 +21,7 @@ export function PhotoRow({ photo, onChange }: PhotoRowProps): ReactElement {
         className="flex-1 flex-row flex-wrap items-center gap-x-4 gap-y-2 rounded-inset active:opacity-80"
       >
         {photo ? (
-          <Picture picture={photo} className="h-20 w-20 rounded-full" />
+          <Picture picture={photo} size="tile" className="h-20 w-20 rounded-full" />
         ) : (
           <View className="h-20 w-20 items-center justify-center rounded-full border border-dashed border-outline bg-raised">
             <Icon name="camera-outline" size={28} tone="action" />

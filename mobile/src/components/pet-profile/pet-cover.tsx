@@ -11,7 +11,7 @@ import { useSlotUpload } from '@/data/uploads';
 /** Without a photo it is a low strip, which leaves the first screen to the bar. */
 export function CoverPicture({ pet }: { pet: PetMention }): ReactElement {
   if (!pet.cover) return <Monogram trail pet={pet} fontSize={40} className="h-24 rounded-card" />;
-  return <Picture picture={pet.cover} size="full" className="aspect-[4/3] max-h-96 w-full rounded-card" />;
+  return <Picture picture={pet.cover} className="aspect-[4/3] max-h-96 w-full rounded-card" />;
 }
 
 export function PetCover({ pet }: { pet: PetProfile }): ReactElement {

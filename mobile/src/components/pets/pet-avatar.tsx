@@ -1,7 +1,7 @@
 import type { PetMention } from '@pet-social/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Picture } from '@/components/media/picture';
+import { Picture, squareSize } from '@/components/media/picture';
 import { Monogram } from './monogram';
 
 interface PetAvatarProps {
@@ -13,7 +13,7 @@ export function PetAvatar({ pet, size = 40 }: PetAvatarProps): ReactElement {
   return (
     <View className="overflow-hidden rounded-full" style={{ width: size, height: size }}>
       {pet.cover ? (
-        <Picture picture={pet.cover} className="flex-1" />
+        <Picture picture={pet.cover} size={squareSize(size)} className="flex-1" />
       ) : (
         <Monogram pet={pet} fontSize={size * 0.38} className="flex-1" />
       )}

@@ -20,7 +20,7 @@ export function PetTile({ pet }: { pet: PetSummary }): ReactElement {
       className="overflow-hidden rounded-card border border-hairline bg-card active:opacity-80"
     >
       {pet.cover ? (
-        <Picture picture={pet.cover} className="aspect-square" />
+        <Picture picture={pet.cover} size="tile" className="aspect-square" />
       ) : (
         <Monogram trail pet={pet} fontSize={48} className="aspect-square" />
       )}

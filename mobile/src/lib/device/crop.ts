@@ -1,7 +1,6 @@
+import { AVATAR_SIDE } from '@pet-social/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { CropWindow, PhotoSize } from '../crop-window';
-
-const JPEG_QUALITY = 0.9;
 
 export async function measurePhoto(uri: string): Promise<PhotoSize> {
   const context = ImageManipulator.manipulate(uri);
@@ -16,9 +15,12 @@ export async function cropPhoto(uri: string, { left, top, side }: CropWindow): P
   // Rounded down, because a crop that passes the edge by one pixel is refused.
   const length = Math.floor(side);
   const square = { originX: Math.floor(left), originY: Math.floor(top), width: length, height: length };
-  const context = ImageManipulator.manipulate(uri).crop(square);
+  const context = ImageManipulator.manipulate(uri)
+    .crop(square)
+    .resize({ width: Math.min(length, AVATAR_SIDE) });
   const image = await context.renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // In a JPEG, transparent parts would turn black.
+  const saved = await image.saveAsync({ format: SaveFormat.PNG });
   for (const held of [context, image]) held.release();
   return saved.uri;
 }

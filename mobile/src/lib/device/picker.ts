@@ -1,6 +1,7 @@
 import type { Media } from '@pet-social/domain';
 import * as ImagePicker from 'expo-image-picker';
 import { deviceFiles } from './files';
+import { openLibrary } from './library';
 import { kindOf, prepareFile, type PickedFile } from './prepare-file';
 import { MAX_RECORDING_SECONDS } from './recording-limit';
 
@@ -22,7 +23,7 @@ export interface PickResult {
 const SOURCES = {
   library: {
     ask: ImagePicker.requestMediaLibraryPermissionsAsync,
-    launch: ImagePicker.launchImageLibraryAsync,
+    launch: openLibrary,
     failure: 'What you chose couldn’t be opened. If it is kept in the cloud, check your connection and try again.',
   },
   camera: {

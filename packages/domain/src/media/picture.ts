@@ -15,6 +15,8 @@ export const PREVIEWS = {
   tile: { side: 400, square: true },
   small: { side: 160, square: true },
 } as const;
+export const AVATAR_SIDE = 512;
+
 export type PreviewSize = keyof typeof PREVIEWS;
 export type PictureSize = PreviewSize | 'file';
 export const PREVIEW_SIZES = Object.keys(PREVIEWS) as PreviewSize[];

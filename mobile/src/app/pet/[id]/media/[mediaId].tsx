@@ -1,9 +1,11 @@
 import type { Media } from '@pet-social/domain';
 import { IconButton, ScreenFrame, Text } from '@pet-social/kit';
 import { router, useLocalSearchParams } from 'expo-router';
-import { lazy, Suspense, type ReactElement } from 'react';
-import { PanResponder, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ReadState } from '@/components/common/read-state';
+import { ClipPlayer } from '@/components/gallery/clip-player';
+import { SwipeArea } from '@/components/gallery/swipe-area';
 import { ViewerActions } from '@/components/gallery/viewer-actions';
 import { Picture } from '@/components/media/picture';
 import { useGallery } from '@/data/gallery';
@@ -11,9 +13,7 @@ import { usePet } from '@/data/pets';
 import { useLoadWhile } from '@/data/reads/use-paged';
 import { useRecord } from '@/data/reads/use-record';
 
-const ClipPlayer = lazy(() => import('@/components/gallery/clip-player'));
-
-const SWIPE_POINTS = 50;
+const VIDEO_CONTROLS_HEIGHT = 96;
 
 function show(media: Media | undefined): void {
   if (media) router.setParams({ mediaId: media.id });
@@ -30,32 +30,23 @@ export default function MediaViewerScreen(): ReactElement {
   const media = gallery.items[index] ?? single.data;
   const [newer, older] = index < 0 ? [] : [gallery.items[index - 1], gallery.items[index + 1]];
 
-  const swipe = PanResponder.create({
-    onMoveShouldSetPanResponder: (_, { dx, dy }) => Math.abs(dx) > Math.abs(dy),
-    onPanResponderRelease: (_, { dx }) => Math.abs(dx) > SWIPE_POINTS && show(dx > 0 ? newer : older),
-  });
-
   return (
     <ScreenFrame
       back
       title={pet?.name}
       actions={pet && media?.petId === id && <ViewerActions pet={pet} media={media} />}
     >
-      {media?.kind === 'photo' && (
-        <View className="flex-1" {...swipe.panHandlers}>
-          <Picture
-            picture={media}
-            size="full"
-            fit="contain"
-            label={media.caption ?? 'Photo'}
-            className="pointer-events-none flex-1"
-          />
-        </View>
-      )}
-      {media?.kind === 'video' && (
-        <Suspense fallback={<View className="flex-1" />}>
-          <ClipPlayer key={media.id} clip={media} />
-        </Suspense>
+      {media && (
+        <SwipeArea
+          reservedHeight={media.kind === 'video' ? VIDEO_CONTROLS_HEIGHT : 0}
+          onSwipe={(towards) => show(towards === 'right' ? newer : older)}
+        >
+          {media.kind === 'video' ? (
+            <ClipPlayer key={media.id} clip={media} />
+          ) : (
+            <Picture picture={media} size="file" fit="contain" label={media.caption ?? 'Photo'} className="flex-1" />
+          )}
+        </SwipeArea>
       )}
       {media ? (
         <View className="flex-row items-center gap-2 px-2 py-3">
