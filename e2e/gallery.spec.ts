@@ -78,13 +78,18 @@ test('several files go up at once, photos are resized, and a clip plays', async 
   await expectAccessible(page);
 });
 
-test('a file that only the server can judge is explained, and gets no tile', async ({ server, openAs }) => {
-  const { page } = await openOwnPet(server, openAs);
-  await chooseFiles(page, ADD, { name: 'notes.mp4', mimeType: 'video/mp4', buffer: Buffer.from('not a video') });
-  await expect(shown(page, /Choose a JPEG, PNG/)).toBeVisible();
-  await expect(shown(page, 'No photos yet')).toBeVisible();
+test('a mixed pick names what was added, and what the device and the server refused', async ({ server, openAs }) => {
+  const { page, gallery } = await openOwnPet(server, openAs);
+  const text = (name, mimeType) => ({ name, mimeType, buffer: Buffer.from('just words') });
+  await chooseFiles(page, ADD, [await photoFile(), text('vet.pdf', 'application/pdf'), text('notes.mp4', 'video/mp4')]);
+  for (const outcome of ['photo.jpg: Added.', 'vet.pdf: This isn’t a photo or video', 'notes.mp4: Choose a JPEG'])
+    await expect(page.getByRole('dialog').getByText(outcome)).toBeVisible();
+  expect(await gallery()).toHaveLength(1);
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('group', { name: 'Failed video' })).toBeHidden();
   await page.getByRole('button', { name: 'Dismiss' }).click();
-  await expect(shown(page, /Choose a JPEG, PNG/)).toBeHidden();
+  await expect(shown(page, /notes.mp4/)).toBeHidden();
 });
 
 test('a photo is captioned, then deleted after a warning about the percent', async ({ server, openAs }) => {

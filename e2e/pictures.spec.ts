@@ -4,7 +4,7 @@ import { uploadFile } from '../server/src/client/uploads';
 import { makeClip, makePhoto, uploadPhoto } from '../server/src/testing/media';
 import { ffmpeg, hasProgram, toHeic } from '../server/src/testing/media-programs';
 import { expect, expectAccessible, shown, test } from './support';
-import { chooseFiles, loadedWidth } from './support/files';
+import { chooseFiles, clipFile, loadedWidth } from './support/files';
 
 const ADD = 'Add photos or videos';
 
@@ -38,6 +38,15 @@ test('each place fetches the size that fits it, and shows the blur meanwhile', a
   expect(await loadedWidth(tile)).toBe(0);
   await held[0].continue();
   await expect.poll(() => loadedWidth(tile)).toBe(400);
+});
+
+test("a video's tile shows one of its frames", async ({ server, openAs }) => {
+  const { owner, id, gallery } = await ownerWithPet(server);
+  const page = await openAs(owner, `/pet/${id}`);
+  await chooseFiles(page, ADD, await clipFile(3));
+  await expect.poll(() => loadedWidth(page.getByRole('button', { name: 'Video 1' }))).toBeGreaterThan(0);
+  const [{ thumbnailUrl }] = await gallery();
+  expect(await colourOf(await download(server, thumbnailUrl))).toEqual([0, 0.5, 0.5]);
 });
 
 test('swiping in the viewer passes a video, both ways', async ({ server, openAs }) => {
@@ -92,6 +101,14 @@ test('a HEIC photo goes up from a browser that can neither name nor open it', as
   const page = await openAs(owner, `/pet/${id}`);
   await chooseFiles(page, ADD, file);
   await expect.poll(() => loadedWidth(page.getByRole('button', { name: 'Photo 1, cover' }))).toBeGreaterThan(0);
+
+  await page.goto('/app/settings/profile');
+  await chooseFiles(page, 'Add a photo', file);
+  await expect(shown(page, /its middle is used/)).toBeVisible();
+  await page.getByRole('button', { name: 'Save photo' }).click();
+  const avatarUrl = async () => (await owner.call(api.getMe)).avatarUrl;
+  await expect.poll(avatarUrl).not.toBeNull();
+  expect(await colourOf(await download(server, await avatarUrl()))).toEqual([1, 0, 0]);
 });
 
 test('a transparent avatar turns white, and on a small screen its error is in view', async ({ server, openAs }) => {
@@ -103,7 +120,14 @@ test('a transparent avatar turns white, and on a small screen its error is in vi
     mimeType: 'image/png',
     buffer: await clear.png().toBuffer(),
   });
-  await page.route('**/me/avatar', (route) => route.abort(), { times: 1 });
+  await expect(page.getByRole('dialog')).toBeHidden();
+  // A browser that is short of memory fails to encode.
+  const restore = await page.evaluateHandle(() => {
+    const { prototype } = HTMLCanvasElement;
+    const { toBlob } = prototype;
+    prototype.toBlob = (done) => done(null);
+    return () => void (prototype.toBlob = toBlob);
+  });
   await page.getByRole('button', { name: 'Save photo' }).click();
 
   const error = page.getByRole('alert');
@@ -113,6 +137,7 @@ test('a transparent avatar turns white, and on a small screen its error is in vi
   await expect.poll(async () => (await bottomOf(photo)) <= (await zoom.boundingBox()).y).toBe(true);
   expect(await bottomOf(zoom)).toBeLessThanOrEqual((await error.boundingBox()).y);
 
+  await restore.evaluate((run) => run());
   await page.getByRole('button', { name: 'Save photo' }).click();
   await expect(page.getByRole('button', { name: /^Change photo/ })).toBeVisible();
   expect(await colourOf(await download(server, (await owner.call(api.getMe)).avatarUrl))).toEqual([1, 1, 1]);

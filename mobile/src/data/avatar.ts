@@ -6,8 +6,9 @@ import { defineEdit, editQueue } from './queue/define-edit';
 import { showOutcome } from './queue/show-outcome';
 
 export interface AvatarDraft {
-  photo: PhotoSize & { uri: string };
-  window: CropWindow;
+  uri: string;
+  /** Missing if the device cannot open the photo, as most browsers cannot a HEIC. The server then keeps its middle. */
+  crop?: { size: PhotoSize; window: CropWindow };
 }
 
 export const setAvatar = defineEdit('setAvatar', { label: () => 'Change your photo' });
@@ -17,21 +18,26 @@ export const removeAvatar = defineEdit('removeAvatar', {
   apply: (draft) => draft.update('owner', draft.me?.id ?? '', { avatarUrl: null }),
 });
 
-/** Rejects, with a message fit to show, for a file that is too large or cannot be opened. */
+/** Rejects, with a message fit to show, for a file that is too large. */
 export async function draftAvatar(uri: string): Promise<AvatarDraft> {
   const complaint = sizeError(await deviceFiles.size(uri), MEDIA_LIMITS.avatarBytes);
   if (complaint) throw new Error(complaint);
   const { measurePhoto } = await import('@/lib/device/crop');
-  const size = await measurePhoto(uri).catch((cause: unknown) => {
-    throw new Error('This photo can’t be opened. Try another.', { cause });
+  const size = await measurePhoto(uri).catch(() => undefined);
+  return { uri, crop: size && { size, window: widestWindow(size) } };
+}
+
+async function cropped({ uri, crop }: AvatarDraft): Promise<string> {
+  if (!crop) return uri;
+  const { cropPhoto } = await import('@/lib/device/crop');
+  return cropPhoto(uri, crop.window).catch((cause: unknown) => {
+    throw new Error('This photo couldn’t be cropped. Try again, or choose another.', { cause });
   });
-  return { photo: { ...size, uri }, window: widestWindow(size) };
 }
 
 /** An earlier photo that has not arrived gives way to the new choice. Null removes the photo. */
 export async function saveAvatar(draft: AvatarDraft | null): Promise<void> {
-  const { cropPhoto } = await import('@/lib/device/crop');
-  const uri = draft && (await cropPhoto(draft.photo.uri, draft.window));
+  const uri = draft && (await cropped(draft));
   editQueue().discard(({ name }) => name === 'setAvatar');
   if (!uri) return void removeAvatar.queue({});
   const { outcome } = await setAvatar.upload({ id: newId(), kind: 'photo', uri }, { body: {} });

@@ -66,6 +66,12 @@ export function useGalleryUploads(petId: string): Upload[] {
     .reverse();
 }
 
+/** Nothing, once the file is stored. */
+export function useUpload(id: string): Upload | undefined {
+  const edit = useQueue(({ edits }) => edits.find((each) => each.id === id));
+  return edit && toUpload(edit);
+}
+
 const fills = ({ next }: QueuedEdit, { recordId, field }: PhotoSlot): boolean =>
   next?.input.params?.id === recordId && next.input.body?.[field] !== undefined;
 

@@ -1,4 +1,4 @@
-import { askToConfirm, Button, goBack, ScreenFrame, Text, useLargeText } from '@pet-social/kit';
+import { askToConfirm, Button, goBack, Notice, ScreenFrame, Text, useLargeText } from '@pet-social/kit';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FormSubmit } from '@/components/common/form-parts';
@@ -40,8 +40,13 @@ export default function ProfilePhotoScreen(): ReactElement {
     goBack();
   });
 
-  const move = (by: CropMove): void =>
-    setDraft((before) => before && { ...before, window: moveWindow(before.window, before.photo, by) });
+  function move(by: CropMove): void {
+    setDraft((before) => {
+      if (!before?.crop) return before;
+      const { size, window } = before.crop;
+      return { ...before, crop: { size, window: moveWindow(window, size, by) } };
+    });
+  }
 
   const buttons = draft ? (
     <>
@@ -58,9 +63,17 @@ export default function ProfilePhotoScreen(): ReactElement {
   return (
     <ScreenFrame back title="Profile photo" footer={buttons}>
       <View className="flex-1 items-center justify-center gap-3 overflow-hidden px-gutter pb-3">
-        {draft && <SquareCropper {...draft} onMove={move} />}
+        {draft?.crop && (
+          <SquareCropper photo={{ ...draft.crop.size, uri: draft.uri }} window={draft.crop.window} onMove={move} />
+        )}
+        {draft && !draft.crop && (
+          <Notice
+            className="self-stretch"
+            message="This photo can’t be shown here for cropping, so its middle is used."
+          />
+        )}
         {!draft && (me ? <OwnerAvatar owner={me} size={AVATAR_POINTS} /> : <ReadState read={read} />)}
-        {!(draft && largeText) && (
+        {(!draft || (draft.crop && !largeText)) && (
           <Text variant="note" className="max-w-sm text-center">
             {draft
               ? 'Drag and pinch to fit the circle. Only this square is sent.'

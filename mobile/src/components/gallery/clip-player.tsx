@@ -37,7 +37,5 @@ export function ClipPlayer({ clip }: { clip: Media }): ReactElement {
       </ScrollView>
     );
   }
-  return (
-      <ClipView uri={uri} posterUri={serverUrl(clip.thumbnailUrl)} onError={() => diagnose(uri).then(setFailure)} />
-  );
+  return <ClipView uri={uri} posterUri={serverUrl(clip.thumbnailUrl)} onError={() => diagnose(uri).then(setFailure)} />;
 }

@@ -3,10 +3,11 @@ import { Button, EmptyState, Notice } from '@pet-social/kit';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { PagedList } from '@/components/common/paged-list';
+import { RefusalNotice } from '@/components/media/file-notices';
 import { UploadTile } from '@/components/media/upload-tile';
 import type { SectionProps } from '@/components/pets/section-props';
 import { useGallery } from '@/data/gallery';
-import { cancelUpload, retryUpload, useGalleryUploads, type Upload } from '@/data/uploads';
+import { retryUpload, useGalleryUploads, type Upload } from '@/data/uploads';
 import { GalleryPicker } from './gallery-picker';
 import { MEDIA_COLUMNS, MediaTile } from './media-tile';
 
@@ -20,16 +21,7 @@ function UploadNotices({ uploads }: { uploads: Upload[] }): ReactElement {
         <Notice tone="caution" message={failed[0].reason} action={failed.length > 1 ? retryAll : undefined} />
       )}
       {uploads.map(
-        ({ id, state, reason = '' }) =>
-          state === 'refused' && (
-            <Notice
-              key={id}
-              tone="alarm"
-              title="Not added"
-              message={reason}
-              action={{ label: 'Dismiss', onPress: () => cancelUpload(id) }}
-            />
-          ),
+        (upload) => upload.state === 'refused' && <RefusalNotice key={upload.id} upload={upload} canDismiss />,
       )}
     </>
   );

@@ -23,7 +23,7 @@ export function LostCard({ report, isOwn }: { report: NearbyReport; isOwn: boole
       onPress={() => router.push(`/lost/${id}`)}
       className="flex-row items-center gap-3 rounded-inset bg-alarm/tint p-3 active:opacity-70"
     >
-      {!largeText && <Picture picture={pet.cover} className="h-16 w-16 rounded-control" />}
+      {!largeText && <Picture picture={pet.cover} size="small" className="h-16 w-16 rounded-control" />}
       <View className="flex-1">
         <Text variant="strong" numberOfLines={2}>
           {pet.name}

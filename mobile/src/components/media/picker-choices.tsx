@@ -5,6 +5,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import type { PickedFile, PickRequest, PickResult } from '@/lib/device/picker';
 import { MAX_RECORDING_SECONDS } from '@/lib/device/recording-limit';
+import { PickedFileNotice } from './file-notices';
 import { RECOVERED_LABEL, useRecoveredFiles } from './recovered-files';
 
 export interface PickerChoicesProps {
@@ -62,6 +63,7 @@ export function PickerChoices({ forGallery = false, onPicked, onDone }: PickerCh
       {data?.errors.map((message, index) => (
         <Notice key={index} tone="alarm" title="Not added" message={message} />
       ))}
+      {forGallery && data?.files.map((file) => <PickedFileNotice key={file.id} file={file} />)}
       {data?.denied && (
         <Notice
           tone="caution"

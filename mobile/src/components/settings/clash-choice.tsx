@@ -20,7 +20,7 @@ const SIDES = [
 function Value({ field, value }: { field: string; value: unknown }): ReactElement {
   if (!/mediaId$/i.test(field) || !value) return <Text selectable>{valueText(field, value)}</Text>;
   const picture = pictureOf(shownRecords(), String(value));
-  return <Picture picture={picture} icon="image-outline" className="h-24 w-24 rounded-inset" />;
+  return <Picture picture={picture} size="tile" icon="image-outline" className="h-24 w-24 rounded-inset" />;
 }
 
 /** Both values of a field that two devices changed differently. The rest of the edit is saved with either. */

@@ -28,7 +28,7 @@ export const deviceFiles: DeviceFiles = {
     for (const name of PICKED_FOLDERS) remove(new Directory(Paths.cache, name));
     await Image.clearDiskCache();
   },
-  send: ({ uri, url, method, headers, fields, signal, onProgress }) =>
+  send: async ({ uri, posterUri, url, method, headers, fields, signal, onProgress }) =>
     new File(uri)
       .createUploadTask(url, {
         httpMethod: method,
@@ -36,7 +36,8 @@ export const deviceFiles: DeviceFiles = {
         // A background session on iOS waits silently for days, where this one fails and offers Retry.
         sessionType: 'foreground',
         fieldName: 'file',
-        parameters: fields,
+        // The task sends only one file, so a poster goes as text.
+        parameters: posterUri ? { ...fields, poster: await new File(posterUri).base64() } : fields,
         headers,
         signal,
         onProgress: ({ bytesSent, totalBytes }) => onProgress?.((100 * bytesSent) / totalBytes),
