@@ -15,6 +15,6 @@ export const LAYERS = {
     'common', 'about', 'media', 'places', 'owners', 'pets',
     'trust', 'follows', 'completeness',
     'gallery', 'milestones', 'health', 'family', 'lost', 'pet-editor', 'guided-run', 'feed', 'notifications', 'explore',
-    'pet-profile', 'owner-profile', 'settings', 'entry', 'shell',
+    'pet-profile', 'owner-profile', 'moderation', 'settings', 'entry', 'shell',
   ],
 };

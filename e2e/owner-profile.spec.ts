@@ -39,9 +39,26 @@ test('the link survives sign-up and Owner Setup, and a newcomer looks new', asyn
   await page.goto(`/app/owner/${owner.handle}`);
   await signUp(page, `${randomUUID()}@example.test`);
   await setUpOwner(page, 'Newcomer', freshHandle());
-  await expect(shown(page, 'No badges or vouches yet. Everyone starts here.')).toBeVisible();
+  await expect(shown(page, 'No badges yet. Everyone starts here.')).toBeVisible();
   await expect(shown(page, 'No pets yet')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a handle is suggested from the name, and a taken or staff one is explained', async ({ server, page }) => {
+  const word = freshHandle();
+  await server.member({ handle: `zoe_${word}` });
+  await page.goto('/app');
+  await signUp(page, `${randomUUID()}@example.test`);
+  const [name, handle] = ['Display name', 'Handle'].map((label) => page.getByRole('textbox', { name: label }));
+  await name.fill(`Zoë ${word}`);
+  await expect(handle).toHaveValue(`zoe_${word}`);
+  await button(page, `Use @zoe_${word}2`).click();
+  await expect(shown(page, `@zoe_${word}2 is available.`)).toBeVisible();
+
+  await handle.fill('Moderator');
+  await name.fill('Zoë');
+  await expect(shown(page, 'could pass for the people who run this server')).toBeVisible();
+  await expect(handle).toHaveValue('Moderator');
 });
 
 test('the grid pages to the last of many pets', async ({ server, openAs }) => {
@@ -99,6 +116,10 @@ test('"See what others see" reads the same as a stranger\'s screen', async ({ se
     return (await page.locator('body').innerText()).split('Test member')[1];
   };
   expect(await profileText(own)).toBe(await profileText(other));
+
+  await own.getByRole('link', { name: /Quill/ }).click();
+  await expect(shown(own, 'You left the preview.')).toBeVisible();
+  await own.goBack();
   await button(own, 'Done').click();
   await expect(button(own, 'Edit profile')).toBeVisible();
 });

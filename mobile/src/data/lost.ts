@@ -6,6 +6,7 @@ import { defineEdit, sendNow } from './queue/define-edit';
 import type { Lookup } from './queue/edit-rules';
 import { usePaged, type PagedRead } from './reads/use-paged';
 import { useRecord, type Read } from './reads/use-record';
+import { useRecords } from './records/store';
 
 export type LostPet = Pick<PetSummary, 'id' | 'name'>;
 
@@ -52,9 +53,22 @@ export const correctReport = defineEdit('updateLostReport', {
   apply: (draft, { params, body }) => draft.update('report', params.id, body),
 });
 
+/** With those whose dismissal is still waiting, which screens no longer show. */
+function savedSightingIds(reportId: string): string[] {
+  const held = [...useRecords.getState().saved.sighting.values()];
+  return held.filter(({ fields }) => fields.reportId === reportId).map(({ fields }) => fields.id);
+}
+
+/** For a pet that is already found, it only adds thanks. */
 export const markFound = defineEdit('markFound', {
   label: ({ params }, records) => `Mark ${lostName(records, params.id)} found`,
-  apply(draft, { params }, closedAt) {
+  // A dismissal must arrive first, or the sighting earns Helper.
+  alsoAfter: ({ params }) => savedSightingIds(params.id),
+  apply(draft, { params, body }, closedAt) {
+    for (const { id, reportId, reporterId = '' } of draft.all('sighting')) {
+      if (reportId === params.id && body.helperIds?.includes(reporterId))
+        draft.update('sighting', id, { thanked: true });
+    }
     const report = draft.get('report', params.id);
     if (report?.state !== 'active') return;
     draft.update('report', params.id, { state: 'found', closedAt });
@@ -85,4 +99,9 @@ export const reportSighting = defineEdit('reportSighting', {
       thanked: false,
     });
   },
+});
+
+export const removeSighting = defineEdit('removeSighting', {
+  label: () => 'Remove a sighting',
+  apply: (draft, { params }) => draft.remove('sighting', params.id),
 });

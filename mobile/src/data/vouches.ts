@@ -1,4 +1,4 @@
-import { badgesAt, type ListedVouch, type OwnerProfile } from '@pet-social/domain';
+import { badgesAt, type ListedVouch, type OwnerProfile, type Thanks } from '@pet-social/domain';
 import { handleOf } from './owners';
 import { defineEdit } from './queue/define-edit';
 import { usePaged, type PagedRead } from './reads/use-paged';
@@ -9,6 +9,10 @@ import type { Held } from './records/kinds';
 export function useVouches(params: { id: string }, ownerId: string | undefined): PagedRead<ListedVouch> {
   const includes = (vouch: Held<'vouch'>): true | undefined => vouch.ownerId === ownerId || undefined;
   return usePaged('listVouches', { params }, { membership: { kind: 'vouch', includes } });
+}
+
+export function useThanks(helperId: string): PagedRead<Thanks> {
+  return usePaged('listThanks', { params: { id: helperId } });
 }
 
 type YourVouch = OwnerProfile['yourVouch'];
@@ -61,4 +65,14 @@ export const withdrawVouch = defineEdit('withdrawVouch', {
     changeYourVouch(draft, params.id, null);
     for (const { id } of yourRows(draft, params.id)) draft.remove('vouch', id);
   },
+});
+
+export const hideReference = defineEdit('hideReference', {
+  label: () => 'Hide the words of a vouch',
+  apply: (draft, { params }) => draft.update('vouch', params.id, { noteHidden: true }),
+});
+
+export const showReference = defineEdit('showReference', {
+  label: () => 'Show the words of a vouch',
+  apply: (draft, { params }) => draft.update('vouch', params.id, { noteHidden: false }),
 });

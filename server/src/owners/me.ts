@@ -7,20 +7,20 @@ import { mergeOrReject } from '../lib/http/merge';
 import type { Viewer } from '../lib/viewer';
 import { MAIL_PREFERENCE_COLUMNS, saveMailPreferences } from '../mail/preferences';
 import { applyPreferences } from '../notifications/mark-read';
-import { ownerSummaryColumns } from '../columns/owner';
 import { ownerWords } from '../columns/search-words';
 import { inTransaction, type Services } from '../lib/services';
 import { claimHandle, explainTakenHandle } from './handles';
+import { joinKnownVouchers, standingColumns } from './standing';
 
 export async function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
   const owner = await db.first<PrivateOwner>(sql`
-    select ${ownerSummaryColumns(viewer, 'o')}, a.id as "authUserId", a.email,
+    select ${standingColumns(viewer)}, a.id as "authUserId", a.email,
            a.email_proven_at is not null as "emailConfirmed", ${MAIL_PREFERENCE_COLUMNS},
            a.password_hash is not null as "hasPassword", o.bio, o.home_lat as "homeLat", o.home_lng as "homeLng",
            o.alert_radius_km as "alertRadiusKm", o.shares_location as "sharesLocation", o.push_token as "pushToken",
            o.notification_switches as "notificationSwitches", o.pet_count as "petCount", o.is_moderator as "isModerator",
-           o.vouch_count as "vouchCount", iso(o.created_at) as "createdAt"
-    from owners o join accounts a on a.id = o.account_id
+           o.established as "isEstablished"
+    from owners o join accounts a on a.id = o.account_id ${joinKnownVouchers(viewer)}
     where o.id = ${viewer.id}`);
   // The account can have been deleted since its session was checked.
   if (!owner) throw signedOut();

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { askToUnblock } from '@/components/trust/block-questions';
+import { ReportButton } from '@/components/trust/report-button';
 import { unblockOwner, useBlocked } from '@/data/safety';
 
 function BlockedRow({ member: { id, handle, displayName } }: { member: BlockedMember }): ReactElement {
@@ -11,17 +12,29 @@ function BlockedRow({ member: { id, handle, displayName } }: { member: BlockedMe
     if (await askToUnblock(handle)) void unblockOwner.queue({ params: { id } });
   }
   return (
-    <Card className="flex-row items-center">
-      <Avatar initial={initialOf(displayName)} />
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={1}>
-          {displayName}
-        </Text>
-        <Text variant="note" numberOfLines={1}>
-          @{handle}
-        </Text>
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <Avatar initial={initialOf(displayName)} />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={1}>
+            {displayName}
+          </Text>
+          <Text variant="note" numberOfLines={1}>
+            @{handle}
+          </Text>
+        </View>
       </View>
-      <Button variant="outlined" compact label="Unblock" aria-label={`Unblock @${handle}`} onPress={unblock} />
+      <View className="flex-row flex-wrap gap-2">
+        <ReportButton className="grow" subject="owner" subjectId={id} name={`@${handle}`} />
+        <Button
+          variant="outlined"
+          compact
+          className="grow"
+          label="Unblock"
+          aria-label={`Unblock @${handle}`}
+          onPress={unblock}
+        />
+      </View>
     </Card>
   );
 }

@@ -8,6 +8,8 @@ import { useQueue } from '@/data/queue/store';
 
 type Row = [icon: IconName, label: string, caption: string, href: Href];
 
+const MODERATION: Row = ['shield-outline', 'Moderation', 'Reports that wait for you', '/settings/moderation'];
+
 function useGroups(): Record<string, Row[]> {
   const me = useMe().data;
   const unsent = useQueue(({ edits }) => edits.length);
@@ -18,7 +20,9 @@ function useGroups(): Record<string, Row[]> {
       ['notifications-outline', 'Notifications', 'What you are told about', '/settings/notifications'],
     ],
     Community: [
+      ...(me?.isModerator ? [MODERATION] : []),
       ['ban-outline', 'Blocked members', 'Who is hidden from you', '/settings/blocked'],
+      ['flag-outline', 'Report a member', 'By handle, also after a block', '/settings/report'],
       ['people-outline', 'Community rules', 'And how to reach the operator', '/settings/rules'],
       ['shield-checkmark-outline', 'Privacy notice', 'What is kept, and who sees it', '/privacy'],
     ],

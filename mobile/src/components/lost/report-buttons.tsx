@@ -1,8 +1,8 @@
-import { askToConfirm, Button, IconButton } from '@pet-social/kit';
+import { Button, IconButton } from '@pet-social/kit';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { markFound, type LostPet } from '@/data/lost';
-import { showOutcome } from '@/data/queue/show-outcome';
+import { useState, type ReactElement } from 'react';
+import type { LostPet } from '@/data/lost';
+import { FoundSheet } from './found-sheet';
 
 export function MarkLostButton({ petId, iconOnly }: { petId: string; iconOnly: boolean }): ReactElement {
   const action = { label: 'Mark lost', onPress: () => router.push(`/pet/${petId}/mark-lost`) };
@@ -15,20 +15,12 @@ export function SightingButton({ reportId }: { reportId: string }): ReactElement
   return <Button variant="alarm" icon="eye-outline" label="Report a sighting" onPress={open} />;
 }
 
-export function FoundButton({ reportId, pet: { name } }: { reportId: string; pet: LostPet }): ReactElement {
-  async function confirm(): Promise<void> {
-    const agreed = await askToConfirm({
-      title: `Is ${name} back?`,
-      message: 'This ends the alert. Everyone who reported a sighting is told, and earns the Helper badge.',
-      confirmLabel: 'Yes, found',
-    });
-    if (!agreed) return;
-    const waiting = 'Not sent yet. Others still see the alert until it is.';
-    void showOutcome(markFound.queue({ params: { id: reportId }, body: {} }), {
-      saved: `Welcome home, ${name}.`,
-      waiting,
-    });
-  }
-
-  return <Button icon="home-outline" label="Mark found" onPress={confirm} />;
+export function FoundButton({ reportId, pet }: { reportId: string; pet: LostPet }): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button icon="home-outline" label="Mark found" onPress={() => setOpen(true)} />
+      {open && <FoundSheet reportId={reportId} petName={pet.name} onClose={() => setOpen(false)} />}
+    </>
+  );
 }

@@ -1,9 +1,10 @@
-import { newAccountsBegin, type OwnerProfile } from '@pet-social/domain';
-import { Pressable, Tag, Text } from '@pet-social/kit';
+import type { OwnerProfile } from '@pet-social/domain';
+import { Pressable, Tag, Text, useLargeText } from '@pet-social/kit';
+import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatMonth } from '@/lib/format-date';
 import { OwnerAvatar } from '@/components/owners/owner-avatar';
+import { NEW_MEMBER } from '@/components/owners/owner-words';
 
 /** A longer bio is collapsed, so that the badges stay on the first screen. */
 const COLLAPSED = { lines: 4, characters: 200 };
@@ -33,14 +34,13 @@ function Bio({ text }: { text: string }): ReactElement {
 
 /** All that an owner types about themselves. It is kept apart from what the community says of them. */
 export function OwnerIdentity({ owner }: { owner: OwnerProfile }): ReactElement {
-  const { displayName, handle, bio, createdAt } = owner;
-  const [openedAt] = useState(() => new Date());
-  const isNew = new Date(createdAt) > newAccountsBegin(openedAt);
+  const { displayName, handle, bio, isNew } = owner;
+  const stacked = useLargeText();
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-4">
+      <View className={stacked ? 'gap-2' : 'flex-row items-center gap-4'}>
         <OwnerAvatar owner={owner} size={72} />
-        <View className="flex-1">
+        <View className={clsx(!stacked && 'flex-1')}>
           <Text
             variant={displayName.length > LONG_NAME ? 'subhead' : 'heading'}
             role="heading"
@@ -49,12 +49,11 @@ export function OwnerIdentity({ owner }: { owner: OwnerProfile }): ReactElement 
           >
             {displayName}
           </Text>
-          <Text tone="soft">@{handle}</Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <Text variant="note" tone="quiet">
-              Member since {formatMonth(createdAt)}
+            <Text tone="soft" className="shrink">
+              @{handle}
             </Text>
-            {isNew && <Tag label="New" />}
+            {isNew && <Tag label={NEW_MEMBER} />}
           </View>
         </View>
       </View>

@@ -1,5 +1,5 @@
-import { HANDLE_TAKEN, ownerHandle } from '@pet-social/domain';
-import { Icon, TextField, type TextFieldProps } from '@pet-social/kit';
+import { HANDLE_RESERVED, HANDLE_TAKEN, ownerHandle } from '@pet-social/domain';
+import { Chip, ChipRow, Icon, TextField, type TextFieldProps } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { View } from 'react-native';
@@ -30,24 +30,34 @@ export function HandleField<Typed extends FieldValues & { handle: string }, Chec
   const handle = ownerHandle.safeParse(settled).data;
   const enabled = handle !== undefined && handle !== current;
   const check = useRecord('checkHandle', { params: { handle: handle ?? '' } }, { enabled });
-  const available = enabled && settled === value ? check.data?.available : undefined;
-  const oldLinks = current ? ` Links to @${current} will stop working.` : '';
+  const { available, reserved, suggestion } = (enabled && settled === value && check.data) || {};
+  const refusal = reserved ? HANDLE_RESERVED : HANDLE_TAKEN;
+  const oldLinks = current ? ` Links to @${current} will still lead to you for a year.` : '';
 
   return (
-    <TextField
-      ref={ref}
-      label="Handle"
-      icon="at"
-      value={value}
-      hint={available ? `@${handle} is available.${oldLinks}` : '3 to 20 letters, digits or _. Others find you by it.'}
-      error={fieldState.error?.message ?? (available === false ? HANDLE_TAKEN : undefined)}
-      trailing={<View className="w-8">{available && <Icon name="checkmark-circle" tone="good" />}</View>}
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="next"
-      onChangeText={onChange}
-      onBlur={onBlur}
-      onSubmitEditing={onSubmitEditing}
-    />
+    <View className="gap-2">
+      <TextField
+        ref={ref}
+        label="Handle"
+        icon="at"
+        value={value}
+        hint={
+          available ? `@${handle} is available.${oldLinks}` : '3 to 20 letters, digits or _. Others find you by it.'
+        }
+        error={fieldState.error?.message ?? (available === false ? refusal : undefined)}
+        trailing={<View className="w-8">{available && <Icon name="checkmark-circle" tone="good" />}</View>}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onChangeText={onChange}
+        onBlur={onBlur}
+        onSubmitEditing={onSubmitEditing}
+      />
+      {suggestion && (
+        <ChipRow>
+          <Chip label={`Use @${suggestion}`} onPress={() => onChange(suggestion)} />
+        </ChipRow>
+      )}
+    </View>
   );
 }

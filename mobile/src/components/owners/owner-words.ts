@@ -6,8 +6,8 @@ export const NEW_MEMBER = 'New member';
 const titlesOf = (badges: BadgeName[]): string[] => badges.map((badge) => BADGE_TITLES[badge]);
 
 export function cautionLine({ cautionedBadges: badges }: OwnerSummary): string {
-  const verb = badges.length === 1 ? 'relies' : 'rely';
-  return `${titlesOf(badges).join(' and ')} ${verb} on members who aren’t established yet`;
+  const subject = badges.length === 1 ? 'badge relies' : 'badges rely';
+  return `The ${titlesOf(badges).join(' and ')} ${subject} on members who aren’t established yet`;
 }
 
 /** For a screen reader. The display name comes last, so that it cannot pass for a badge. */

@@ -1,6 +1,6 @@
-import { OWNER_LIMITS } from '@pet-social/domain';
+import { handleFromName, OWNER_LIMITS } from '@pet-social/domain';
 import type { ReactElement } from 'react';
-import type { FieldValues, Path } from 'react-hook-form';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { FormText } from '@/components/common/form-parts';
 import type { ValidatedForm } from '@/lib/forms/use-validated-form';
 import { HandleField } from './handle-field';
@@ -16,6 +16,16 @@ export function ProfileFields<Typed extends { displayName: string; handle: strin
   currentHandle,
 }: ProfileFieldsProps<Typed, Checked>): ReactElement {
   const [displayName, handle, bio] = ['displayName' as Path<Typed>, 'handle' as Path<Typed>, 'bio' as Path<Typed>];
+  const nameField = useController({ control: form.control, name: displayName }).field;
+  const handleField = useController({ control: form.control, name: handle }).field;
+
+  /** A first handle follows the name until the member types their own. */
+  function changeName(name: string): void {
+    const isUntouched = ['', handleFromName(nameField.value)].includes(handleField.value);
+    if (!currentHandle && isUntouched) handleField.onChange(handleFromName(name) ?? '');
+    nameField.onChange(name);
+  }
+
   return (
     <>
       <FormText
@@ -23,6 +33,7 @@ export function ProfileFields<Typed extends { displayName: string; handle: strin
         name={displayName}
         label="Display name"
         autoComplete="name"
+        onChangeText={changeName}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus(handle)}
       />

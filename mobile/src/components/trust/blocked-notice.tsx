@@ -3,6 +3,7 @@ import { Button, EmptyState, goBack, Notice } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { unblockOwner } from '@/data/safety';
 import { useAction } from '@/lib/forms/use-action';
+import { ReportButton } from './report-button';
 
 interface BlockedNoticeProps {
   member: Pick<OwnerSummary, 'id' | 'handle'>;
@@ -25,6 +26,7 @@ export function BlockedNotice({ member: { id, handle }, onUnblocked }: BlockedNo
       />
 
       <Button label="Done" onPress={goBack} />
+      <ReportButton subject="owner" subjectId={id} name={`@${handle}`} />
       <Button variant="outlined" label="Unblock" busy={unblock.busy} onPress={unblock.submit} />
       {unblock.refusal && <Notice tone="alarm" message={unblock.refusal} />}
     </>

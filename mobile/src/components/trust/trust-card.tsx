@@ -1,30 +1,66 @@
-import { BADGE_TITLES, nextVouchBadge, type OwnerProfile } from '@pet-social/domain';
-import { Card, IconButton, Pressable, Text } from '@pet-social/kit';
+import {
+  BADGE_TITLES,
+  nextVouchBadge,
+  VOUCH_BADGES,
+  type BadgeName,
+  type OwnerProfile,
+  type OwnerSummary,
+} from '@pet-social/domain';
+import { Card, IconButton, Pressable, Text, type Accent } from '@pet-social/kit';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { BADGE_LOOKS, TrustBadge } from '@/components/owners/trust-badge';
 import { BadgeProgress } from './badge-progress';
 import { BadgeSheet, type BadgeTopic } from './badge-sheet';
-import { TrustBadge } from '@/components/owners/trust-badge';
+import { CautionNotice } from './caution-notice';
 import { Fact, VouchFacts } from './trust-facts';
-import { helpedSentence } from './trust-wording';
+import { sightingsSentence } from './trust-wording';
+import { VouchHero } from './vouch-hero';
 
 interface TrustCardProps {
   owner: OwnerProfile;
+  /** The first few, for their faces. */
+  vouchers: OwnerSummary[];
   onSeeVouches: () => void;
   children?: ReactNode;
 }
 
-function withoutBadges({ isYou, vouchCount }: OwnerProfile): string {
-  if (vouchCount > 0) return 'No badges yet.';
-  return isYou
-    ? 'No badges yet. They come as members who know you vouch for you.'
-    : 'No badges or vouches yet. Everyone starts here.';
+/** The card takes the colour of the highest badge that has no caution. */
+function toneOf({ badges, cautionedBadges }: OwnerProfile): Accent | undefined {
+  const best = VOUCH_BADGES.filter((badge) => badges.includes(badge) && !cautionedBadges.includes(badge)).at(-1);
+  return best && BADGE_LOOKS[best].tone;
+}
+
+function Badges({ owner, onOpen }: { owner: OwnerProfile; onOpen: (badge: BadgeName) => void }): ReactElement {
+  const { badges, cautionedBadges, isYou } = owner;
+  return (
+    <View aria-live="polite" className="flex-row flex-wrap gap-x-2">
+      {badges.map((badge) => (
+        <Pressable
+          key={badge}
+          role="button"
+          aria-label={`${BADGE_TITLES[badge]} badge`}
+          accessibilityHint="Shows how it was earned"
+          className="min-h-11 justify-center active:opacity-70"
+          onPress={() => onOpen(badge)}
+        >
+          <TrustBadge badge={badge} caution={cautionedBadges.includes(badge)} large />
+        </Pressable>
+      ))}
+      {badges.length === 0 && (
+        <Text tone="soft" className="shrink">
+          {isYou ? 'Badges come as people who know you vouch for you.' : 'No badges yet. Everyone starts here.'}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 /** The one place on a profile where badges appear, with what stands behind them. */
-export function TrustCard({ owner, onSeeVouches, children }: TrustCardProps): ReactElement {
+export function TrustCard({ owner, vouchers, onSeeVouches, children }: TrustCardProps): ReactElement {
   const [topic, setTopic] = useState<BadgeTopic>();
   const goal = owner.isYou ? nextVouchBadge(owner.vouchCount) : undefined;
+  const tone = toneOf(owner);
   const explain = (
     <IconButton
       icon="information-circle-outline"
@@ -35,28 +71,13 @@ export function TrustCard({ owner, onSeeVouches, children }: TrustCardProps): Re
     />
   );
   return (
-    <Card label="Community trust" badge={explain}>
-      <View aria-live="polite" className="flex-row flex-wrap gap-x-2">
-        {owner.badges.map((badge) => (
-          <Pressable
-            key={badge}
-            role="button"
-            aria-label={`${BADGE_TITLES[badge]} badge`}
-            accessibilityHint="Shows how it was earned"
-            className="min-h-11 justify-center active:opacity-70"
-            onPress={() => setTopic(badge)}
-          >
-            <TrustBadge badge={badge} large />
-          </Pressable>
-        ))}
-        {owner.badges.length === 0 && (
-          <Text tone="soft" className="shrink">
-            {withoutBadges(owner)}
-          </Text>
-        )}
-      </View>
+    <Card label="Community trust" badge={explain} tint={tone}>
+      <VouchHero owner={owner} vouchers={vouchers} tone={tone ?? 'bright'} onPress={onSeeVouches} />
+      <Badges owner={owner} onOpen={setTopic} />
+      <CautionNotice owner={owner} />
       <VouchFacts owner={owner} />
-      {owner.badges.includes('helper') && <Fact icon="home" tone="clay" text={helpedSentence(owner)} />}
+      {owner.addressConfirmed && <Fact icon="mail-outline" text="Confirmed email address" />}
+      {owner.badges.includes('helper') && <Fact icon="eye-outline" text={sightingsSentence(owner)} />}
       {goal && <BadgeProgress badge={goal} vouchCount={owner.vouchCount} />}
       {children}
       {topic && (

@@ -1,8 +1,8 @@
-import type { OwnerProfile } from '@pet-social/domain';
+import type { OwnerProfile, OwnerStanding } from '@pet-social/domain';
 import { Icon, Text, type IconName, type Tone } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { knownVouchersSentence, newAccountsSentence } from './trust-wording';
+import { howKnownSummary, knownVouchersSentence } from './trust-wording';
 
 export function Fact({ icon, tone, text }: { icon: IconName; tone?: Tone; text: string }): ReactElement {
   return (
@@ -15,15 +15,17 @@ export function Fact({ icon, tone, text }: { icon: IconName; tone?: Tone; text: 
   );
 }
 
-/** What helps in weighing an owner's vouches: whom the viewer knows, and how many came from new accounts. */
+export function KnownVouchers({ owner }: { owner: OwnerStanding }): ReactElement | null {
+  return owner.knownVoucherCount > 0 ? <Fact icon="people" tone="good" text={knownVouchersSentence(owner)} /> : null;
+}
+
+/** What helps in weighing an owner's vouches: whom the viewer knows, and how the vouchers know the owner. */
 export function VouchFacts({ owner }: { owner: OwnerProfile }): ReactElement {
-  const { isYou, vouchCount, knownVoucherCount, newAccountVouchCount } = owner;
+  const summary = howKnownSummary(owner.howKnownCounts);
   return (
     <>
-      {!isYou && knownVoucherCount > 0 && <Fact icon="people" tone="good" text={knownVouchersSentence(owner)} />}
-      {vouchCount > 0 && newAccountVouchCount > 0 && (
-        <Fact icon="time-outline" tone="caution" text={newAccountsSentence(owner)} />
-      )}
+      {!owner.isYou && <KnownVouchers owner={owner} />}
+      {summary !== '' && <Fact icon="chatbubbles-outline" text={summary} />}
     </>
   );
 }

@@ -1,10 +1,13 @@
-import { howKnown, type OwnerProfile } from '@pet-social/domain';
-import { Button, Chip, ChipRow, Field, Sheet, showToast, Text } from '@pet-social/kit';
+import { howKnown, MAX_REFERENCE_LENGTH, vouchInput, type OwnerProfile } from '@pet-social/domain';
+import { Button, Chip, ChipRow, Field, Sheet, Text } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { FormSubmit } from '@/components/common/form-parts';
+import { FormSubmit, FormText } from '@/components/common/form-parts';
+import { OwnerLine } from '@/components/owners/owner-line';
+import { showOutcome } from '@/data/queue/show-outcome';
 import { giveVouch, withdrawVouch } from '@/data/vouches';
-import { useAction } from '@/lib/forms/use-action';
+import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { Fact } from './trust-facts';
 import { HOW_KNOWN_TITLES } from './trust-wording';
 
@@ -12,29 +15,29 @@ export function VouchSheet({ owner, onClose }: { owner: OwnerProfile; onClose: (
   const { id, handle } = owner;
   // Kept from when the sheet opened, because the profile shows a new vouch before the server has accepted it.
   const [earlier] = useState(owner.yourVouch);
-  const [answer, setAnswer] = useState(earlier?.howKnown ?? null);
-
-  const save = useAction(async () => {
-    await giveVouch.submit({ params: { id }, body: { howKnown: answer } });
-    onClose();
+  const form = useValidatedForm({
+    schema: vouchInput,
+    defaultValues: { howKnown: earlier?.howKnown ?? null, note: earlier?.note ?? '' },
+    guarded: false,
+    async save(body) {
+      const outcome = await giveVouch.submit({ params: { id }, body });
+      void showOutcome(outcome, { saved: earlier ? 'Your vouch is updated.' : `You vouched for @${handle}.` });
+      onClose();
+    },
   });
+  const { value: answer, onChange: setAnswer } = useController({ control: form.control, name: 'howKnown' }).field;
 
   function withdraw(): void {
-    void withdrawVouch.queue({ params: { id } });
-    showToast(`Vouch withdrawn. @${handle} isn’t notified.`);
+    void showOutcome(withdrawVouch.queue({ params: { id } }), { saved: `Vouch withdrawn. @${handle} isn’t notified.` });
     onClose();
   }
 
   return (
     <Sheet open title={earlier ? `Your vouch for @${handle}` : `Vouch for @${handle}`} onClose={onClose}>
-      <Text>A vouch tells others that you know this person and would trust them with a pet.</Text>
-      <View className="gap-2">
-        <Fact
-          icon="eye-outline"
-          text="It’s public. Every member can see that you vouched, when, and your answer below."
-        />
-        <Fact icon="arrow-undo-outline" text="You can withdraw it at any time, and they won’t be notified." />
+      <View className="flex-row">
+        <OwnerLine owner={owner} />
       </View>
+      <Text>A vouch tells others that you know this person and would trust them with a pet.</Text>
       <Field label="How do you know them? (optional)">
         <ChipRow>
           {howKnown.options.map((option) => (
@@ -47,8 +50,20 @@ export function VouchSheet({ owner, onClose }: { owner: OwnerProfile; onClose: (
           ))}
         </ChipRow>
       </Field>
+      <FormText
+        form={form}
+        name="note"
+        label="Reference (optional)"
+        hint="What have you seen of them with animals?"
+        multiline
+        max={MAX_REFERENCE_LENGTH}
+      />
       <View className="gap-2">
-        <FormSubmit form={save} label={earlier ? 'Save' : 'Vouch publicly'} />
+        <Fact icon="eye-outline" text="It’s public. Every member can see that you vouched, and what you say here." />
+        <Fact icon="arrow-undo-outline" text="You can withdraw it at any time, and they won’t be notified." />
+      </View>
+      <View className="gap-2">
+        <FormSubmit form={form} label={earlier ? 'Save' : 'Vouch publicly'} />
         {earlier && <Button variant="outlined" label="Withdraw vouch" onPress={withdraw} />}
       </View>
     </Sheet>

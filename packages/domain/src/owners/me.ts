@@ -5,7 +5,7 @@ import { patchBase } from '../common/merge';
 import { textField } from '../common/text';
 import { notificationKind } from '../notifications/kinds';
 import { ownerHandle } from './handle';
-import { ownerSummary } from './owner';
+import { ownerStanding } from './owner';
 
 export const OWNER_LIMITS = { displayName: 50, bio: 500 } as const;
 export const ALERT_RADIUS_KM = { min: 1, max: 50 } as const;
@@ -14,7 +14,7 @@ export const emailDigest = z.enum(['off', 'daily', 'weekly'], 'The digest is off
 export type EmailDigest = z.infer<typeof emailDigest>;
 
 /** The owner's own record. Other members never receive this shape. */
-export const privateOwner = ownerSummary.extend({
+export const privateOwner = ownerStanding.extend({
   authUserId: z.string(),
   email: z.string(),
   emailConfirmed: z.boolean(),
@@ -31,8 +31,7 @@ export const privateOwner = ownerSummary.extend({
   notificationSwitches: z.record(notificationKind, z.boolean().default(true)),
   isModerator: z.boolean(),
   petCount: z.number(),
-  vouchCount: z.number(),
-  createdAt: z.string(),
+  isEstablished: z.boolean(),
 });
 export type PrivateOwner = z.infer<typeof privateOwner>;
 

@@ -64,7 +64,7 @@ export default function LostReportScreen(): ReactElement {
         header={header}
         skeleton={<Skeleton />}
         onRefresh={read.refetch}
-        renderItem={(sighting) => <SightingCard sighting={sighting} />}
+        renderItem={(sighting) => <SightingCard sighting={sighting} report={report} />}
         empty={<Text tone="soft">{isActive ? `None yet. ${promise}` : 'None.'}</Text>}
       />
     </ScreenFrame>

@@ -1,10 +1,11 @@
 import type { OwnerProfile } from '@pet-social/domain';
-import { EmptyState, Notice, Screen, ScreenFrame, Skeleton } from '@pet-social/kit';
+import { Button, EmptyState, Notice, Screen, ScreenFrame, Skeleton } from '@pet-social/kit';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ReadState } from '@/components/common/read-state';
 import { OwnerActions } from '@/components/owner-profile/owner-actions';
 import { OwnerOverview } from '@/components/owner-profile/owner-overview';
+import { usePreview } from '@/components/owner-profile/use-preview';
 import { PetGrid } from '@/components/pets/pet-grid';
 import { BlockedNotice } from '@/components/trust/blocked-notice';
 import { useOwner, useOwnerParams, useOwnerPets } from '@/data/owners';
@@ -18,7 +19,7 @@ const SKELETON = (
 
 /** The same answer from the server, without the parts that depend on who asks. */
 function asStrangersSee(owner: OwnerProfile): OwnerProfile {
-  return { ...owner, isYou: false, knownVoucherCount: 0 };
+  return { ...owner, isYou: false, knownVoucherCount: 0, knownVouchers: [] };
 }
 
 function NoPets({ owner: { isYou, handle } }: { owner: OwnerProfile }): ReactElement {
@@ -36,7 +37,7 @@ export default function OwnerProfileScreen(): ReactElement {
   const params = useOwnerParams();
   const read = useOwner(params);
   const pets = useOwnerPets(params);
-  const [previewing, setPreviewing] = useState(false);
+  const [previewing, setPreviewing] = usePreview();
   const [blocked, setBlocked] = useState<OwnerProfile>();
   const owner = read.data;
 
@@ -53,6 +54,14 @@ export default function OwnerProfileScreen(): ReactElement {
         ) : (
           <ReadState read={read} skeleton={SKELETON} />
         )}
+        {!blocked && read.error?.isGone && (
+          <Button
+            variant="plain"
+            icon="flag-outline"
+            label="Report a member"
+            onPress={() => router.push('/settings/report')}
+          />
+        )}
       </Screen>
     );
   }
@@ -64,7 +73,7 @@ export default function OwnerProfileScreen(): ReactElement {
     <Notice
       icon="eye-outline"
       title="This is what others see"
-      message="Never your email, home area or location."
+      message="Never your email, home area or location. Pets and lists open in your own view."
       action={{ label: 'Done', onPress: () => setPreviewing(false) }}
     />
   );
@@ -77,7 +86,14 @@ export default function OwnerProfileScreen(): ReactElement {
     >
       <PetGrid
         list={pets}
-        header={<OwnerOverview owner={shown} previewing={previewing} onPreview={() => setPreviewing(true)} />}
+        header={
+          <OwnerOverview
+            owner={shown}
+            pets={pets.items}
+            previewing={previewing}
+            onPreview={() => setPreviewing(true)}
+          />
+        }
         empty={<NoPets owner={shown} />}
         onRefresh={read.refetch}
       />

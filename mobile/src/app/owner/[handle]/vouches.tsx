@@ -1,22 +1,27 @@
-import { counted, NEW_ACCOUNT_DAYS, type ListedVouch, type OwnerProfile } from '@pet-social/domain';
+import { counted, type ListedVouch, type OwnerProfile } from '@pet-social/domain';
 import { Card, EmptyState, goBack, ScreenFrame, Text } from '@pet-social/kit';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
-import { VouchFacts } from '@/components/trust/trust-facts';
+import { Fact, VouchFacts } from '@/components/trust/trust-facts';
+import { ESTABLISHED_RULE, establishedShare, newAccountsSentence } from '@/components/trust/trust-wording';
 import { VouchRow } from '@/components/trust/vouch-row';
+import { useMe } from '@/data/me';
 import { useOwner, useOwnerParams } from '@/data/owners';
 import { useVouches } from '@/data/vouches';
 
 function Summary({ owner }: { owner: OwnerProfile }): ReactElement {
   return (
     <Card>
-      <Text variant="heading">{counted(owner.vouchCount, 'vouch', 'vouches')}</Text>
+      <View>
+        <Text variant="heading">{counted(owner.vouchCount, 'vouch', 'vouches')}</Text>
+        <Text tone="soft">{establishedShare(owner)}</Text>
+      </View>
       <VouchFacts owner={owner} />
-      {owner.newAccountVouchCount > 0 && (
-        <Text variant="note">
-          An account is new for its first {NEW_ACCOUNT_DAYS} days. Its vouch counts like any other.
-        </Text>
+      {owner.newAccountVouchCount > 0 && <Fact icon="time-outline" text={newAccountsSentence(owner)} />}
+      {owner.establishedVouchCount < owner.vouchCount && (
+        <Text variant="note">{ESTABLISHED_RULE} Every vouch counts, established or not.</Text>
       )}
     </Card>
   );
@@ -32,6 +37,7 @@ export default function VouchesScreen(): ReactElement {
   const params = useOwnerParams();
   const { data: owner, refetch } = useOwner(params);
   const vouches = useVouches(params, owner?.id);
+  const viewerId = useMe().data?.id;
 
   function renderVouch(vouch: ListedVouch, index: number): ReactElement {
     const title = groupTitle(vouch, vouches.items[index - 1]);
@@ -42,7 +48,7 @@ export default function VouchesScreen(): ReactElement {
             {title}
           </Text>
         )}
-        <VouchRow vouch={vouch} />
+        <VouchRow vouch={vouch} viewerId={viewerId} />
       </View>
     );
   }
@@ -59,7 +65,11 @@ export default function VouchesScreen(): ReactElement {
             icon="thumbs-up-outline"
             title="No vouches yet"
             message={`Members who know ${owner?.isYou ? 'you' : 'them'} can vouch from the profile.`}
-            action={{ label: 'Go back', onPress: goBack }}
+            action={
+              owner?.isYou
+                ? { label: 'Ask for a vouch', onPress: () => router.push('/ask-for-vouch') }
+                : { label: 'Go back', onPress: goBack }
+            }
           />
         }
       />
