@@ -50,7 +50,7 @@ create trigger withdrawn after delete on pet_changes referencing old table as to
 update pet_changes ch set
   times = case when first_at = last_at then array[last_at] else array[first_at, last_at] end,
   card_only = kind in ('lost', 'found', 'lostEdit'),
-  photo_id = case when kind in ('photo', 'cover') then media_id end,
+  photo_id = case when kind in ('photo', 'video', 'cover') then media_id end,
   label = case when not quotes then label
                when kind = 'bio' then (select left(bio, 160) from pets where id = ch.pet_id)
                else (select caption from media where id = ch.media_id) end

@@ -48,7 +48,7 @@ export function logChanges(
              case when kind = 'bio' then left(${pet.bio}, ${raw(String(BIO_EXCERPT_LENGTH))})
                   when kind in ('photo', 'video', 'caption') then (select caption from media where id = "mediaId")
                   else label end,
-             previous, case when kind in ('photo', 'cover') then "mediaId" end,
+             previous, case when kind in ('photo', 'video', 'cover') then "mediaId" end,
              "mediaId", "achievementId", "healthEntryId", array[${changedAt}::timestamptz], kind = any (${CARD_ONLY_KINDS})
       from json_to_recordset(${JSON.stringify(changes)})
         as change (kind text, label text, previous text, "mediaId" uuid, "achievementId" uuid, "healthEntryId" uuid)

@@ -51,10 +51,13 @@ test('photos and a trick make one card, with pictures that the follower can load
 });
 
 test('a deleted photo or video drops out, and the cover that takes its place is no news', async () => {
-  const { owner, pet, expectNews } = await scene();
+  const { owner, follower, pet, expectNews } = await scene();
   const [cover, other] = [await uploadPhoto(owner, pet.id), await uploadPhoto(owner, pet.id)];
   const clip = await uploadFile(owner, pet.id, await makeClip());
   await expectNews('Quill has 2 new photos. Quill has a new video');
+  const [poster] = (await follower.call(api.listFeed)).items[0]!.changes[1]!.pictures;
+  const { headers } = await fetch(server.url + addressAtSize(poster!.url, 'thumbnail'));
+  expect([poster!.id, headers.get('content-type')]).toEqual([clip.id, expect.stringMatching(/^image/)]);
 
   await nextWindow();
   await owner.call(api.deleteMedia, { params: { id: cover.id } });

@@ -25,7 +25,7 @@ export const changeGroup = z.object({
   count: z.number(),
   /** The newest few tricks, habits, trait keys, titles or captions, the start of the bio, or the new name. */
   labels: z.array(z.string()),
-  /** The newest few photos. */
+  /** The newest few photos. For a video, its smaller sizes are its poster. */
   pictures: z.array(signedPicture),
   /** For `name`: what the pet was called before. */
   formerName: z.string().optional(),
