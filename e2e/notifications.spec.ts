@@ -1,28 +1,14 @@
 import { api } from '@pet-social/domain';
-import type { Page, WebSocketRoute } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { followedPet } from '../server/src/testing/followers';
+import { uploadPhoto } from '../server/src/testing/media';
 import { DAY } from '../server/src/testing/server';
 import { expect, expectAccessible, shown, test } from './support';
+import { banner, link, LOST, tapSocket } from './support/news';
+import { button } from './support/pets';
 
 const alertsTab = (page: Page) => page.getByRole('tab', { name: 'Alerts' });
 const row = (page: Page, text: string) => page.getByRole('link', { name: new RegExp(`${text}.* · \\d+:\\d+`) });
-const banner = (page: Page) => page.getByRole('alert').getByRole('link');
-
-/** Reloads with the page's socket passing through the test, which can count its events and cut it. */
-async function tapSocket(page: Page) {
-  const line = { heard: [] as string[], cut: false, socket: undefined as WebSocketRoute | undefined };
-  await page.routeWebSocket('**/ws', (socket) => {
-    if (line.cut) return socket.close();
-    line.socket = socket;
-    socket.connectToServer().onMessage((message) => {
-      line.heard.push(JSON.parse(String(message)).type);
-      socket.send(message);
-    });
-  });
-  await page.reload();
-  await expect.poll(() => line.heard).toEqual(['ready']);
-  return line;
-}
 
 test('Acceptance check 5: Follow notification', async ({ server, openAs }) => {
   const [a, b] = await Promise.all([server.member(), server.member()]);
@@ -70,6 +56,45 @@ test('a banner opens what changed and marks it read', async ({ server, openAs })
   await expect.poll(() => follower.call(api.listNotifications)).toMatchObject({ unreadCount: 0 });
 });
 
+test('a banner leaves Back in reach, and on the pet’s own profile stacks no second copy', async ({
+  server,
+  openAs,
+}) => {
+  const { follower, edit } = await followedPet(server, { bio: 'Naps. '.repeat(150) });
+  const page = await openAs(follower);
+  await tapSocket(page);
+  await link(page, 'Quill is new here').click();
+  await expect(button(page, 'Following')).toBeVisible();
+  await edit({ tricks: ['Roll up'] });
+
+  await expect(banner(page)).toBeVisible();
+  const [back, shownAt] = await Promise.all([button(page, 'Back').boundingBox(), banner(page).boundingBox()]);
+  expect(shownAt!.y).toBeGreaterThanOrEqual(back!.y + back!.height);
+  await banner(page).click();
+  await expect(shown(page, /^Roll up$/)).toBeInViewport();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/\/app\/?$/);
+});
+
+test('a read entry is unread again when news joins it, leads with that, and opens the rest', async ({
+  server,
+  openAs,
+}) => {
+  const { owner, follower, pet, edit } = await followedPet(server);
+  const photo = await uploadPhoto(owner, pet.id);
+  await server.jobsDone();
+  await follower.call(api.markNotificationsRead);
+  await edit({ tricks: ['Roll up'] });
+  const page = await openAs(follower, '/alerts');
+  await expect(row(page, 'Unread. Quill learned Roll up')).toBeVisible();
+
+  await button(page, '1 more update').click();
+  await expectAccessible(page);
+  await link(page, 'Quill has a new photo').click();
+  await expect(page).toHaveURL(`/app/pet/${pet.id}/media/${photo.id}`);
+  await expect.poll(() => follower.call(api.listNotifications)).toMatchObject({ unreadCount: 0 });
+});
+
 test('marking one or all read shows on the other device', async ({ server, openAs }) => {
   const { owner, follower, edit } = await followedPet(server);
   await edit({ bio: 'Naps a lot.' });
@@ -101,17 +126,18 @@ test('what came while the socket was down is listed once after it reconnects', a
   await expect(alertsTab(page)).toHaveAccessibleName('Alerts, 2 unread');
 });
 
-test('all seven kinds are listed by day, and each opens its subject', async ({ server, openAs }) => {
+test('the kinds are listed by day, and each opens its subject', async ({ server, openAs }) => {
   const { owner, follower: me, pet, params, edit } = await followedPet(server);
-  const place = { lat: -41.3, lng: 174.8 };
-  const lost = { ...place, lastSeenAt: '2024-05-01T10:00:00Z', description: 'Shy', contactNote: 'Write' };
+  const place = { lat: LOST.lat, lng: LOST.lng };
   const mine = await me.addPet({ name: 'Moss' });
   await me.call(api.updateMe, { body: { homeLat: place.lat, homeLng: place.lng } });
   await edit({ bio: 'Naps a lot.' });
   await owner.call(api.giveVouch, { params: { id: me.id } });
   await owner.call(api.addLink, { params, body: { petId: mine.id, relation: 'sibling' } });
-  const theirs = await owner.call(api.markLost, { params, body: lost });
-  const ours = await me.call(api.markLost, { params: { id: mine.id }, body: lost });
+  await owner.call(api.followPet, { params: { id: mine.id } });
+  await owner.call(api.giveHeart, { params: { id: (await owner.call(api.listFeed)).items[0]!.id } });
+  const theirs = await owner.call(api.markLost, { params, body: LOST });
+  const ours = await me.call(api.markLost, { params: { id: mine.id }, body: LOST });
   await server.jobsDone();
   await me.call(api.reportSighting, { params: { id: theirs.id }, body: { ...place, note: 'By the gate' } });
   await owner.call(api.reportSighting, { params: { id: ours.id }, body: { ...place, note: 'In the shed' } });
@@ -122,7 +148,7 @@ test('all seven kinds are listed by day, and each opens its subject', async ({ s
   await page.clock.setFixedTime(+server.services.clock() + DAY);
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
-  await expect(alertsTab(page)).toHaveAccessibleName('Alerts, 7 unread');
+  await expect(alertsTab(page)).toHaveAccessibleName('Alerts, 9 unread');
   await expectAccessible(page);
   const destinations = {
     'You earned the Helper badge': `/owner/${me.id}`,
@@ -131,7 +157,9 @@ test('all seven kinds are listed by day, and each opens its subject', async ({ s
     'Quill was lost near you': `/lost/${theirs.id}`,
     'asked to add a relative': `/pet/${mine.id}?section=family`,
     'vouched for you': `/owner/${owner.handle}`,
-    'has a new bio': `/pet/${pet.id}`,
+    'started following Moss': `/pet/${mine.id}/followers`,
+    'sent Moss a heart': `/pet/${mine.id}/updates`,
+    'has a new bio': `/pet/${pet.id}?show=bio`,
   };
   for (const [text, path] of Object.entries(destinations)) {
     await row(page, text).click();

@@ -8,16 +8,16 @@ import { useFollowing } from '@/data/follows';
 export default function FollowingScreen(): ReactElement {
   const list = useFollowing();
   return (
-    <ScreenFrame back title="Following" caption="A muted pet stays on Home, without alerts">
+    <ScreenFrame back title="Following" caption="Muting stops a pet’s everyday alerts">
       <PagedList
         list={list}
         renderItem={(pet) => <FollowedPetRow pet={pet} />}
         empty={
           <EmptyState
-            icon="heart-outline"
+            icon="paw-outline"
             title="You don’t follow any pets"
             message="Follow one from its profile, and its news comes to you."
-            action={{ label: 'Explore pets', onPress: () => router.navigate('/explore') }}
+            action={{ label: 'Explore pets', onPress: () => router.dismissTo('/explore') }}
           />
         }
       />

@@ -5,6 +5,7 @@ import * as family from './family';
 import * as follows from './follows';
 import * as gallery from './gallery';
 import * as health from './health';
+import * as hearts from './hearts';
 import * as lost from './lost';
 import * as me from './me';
 import * as notifications from './notifications';
@@ -17,7 +18,7 @@ import * as vouches from './vouches';
 
 // prettier-ignore
 const AREAS = [
-  achievements, avatar, family, follows, gallery, health, lost, me, notifications, pets, safety, uploads, vouches,
+  achievements, avatar, family, follows, gallery, health, hearts, lost, me, notifications, pets, safety, uploads, vouches,
 ];
 
 export function editTable(): RuleTable {

@@ -1,14 +1,33 @@
-import type { FollowedPet, PetSummary } from '@pet-social/domain';
+import type { FollowedPet, OwnerSummary, PetSummary } from '@pet-social/domain';
 import { showToast } from '@pet-social/kit';
+import { router } from 'expo-router';
+import { waitingHearts } from './hearts';
+import { muteWording, type Switches } from './mute-wording';
+import { handleOf } from './owners';
 import { petName } from './pets';
 import { askForPushOnce } from './push-permission';
 import { defineEdit } from './queue/define-edit';
 import { showOutcome } from './queue/show-outcome';
+import { isStopped } from './queue/queued-edit';
+import { useQueue } from './queue/store';
 import { usePaged, type PagedRead } from './reads/use-paged';
+import { useRecord } from './reads/use-record';
 import type { Draft } from './records/draft';
 
 export function useFollowing(): PagedRead<FollowedPet> {
   return usePaged('listFollowing', {}, { membership: { kind: 'pet', includes: ({ following }) => following } });
+}
+
+export function useFollowers(petId: string): PagedRead<OwnerSummary> {
+  return usePaged('listFollowers', { params: { id: petId } });
+}
+
+export function useOwnerFollows(ownerId: string): { followsAll: boolean; isWaiting: boolean } {
+  const counts = useRecord('getOwnerFollows', { params: { id: ownerId } }).data;
+  const isWaiting = useQueue(({ edits }) =>
+    edits.some((edit) => edit.name === 'followAllPets' && edit.input.params?.id === ownerId && !isStopped(edit)),
+  );
+  return { followsAll: counts !== undefined && counts.followedCount === counts.petCount, isWaiting };
 }
 
 export function setFollowing(draft: Draft, petId: string, following: boolean, muted?: boolean): void {
@@ -36,6 +55,15 @@ export const unfollowPet = defineEdit('unfollowPet', {
     setFollowing(draft, params.id, false);
     for (const card of draft.all('card')) if (card.pet?.id === params.id) draft.remove('card', card.id);
   },
+  // Only a follower can give a heart.
+  alsoAfter: waitingHearts,
+});
+
+export const followAllPets = defineEdit('followAllPets', {
+  label: ({ params }, records) => `Follow all of @${handleOf(records, params.id)}’s pets`,
+  apply(draft, { params }) {
+    for (const { id, ownerId } of draft.all('pet')) if (ownerId === params.id) setFollowing(draft, id, true);
+  },
 });
 
 export function follow(pet: Pick<PetSummary, 'id'>): void {
@@ -43,9 +71,17 @@ export function follow(pet: Pick<PetSummary, 'id'>): void {
   void askForPushOnce();
 }
 
-export function setMuted(pet: PetSummary, muted: boolean): void {
-  const saved = muted ? `${pet.name} is muted. Updates still show on Home.` : `You’ll be notified about ${pet.name}.`;
-  void showOutcome(mutePet.queue({ params: { id: pet.id }, body: { muted } }), { saved });
+export function followAll({ id, handle }: Pick<OwnerSummary, 'id' | 'handle'>): void {
+  void showOutcome(followAllPets.queue({ params: { id } }), { saved: `You follow all of @${handle}’s pets.` });
+  void askForPushOnce();
+}
+
+export function setMuted(pet: PetSummary, muted: boolean, switches: Switches): void {
+  const settings = { label: 'Settings', onPress: () => router.push('/settings/notifications') };
+  void showOutcome(mutePet.queue({ params: { id: pet.id }, body: { muted } }), {
+    saved: muteWording(pet.name, muted, switches),
+    action: !muted && switches.pet_updated === false ? settings : undefined,
+  });
 }
 
 export async function unfollow(pet: PetSummary & { muted: boolean }): Promise<void> {

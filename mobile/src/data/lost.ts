@@ -15,9 +15,9 @@ export function useReport(id: string): Read<ReportWithPet> {
 }
 
 /** Only the server knows what is in range, so an edit can close a report here but never adds one. */
-export function useNearbyReports(): PagedRead<NearbyReport> {
+export function useNearbyReports(query?: { include: 'followed' }): PagedRead<NearbyReport> {
   const includes = ({ state }: Partial<LostReport>): false | undefined => (state === 'active' ? undefined : false);
-  return usePaged('listLostReports', {}, { membership: { kind: 'report', includes } });
+  return usePaged('listLostReports', { query }, { membership: { kind: 'report', includes } });
 }
 
 export function useSightings(reportId: string): PagedRead<Sighting> {

@@ -1,7 +1,6 @@
-import { MAX_UNREAD_COUNT, type OwnerNotification } from '@pet-social/domain';
-import { router } from 'expo-router';
+import { MAX_UNREAD_COUNT, notificationPath, type OwnerNotification } from '@pet-social/domain';
+import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
-import { notificationDestination } from '@/lib/destinations';
 import type { ApiResponse } from '@/lib/endpoints';
 import { defineEdit } from './queue/define-edit';
 import { usePaged, type PagedRead } from './reads/use-paged';
@@ -41,8 +40,8 @@ export const markRead = defineEdit('markNotificationsRead', {
 });
 
 /** `upTo` spares whatever arrives, or joins an entry, while the edit waits. */
-export function markOneRead({ id, createdAt }: OwnerNotification): void {
-  void markRead.queue({ body: { ids: [id], upTo: createdAt } });
+export function markOneRead({ id, read, createdAt }: OwnerNotification): void {
+  if (!read) void markRead.queue({ body: { ids: [id], upTo: createdAt } });
 }
 
 export function markAllRead({ items }: Notifications): void {
@@ -54,6 +53,7 @@ export function markAllRead({ items }: Notifications): void {
 }
 
 export function openNotification(notification: OwnerNotification): void {
-  if (!notification.read) markOneRead(notification);
-  router.push(notificationDestination(notification));
+  markOneRead(notification);
+  // Unlike `push`, this stays on the screen in front if it is the one wanted.
+  router.navigate(notificationPath(notification) as Href);
 }

@@ -28,6 +28,16 @@ test('what was withdrawn goes at once, also from a card that was lifted', () => 
   });
 });
 
+test('a withdrawal is no news, which would betray that there was one', () => {
+  const before = card('quill', 6, 'Bow', 'Sit');
+  expect(steadyFeed([before, moss], whole(quill, moss))).toMatchObject({ cards: [quill, moss], hasNews: false });
+});
+
+test('a heart shows on a card that is being held', () => {
+  const hearted = { ...card('moss', 6, 'Bow', 'Spin'), hearted: true, heartCount: 1 };
+  expect(steadyFeed([moss], whole(hearted)).cards).toEqual([{ ...moss, hearted: true, heartCount: 1 }]);
+});
+
 test('older pages join at the end and are no news', () => {
   expect(steadyFeed([quill], whole(quill, moss, fern))).toMatchObject({ cards: [quill, moss, fern], hasNews: false });
 });

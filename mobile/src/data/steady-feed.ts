@@ -21,7 +21,8 @@ function isStillThere(old: ChangeGroup, now: ChangeGroup | undefined): boolean {
 function steadyCard(held: FeedCard, fresh: FeedCard): FeedCard {
   const groupNow = ({ kind }: ChangeGroup) => fresh.changes.find((group) => group.kind === kind);
   const onlyGained = held.changes.every((group) => isStillThere(group, groupNow(group)));
-  return fresh.updatedAt !== held.updatedAt && onlyGained ? { ...held, pet: fresh.pet } : fresh;
+  const { changes, text, updatedAt } = held;
+  return fresh.updatedAt !== updatedAt && onlyGained ? { ...fresh, changes, text, updatedAt } : fresh;
 }
 
 /** The newest response, `fresh`, in the order of the cards that are being read. Older pages join at the end. */
@@ -44,7 +45,7 @@ export function steadyFeed(
   const isOlder = (card: FeedCard): boolean => !heldById.has(card.id) && card.updatedAt <= end.updatedAt;
   return {
     cards: [...kept, ...fresh.filter(isOlder)],
-    hasNews: fresh.some((card) => !isOlder(card) && card.updatedAt !== heldById.get(card.id)?.updatedAt),
+    hasNews: fresh.some((card) => !isOlder(card) && card.updatedAt > (heldById.get(card.id)?.updatedAt ?? '')),
     needsMore: held.some(isPushedOff),
   };
 }

@@ -6,7 +6,10 @@ import type { PagedRead } from '@/data/reads/use-paged';
 import { useKeptScroll } from './kept-scroll';
 import { ReadState } from './read-state';
 
-interface PagedListProps<Each> extends Pick<FlashListProps<Each>, 'getItemType' | 'extraData' | 'onScroll'> {
+interface PagedListProps<Each> extends Pick<
+  FlashListProps<Each>,
+  'getItemType' | 'extraData' | 'onScroll' | 'viewabilityConfigCallbackPairs'
+> {
   /** `setInView` is left out for items that came in one response. */
   list: Omit<PagedRead<Each, unknown>, 'setInView' | 'whenFresh'> & Partial<Pick<PagedRead<Each>, 'setInView'>>;
   renderItem: (item: Each, index: number) => ReactElement | null;

@@ -1,36 +1,49 @@
-import { changeSentence, type ChangeGroup, type ChangeKind, type FeedCard } from '@pet-social/domain';
+import { changeSentence } from '@pet-social/domain';
 import { expect, test } from 'vitest';
-import { cardContents } from './card-contents';
+import { cardPictures, changeDetail, changeLook } from './card-contents';
 
-const picture = (id: string) => ({ id, url: id, thumbnailUrl: id });
-const pet = { id: 'quill', name: 'Quill', status: 'normal', cover: picture('cover') } as const;
-const group = (kind: ChangeKind, labels: string[] = [], photos: string[] = [], count = labels.length || 1) => ({
+const picture = (id) => ({ id, url: id });
+const pet = { id: 'quill', name: 'Quill', status: 'normal', cover: picture('cover') };
+const group = (kind, labels = [], photos = [], count = labels.length || 1) => ({
   kind,
   count,
   labels,
   pictures: photos.map(picture),
 });
-const contentsOf = (...changes: ChangeGroup[]) =>
-  cardContents({ pet, changes, text: changes.map((change) => changeSentence(pet, change)).join() } as FeedCard);
+const picturesOf = (...changes) => cardPictures({ pet, changes });
+const detailOf = (change) => changeDetail(change, changeSentence(pet, change));
+const idsOf = (...changes) => picturesOf(...changes).tiles.map(({ picture }) => picture.id);
 
-test('a photo that is also the cover shows once, and the count is of all new photos', () => {
-  expect(contentsOf(group('photo', ['Asleep'], ['a', 'b'], 9), group('cover', [], ['a']))).toMatchObject({
-    pictures: [{ id: 'a' }, { id: 'b' }],
-    pictureCount: 9,
-    caption: 'Asleep',
+test('a photo that is also the cover shows once, and the total is of all new photos and videos', () => {
+  expect(picturesOf(group('photo', [], ['a'], 9), group('video', [], ['b']), group('cover', [], ['a']))).toEqual({
+    tiles: [
+      { picture: picture('a'), isVideo: false },
+      { picture: picture('b'), isVideo: true },
+    ],
+    total: 10,
+    isPortrait: false,
   });
 });
 
-test('the cover stands in for a new or lost pet, but not for an edit', () => {
-  expect(contentsOf(group('lost')).pictures).toEqual([pet.cover]);
-  expect(contentsOf(group('bio', ['Naps a lot.'])).pictures).toEqual([]);
+test('the cover stands in for a new pet, replaces the photos of a lost or dead one, and is left out of an edit', () => {
+  const photos = group('photo', [], ['party']);
+  expect(idsOf(group('joined'))).toEqual(['cover']);
+  expect(idsOf(group('joined'), photos)).toEqual(['party']);
+  expect(idsOf(group('lost'), photos)).toEqual(['cover']);
+  expect(idsOf(group('died'), photos)).toEqual(['cover']);
+  expect(idsOf(group('bio', ['Naps a lot.']))).toEqual([]);
 });
 
-test('rows add what the sentence only counts, or what opens another section', () => {
-  const rows = (...changes: ChangeGroup[]) => contentsOf(...changes).details.map(({ text }) => text);
-  expect(rows(group('achievement', ['First bath']), group('trick', ['Sit']))).toEqual([]);
-  expect(rows(group('photo'), group('achievement', ['First bath']), group('trick', ['Sit', 'Spin']))).toEqual([
-    'First bath',
-    'Sit · Spin',
-  ]);
+test('the detail adds what the sentence only counts, and never repeats it', () => {
+  expect(detailOf(group('trick', ['Sit']))).toBeUndefined();
+  expect(detailOf(group('trait', ['shy', 'bold']))).toBeUndefined();
+  expect(detailOf(group('trick', ['Sit', 'Spin'], [], 5))).toBe('Sit · Spin · 3 more');
+  expect(detailOf(group('trait', ['shy', 'bold', 'calm']))).toBe('Shy · Bold · Calm');
+  expect(detailOf(group('photo', ['Asleep', 'Awake']))).toBe('“Asleep”');
+  expect(detailOf(group('bio', ['Naps. '.repeat(30).slice(0, 160)]))).toMatch(/ Naps\.…”$/);
+});
+
+test('only a loss whose report is open is red', () => {
+  expect(changeLook({ ...group('lost'), activeReportId: 'report' }).tone).toBe('alarm');
+  expect(changeLook(group('lost')).tone).toBe('soft');
 });

@@ -1,64 +1,91 @@
-import { traitName, type ChangeKind, type FeedCard, type SignedPicture } from '@pet-social/domain';
-import type { IconName } from '@pet-social/kit';
-import { sectionOf } from '../../lib/destinations';
+// What a card shows around its sentences.
+import {
+  BIO_EXCERPT_LENGTH,
+  traitName,
+  type Change,
+  type ChangeKind,
+  type FeedCard,
+  type SignedPicture,
+} from '@pet-social/domain';
+import type { Accent, IconName } from '@pet-social/kit';
 
-export interface CardDetail {
-  kind: ChangeKind;
-  icon: IconName;
-  title: string;
-  text: string;
-}
-
-interface CardContents {
-  /** The change that a tap on the sentence opens. */
-  lead: ChangeKind | undefined;
-  pictures: SignedPicture[];
-  pictureCount: number;
-  /** The newest caption among the new photos. */
-  caption: string | undefined;
-  details: CardDetail[];
-}
-
-const MAX_DETAILS = 3;
-const SHOWN_WITH_COVER: ChangeKind[] = ['joined', 'lost', 'found'];
-
-const DETAILS: Partial<Record<ChangeKind, [icon: IconName, one: string, many: string]>> = {
-  video: ['videocam-outline', 'Video', 'Videos'],
-  caption: ['image-outline', 'Caption', 'Captions'],
-  achievement: ['trophy-outline', 'Milestone', 'Milestones'],
-  achievementEdit: ['trophy-outline', 'Milestone', 'Milestones'],
-  health: ['medkit-outline', 'Health', 'Health'],
-  healthEdit: ['medkit-outline', 'Health', 'Health'],
-  trick: ['star-outline', 'Trick', 'Tricks'],
-  habit: ['repeat-outline', 'Habit', 'Habits'],
-  trait: ['happy-outline', 'Trait', 'Traits'],
-  bio: ['reader-outline', 'Bio', 'Bio'],
+const ICONS: Record<ChangeKind, IconName> = {
+  died: 'flower-outline',
+  lost: 'warning',
+  found: 'home',
+  joined: 'paw',
+  name: 'pricetag-outline',
+  photo: 'image-outline',
+  video: 'play',
+  achievement: 'trophy-outline',
+  trick: 'star-outline',
+  health: 'medkit-outline',
+  habit: 'repeat-outline',
+  trait: 'happy-outline',
+  cover: 'image-outline',
+  bio: 'reader-outline',
+  species: 'paw-outline',
+  breed: 'paw-outline',
+  sex: 'male-female-outline',
+  birthDate: 'calendar-outline',
+  caption: 'chatbox-outline',
+  achievementEdit: 'trophy-outline',
+  healthEdit: 'medkit-outline',
+  trickEdit: 'star-outline',
+  habitEdit: 'repeat-outline',
+  lostEdit: 'location-outline',
 };
 
-/** What a card shows around its sentence: the photos, and rows for what the sentence only counts or cannot open. */
-export function cardContents({ pet, changes, text: sentence }: FeedCard): CardContents {
-  const told = changes;
-  const lead = told[0]?.kind;
+const TONES: Partial<Record<ChangeKind, Accent>> = { died: 'soft', lost: 'soft', found: 'good', achievement: 'leaf' };
 
-  const details = told.flatMap(({ kind, labels }) => {
-    const look = DETAILS[kind];
-    const opensElsewhere = sectionOf(kind) !== undefined && sectionOf(kind) !== sectionOf(lead);
-    const isSaid = labels.every((label) => sentence.includes(label));
-    if (!look || labels.length === 0 || (isSaid && !opensElsewhere)) return [];
-    const [icon, one, many] = look;
-    const text = (kind === 'trait' ? labels.map(traitName) : labels).join(' · ');
-    return [{ kind, icon, title: labels.length === 1 ? one : many, text }];
-  });
+/** Red is for a loss whose own report is still open, so a later loss never colours an earlier card. */
+export function changeLook({ kind, activeReportId }: Change): { icon: IconName; tone: Accent } {
+  return { icon: ICONS[kind], tone: activeReportId ? 'alarm' : (TONES[kind] ?? 'action') };
+}
 
-  const byId = new Map(changes.flatMap(({ pictures }) => pictures).map((picture) => [picture.id, picture]));
-  const cover = pet.cover && lead && SHOWN_WITH_COVER.includes(lead) ? [pet.cover] : [];
-  const pictures = byId.size > 0 ? [...byId.values()] : cover;
-  const photos = changes.find(({ kind }) => kind === 'photo');
-  return {
-    lead,
-    pictures,
-    pictureCount: Math.max(photos?.count ?? 0, pictures.length),
-    caption: photos?.labels[0],
-    details: details.slice(0, MAX_DETAILS),
-  };
+/** The owner's own words, of which the newest is quoted. */
+const QUOTED_KINDS: ChangeKind[] = ['photo', 'video', 'caption'];
+
+/** The server cuts a long bio wherever its length runs out. */
+const excerpt = (bio: string): string =>
+  [...bio].length < BIO_EXCERPT_LENGTH ? bio : `${bio.replace(/\s+\S*$/, '')}…`;
+
+/** The line under a change's sentence: what that sentence only counts or leaves out. */
+export function changeDetail({ kind, count, labels, activeReportId }: Change, sentence: string): string | undefined {
+  if (activeReportId) return 'See where, and how to help';
+  if (labels.length === 0 || kind === 'name') return undefined;
+  if (kind === 'bio') return `“${excerpt(labels[0] ?? '')}”`;
+  if (QUOTED_KINDS.includes(kind)) return `“${labels[0]}”`;
+  if (labels.every((label) => sentence.includes(label))) return undefined;
+  const unlisted = count > labels.length ? [`${count - labels.length} more`] : [];
+  return [...(kind === 'trait' ? labels.map(traitName) : labels), ...unlisted].join(' · ');
+}
+
+export interface Tile {
+  picture: SignedPicture;
+  isVideo: boolean;
+}
+
+interface CardPictures {
+  tiles: Tile[];
+  /** How many new photos and videos there are, of which the card carries only a few. */
+  total: number;
+  /** The picture is the pet's cover, and illustrates the news without being news itself. */
+  isPortrait: boolean;
+}
+
+/** News of these kinds is about the pet itself. That day's party photos would sit badly above it. */
+const PORTRAIT_KINDS: ChangeKind[] = ['died', 'lost', 'found'];
+
+export function cardPictures({ pet, changes }: Pick<FeedCard, 'pet' | 'changes'>): CardPictures {
+  const lead = changes[0]?.kind;
+  const all = changes.flatMap(({ kind, pictures }) =>
+    pictures.map((picture) => ({ picture, isVideo: kind === 'video' })),
+  );
+  const tiles = [...new Map(all.map((tile) => [tile.picture.id, tile])).values()];
+  if (lead && (PORTRAIT_KINDS.includes(lead) || (lead === 'joined' && tiles.length === 0))) {
+    return { tiles: pet.cover ? [{ picture: pet.cover, isVideo: false }] : [], total: 0, isPortrait: true };
+  }
+  const countOf = (kind: ChangeKind): number => changes.find((change) => change.kind === kind)?.count ?? 0;
+  return { tiles, total: Math.max(countOf('photo') + countOf('video'), tiles.length), isPortrait: false };
 }

@@ -1,60 +1,46 @@
-import type { ChangeKind, FeedCard } from '@pet-social/domain';
-import { Icon, Pressable, Tag, Text } from '@pet-social/kit';
+import type { FeedCard, SignedPicture } from '@pet-social/domain';
+import { Icon, Tag, Text } from '@pet-social/kit';
+import { useRecyclingState } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import { router, useIsFocused } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PetByline } from '@/components/follows/pet-byline';
-import { markSeen } from '@/data/seen-cards';
-import { changeDestination } from '@/lib/destinations';
 import { timeAgo } from '@/lib/format-date';
-import { cardContents, type CardDetail } from './card-contents';
+import { cardPictures } from './card-contents';
+import { ChangeRow, MoreChangesButton, openChange } from './change-row';
+import { Hearts, type CardReader } from './hearts';
 import { Mosaic } from './mosaic';
-
-function DetailRow({ detail, onPress }: { detail: CardDetail; onPress: () => void }): ReactElement {
-  return (
-    <Pressable
-      role="link"
-      onPress={onPress}
-      className="min-h-11 flex-row items-center gap-3 rounded-inset bg-raised px-3 py-2 active:bg-pressed"
-    >
-      <Icon name={detail.icon} tone="action" />
-      <View className="flex-1">
-        <Text variant="label" tone="quiet">
-          {detail.title}
-        </Text>
-        <Text variant="note" tone="bright" numberOfLines={3}>
-          {detail.text}
-        </Text>
-      </View>
-      <Icon name="chevron-forward" size={16} tone="quiet" />
-    </Pressable>
-  );
-}
+import type { Novelty } from '@/data/novelty';
 
 interface UpdateCardProps {
   card: FeedCard;
-  updatedSinceSeen: boolean;
+  reader: CardReader;
+  novelty?: Novelty;
   now: number;
 }
 
-export function UpdateCard({ card, updatedSinceSeen, now }: UpdateCardProps): ReactElement {
-  const { pet, text, updatedAt } = card;
-  const { lead, pictures, pictureCount, caption, details } = cardContents(card);
-  const open = (kind: ChangeKind | undefined): void => router.push(changeDestination(pet.id, kind));
+/** Leads with the change that matters most. A second shows under it, and more than that wait behind a button. */
+export function UpdateCard({ card, reader, novelty, now }: UpdateCardProps): ReactElement | null {
+  const { id, pet, changes, updatedAt } = card;
+  const [toggled, setToggled] = useRecyclingState<boolean | undefined>(undefined, [id]);
+  const [lead, ...others] = changes;
+  if (!lead) return null;
 
-  const inFront = useIsFocused();
-  useEffect(() => {
-    if (inFront) markSeen(card);
-  }, [inFront, card]);
+  const { tiles, total, isPortrait } = cardPictures(card);
+  const openPicture = (picture: SignedPicture): void =>
+    isPortrait ? openChange(pet.id, lead) : router.push(`/pet/${pet.id}/media/${picture.id}`);
+  const isFolding = others.length > 1;
+  // What has joined a card may be any of its changes, so an updated one starts open.
+  const expanded = !isFolding || (toggled ?? novelty === 'updated');
+  const isOpenLoss = lead.activeReportId !== undefined;
 
-  const stillLost = lead === 'lost' && pet.status === 'lost';
   return (
     <View
       role="article"
-      className={clsx('overflow-hidden rounded-card border bg-card', stillLost ? 'border-alarm' : 'border-hairline')}
+      className={clsx('overflow-hidden rounded-card border bg-card', isOpenLoss ? 'border-alarm' : 'border-hairline')}
     >
-      {updatedSinceSeen && (
+      {novelty === 'updated' && (
         <View className="flex-row items-center gap-2 bg-action/tint px-4 py-1.5">
           <Icon name="sparkles" size={14} tone="action" />
           <Text variant="note" tone="action" className="flex-1 font-semibold">
@@ -63,23 +49,21 @@ export function UpdateCard({ card, updatedSinceSeen, now }: UpdateCardProps): Re
         </View>
       )}
       <PetByline pet={pet} note={timeAgo(updatedAt, now)}>
-        {pet.status === 'lost' && <Tag label="Lost" tone="alarm" icon="warning" />}
+        {novelty === 'new' && <Tag label="New" tone="action" />}
       </PetByline>
-      <Pressable role="link" onPress={() => open(lead)} className="active:bg-pressed">
-        <Mosaic pictures={pictures} total={pictureCount} />
-        <View className={clsx('gap-1 px-4 pb-3.5', pictures.length > 0 ? 'pt-3.5' : 'pt-2')}>
-          <Text>{text}</Text>
-          {caption !== undefined && (
-            <Text tone="soft" numberOfLines={3} className="italic">
-              “{caption}”
-            </Text>
-          )}
-        </View>
-      </Pressable>
-      {details.length > 0 && (
-        <View className="gap-2 px-4 pb-4">
-          {details.map((detail) => (
-            <DetailRow key={detail.kind} detail={detail} onPress={() => open(detail.kind)} />
+      <Mosaic petName={pet.name} tiles={tiles} total={total} onOpen={openPicture} />
+      <ChangeRow isLead pet={pet} change={lead} />
+      {!isFolding && others.map((change) => <ChangeRow key={change.kind} pet={pet} change={change} />)}
+      <View className="mt-1 flex-row flex-wrap justify-between border-t border-hairline p-1">
+        <Hearts card={card} reader={reader} />
+        {isFolding && (
+          <MoreChangesButton count={others.length} expanded={expanded} onPress={() => setToggled(!expanded)} />
+        )}
+      </View>
+      {isFolding && expanded && (
+        <View className="border-t border-hairline py-1">
+          {others.map((change) => (
+            <ChangeRow key={change.kind} pet={pet} change={change} />
           ))}
         </View>
       )}

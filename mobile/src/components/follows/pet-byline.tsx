@@ -1,5 +1,5 @@
 import type { PetMention } from '@pet-social/domain';
-import { Pressable, Text } from '@pet-social/kit';
+import { Pressable, Text, useLargeText } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,27 +14,35 @@ interface PetBylineProps {
 
 /** A pet's face, name and breed, which open its profile. A long breed gives way to the `note` after it. */
 export function PetByline({ pet, note, children }: PetBylineProps): ReactElement {
+  const largeText = useLargeText();
+  const breed = pet.breed ?? pet.speciesName;
   return (
     <Pressable
       role="link"
       onPress={() => router.push(`/pet/${pet.id}`)}
       className="flex-row items-center gap-3 py-3 pl-4 pr-3 active:bg-pressed"
     >
-      <PetAvatar pet={pet} size={44} />
+      {!largeText && <PetAvatar pet={pet} size={44} />}
       <View className="flex-1">
         <Text variant="strong" numberOfLines={1}>
           {pet.name}
         </Text>
-        <View className="flex-row items-center gap-1">
-          <Text variant="note" numberOfLines={1} className="shrink">
-            {pet.breed ?? pet.speciesName}
+        {largeText ? (
+          <Text variant="note" numberOfLines={1}>
+            {note ?? breed}
           </Text>
-          {note !== undefined && (
-            <Text variant="note" className="shrink-0">
-              · {note}
+        ) : (
+          <View className="flex-row items-center gap-1">
+            <Text variant="note" numberOfLines={1} className="shrink">
+              {breed}
             </Text>
-          )}
-        </View>
+            {note !== undefined && (
+              <Text variant="note" className="shrink-0">
+                · {note}
+              </Text>
+            )}
+          </View>
+        )}
       </View>
       {children}
     </Pressable>

@@ -1,5 +1,6 @@
 import { NOTIFICATION_KINDS, type NotificationKind, type OwnerNotification } from '@pet-social/domain';
 import type { Accent, IconName } from '@pet-social/kit';
+import { changeLook } from '@/components/feed/card-contents';
 
 interface KindLook {
   icon: IconName;
@@ -10,9 +11,10 @@ interface KindLook {
 
 const KIND_LOOKS: Record<NotificationKind, KindLook> = NOTIFICATION_KINDS;
 
-/** Red is for a pet that is still lost, whichever kind of notification tells of it. */
-export function lookOf({ kind, report, pet, changes }: OwnerNotification): KindLook {
-  if (changes[0]?.kind === 'lost' && pet?.status === 'lost') return KIND_LOOKS.lost_nearby;
-  if (kind !== 'lost_nearby' || report?.state === 'active') return KIND_LOOKS[kind];
-  return report?.state === 'found' ? KIND_LOOKS.pet_found : { ...KIND_LOOKS.lost_nearby, tone: 'soft' };
+/** An update takes the mark of the change that it leads with. Warning colours end when their report closes. */
+export function lookOf({ kind, report, changes: [lead] }: OwnerNotification): KindLook {
+  const look = KIND_LOOKS[kind];
+  if (lead) return { ...look, ...changeLook(lead) };
+  const isOver = report && report.state !== 'active' && kind !== 'pet_found';
+  return isOver ? { ...look, tone: 'soft' } : look;
 }

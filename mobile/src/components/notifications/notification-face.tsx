@@ -8,11 +8,11 @@ import { lookOf } from './kinds';
 
 const SIZE = 44;
 
-/** Whom a notification is about, with a small mark for its kind. */
+/** Who did it, or else the pet that it is about, with a small mark for its kind. */
 export function NotificationFace({ notification }: { notification: OwnerNotification }): ReactElement {
   const { pet, actor } = notification;
   const { icon, tone } = lookOf(notification);
-  const face = pet ? <PetAvatar pet={pet} size={SIZE} /> : actor && <OwnerAvatar owner={actor} size={SIZE} />;
+  const face = actor ? <OwnerAvatar owner={actor} size={SIZE} /> : pet && <PetAvatar pet={pet} size={SIZE} />;
   if (!face) return <IconDisc name={icon} tone={tone} size={SIZE} />;
   return (
     <View>

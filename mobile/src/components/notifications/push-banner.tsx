@@ -1,17 +1,17 @@
-import type { OwnerNotification } from '@pet-social/domain';
-import { IconButton, palette, Pressable, Text, useReducedMotion } from '@pet-social/kit';
+import { NOTIFICATION_KINDS, ownerNotification, type OwnerNotification } from '@pet-social/domain';
+import { IconButton, palette, Pressable, Text, useLargeText, useReducedMotion } from '@pet-social/kit';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openNotification } from '@/data/notifications';
+import { useHeld } from '@/data/records/use-held';
 import { pushChannel } from '@/lib/device/push';
 import { lookOf } from './kinds';
 import { NotificationFace } from './notification-face';
 
-const SHOWN_MS = 7000;
-const SLIDE = { from: -120, ms: 220 };
+const SHOWN_MS = { everyday: 7000, urgent: 15_000 };
+const SLIDE = { from: -8, ms: 180 };
 
-const isUrgent = ({ kind }: OwnerNotification): boolean => kind === 'lost_nearby' || kind === 'sighting';
+const isUrgent = ({ kind }: OwnerNotification): boolean => NOTIFICATION_KINDS[kind].urgent;
 
 /** Everyday news never takes the place of word about a lost pet, nor a vouch that of the badge that came with it. */
 function outranks(shown: OwnerNotification, next: OwnerNotification): boolean {
@@ -20,6 +20,7 @@ function outranks(shown: OwnerNotification, next: OwnerNotification): boolean {
 
 function Banner({ notification, onClose }: { notification: OwnerNotification; onClose: () => void }): ReactElement {
   const still = useReducedMotion();
+  const largeText = useLargeText();
   const [translateY] = useState(() => new Animated.Value(still ? 0 : SLIDE.from));
   const { title, tone } = lookOf(notification);
 
@@ -43,12 +44,12 @@ function Banner({ notification, onClose }: { notification: OwnerNotification; on
           }}
           className="flex-1 flex-row items-center gap-3.5 p-3 active:bg-pressed"
         >
-          <NotificationFace notification={notification} />
+          {!largeText && <NotificationFace notification={notification} />}
           <View className="flex-1">
             <Text variant="label" tone={tone}>
               {title}
             </Text>
-            <Text numberOfLines={2}>{notification.text}</Text>
+            <Text numberOfLines={3}>{notification.text}</Text>
           </View>
         </Pressable>
         <IconButton icon="close" label="Dismiss" tone="soft" onPress={onClose} />
@@ -57,10 +58,11 @@ function Banner({ notification, onClose }: { notification: OwnerNotification; on
   );
 }
 
-/** Keeps Alerts and Home current, and shows the newest push above whichever screen is open. */
+/** Shows the newest push over whichever screen is open, below its title bar, so that Back stays in reach. */
 export function PushBanner(): ReactElement | null {
   const [shown, setShown] = useState<OwnerNotification>();
-  const { top } = useSafeAreaInsets();
+  const wasRead = useHeld(ownerNotification, shown?.id ?? '')?.read;
+  if (shown && wasRead) setShown(undefined);
 
   useEffect(
     () =>
@@ -73,14 +75,14 @@ export function PushBanner(): ReactElement | null {
 
   useEffect(() => {
     if (!shown) return;
-    const timer = setTimeout(() => setShown(undefined), SHOWN_MS);
+    const timer = setTimeout(() => setShown(undefined), SHOWN_MS[isUrgent(shown) ? 'urgent' : 'everyday']);
     return () => clearTimeout(timer);
   }, [shown]);
 
   if (!shown) return null;
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-0 items-center px-3" style={{ top: top + 8 }}>
-      <View className="w-full max-w-md">
+    <View pointerEvents="box-none" className="absolute inset-x-0 top-16 items-center">
+      <View className="w-full max-w-md rounded-b-sheet bg-page px-3 pb-2 pt-1">
         <Banner key={shown.id} notification={shown} onClose={() => setShown(undefined)} />
       </View>
     </View>

@@ -3,6 +3,7 @@ import { Button, FigureTiles, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { FollowAllButton } from '@/components/follows/follow-all-button';
 import { ReferencesCard } from '@/components/trust/references-card';
 import { ThanksCard } from '@/components/trust/thanks-card';
 import { TrustCard } from '@/components/trust/trust-card';
@@ -57,9 +58,12 @@ export function OwnerOverview({ owner, pets, previewing, onPreview }: OwnerOverv
       {owner.badges.includes('helper') && <ThanksCard helperId={id} />}
       <ReferencesCard vouches={vouches} onSeeAll={seeVouches} />
       {petCount > 0 && (
-        <Text variant="label" role="heading" aria-level={2} className="pt-1">
-          Pets
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">
+          <Text variant="label" role="heading" aria-level={2}>
+            Pets
+          </Text>
+          {!isYou && <FollowAllButton owner={owner} disabled={previewing} />}
+        </View>
       )}
     </>
   );

@@ -2,9 +2,9 @@ import { traitName, type PetProfile } from '@pet-social/domain';
 import { Card, Chip, ChipRow, Icon, Text, type IconName } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Landmark } from './landmark';
 
-function Phrases({ label, icon, items }: { label: string; icon: IconName; items: string[] }): ReactElement | null {
-  if (items.length === 0) return null;
+function Phrases({ label, icon, items }: { label: string; icon: IconName; items: string[] }): ReactElement {
   return (
     <View className="gap-1.5">
       <Text variant="label" role="heading" aria-level={2}>
@@ -28,16 +28,30 @@ export function PetAbout({ pet: { bio, traits, habits, tricks } }: { pet: PetPro
   return (
     <Card>
       <View className="gap-4">
-        {bio !== '' && <Text selectable>{bio}</Text>}
-        {traits.length > 0 && (
-          <ChipRow>
-            {traits.map((trait) => (
-              <Chip key={trait} label={traitName(trait)} />
-            ))}
-          </ChipRow>
+        {bio !== '' && (
+          <Landmark name="bio">
+            <Text selectable>{bio}</Text>
+          </Landmark>
         )}
-        <Phrases label="Habits" icon="repeat-outline" items={habits} />
-        <Phrases label="Tricks" icon="star-outline" items={tricks} />
+        {traits.length > 0 && (
+          <Landmark name="traits">
+            <ChipRow>
+              {traits.map((trait) => (
+                <Chip key={trait} label={traitName(trait)} />
+              ))}
+            </ChipRow>
+          </Landmark>
+        )}
+        {habits.length > 0 && (
+          <Landmark name="habits">
+            <Phrases label="Habits" icon="repeat-outline" items={habits} />
+          </Landmark>
+        )}
+        {tricks.length > 0 && (
+          <Landmark name="tricks">
+            <Phrases label="Tricks" icon="star-outline" items={tricks} />
+          </Landmark>
+        )}
       </View>
     </Card>
   );

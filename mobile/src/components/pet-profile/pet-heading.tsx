@@ -9,10 +9,8 @@ const SEXES = { male: 'Male', female: 'Female', unknown: null };
 
 export function PetHeading({ pet }: { pet: PetProfile }): ReactElement {
   const details = [SEXES[pet.sex], !pet.diedOn && formatAge(pet, new Date())].filter(Boolean).join(' · ');
-  // An owner gets only the follower count, which fits beside the name.
-  const layout = pet.ownerOnly ? 'flex-row flex-wrap items-baseline justify-between gap-x-3' : 'gap-4';
   return (
-    <View className={layout}>
+    <View className="gap-3">
       <View className="max-w-full gap-0.5">
         {pet.diedOn !== null && (
           <View className="flex-row items-center gap-1.5 pb-1">

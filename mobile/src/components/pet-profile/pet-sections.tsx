@@ -1,14 +1,15 @@
 import type { PetProfile } from '@pet-social/domain';
 import { Segments } from '@pet-social/kit';
-import { router } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { createScrollMemory, KeptScroll } from '@/components/common/kept-scroll';
 import { FamilySection } from '@/components/family/family-section';
 import { GallerySection } from '@/components/gallery/gallery-section';
 import { HealthSection } from '@/components/health/health-section';
 import { MilestonesSection } from '@/components/milestones/milestones-section';
 import { refreshScreen } from '@/data/reads/refresh';
+import { Arrival, Landmark } from './landmark';
 
 const SECTIONS = [
   { value: 'gallery', label: 'Gallery', List: GallerySection },
@@ -29,29 +30,37 @@ interface PetSectionsProps {
 /** The screen is one virtualised list: the chosen section's, with the profile as its header. */
 export function PetSections({ pet, section, onScroll, children }: PetSectionsProps): ReactElement {
   const [scrollMemory, setScrollMemory] = useState(() => createScrollMemory(onScroll));
-  const [arriving, setArriving] = useState(section !== undefined);
+  const { show } = useLocalSearchParams<{ show?: string }>();
+  const headerRef = useRef<View>(null);
   const { height } = useWindowDimensions();
+  const address = show ?? section;
+  // A section that the member picks changes the address too, and must not move the screen.
+  const [reached, setReached] = useState<(string | undefined)[]>([]);
 
-  // A link to a section, such as a feed card's, opens at that section and not at the top of the profile.
-  function arriveAt({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (!arriving) return;
-    setArriving(false);
-    setScrollMemory(createScrollMemory(onScroll, { offset: layout.y, bottom: layout.y + height }));
+  function scrollTo(marker: View): void {
+    if (!headerRef.current) return;
+    marker.measureLayout(headerRef.current, (_left, offset) => {
+      setReached([address]);
+      setScrollMemory(createScrollMemory(onScroll, { offset, bottom: offset + height }));
+    });
+  }
+
+  function pick(next: string): void {
+    setReached([address, next]);
+    router.setParams({ section: next, show: undefined });
   }
 
   const { value, List } = SECTIONS.find((each) => each.value === section) ?? SECTIONS[0];
+  const arrival = { name: show ?? (section && 'sections'), scrollTo: reached.includes(address) ? undefined : scrollTo };
   const header = (
-    <>
-      {children}
-      <View onLayout={arriveAt}>
-        <Segments
-          label="Sections"
-          options={SECTIONS}
-          value={value}
-          onChange={(next) => router.setParams({ section: next })}
-        />
-      </View>
-    </>
+    <View ref={headerRef} collapsable={false} className="gap-4">
+      <Arrival value={arrival}>
+        {children}
+        <Landmark name="sections">
+          <Segments label="Sections" options={SECTIONS} value={value} onChange={pick} />
+        </Landmark>
+      </Arrival>
+    </View>
   );
   return (
     <KeptScroll value={scrollMemory}>

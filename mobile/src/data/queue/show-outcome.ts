@@ -5,12 +5,14 @@ interface Messages {
   saved: string;
   /** By default, a general line. */
   waiting?: string;
+  /** Offered beside the `saved` line. */
+  action?: { label: string; onPress: () => void };
 }
 
 /** Says that something has happened only once it has. A refusal is left to the banner. */
 export async function showOutcome(outcome: Outcome | Promise<Outcome>, messages: Messages): Promise<void> {
   const { state } = await outcome;
-  const { saved, waiting = 'Not sent yet. It will go as soon as it can.' } = messages;
-  if (state === 'saved') showToast(saved);
+  const { saved, action, waiting = 'Not sent yet. It will go as soon as it can.' } = messages;
+  if (state === 'saved') showToast(saved, { action });
   if (state === 'waiting') showToast(waiting, { tone: 'caution' });
 }

@@ -13,7 +13,7 @@ export const BIO_EXCERPT_LENGTH = 160;
 /** The most important first. What each kind says and opens is in `change-kinds.ts`. */
 // prettier-ignore
 export const changeKind = z.enum([
-  'died', 'lost', 'found', 'joined', 'name', 'photo', 'video', 'achievement', 'trick', 'health', 'habit', 'trait',
+  'died', 'lost', 'found', 'joined', 'name', 'achievement', 'photo', 'video', 'trick', 'health', 'habit', 'trait',
   'cover', 'bio', 'species', 'breed', 'sex', 'birthDate',
   'caption', 'achievementEdit', 'healthEdit', 'trickEdit', 'habitEdit', 'lostEdit',
 ]);

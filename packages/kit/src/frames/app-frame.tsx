@@ -31,8 +31,10 @@ export function AppFrame({ banner, overlay, children }: AppFrameProps): ReactEle
         style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
       >
         {banner}
-        <SheetStack>{children}</SheetStack>
-        {overlay}
+        <View className="flex-1">
+          <SheetStack>{children}</SheetStack>
+          {overlay}
+        </View>
         <ToastHost />
         <QuestionSheet />
       </View>
