@@ -126,6 +126,7 @@ export const updatePet = defineEdit('updatePet', {
   apply: (draft, { params, body }) =>
     changePet(draft, params.id, (pet) => ({
       ...withPetPatch(pet, patched(petPatch, pet, body)),
+      ...(body.diedOn && ({ status: 'normal', activeReport: null } as const)),
       ...(body.coverMediaId && { cover: pictureOf(draft, body.coverMediaId) ?? pet.cover }),
     })),
 });

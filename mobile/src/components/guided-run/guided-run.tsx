@@ -49,7 +49,7 @@ export function GuidedRun({ pet, startAt }: { pet: PetProfile; startAt?: string 
           </View>
         )
       }
-      header={!pet.diedOn && <PercentStrip percent={pet.completeness} note={progressNote(run)} />}
+      header={<PercentStrip percent={pet.completeness} note={progressNote(run)} />}
     >
       {Step ? <Step key={asked.part} pet={pet} row={asked} onDone={run.moveOn} /> : <RunEnd pet={pet} run={run} />}
     </ScreenFrame>

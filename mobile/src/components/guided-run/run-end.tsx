@@ -16,7 +16,6 @@ import { RunPage } from './run-page';
 import type { Run } from './use-run';
 
 function summary(pet: PetProfile, { waiting, coverUpload }: Run): string {
-  if (pet.diedOn) return 'There is nothing more to ask.';
   if (waiting) return 'Your answers are kept on this device, and will be sent by themselves.';
   if (coverUpload) return 'Your answers are saved.';
   if (pet.completeness === 100) return 'Everything is filled in. You can still edit anything, any time.';

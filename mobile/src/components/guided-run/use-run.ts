@@ -13,13 +13,18 @@ export interface Run extends Guide {
   ask: (part: CompletenessPart) => void;
 }
 
+/** No other answer can be saved while the name or species is missing. */
+function firstPart(rows: ChecklistRow[], wanted?: string): CompletenessPart | undefined {
+  return rows.find(({ part, earned }) => !earned && (part === 'basics' || part === wanted))?.part;
+}
+
 /** Walks through what a pet lacks. The pet itself holds the progress, so a run resumes anywhere, on any device. */
 export function useRun(pet: PetProfile, startAt?: string): Run {
   const guide = useGuide(pet);
   const rowOf = (wanted?: string): ChecklistRow | undefined => guide.rows.find(({ part }) => part === wanted);
   const [passed, setPassed] = useState<CompletenessPart[]>([]);
   // Held, so that a question stays until its save is answered, although the pet shows that save at once.
-  const [part, setPart] = useState(rowOf(startAt)?.earned === false ? rowOf(startAt)?.part : undefined);
+  const [part, setPart] = useState(() => firstPart(guide.rows, startAt));
   const ahead = guide.steps.filter((step) => step.part !== part && !passed.includes(step.part));
   if (!part && ahead[0]) setPart(ahead[0].part);
 

@@ -3,7 +3,7 @@ import { MenuGroup, MenuRow, Notice, Skeleton, Text } from '@pet-social/kit';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Linking } from 'react-native';
-import type { PickedFile, PickRequest, PickResult } from '@/lib/device/picker';
+import { pickFiles, type PickedFile, type PickResult } from '@/lib/device/picker';
 import { MAX_RECORDING_SECONDS } from '@/lib/device/recording-limit';
 import { PickedFileNotice } from './file-notices';
 import { RECOVERED_LABEL, useRecoveredFiles } from './recovered-files';
@@ -18,11 +18,6 @@ export interface PickerChoicesProps {
 }
 
 const ACCESS_NAMES = { camera: 'Camera', library: 'Photo' };
-
-async function pickFrom(request: PickRequest): Promise<PickResult> {
-  const { pickFiles } = await import('@/lib/device/picker');
-  return pickFiles(request);
-}
 
 async function takeRecovered(files: PickedFile[]): Promise<PickResult> {
   useRecoveredFiles.setState((kept) => ({ files: kept.files.filter((file) => !files.includes(file)) }));
@@ -80,20 +75,22 @@ export function PickerChoices({ forGallery = false, onPicked, onDone }: PickerCh
           icon="images-outline"
           label="Choose from library"
           onPress={() =>
-            pick(pickFrom({ from: 'library', kinds: forGallery ? ['photo', 'video'] : ['photo'], several: forGallery }))
+            pick(
+              pickFiles({ from: 'library', kinds: forGallery ? ['photo', 'video'] : ['photo'], several: forGallery }),
+            )
           }
         />
         <MenuRow
           icon="camera-outline"
           label="Take a photo"
-          onPress={() => pick(pickFrom({ from: 'camera', kinds: ['photo'] }))}
+          onPress={() => pick(pickFiles({ from: 'camera', kinds: ['photo'] }))}
         />
         {forGallery && (
           <MenuRow
             icon="videocam-outline"
             label="Record a video"
             caption={`Up to ${MAX_RECORDING_SECONDS} seconds and ${formatMegabytes(MEDIA_LIMITS.bytes)}`}
-            onPress={() => pick(pickFrom({ from: 'camera', kinds: ['video'] }))}
+            onPress={() => pick(pickFiles({ from: 'camera', kinds: ['video'] }))}
           />
         )}
       </MenuGroup>

@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { reportCrash } from '@/lib/device/crashes';
-import type { PickedFile } from '@/lib/device/picker';
+import { recoverFiles, type PickedFile } from '@/lib/device/picker';
 
 export const useRecoveredFiles = create<{ files: PickedFile[] }>(() => ({ files: [] }));
 
@@ -33,7 +33,6 @@ export function RecoveredFilesNotice(): ReactElement {
 }
 
 async function recover(): Promise<boolean> {
-  const { recoverFiles } = await import('@/lib/device/picker');
   const files = await recoverFiles();
   useRecoveredFiles.setState({ files });
   return files.length > 0;

@@ -1,4 +1,4 @@
-import { traitName, type PetProfile } from '@pet-social/domain';
+import { traitName, withoutBlanksOrRepeats, type PetProfile } from '@pet-social/domain';
 import { Card, Chip, ChipRow, Icon, Text, type IconName } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -23,7 +23,11 @@ function Phrases({ label, icon, items }: { label: string; icon: IconName; items:
 }
 
 /** Bio, traits, habits and tricks. What the owner has not filled in is left out. */
-export function PetAbout({ pet: { bio, traits, habits, tricks } }: { pet: PetProfile }): ReactElement | null {
+export function PetAbout({ pet }: { pet: PetProfile }): ReactElement | null {
+  const { bio, traits } = pet;
+  // Release 1.0.0 stored phrases that have nothing to see.
+  const habits = withoutBlanksOrRepeats(pet.habits);
+  const tricks = withoutBlanksOrRepeats(pet.tricks);
   if (!bio && traits.length + habits.length + tricks.length === 0) return null;
   return (
     <Card>
