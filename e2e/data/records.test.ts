@@ -95,7 +95,6 @@ test('offline, a vouch is in both the count and the list, and a block hides the 
   const device = await deviceOf(follower);
   const params = { id: owner.id };
   const screen = await device.open((app) => {
-    app.useOwnStanding();
     return {
       count: app.useOwner(params).data?.vouchCount,
       vouches: app.useVouches(params, owner.id).data?.items.length,

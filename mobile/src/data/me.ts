@@ -1,8 +1,6 @@
 import { ownerPatch, type PrivateOwner } from '@pet-social/domain';
-import { useEffect } from 'react';
 import { patched } from './patched';
 import { defineEdit } from './queue/define-edit';
-import { readOnce } from './reads/refresh';
 import { useRecord, type Read } from './reads/use-record';
 
 /** Many parts of every screen ask who the member is, and the socket says when that changes. */
@@ -10,14 +8,6 @@ const FRESH_FOR_MS = 30_000;
 
 export function useMe(): Read<PrivateOwner> {
   return useRecord('getMe', {}, { freshForMs: FRESH_FOR_MS });
-}
-
-/** Holds the member's public profile, by which a vouch or a sighting of theirs is drawn before it is sent. */
-export function useOwnStanding(): void {
-  const id = useMe().data?.id;
-  useEffect(() => {
-    if (id) void readOnce('getOwner', { params: { id } });
-  }, [id]);
 }
 
 /** Profile, area and notification settings all go through it, so each passes a label of its own. */

@@ -7,14 +7,14 @@ import type { PickedFile } from '@/lib/device/picker';
 import type { QueuedEdit } from './queued-edit';
 import { useUploadProgress } from './store';
 
-/** An upload fails after this long with no progress and no response. */
-export const STALLED_AFTER_MS = 45_000;
+/** An upload fails after this long with no progress. Once it is all sent, it may wait its turn to be converted. */
+const STALLED_AFTER_MS = { sending: 45_000, sent: 180_000 };
 
 async function sendFile(edit: QueuedEdit, file: PickedFile, token: string, cancel: AbortController): Promise<unknown> {
   let stall: ReturnType<typeof setTimeout> | undefined;
   function onProgress(percent: number): void {
     clearTimeout(stall);
-    stall = setTimeout(() => cancel.abort(), STALLED_AFTER_MS);
+    stall = setTimeout(() => cancel.abort(), STALLED_AFTER_MS[percent < 100 ? 'sending' : 'sent']);
     useUploadProgress.setState({ id: edit.id, percent });
   }
 
