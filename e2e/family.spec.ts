@@ -1,6 +1,7 @@
 import { api } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Member } from '../server/src/client/client';
+import type { TestServer } from '../server/src/testing/server';
 import { expect, expectAccessible, shown, test } from './support';
 import { button } from './support/pets';
 
@@ -156,4 +157,38 @@ test('a parent that an old link also calls a sibling has each link removed by it
   const links = async () => (await owner.call(api.getFamily, { params: { id: pet.id } })).links;
   await expect.poll(links).toMatchObject([{ relation: 'parent_of' }]);
   await expect(button(page, /Fern Parent/)).toBeVisible();
+});
+
+async function requestParent(server: TestServer) {
+  const [owner, other] = await Promise.all([server.member(), server.member()]);
+  const [pet, parent] = await Promise.all([owner.addPet({ name: 'Ash' }), other.addPet({ name: 'Birch' })]);
+  const params = { id: pet.id };
+  const { id } = await owner.call(api.addLink, { params, body: { petId: parent.id, relation: 'parent' } });
+  const accept = () => other.call(api.acceptLink, { params: { id } });
+  return { owner, other, pet, accept, family: () => owner.call(api.getFamily, { params }) };
+}
+
+test('Withdraw asks before it removes a link that was accepted meanwhile', async ({ server, openAs }) => {
+  const { owner, pet, accept, family } = await requestParent(server);
+  const page = await openAs(owner, `/pet/${pet.id}?section=family`);
+  await page.route('**/family-links/*?only=pending', (route) => accept().then(() => route.continue()));
+  await button(page, 'Withdraw').click();
+  await expect(shown(page, 'This request was already accepted')).toBeVisible();
+  expect((await family()).links).toHaveLength(1);
+  await button(page, 'Remove the link').click();
+  await expect.poll(async () => (await family()).links).toEqual([]);
+});
+
+test('a blocked member’s pet stays as a nameless relative that can be removed', async ({ server, openAs }) => {
+  const { owner, other, pet, accept, family } = await requestParent(server);
+  await accept();
+  await other.call(api.blockOwner, { params: { id: owner.id } });
+  const page = await openAs(owner, `/pet/${pet.id}/family`);
+  await expect(button(page, 'Hidden pet, Parent')).toBeInViewport();
+  await page.getByRole('tab', { name: 'List' }).click();
+  await expect(page.getByText('Birch')).toHaveCount(0);
+  await button(page, 'Remove the parent link to the hidden pet').click();
+  await button(page, 'Remove').click();
+  await expect(shown(page, 'No relatives yet')).toBeVisible();
+  await expect.poll(async () => (await family()).hiddenRelatives).toEqual([]);
 });

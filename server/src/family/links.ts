@@ -106,9 +106,10 @@ export function answerRequest(
   });
 }
 
-export function removeLink(db: Db, viewer: Viewer, linkId: string): Promise<void> {
+export function removeLink(db: Db, viewer: Viewer, linkId: string, only?: 'pending'): Promise<void> {
   return db.transaction(async (tx) => {
-    await lockOwnLink(tx, viewer, linkId);
+    const { state } = await lockOwnLink(tx, viewer, linkId);
+    if (only && state === 'accepted') throw conflict('already_answered', 'This request was already accepted.');
     await tx.run(sql`delete from family_links where id = ${linkId}`);
   });
 }

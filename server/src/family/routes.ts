@@ -13,6 +13,6 @@ export const family: Area = {
     serve(api.listLinkRequests, ({ viewer, query }) => listLinkRequests(db, viewer, query.cursor));
     serve(api.acceptLink, ({ viewer, params }) => answerRequest(services, viewer, params.id, 'accepted'));
     serve(api.declineLink, ({ viewer, params }) => answerRequest(services, viewer, params.id, 'declined'));
-    serve(api.removeLink, ({ viewer, params }) => removeLink(db, viewer, params.id));
+    serve(api.removeLink, ({ viewer, params, query }) => removeLink(db, viewer, params.id, query.only));
   },
 };

@@ -5,17 +5,17 @@ import { View } from 'react-native';
 import type { SectionProps } from '@/components/pets/section-props';
 import { useFamily } from '@/data/family';
 import { AddLinkButton } from './add-link-button';
+import { hasRelatives } from './hidden-relatives';
 import { LinkRequests } from './link-requests';
 import { RelativeList } from './relative-list';
 
 export function FamilySection({ pet, header, onRefresh }: SectionProps): ReactElement {
   const read = useFamily(pet.id);
-  const hasRelatives = (read.data?.pets.length ?? 0) > 1;
   const top = (
     <>
       {header}
       {pet.ownerOnly && <LinkRequests petId={pet.id} />}
-      {hasRelatives && (
+      {hasRelatives(read.data) && (
         <View className="flex-row flex-wrap gap-3">
           <Button
             compact

@@ -1,4 +1,3 @@
-import type { Family } from '@pet-social/domain';
 import { IconButton, palette, Pressable, Text } from '@pet-social/kit';
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
@@ -9,6 +8,7 @@ import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { PetAvatar } from '@/components/pets/pet-avatar';
 import { fitTree } from './fit-tree';
+import type { Tree } from './hidden-relatives';
 import { kinshipOf } from './kinship';
 import { NODES, type Size, type TreeLayout } from './tree-layout';
 import { usePanZoom } from './use-pan-zoom';
@@ -30,7 +30,7 @@ function TreeLines({ width, height, lines }: TreeLayout): ReactElement {
   );
 }
 
-function TreeCanvas({ family, view }: { family: Family; view: Size }): ReactElement {
+function TreeCanvas({ family, view }: { family: Tree; view: Size }): ReactElement {
   const {
     tree,
     scale,
@@ -54,6 +54,7 @@ function TreeCanvas({ family, view }: { family: Family; view: Size }): ReactElem
                 aria-label={index === 0 ? pet.name : `${pet.name}, ${kinshipOf(family, pet)}`}
                 // Keyboards get the list: focusing a pet that is out of view would scroll the canvas.
                 tabIndex={-1}
+                disabled={pet.isHidden}
                 onPress={() => wasJustDragged() || router.push(`/pet/${pet.id}`)}
                 className={clsx(
                   'absolute items-center rounded-inset bg-card active:bg-pressed',
@@ -88,7 +89,7 @@ function TreeCanvas({ family, view }: { family: Family; view: Size }): ReactElem
   );
 }
 
-export default function FamilyTree({ family }: { family: Family }): ReactElement {
+export default function FamilyTree({ family }: { family: Tree }): ReactElement {
   const [view, setView] = useState<Size>();
   return (
     <View testID="family-tree" className="flex-1" onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}>

@@ -1,4 +1,4 @@
-import type { Family } from '@pet-social/domain';
+import type { Tree } from './hidden-relatives';
 import { layOutTree, type Size, type Spot, type TreeLayout } from './tree-layout';
 
 /** A tree that needs to be smaller than this runs across the screen, if that shows it larger. */
@@ -14,7 +14,7 @@ export interface FittedTree {
 }
 
 /** The layout and zoom that show the whole family in `view`, or else fill it with the pet's nearest relatives. */
-export function fitTree(family: Pick<Family, 'pets' | 'links'>, view: Size): FittedTree {
+export function fitTree(family: Tree, view: Size): FittedTree {
   const scaleToFit = ({ width, height }: Size): number => Math.min(1, view.width / width, view.height / height);
   const down = layOutTree(family, 'down');
   const across = scaleToFit(down) < COMFORTABLE_SCALE ? layOutTree(family, 'across') : down;

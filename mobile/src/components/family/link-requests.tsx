@@ -1,5 +1,5 @@
 import type { LinkRequest } from '@pet-social/domain';
-import { Button, Card, MenuGroup, showToast, Text } from '@pet-social/kit';
+import { askToConfirm, Button, Card, MenuGroup, showToast, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -44,17 +44,34 @@ function Received({ request }: { request: LinkRequest }): ReactElement {
   );
 }
 
+/** The other owner may have accepted meanwhile, and a link is removed only after a question. */
+async function withdraw(request: LinkRequest): Promise<void> {
+  const params = { id: request.id };
+  try {
+    await removeLink.submit({ params, query: { only: 'pending' } }, { label: 'Withdraw a family request' });
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    if (error.code !== 'already_answered') return showToast(error.message, { tone: 'alarm' });
+    const agreed = await askToConfirm({
+      title: 'This request was already accepted',
+      message: `Both trees now show that ${claimOf(request)}. Remove the link anyway?`,
+      confirmLabel: 'Remove the link',
+      destructive: true,
+    });
+    if (agreed) void removeLink.queue({ params, query: {} });
+  }
+}
+
 function Sent({ request }: { request: LinkRequest }): ReactElement {
-  const { id, fromPet, toPet, requestedBy } = request;
+  const { fromPet, toPet, requestedBy } = request;
   const asked = fromPet.ownerId === requestedBy ? toPet : fromPet;
-  const withdraw = (): void => void removeLink.queue({ params: { id } });
   return (
     <Card className="flex-row flex-wrap items-center justify-end">
       <View className="max-w-full grow">
         <Text>{claimOf(request)}</Text>
         <Text variant="note">Waiting for @{asked.ownerHandle}</Text>
       </View>
-      <Button variant="plain" compact label="Withdraw" onPress={withdraw} />
+      <Button variant="plain" compact label="Withdraw" onPress={() => withdraw(request)} />
     </Card>
   );
 }

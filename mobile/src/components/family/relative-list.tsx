@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { PagedList } from '@/components/common/paged-list';
 import type { Read } from '@/data/reads/use-record';
 import { addLinkAction } from './add-link-button';
-import { RelativeRow } from './relative-row';
+import { HiddenRelativeRow, RelativeRow } from './relative-row';
 
 interface RelativeListProps {
   pet: PetProfile;
@@ -16,7 +16,9 @@ interface RelativeListProps {
 /** The tree's pets as rows, nearest relatives first. */
 export function RelativeList({ pet, read, header, onRefresh }: RelativeListProps): ReactElement {
   const family = read.data;
-  const onePage = { ...read, items: family?.pets.slice(1) ?? [], hasMore: false, moreError: undefined, loadMore() {} };
+  const hidden = family?.hiddenRelatives.map((each) => ({ ...each, id: each.linkId })) ?? [];
+  const items = [...(family?.pets.slice(1) ?? []), ...hidden];
+  const onePage = { ...read, items, hasMore: false, moreError: undefined, loadMore() {} };
   const cutShort = family?.truncated && (
     <Notice message={`This family is very large, so only its nearest ${FAMILY_LIMITS.petsInTree} pets are shown.`} />
   );
@@ -31,7 +33,10 @@ export function RelativeList({ pet, read, header, onRefresh }: RelativeListProps
       }
       onRefresh={onRefresh}
       extraData={family}
-      renderItem={(relative) => (family ? <RelativeRow pet={pet} family={family} relative={relative} /> : null)}
+      renderItem={(relative) => {
+        if ('linkId' in relative) return <HiddenRelativeRow pet={pet} {...relative} />;
+        return family ? <RelativeRow pet={pet} family={family} relative={relative} /> : null;
+      }}
       empty={
         <EmptyState
           icon="git-network-outline"

@@ -1,4 +1,4 @@
-import type { Family, PetProfile, Relative } from '@pet-social/domain';
+import type { Family, HiddenRelative, PetProfile, Relative } from '@pet-social/domain';
 import { askToConfirm, IconButton, Text } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { PetRow } from '@/components/pets/pet-row';
 import { removeLink } from '@/data/family';
 import { useMe } from '@/data/me';
+import { HIDDEN_NAME } from './hidden-relatives';
 import { kinshipOf, removableLinks } from './kinship';
 
 interface RemoveLinkButtonProps {
@@ -26,7 +27,7 @@ function RemoveLinkButton({ linkId, word, petName, relativeName }: RemoveLinkBut
     });
     if (agreed)
       void removeLink.queue(
-        { params: { id: linkId } },
+        { params: { id: linkId }, query: {} },
         { label: `Remove the link between ${petName} and ${relativeName}` },
       );
   }
@@ -74,6 +75,23 @@ export function RelativeRow({ pet, family, relative }: RelativeRowProps): ReactE
           </Text>
         </RowFrame>
       ))}
+    </View>
+  );
+}
+
+export function HiddenRelativeRow({ pet, linkId, relation }: HiddenRelative & { pet: PetProfile }): ReactElement {
+  return (
+    <View className={CARD}>
+      <RowFrame
+        action={<RemoveLinkButton linkId={linkId} word={relation} petName={pet.name} relativeName="the hidden pet" />}
+      >
+        <View className="px-4 py-3">
+          <Text variant="strong">{HIDDEN_NAME}</Text>
+          <Text variant="note">
+            Linked as {pet.name}’s {relation}. Its owner’s profile is not available to you.
+          </Text>
+        </View>
+      </RowFrame>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { Graph, layout } from '@dagrejs/dagre';
-import type { Family, Relative } from '@pet-social/domain';
+import type { Tree, TreePet } from './hidden-relatives';
 
 /** Generations run down the screen, or across it, where a large litter can stand in a column. */
 export type Direction = 'down' | 'across';
@@ -20,7 +20,7 @@ export interface Spot {
 export interface TreeLayout extends Size {
   direction: Direction;
   /** Each pet at the centre of its box, the family's own pet first. */
-  nodes: (Spot & { pet: Relative })[];
+  nodes: (Spot & { pet: TreePet })[];
   /** SVG paths. Dashed lines join siblings who share no parent in the tree. */
   lines: { solid: string; dashed: string };
 }
@@ -31,7 +31,7 @@ interface Brood {
   childIds: string[];
 }
 
-function broodsOf(selfId: string, { pets, links }: Pick<Family, 'pets' | 'links'>): Brood[] {
+function broodsOf(selfId: string, { pets, links }: Tree): Brood[] {
   const parents = new Map<string, string[]>();
   for (const { relation, fromPetId, toPetId } of links) {
     if (relation === 'parent_of') parents.set(toPetId, [...(parents.get(toPetId) ?? []), fromPetId].sort());
@@ -79,7 +79,7 @@ function sideOf({ x, y, width, height }: Spot & Size, side: 1 | -1, direction: D
   return direction === 'down' ? { x, y: y + (side * height) / 2 } : { x: x + (side * width) / 2, y };
 }
 
-export function layOutTree(family: Pick<Family, 'pets' | 'links'>, direction: Direction): TreeLayout {
+export function layOutTree(family: Tree, direction: Direction): TreeLayout {
   const { pets } = family;
   const selfId = pets[0]?.id ?? '';
   const graph = new Graph().setGraph({ ...GAPS, rankdir: direction === 'down' ? 'TB' : 'LR' });

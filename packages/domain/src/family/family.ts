@@ -91,7 +91,8 @@ export const familyEndpoints = defineEndpoints({
   removeLink: {
     method: 'DELETE',
     path: '/family-links/:id',
-    summary: 'Remove a link, or withdraw a request',
+    summary: 'Remove a link, or withdraw a request. With `only=pending`, an accepted link is refused',
     params: byId,
+    query: z.object({ only: z.literal('pending', 'only can only be pending.').optional() }),
   },
 });

@@ -4,6 +4,7 @@ import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReadState } from '@/components/common/read-state';
 import { AddLinkButton } from '@/components/family/add-link-button';
+import { hasRelatives, withHiddenRelatives } from '@/components/family/hidden-relatives';
 import { RelativeList } from '@/components/family/relative-list';
 import { useFamily } from '@/data/family';
 import { usePet } from '@/data/pets';
@@ -36,17 +37,17 @@ export default function FamilyTreeScreen(): ReactElement {
     );
   }
 
-  const hasRelatives = family.pets.length > 1;
+  const hasTree = hasRelatives(family);
   return (
     <ScreenFrame
       back
       title={`${pet.name}’s family`}
-      actions={hasRelatives && <AddLinkButton pet={pet} iconOnly />}
-      header={hasRelatives && <Segments label="View" options={VIEWS} value={view} onChange={setView} />}
+      actions={hasTree && <AddLinkButton pet={pet} iconOnly />}
+      header={hasTree && <Segments label="View" options={VIEWS} value={view} onChange={setView} />}
     >
-      {hasRelatives && view === 'tree' ? (
+      {hasTree && view === 'tree' ? (
         <Suspense fallback={TREE_SKELETON}>
-          <FamilyTree family={family} />
+          <FamilyTree family={withHiddenRelatives(family)} />
         </Suspense>
       ) : (
         <RelativeList pet={pet} read={familyRead} />
