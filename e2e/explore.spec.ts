@@ -49,8 +49,7 @@ test('pets are found by name and by breed, and the last results stay offline', a
 test('Back from a result finds the list where it was, and nothing moves', async ({ server, openAs }) => {
   const owner = await server.member();
   for (let count = 10; count < 34; count++) await owner.addPet({ name: `Sunny ${count}`, breed: 'Golden Retriever' });
-  const page = await openAs(await server.member());
-  await page.getByRole('tab', { name: 'Explore' }).click();
+  const page = await openAs(await server.member(), '/explore');
   await page.getByRole('tab', { name: 'Breed' }).click();
   await page.getByRole('textbox', { name: 'Search' }).fill('retriever');
   await expect(page.getByRole('link').first()).toHaveAccessibleName(/^Sunny 10/);
@@ -63,7 +62,8 @@ test('Back from a result finds the list where it was, and nothing moves', async 
   await result.hover();
   const place = await result.boundingBox();
 
-  await result.click();
+  // Playwright's own click may scroll the list first.
+  await page.mouse.click(place.x + 40, place.y + 40);
   await expect(page.getByRole('heading', { name: 'Sunny 27' })).toBeVisible();
   await expect(page.getByPlaceholder('By breed')).toBeHidden();
   await page.evaluate(() => {
@@ -71,8 +71,25 @@ test('Back from a result finds the list where it was, and nothing moves', async 
     const add = (list) => list.getEntries().forEach(({ value }) => (window.shift += value));
     new PerformanceObserver(add).observe({ type: 'layout-shift' });
   });
-  await page.goBack();
-  await result.hover({ trial: true });
+  await Promise.all([page.waitForResponse('**/search?*'), page.goBack()]);
+  await expect(result).toBeVisible();
   expect(await result.boundingBox()).toEqual(place);
   expect(await page.evaluate(() => window.shift)).toBeLessThan(0.1);
+});
+
+test('a slow search shows that it is loading, and none of the last search’s pets', async ({ server, openAs }) => {
+  const owner = await server.member();
+  await Promise.all(['Mr. Biscuit', 'O’Malley'].map((name) => owner.addPet({ name })));
+  const page = await openAs(owner, '/explore?q=mr+bis');
+  const [biscuit, malley] = [/^Mr\. Biscuit/, /^O’Malley/].map((name) => page.getByRole('link', { name }));
+  await expect(biscuit).toBeVisible();
+
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/search?*', (route) => released.then(() => route.continue()));
+  await page.getByRole('textbox', { name: 'Search' }).fill('omal');
+  await expect(page.getByLabel('Loading').first()).toBeVisible();
+  await expect(biscuit).toBeHidden();
+  release();
+  await expect(malley).toBeVisible();
 });

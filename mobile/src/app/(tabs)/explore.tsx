@@ -1,6 +1,7 @@
 import { SEARCH_LENGTH, type SearchScope } from '@pet-social/domain';
 import { IconButton, Notice, ScreenFrame, Segments, TextField } from '@pet-social/kit';
-import { useState, type ReactElement } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 import { RecentPets } from '@/components/explore/recent-pets';
 import { SearchResults } from '@/components/explore/search-results';
 import { useSearch } from '@/data/explore';
@@ -19,11 +20,19 @@ const SEARCHED: Record<SearchScope, string> = {
   owner: 'name or @handle',
 };
 
+/** So that a browser's Back and Reload find the search again. */
+function useSearchInAddress({ q, scope }: { q?: string; scope?: SearchScope }): void {
+  const navigation = useNavigation<{ setParams: (params: object) => void }>();
+  useEffect(() => navigation.setParams({ q, scope }), [navigation, q, scope]);
+}
+
 export default function ExploreScreen(): ReactElement {
-  const [typed, setTyped] = useState('');
-  const [scope, setScope] = useState<SearchScope>('name');
+  const opened = useLocalSearchParams<{ q?: string; scope?: string }>();
+  const [typed, setTyped] = useState(String(opened.q ?? ''));
+  const [scope, setScope] = useState(SCOPES.find(({ value }) => value === opened.scope)?.value ?? 'name');
   const recent = usePaged('listRecentPets', {});
   const results = useSearch(typed, scope);
+  useSearchInAddress(results?.query ?? {});
   const online = useConnection() === 'online';
   const showsResults = results && (online || results.data);
   return (
@@ -53,7 +62,7 @@ export default function ExploreScreen(): ReactElement {
       }
     >
       {showsResults ? (
-        <SearchResults list={results} searched={SEARCHED[scope]} onClear={() => setTyped('')} />
+        <SearchResults list={results} searched={SEARCHED[results.query.scope]} onClear={() => setTyped('')} />
       ) : (
         <RecentPets list={recent} />
       )}

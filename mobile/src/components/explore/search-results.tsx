@@ -3,17 +3,15 @@ import type { ReactElement } from 'react';
 import { PagedList } from '@/components/common/paged-list';
 import { OwnerChip } from '@/components/owners/owner-chip';
 import { PetGrid } from '@/components/pets/pet-grid';
-import type { PagedRead } from '@/data/reads/use-paged';
-import type { Item } from '@/lib/endpoints';
+import type { Search } from '@/data/explore';
 
 interface SearchResultsProps {
-  list: PagedRead<Item<'search'>>;
+  list: Search;
   /** What was searched, such as "breed". */
   searched: string;
   onClear: () => void;
 }
 
-/** Goes by the items and not by the scope, because the last results stay while the next scope's load. */
 export function SearchResults({ list, searched, onClear }: SearchResultsProps): ReactElement {
   const owners = list.items.filter((item) => 'handle' in item);
   const pets = list.items.filter((item) => 'speciesName' in item);
@@ -25,9 +23,9 @@ export function SearchResults({ list, searched, onClear }: SearchResultsProps): 
       action={{ label: 'Show recent pets', onPress: onClear }}
     />
   );
-  // A new first result means a new search, which starts from the top.
-  const key = list.items[0]?.id;
-  if (owners.length === 0) return <PetGrid key={key} list={{ ...list, items: pets }} empty={empty} />;
+  // A new search starts from the top.
+  const key = `${list.query.scope} ${list.query.q}`;
+  if (list.query.scope !== 'owner') return <PetGrid key={key} list={{ ...list, items: pets }} empty={empty} />;
   return (
     <PagedList
       key={key}

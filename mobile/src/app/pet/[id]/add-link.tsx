@@ -8,6 +8,7 @@ import { PetRow } from '@/components/pets/pet-row';
 import { speciesAndBreed } from '@/components/pets/pet-words';
 import { useSearch } from '@/data/explore';
 import { usePaged, type PagedRead } from '@/data/reads/use-paged';
+import type { Item } from '@/lib/endpoints';
 
 const TITLE = 'Add family link';
 
@@ -22,7 +23,7 @@ function useCandidates(pet: PetProfile, typed: string): Candidates {
   const handle = namesOwner ? ownerHandle.safeParse(typed).data : undefined;
   const named = useSearch(namesOwner ? '' : typed, 'name');
   const owned = usePaged('listOwnerPets', { params: { id: handle ?? pet.ownerId } }, { enabled: !named });
-  const list = named ?? owned;
+  const list: PagedRead<Item<'search'>, unknown> = named ?? owned;
   const items = list.items.filter((each): each is PetSummary => 'ownerId' in each && each.id !== pet.id);
   return {
     title: named ? 'Matches' : handle ? `@${handle}’s pets` : 'Your other pets',
