@@ -1,23 +1,7 @@
-import { api, type GeoPoint } from '@pet-social/domain';
-import type { TestServer } from '../server/src/testing/server';
+import { api } from '@pet-social/domain';
 import { expect, expectAccessible, shown, test } from './support';
+import { livingAt, locatedAt, northOf, petAt } from './support/lost';
 import { button } from './support/pets';
-
-const northOf = ({ lat, lng }: GeoPoint, km: number) => ({ lat: lat + km / 111.195, lng });
-const livingAt = (server: TestServer, { lat, lng }: GeoPoint) => server.member({ homeLat: lat, homeLng: lng });
-const locatedAt = ({ lat, lng }: GeoPoint) => ({
-  permissions: ['geolocation'],
-  geolocation: { latitude: lat, longitude: lng },
-});
-
-/** Tests share a server, so each has a latitude of its own. */
-async function petAt(server: TestServer, lat: number) {
-  const pin = { lat, lng: 6 };
-  const owner = await livingAt(server, pin);
-  const pet = await owner.addPet({ name: 'Quill' });
-  const body = { ...pin, lastSeenAt: new Date().toISOString(), description: 'Shy', contactNote: 'Ring 555 0100' };
-  return { pin, owner, pet, markLost: () => owner.call(api.markLost, { params: { id: pet.id }, body }) };
-}
 
 test('8. Nearby lost alert', async ({ server, openAs }) => {
   const { pin, owner, pet } = await petAt(server, 10);
@@ -40,7 +24,8 @@ test('8. Nearby lost alert', async ({ server, openAs }) => {
   await expect(shown(pageA, `10° N, ${pin.lng}° E`)).toBeVisible();
   await expectAccessible(pageA);
 
-  await expect(button(pageB, /Quill .* 5 km away/)).toBeVisible();
+  await expect(button(pageB, /Quill .* 5 km south of your home area/)).toBeVisible();
+  await expect(shown(pageB, `10° N, ${pin.lng}° E`)).toHaveCount(1);
   await expect(shown(pageB, 'Quill is lost near you').first()).toBeVisible();
   await expectAccessible(pageB);
   await server.jobsDone();
@@ -54,13 +39,13 @@ test('9. Found closes the report', async ({ server, openAs }) => {
   const b = await livingAt(server, northOf(pin, 5));
   await markLost();
   const pageA = await openAs(owner, `/pet/${pet.id}`);
-  await button(pageA, 'Report and sightings').click();
+  await button(pageA, 'Details and sightings').click();
 
   const pageB = await openAs(b, `/pet/${pet.id}`, locatedAt({ ...pin, lat: 20.01 }));
   await button(pageB, 'Report a sighting').click();
   await button(pageB, 'Use my location').click();
-  await expect(pageB.getByLabel('Where you saw them')).toHaveValue(`20.01° N, ${pin.lng}° E`);
-  await pageB.getByLabel('Note').fill('Under the hedge by the bakery');
+  await expect(pageB.getByLabel('Exact place')).toHaveValue(`20.01° N, ${pin.lng}° E`);
+  await pageB.getByLabel('Where you saw them').fill('Under the hedge by the bakery');
   await expectAccessible(pageB);
   await button(pageB, 'Send sighting').click();
 
@@ -103,7 +88,7 @@ test('Mark Lost explains bad input, needs a connection and keeps what was typed'
   await page.context().setOffline(true);
   await expect(shown(page, 'Marking a pet lost needs a connection.')).toBeVisible();
   await button(page, 'Send alerts').click();
-  await expect(shown(page, 'No alerts were sent.')).toBeVisible();
+  await expect(shown(page, 'Not sent, because you’re offline.')).toBeVisible();
   await page.context().setOffline(false);
   await expect(shown(page, 'Marking a pet lost needs a connection.')).toBeHidden();
   const activeReport = async () => (await owner.call(api.getPet, { params: { id: pet.id } })).activeReport;
@@ -127,10 +112,11 @@ test('the owner corrects and renews a report', async ({ server, openAs }) => {
   expect(await stored()).toMatchObject({ lat: 40.5, lng: pin.lng, description: 'Shy' });
 });
 
-test('Alerts asks for a place, and uses the device’s once it is allowed', async ({ server, openAs }) => {
+test('Alerts asks for a place, and uses the device’s for as long as it is allowed', async ({ server, openAs }) => {
   const { pin, markLost } = await petAt(server, 50);
   await markLost();
-  const page = await openAs(await server.member(), '/alerts');
+  const member = await server.member();
+  const page = await openAs(member, '/alerts');
   await expect(button(page, 'Set a home area')).toBeVisible();
   await expectAccessible(page);
 
@@ -138,6 +124,16 @@ test('Alerts asks for a place, and uses the device’s once it is allowed', asyn
   await page.context().setGeolocation(geolocation);
   await page.context().grantPermissions(permissions);
   await button(page, 'Use my location').click();
-  await expect(button(page, /Quill .* 2 km away/)).toBeVisible();
-  await expect(shown(page, 'Within 10 km of where you are.')).toBeVisible();
+  await expect(button(page, /Quill .* 2 km south of your last location/)).toBeVisible();
+  await expect(shown(page, 'Within 10 km of your last location.')).toBeVisible();
+
+  const otherDevice = await openAs(member, '/alerts');
+  await expect(button(otherDevice, 'Use my location')).toBeVisible();
+  await expect(shown(otherDevice, 'Within 10 km of your last location.')).toBeVisible();
+
+  await page.context().clearPermissions();
+  await page.reload();
+  await expect(button(page, 'Set a home area')).toBeVisible();
+  await expect(button(page, /Quill/)).toBeHidden();
+  expect(await member.call(api.getMe)).toMatchObject({ lastLat: null, lastLng: null });
 });

@@ -77,7 +77,7 @@ it('asks for location and notifications only after a tap, and lists news while i
   moveApp('background');
   phone.allows.location = true;
   moveApp('active');
-  await screen.findByText(/km of where you are/);
+  await screen.findByText(/km of your last location/);
 
   openLink(`petsocial://pet/${params.id}`);
   await tap('Follow');

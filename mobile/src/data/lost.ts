@@ -1,12 +1,16 @@
 import type { LostReport, NearbyReport, NewLostReport, PetSummary, ReportWithPet, Sighting } from '@pet-social/domain';
 import { ApiError } from '@/lib/api-error';
 import { isOnline } from '@/lib/connection';
+import { changedNames } from '@/lib/forms/changed-fields';
+import { useMe } from './me';
+import { isInRange } from './own-places';
 import { petName } from './pets';
 import { defineEdit, sendNow } from './queue/define-edit';
 import type { Lookup } from './queue/edit-rules';
 import { usePaged, type PagedRead } from './reads/use-paged';
 import { useRecord, type Read } from './reads/use-record';
 import { useRecords } from './records/store';
+import { useIsWaiting } from './records/use-held';
 
 export type LostPet = Pick<PetSummary, 'id' | 'name'>;
 
@@ -14,10 +18,17 @@ export function useReport(id: string): Read<ReportWithPet> {
   return useRecord('getLostReport', { params: { id } });
 }
 
-/** Only the server knows what is in range, so an edit can close a report here but never adds one. */
-export function useNearbyReports(query?: { include: 'followed' }): PagedRead<NearbyReport> {
+/** Only the server knows what is in range, so an edit can take a report out of this list but never adds one. */
+export function useNearbyReports(query?: { include: 'followed' }): PagedRead<NearbyReport> & { isIncomplete: boolean } {
+  const me = useMe().data;
   const includes = ({ state }: Partial<LostReport>): false | undefined => (state === 'active' ? undefined : false);
-  return usePaged('listLostReports', { query }, { membership: { kind: 'report', includes } });
+  const list = usePaged('listLostReports', { query }, { membership: { kind: 'report', includes } });
+  // A new radius or home area may be among the settings that are waiting.
+  const isIncomplete = useIsWaiting('owner', me?.id ?? '');
+  // Followed pets are listed however far away they are.
+  if (!me || !isIncomplete || query) return { ...list, isIncomplete };
+  const items = list.items.filter((report) => report.owner.id === me.id || isInRange(me, report));
+  return { ...list, items, isIncomplete };
 }
 
 export function useSightings(reportId: string): PagedRead<Sighting> {
@@ -37,12 +48,16 @@ export function useSightings(reportId: string): PagedRead<Sighting> {
 /** Never queued: an owner must know at once whether the alerts went out. */
 export async function markLost(petId: string, body: NewLostReport): Promise<LostReport> {
   if (!isOnline()) {
-    const detail = 'No alerts were sent. What you entered is kept, so try again once you’re connected.';
+    const detail = 'Not sent, because you’re offline. What you entered is kept, so try again once you’re connected.';
     throw new ApiError({ status: 0, code: 'offline', detail });
   }
-  return sendNow('markLost', { params: { id: petId }, body }, (draft, { id }) =>
-    draft.update('pet', petId, { status: 'lost', activeReport: { id } }),
-  );
+  const report = await sendNow('markLost', { params: { id: petId }, body }, (draft, { id, state }) => {
+    if (state === 'active') draft.update('pet', petId, { status: 'lost', activeReport: { id } });
+  });
+  // After a lost reply the server answers with the first attempt's report, and the member may have corrected it since.
+  const { id: _id, ...fields } = { ...body, lastSeenAt: new Date(body.lastSeenAt).toISOString() };
+  if (report.state === 'active' && changedNames(report, fields).length === 0) return report;
+  return sendNow('updateLostReport', { params: { id: report.id }, body: fields });
 }
 
 const lostName = (records: Lookup, reportId: string): string =>

@@ -17,6 +17,7 @@ export async function readMe(db: Db, viewer: Viewer): Promise<PrivateOwner> {
     select ${standingColumns(viewer)}, a.id as "authUserId", a.email,
            a.email_proven_at is not null as "emailConfirmed", ${MAIL_PREFERENCE_COLUMNS},
            a.password_hash is not null as "hasPassword", o.bio, o.home_lat as "homeLat", o.home_lng as "homeLng",
+           o.last_lat as "lastLat", o.last_lng as "lastLng",
            o.alert_radius_km as "alertRadiusKm", o.shares_location as "sharesLocation", o.push_token as "pushToken",
            o.notification_switches as "notificationSwitches", o.pet_count as "petCount", o.is_moderator as "isModerator",
            o.established as "isEstablished"

@@ -8,7 +8,7 @@ import { ReadState } from './read-state';
 
 interface PagedListProps<Each> extends Pick<
   FlashListProps<Each>,
-  'getItemType' | 'extraData' | 'onScroll' | 'viewabilityConfigCallbackPairs'
+  'getItemType' | 'extraData' | 'onLoad' | 'onScroll' | 'viewabilityConfigCallbackPairs'
 > {
   /** `setInView` is left out for items that came in one response. */
   list: Omit<PagedRead<Each, unknown>, 'setInView' | 'whenFresh'> & Partial<Pick<PagedRead<Each>, 'setInView'>>;

@@ -10,12 +10,12 @@ export function LostBanner({ pet }: { pet: PetProfile }): ReactElement | null {
   const report = pet.activeReport;
   if (!report) return null;
   return (
-    <ReportCard petName={pet.name} report={report}>
+    <ReportCard pet={pet} report={report}>
       {pet.ownerOnly ? (
         <>
           <Button
             variant="alarm-outlined"
-            label="Report and sightings"
+            label="Details and sightings"
             onPress={() => router.push(`/lost/${report.id}`)}
           />
           <FoundButton reportId={report.id} pet={pet} />

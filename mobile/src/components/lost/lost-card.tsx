@@ -1,21 +1,25 @@
-import type { NearbyReport } from '@pet-social/domain';
+import { formatCoordinates, type NearbyReport } from '@pet-social/domain';
 import { Icon, Pressable, Text, useLargeText } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Picture } from '@/components/media/picture';
 import { speciesAndBreed } from '@/components/pets/pet-words';
+import { useMe } from '@/data/me';
+import { offsetFromOwnPlace } from '@/data/own-places';
 import { formatDateTime } from '@/lib/format-date';
 
-/** A member who has shared no place is listed only their own pets and those that they follow. */
-function distanceInWords(km: number | null): string {
-  if (km === null) return 'A pet you follow';
-  if (km < 0.1) return 'Very near';
-  return `${Number(km.toFixed(km < 10 ? 1 : 0)).toLocaleString('en')} km away`;
+interface LostCardProps {
+  report: NearbyReport;
+  isOwn: boolean;
+  /** For a list that stands in for a map. */
+  withCoordinates?: boolean;
 }
 
-export function LostCard({ report, isOwn }: { report: NearbyReport; isOwn: boolean }): ReactElement {
-  const { id, pet, distanceKm, lastSeenAt } = report;
+export function LostCard({ report, isOwn, withCoordinates }: LostCardProps): ReactElement {
+  const { id, pet, lastSeenAt } = report;
+  // A member who has shared no place is listed only their own pets and those that they follow.
+  const where = offsetFromOwnPlace(useMe().data, report) ?? 'A pet you follow';
   const largeText = useLargeText();
   return (
     <Pressable
@@ -32,8 +36,9 @@ export function LostCard({ report, isOwn }: { report: NearbyReport; isOwn: boole
           {speciesAndBreed(pet)}
         </Text>
         <Text variant="note">Last seen {formatDateTime(lastSeenAt)}</Text>
+        {withCoordinates && <Text variant="note">{formatCoordinates(report)}</Text>}
         <Text variant="note" tone="alarm" className="font-semibold">
-          {isOwn ? 'Your pet' : distanceInWords(distanceKm)}
+          {isOwn ? 'Your pet' : where}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} />

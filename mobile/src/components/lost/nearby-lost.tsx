@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReadState } from '@/components/common/read-state';
 import { useShortList } from '@/components/common/short-list';
-import { PinMap } from '@/components/places/pin-map';
 import { useNearbyReports } from '@/data/lost';
 import { useMe } from '@/data/me';
+import { DeviceMap } from '@/lib/device/map';
 import type { Pin } from '@/lib/device/map-view';
 import { AlertArea } from './alert-area';
 import { LostCard } from './lost-card';
@@ -23,19 +23,18 @@ export function NearbyLost(): ReactElement {
   const me = useMe().data;
   const reports = useNearbyReports();
   const { shown, moreButton } = useShortList(reports, 'More lost pets');
-  const further = reports.items.slice(shown.length);
   return (
     <View className="gap-3 pt-2">
       <Text variant="subhead" role="heading" aria-level={2}>
         Lost nearby
       </Text>
       {!reports.data && <ReadState read={reports} skeleton={<Skeleton />} />}
-      {shown.length > 0 && <PinMap pins={shown.map(pinOf)} morePins={further.map(pinOf)} />}
+      {shown.length > 0 && <DeviceMap pins={reports.items.map(pinOf)} fallback={null} />}
       {shown.map((report) => (
-        <LostCard key={report.id} report={report} isOwn={report.owner.id === me?.id} />
+        <LostCard key={report.id} report={report} isOwn={report.owner.id === me?.id} withCoordinates />
       ))}
       {moreButton}
-      {me && reports.data && <AlertArea me={me} isQuiet={shown.length === 0} />}
+      {me && reports.data && <AlertArea me={me} isQuiet={shown.length === 0} isIncomplete={reports.isIncomplete} />}
     </View>
   );
 }

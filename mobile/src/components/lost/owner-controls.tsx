@@ -7,21 +7,21 @@ import { renewReport } from '@/data/lost';
 import { showOutcome } from '@/data/queue/show-outcome';
 import { formatDateTime } from '@/lib/format-date';
 
-export function OwnerControls({ report: { id, pet, expiresAt } }: { report: ReportWithPet }): ReactElement {
+export function OwnerControls({ report: { id, expiresAt } }: { report: ReportWithPet }): ReactElement {
   function renew(): void {
     const saved = `The report will run for ${REPORT_LIFETIME_DAYS} more days.`;
     void showOutcome(renewReport.queue({ params: { id } }), { saved });
   }
 
   return (
-    <Card label="Your report">
+    <Card label="Your lost report">
       <Text tone="soft">It ends on {formatDateTime(expiresAt)}, unless you renew it.</Text>
       <View className="flex-row flex-wrap gap-3">
         <Button
           variant="outlined"
           label="Edit report"
           className="grow"
-          onPress={() => router.push(`/pet/${pet.id}/mark-lost`)}
+          onPress={() => router.push(`/lost/${id}/edit`)}
         />
         <Button variant="outlined" label="Renew" className="grow" onPress={renew} />
       </View>

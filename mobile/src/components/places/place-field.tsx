@@ -3,9 +3,10 @@ import { IconButton, TextField } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { View } from 'react-native';
+import { DeviceMap } from '@/lib/device/map';
 import type { ValidatedForm } from '@/lib/forms/use-validated-form';
 import { LocateButton } from './locate-button';
-import { PinMap } from './pin-map';
+import { PlaceLink } from './place-link';
 
 interface PlaceFieldProps<Typed extends FieldValues, Checked extends FieldValues> {
   form: ValidatedForm<Typed, Checked>;
@@ -17,9 +18,9 @@ interface PlaceFieldProps<Typed extends FieldValues, Checked extends FieldValues
 
 /** Every schema refuses this. It starts a required place, and keeps unreadable text from being saved as none. */
 export const NO_PLACE = { lat: NaN, lng: NaN };
-const NO_PIN = 'Set the place: use your location, or type its coordinates.';
+const NO_PIN = 'Set the place: use your location, or give its coordinates or a map link.';
 
-/** A place in a form: from the device's location, a pin on the map, or typed coordinates. */
+/** A place in a form: from the device's location, a pin on the map, typed coordinates or a map's link. */
 export function PlaceField<Typed extends FieldValues, Checked extends FieldValues>(
   props: PlaceFieldProps<Typed, Checked>,
 ): ReactElement {
@@ -47,9 +48,9 @@ export function PlaceField<Typed extends FieldValues, Checked extends FieldValue
         hint={hint}
         error={fieldState.invalid && !point ? (problem ?? NO_PIN) : isTyping ? undefined : problem}
         icon="location-outline"
-        placeholder="Latitude, longitude"
+        placeholder="Coordinates, or a map link"
         keyboardType="numbers-and-punctuation"
-        autoCapitalize="characters"
+        autoCapitalize="none"
         autoCorrect={false}
         value={text}
         onChangeText={(next) => store(next.trim() ? (readCoordinates(next).point ?? NO_PLACE) : null, next)}
@@ -60,7 +61,11 @@ export function PlaceField<Typed extends FieldValues, Checked extends FieldValue
         }
       />
       <LocateButton onLocated={store} otherwise="You can still set the place by hand." />
-      <PinMap pins={point ? [{ ...point, id: 'place', label: 'Pin', tone: 'action' }] : []} onPlace={store} />
+      <DeviceMap
+        pins={point ? [{ ...point, id: 'place', label: 'Pin', tone: 'action' }] : []}
+        onPlace={store}
+        fallback={point && <PlaceLink point={point} label="Pin" title="Check the pin" />}
+      />
     </View>
   );
 }

@@ -33,6 +33,11 @@ export async function askForLocation(): Promise<GeoPoint> {
   throw new LocationRefused('This app isn’t allowed to use your location.');
 }
 
+/** Whether the member has said no, as opposed to never having been asked. */
+export async function isLocationRefused(): Promise<boolean> {
+  return (await getForegroundPermissionsAsync()).status === PermissionStatus.DENIED;
+}
+
 /** Never shows a prompt. Null if location has not been allowed. */
 export async function locationIfAllowed(): Promise<GeoPoint | null> {
   const { granted } = await getForegroundPermissionsAsync();

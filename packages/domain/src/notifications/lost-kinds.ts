@@ -37,7 +37,7 @@ export const LOST_KINDS = {
     urgent: true,
     switch: { group: 'Lost and found', label: 'Sightings', caption: 'Someone has seen your lost pet' },
     text: (facts) => `${actorName(facts)} reported a sighting of ${petName(facts)}`,
-    path: reportPath,
+    path: (facts) => `${reportPath(facts)}?sighting=${facts.refId}`,
   },
   pet_found: {
     title: 'Found',

@@ -25,6 +25,9 @@ export const privateOwner = ownerStanding.extend({
   bio: z.string(),
   homeLat: z.number().nullable(),
   homeLng: z.number().nullable(),
+  /** The last location that a device of theirs shared. */
+  lastLat: z.number().nullable(),
+  lastLng: z.number().nullable(),
   alertRadiusKm: z.number(),
   sharesLocation: z.boolean(),
   pushToken: z.string().nullable(),

@@ -1,13 +1,17 @@
-import type { ReportWithPet, Sighting } from '@pet-social/domain';
-import { MenuGroup, Notice, Screen, ScreenFrame, Skeleton, Text } from '@pet-social/kit';
+import type { Sighting } from '@pet-social/domain';
+import { MenuGroup, Screen, ScreenFrame, Skeleton, Text } from '@pet-social/kit';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { ReadState } from '@/components/common/read-state';
+import { useOpenAt } from '@/components/common/use-open-at';
+import { ClosedNotice } from '@/components/lost/closed-notice';
 import { OwnerControls } from '@/components/lost/owner-controls';
 import { FoundButton, SightingButton } from '@/components/lost/report-buttons';
 import { ReportCard } from '@/components/lost/report-card';
 import { SightingCard } from '@/components/lost/sighting-card';
+import { Picture } from '@/components/media/picture';
 import { OwnerChip } from '@/components/owners/owner-chip';
 import { PetRow } from '@/components/pets/pet-row';
 import { useReport, useSightings } from '@/data/lost';
@@ -18,18 +22,11 @@ function pinOf({ id, lat, lng, reporter }: Sighting): Pin {
   return { id, lat, lng, label: `Seen by @${reporter.handle}`, tone: 'action' };
 }
 
-function Status({ report, sightings }: { report: ReportWithPet; sightings: Sighting[] }): ReactElement {
-  const { name } = report.pet;
-  if (report.state === 'found')
-    return <Notice tone="good" title={`${name} has been found`} message="The report is closed." />;
-  if (report.state === 'expired') return <Notice title="This report has ended" message="It was not renewed in time." />;
-  return <ReportCard petName={name} report={report} sightingPins={sightings.map(pinOf)} />;
-}
-
 export default function LostReportScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, sighting: wantedId } = useLocalSearchParams<{ id: string; sighting?: string }>();
   const read = useReport(id);
   const sightings = useSightings(id);
+  const openAt = useOpenAt(sightings, wantedId);
   const me = useMe().data;
   const report = read.data;
   if (!report || !me) {
@@ -45,7 +42,22 @@ export default function LostReportScreen(): ReactElement {
   const isActive = report.state === 'active';
   const header = (
     <>
-      <Status report={report} sightings={sightings.items} />
+      {pet.cover && (
+        <Picture
+          picture={pet.cover}
+          label={`Photo of ${pet.name}`}
+          className="aspect-[4/3] max-h-80 w-full rounded-card"
+        />
+      )}
+      {isActive ? (
+        <ReportCard
+          pet={pet}
+          report={report}
+          sightingPins={sightings.items.filter(({ hasPin }) => hasPin).map(pinOf)}
+        />
+      ) : (
+        <ClosedNotice report={report} />
+      )}
       <MenuGroup>
         <PetRow pet={pet} onPress={() => router.push(`/pet/${pet.id}`)} />
       </MenuGroup>
@@ -60,11 +72,16 @@ export default function LostReportScreen(): ReactElement {
   return (
     <ScreenFrame back title="Lost pet" footer={isActive && mainButton}>
       <PagedList
+        {...openAt}
         list={sightings}
         header={header}
         skeleton={<Skeleton />}
         onRefresh={read.refetch}
-        renderItem={(sighting) => <SightingCard sighting={sighting} report={report} />}
+        renderItem={(sighting) => (
+          <View className={sighting.id === wantedId ? 'rounded-card border-2 border-action' : ''}>
+            <SightingCard sighting={sighting} report={report} />
+          </View>
+        )}
         empty={<Text tone="soft">{isActive ? `None yet. ${promise}` : 'None.'}</Text>}
       />
     </ScreenFrame>

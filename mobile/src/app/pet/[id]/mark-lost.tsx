@@ -1,77 +1,49 @@
-import { LOST_LIMITS, newLostReport, type NewLostReport, type PetProfile } from '@pet-social/domain';
+import type { PetProfile } from '@pet-social/domain';
 import { goBack, Notice, Screen, showToast } from '@pet-social/kit';
+import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { FormDate, FormSubmit, FormText } from '@/components/common/form-parts';
+import { useFormState } from 'react-hook-form';
+import { FormSubmit } from '@/components/common/form-parts';
+import { ReportFields, reportSchema } from '@/components/lost/report-fields';
 import { OwnPet } from '@/components/pets/own-pet';
-import { NO_PLACE, PlaceField } from '@/components/places/place-field';
-import { correctReport, markLost } from '@/data/lost';
+import { NO_PLACE } from '@/components/places/place-field';
+import { markLost } from '@/data/lost';
 import { useConnection } from '@/lib/connection';
-import { patchFrom, type FormChanges } from '@/lib/forms/changed-fields';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
 import { newId } from '@/lib/new-id';
 
-const reportFields = newLostReport.omit({ id: true });
+const TITLE = 'Mark lost';
 
-/** Marks the pet lost, or corrects its report if it already is. */
-function ReportForm({ pet }: { pet: PetProfile }): ReactElement {
-  const [{ id, openedAt, report }] = useState(() => ({ id: newId(), openedAt: new Date(), report: pet.activeReport }));
+function MarkLostForm({ pet }: { pet: PetProfile }): ReactElement {
+  const [{ id, openedAt }] = useState(() => ({ id: newId(), openedAt: new Date().toISOString() }));
   const isOffline = useConnection() !== 'online';
-
-  async function send(fields: NewLostReport, changes: FormChanges): Promise<void> {
-    if (report) {
-      const { base: _notMerged, ...body } = patchFrom(changes, fields, [['lat', 'lng']]) ?? {};
-      await correctReport.submit({ params: { id: report.id }, body });
-    } else {
+  const form = useValidatedForm({
+    schema: reportSchema,
+    defaultValues: { ...NO_PLACE, lastSeenAt: openedAt, description: '', contactNote: '' },
+    async save(fields) {
       await markLost(pet.id, { ...fields, id });
       showToast('Members nearby are being alerted.');
-    }
-    goBack();
-  }
-
-  const form = useValidatedForm({
-    schema: reportFields,
-    defaultValues: report ?? { ...NO_PLACE, lastSeenAt: openedAt.toISOString(), description: '', contactNote: '' },
-    save: send,
+      goBack();
+    },
   });
+  const { isDirty } = useFormState({ control: form.control });
+  const otherReport = pet.activeReport?.id === id ? null : pet.activeReport;
+  if (otherReport && !isDirty) return <Redirect href={`/lost/${otherReport.id}/edit`} />;
+
   const footer = (
     <>
-      {isOffline && !report && <Notice tone="caution" message="Marking a pet lost needs a connection." />}
-      <FormSubmit form={form} variant={report ? 'filled' : 'alarm'} label={report ? 'Save' : 'Send alerts'} />
+      {isOffline && <Notice tone="caution" message="Marking a pet lost needs a connection." />}
+      {otherReport && <Notice tone="caution" message={`${pet.name} has been marked lost on another device.`} />}
+      <FormSubmit form={form} variant="alarm" label="Send alerts" />
     </>
   );
   return (
-    <Screen back title={report ? 'Edit report' : 'Mark lost'} caption={pet.name} footer={footer}>
-      <Notice
-        icon="eye-outline"
-        message="This report is public: every member can see the exact pin, the description and the contact note."
-      />
-      <PlaceField
-        form={form}
-        names={{ lat: 'lat', lng: 'lng' }}
-        label="Where last seen"
-        hint={report ? 'Moving the pin alerts members who are newly in range.' : 'Members near this pin are alerted.'}
-      />
-      <FormDate form={form} name="lastSeenAt" label="When last seen" mode="datetime" />
-      <FormText
-        form={form}
-        name="description"
-        label="Description"
-        hint="Markings, collar, and how to approach them."
-        multiline
-        max={LOST_LIMITS.description}
-      />
-      <FormText
-        form={form}
-        name="contactNote"
-        label="Contact note"
-        hint="How to reach you. Sightings also reach you in the app."
-        multiline
-        max={LOST_LIMITS.contactNote}
-      />
+    <Screen back title={TITLE} caption={pet.name} footer={footer}>
+      <ReportFields form={form} pinHint="Members near this pin are alerted." />
     </Screen>
   );
 }
 
 export default function MarkLostScreen(): ReactElement {
-  return <OwnPet title="Mark lost">{(pet) => <ReportForm pet={pet} />}</OwnPet>;
+  return <OwnPet title={TITLE}>{(pet) => <MarkLostForm pet={pet} />}</OwnPet>;
 }

@@ -1,0 +1,26 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type Ref } from 'react';
+import { useLoadWhile, type PagedRead } from '@/data/reads/use-paged';
+
+interface OpenAtProps<Each> {
+  ref: Ref<FlashListRef<Each>>;
+  onLoad: () => void;
+}
+
+/** Props for a `PagedList` that loads pages until it has the item with this id, and then scrolls to it, once. */
+export function useOpenAt<Each extends { id: string }>(
+  list: PagedRead<Each>,
+  id: string | undefined,
+): OpenAtProps<Each> {
+  const ref = useRef<FlashListRef<Each>>(null);
+  const reachedId = useRef<string>(undefined);
+  const [isDrawn, setIsDrawn] = useState(false);
+  const index = list.items.findIndex((item) => item.id === id);
+  useLoadWhile(list, id !== undefined && index < 0);
+  useEffect(() => {
+    if (!isDrawn || index < 0 || reachedId.current === id) return;
+    reachedId.current = id;
+    void ref.current?.scrollToIndex({ index, animated: false });
+  }, [isDrawn, index, id]);
+  return { ref, onLoad: () => setIsDrawn(true) };
+}
