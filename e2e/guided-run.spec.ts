@@ -71,6 +71,9 @@ test('15% to 100% takes at most 16 taps and one notification, and ends with Shar
   await jobsDone(server.services.db);
   expect((await follower.call(api.listNotifications)).items).toMatchObject([{ kind: 'pet_updated' }]);
 
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, 'Share Waffles').click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain(`/app/pet/${pet.id}`);
   await expectAccessible(page);
   await button(page, /^Next: Biscuit/).click();
   await expect(question(page, 'What does Biscuit look like?')).toBeVisible();

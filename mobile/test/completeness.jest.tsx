@@ -32,5 +32,5 @@ it('keeps the answers of a run that was begun offline across a restart, and resu
     }),
   );
   await tap('Add a trick, +10%');
-  await screen.findByText('Step 1 of 3');
+  await screen.findByText('What has Quill learned?');
 });

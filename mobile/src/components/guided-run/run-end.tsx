@@ -7,6 +7,7 @@ import { CoverUploadNotice } from '@/components/completeness/cover-upload-notice
 import { Portrait } from '@/components/completeness/portrait';
 import { stepIcon } from '@/components/completeness/steps';
 import { useCelebration } from '@/components/completeness/use-celebration';
+import { useSharePet } from '@/components/follows/share-pet-button';
 import { leaveForProfile } from '@/components/pets/leave-for-profile';
 import { PetAvatar } from '@/components/pets/pet-avatar';
 import { stepsFor } from '@/data/completeness';
@@ -33,10 +34,15 @@ export function RunEnd({ pet, run }: { pet: PetProfile; run: Run }): ReactElemen
   const celebrating = useCelebration(pet);
   const next = useNextPet(pet);
   const missing = run.rows.filter(({ part, earned }) => !earned && !(part === 'cover' && run.coverUpload));
+  const share = useSharePet(pet.id);
+  const footer = (
+    <View className="flex-row gap-3">
+      <Button variant="outlined" label="Share" aria-label={`Share ${pet.name}`} className="grow" onPress={share} />
+      <Button label="Done" className="grow-[4]" onPress={() => leaveForProfile(pet.id)} />
+    </View>
+  );
   return (
-    <RunPage
-      footer={<Button label="Done" variant={next ? 'outlined' : 'filled'} onPress={() => leaveForProfile(pet.id)} />}
-    >
+    <RunPage footer={footer}>
       <View className="items-center gap-1">
         <Portrait pet={pet} confetti={celebrating} />
         <RunHeading text={`${isolate(pet.name)} is at ${pet.completeness}%`} className="text-center" />
