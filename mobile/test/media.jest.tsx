@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { changeNetwork, launch, native, openLink, systemEvent, tap } from './app';
 import { signedInMember } from './members';
-import { cacheFile, savedPictures, storedFiles } from './phone/files';
+import { cacheFile, savedPictures, sentFields, storedFiles } from './phone/files';
 import { phone } from './phone/state';
 
 const isAndroid = Platform.OS === 'android';
@@ -58,6 +58,18 @@ it('explains each pick that fails, adds the rest, and leaves no original behind'
     videoExportPreset: VideoExportPreset.H264_1280x720,
     shouldDownloadFromNetwork: true,
   });
+});
+
+it('sends a frame of a video as its poster', async () => {
+  const member = await signedInMember();
+  await launch('petsocial://me');
+  await screen.findByText('Quill');
+  phone.picker.mockResolvedValueOnce([clip()]);
+  await openPicker();
+  await tap('Choose from library');
+  await waitFor(async () => expect(await gallery(member)).toHaveLength(1));
+  // Every picture here is a PNG, whose base64 starts like this.
+  expect(sentFields.at(-1)).toMatchObject({ poster: expect.stringMatching(/^iVBOR/) });
 });
 
 it('sends a photo picked offline after a restart, and erases every file on log-out', async () => {

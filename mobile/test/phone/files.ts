@@ -1,4 +1,4 @@
-// The native side of the file system, the picker and the image manipulator, on expo-file-system's in-memory disk.
+// The native side of the file system, the picker, the manipulator and the video player, on expo-file-system's in-memory disk.
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { phoneFetch } from './network';
@@ -27,10 +27,14 @@ export function storedFiles(folders = [disk.cacheDirectory, disk.documentDirecto
     .flatMap(({ uri, isDirectory }) => (isDirectory ? storedFiles([uri]) : uri.replace('file:///mock/', '')));
 }
 
+/** The text fields of each upload. */
+export const sentFields: object[] = [];
+
 class FileSystemUploadTask extends SharedObject {
   request = new AbortController();
 
   async start(url, file, { httpMethod, headers, fieldName, parameters = {} }) {
+    sentFields.push(parameters);
     const body = new FormData();
     for (const [name, value] of Object.entries(parameters)) body.set(name, value);
     body.set(fieldName, new Blob([await file.bytes()]), file.name);
@@ -67,11 +71,22 @@ function manipulate() {
   return context;
 }
 
+class VideoPlayer extends SharedObject {
+  async replaceAsync({ uri }) {
+    this.uri = uri;
+  }
+
+  async generateThumbnailsAsync() {
+    return this.uri ? [new SharedObject()] : [];
+  }
+}
+
 const launchPicker = async (options) => ({ canceled: false, assets: await phone.picker(options) });
 
 export const FILE_MODULES = {
   FileSystem: { ...disk, FileSystemUploadTask },
   ExpoImageManipulator: { manipulate },
+  ExpoVideo: { VideoPlayer },
   ExponentImagePicker: {
     requestMediaLibraryPermissionsAsync: () => askPermission('photos'),
     requestCameraPermissionsAsync: () => askPermission('camera'),

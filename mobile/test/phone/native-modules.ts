@@ -45,7 +45,6 @@ export const EXPO_MODULES = {
   ExpoNotificationScheduler: {
     scheduleNotificationAsync: async (identifier, content) => void phone.notifications.push({ identifier, content }),
   },
-  ExpoVideo: { VideoPlayer: class extends globalThis.expo.SharedObject {} },
 };
 
 /** Only Android's native side has a verdict on the internet. */
