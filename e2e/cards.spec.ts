@@ -13,7 +13,7 @@ test('a card leads with one thing, opens the rest, and each tap shows what it na
   const photos = [];
   for (let count = 0; count < 3; count++) photos.unshift(await uploadPhoto(owner, pet.id));
   await owner.call(api.createAchievement, { params, body: { title: 'First bath', date: '2024-05-01' } });
-  await edit({ tricks: ['Roll up'] });
+  await edit({ tricks: ['Roll up'], habits: ['Digs'] });
   const page = await openAs(follower);
   const card = cards(page).filter({ hasText: 'First bath' });
   await expect(card).not.toContainText('Roll up');

@@ -46,9 +46,7 @@ test('a card is new until it has been on screen, and then Home says that you are
   await expect(caughtUp).not.toBeInViewport();
 
   for (const card of [moss!, fern!]) {
-    await cardOf(card.pet.name)
-      .getByRole('button', { name: /^Send a heart/ })
-      .scrollIntoViewIfNeeded();
+    await cardOf(card.pet.name).evaluate((element) => element.scrollIntoView());
     await expectSeen(page, card);
   }
   await page.reload();
@@ -156,7 +154,6 @@ test('withdrawn content leaves cards, notifications, the count and the saved cac
   const photo = await uploadPhoto(owner, pet.id);
   await server.jobsDone();
   const page = await openAs(follower);
-  await page.getByRole('button', { name: '2 more updates' }).click();
   await expect(cards(page)).toContainText('Treated for mites');
   await expect(tab(page, 'Alerts, 1 unread')).toBeVisible();
   await expect.poll(() => storedText(page)).toContain('Treated for mites');

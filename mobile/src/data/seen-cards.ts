@@ -9,7 +9,7 @@ export const seenCards = deviceValue('seen-cards', NOTHING_SEEN);
 
 /** Most of a card must show for a moment. Under large text one may never fit, so filling the screen counts too. */
 const ON_SCREEN = [
-  { itemVisiblePercentThreshold: 70, minimumViewTime: 300 },
+  { itemVisiblePercentThreshold: 65, minimumViewTime: 300 },
   { viewAreaCoveragePercentThreshold: 60, minimumViewTime: 300 },
 ];
 

@@ -1,6 +1,6 @@
 import { changeSentence } from '@pet-social/domain';
 import { expect, test } from 'vitest';
-import { cardPictures, changeDetail, changeLook } from './card-contents';
+import { cardPictures, changeDetail, changeLook, isShownByTiles } from './card-contents';
 
 const picture = (id) => ({ id, url: id });
 const pet = { id: 'quill', name: 'Quill', status: 'normal', cover: picture('cover') };
@@ -32,6 +32,14 @@ test('the cover stands in for a new pet, replaces the photos of a lost or dead o
   expect(idsOf(group('lost'), photos)).toEqual(['cover']);
   expect(idsOf(group('died'), photos)).toEqual(['cover']);
   expect(idsOf(group('bio', ['Naps a lot.']))).toEqual([]);
+});
+
+test('photos need no row of their own when all are on the card and none has a caption', () => {
+  const isShown = (lead, photos) => isShownByTiles(photos, picturesOf(group(lead), photos));
+  expect(isShown('joined', group('photo', [], ['a', 'b'], 2))).toBe(true);
+  expect(isShown('joined', group('photo', ['Asleep'], ['a']))).toBe(false);
+  expect(isShown('joined', group('photo', [], ['a', 'b', 'c', 'd'], 4))).toBe(false);
+  expect(isShown('lost', group('photo', [], ['cover']))).toBe(false);
 });
 
 test('the detail adds what the sentence only counts, and never repeats it', () => {

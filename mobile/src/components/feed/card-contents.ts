@@ -3,6 +3,7 @@ import {
   BIO_EXCERPT_LENGTH,
   traitName,
   type Change,
+  type ChangeGroup,
   type ChangeKind,
   type FeedCard,
   type SignedPicture,
@@ -61,6 +62,8 @@ export function changeDetail({ kind, count, labels, activeReportId }: Change, se
   return [...(kind === 'trait' ? labels.map(traitName) : labels), ...unlisted].join(' · ');
 }
 
+const MAX_TILES = 3;
+
 export interface Tile {
   picture: SignedPicture;
   isVideo: boolean;
@@ -87,5 +90,15 @@ export function cardPictures({ pet, changes }: Pick<FeedCard, 'pet' | 'changes'>
     return { tiles: pet.cover ? [{ picture: pet.cover, isVideo: false }] : [], total: 0, isPortrait: true };
   }
   const countOf = (kind: ChangeKind): number => changes.find((change) => change.kind === kind)?.count ?? 0;
-  return { tiles, total: Math.max(countOf('photo') + countOf('video'), tiles.length), isPortrait: false };
+  return {
+    tiles: tiles.slice(0, MAX_TILES),
+    total: Math.max(countOf('photo') + countOf('video'), tiles.length),
+    isPortrait: false,
+  };
+}
+
+/** Whether a change's row would only repeat the tiles: all of its pictures are among them, and it has no words. */
+export function isShownByTiles({ count, labels, pictures }: ChangeGroup, { tiles, isPortrait }: CardPictures): boolean {
+  const shown = pictures.filter(({ id }) => tiles.some(({ picture }) => picture.id === id));
+  return !isPortrait && labels.length === 0 && shown.length === count;
 }

@@ -6,8 +6,6 @@ import { View } from 'react-native';
 import { Picture } from '@/components/media/picture';
 import type { Tile } from './card-contents';
 
-const MAX_TILES = 3;
-
 interface MosaicProps {
   petName: string;
   tiles: Tile[];
@@ -17,7 +15,7 @@ interface MosaicProps {
 
 /** One picture fills a 4:3 frame, two share it, and a third makes a column beside the first. */
 export function Mosaic({ petName, tiles, total, onOpen }: MosaicProps): ReactElement | null {
-  const [first, ...others] = tiles.slice(0, MAX_TILES);
+  const [first, ...others] = tiles;
   if (!first) return null;
   const unshown = total - 1 - others.length;
 

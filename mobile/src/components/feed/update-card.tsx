@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PetByline } from '@/components/follows/pet-byline';
 import { timeAgo } from '@/lib/format-date';
-import { cardPictures } from './card-contents';
+import { cardPictures, isShownByTiles } from './card-contents';
 import { ChangeRow, MoreChangesButton, openChange } from './change-row';
 import { Hearts, type CardReader } from './hearts';
 import { Mosaic } from './mosaic';
@@ -24,10 +24,12 @@ interface UpdateCardProps {
 export function UpdateCard({ card, reader, novelty, now }: UpdateCardProps): ReactElement | null {
   const { id, pet, changes, updatedAt } = card;
   const [toggled, setToggled] = useRecyclingState<boolean | undefined>(undefined, [id]);
-  const [lead, ...others] = changes;
+  const [lead, ...rest] = changes;
   if (!lead) return null;
 
-  const { tiles, total, isPortrait } = cardPictures(card);
+  const pictures = cardPictures(card);
+  const { tiles, total, isPortrait } = pictures;
+  const others = rest.filter((change) => !isShownByTiles(change, pictures));
   const openPicture = (picture: SignedPicture): void =>
     isPortrait ? openChange(pet.id, lead) : router.push(`/pet/${pet.id}/media/${picture.id}`);
   const isFolding = others.length > 1;
