@@ -173,7 +173,7 @@ test('a kind that is switched off is listed with no banner and no dot', async ({
   const { follower, edit } = await followedPet(server);
   const page = await openAs(follower, '/settings/notifications');
   await expect(page.getByRole('switch')).toHaveCount(7);
-  await expect(shown(page, 'A closed app gets no system push')).toBeVisible();
+  await expect(shown(page, 'only email can reach you')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('switch', { name: 'Pets you follow' }).uncheck();
   await expect.poll(() => follower.call(api.getMe)).toMatchObject({ notificationSwitches: { pet_updated: false } });

@@ -43,6 +43,8 @@ test('a wrong or weak password is refused on the form', async ({ page, server })
 test('a link that a visitor opened is followed after log-in', async ({ page, server }) => {
   const member = await server.member();
   await page.goto('/app/settings/rules');
+  await expect(page).toHaveURL(/sign-in/);
+  await page.reload();
   await logIn(page, member.email);
   await expect(page.getByRole('heading', { name: 'Community rules' })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();

@@ -35,15 +35,14 @@ const config: ExpoConfig = {
     },
     // The cache holds private health entries, which should not be copied to a cloud backup.
     allowBackup: false,
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'RECEIVE_BOOT_COMPLETED', 'VIBRATE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'VIBRATE'].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: palette.page },
   experiments: { baseUrl: '/app', typedRoutes: true, reactCompiler: true },
   plugins: [
     // A build for iOS 27 crashes at launch without the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    'expo-background-task',
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: palette.page }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -57,6 +57,8 @@ function checkIos(): void {
   );
   assert.deepEqual(info.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true });
 
+  assert.ok(info.UIBackgroundModes?.includes('processing'), 'The background check needs this mode.');
+
   const entitlements = readPlist(`${IOS_APP}/PetSocialProfile.entitlements`);
   assert.deepEqual(entitlements, {}, 'A free Apple ID cannot sign a build that has the push entitlement.');
 }
@@ -73,6 +75,11 @@ async function checkAndroid(): Promise<void> {
     'RECORD_AUDIO',
     'WRITE_EXTERNAL_STORAGE',
   ]);
+  assert.doesNotMatch(
+    JSON.stringify(file),
+    /RECEIVE_BOOT_COMPLETED/,
+    'Blocked, it ends background checks at a restart.',
+  );
   const application = getMainApplicationOrThrow(file).$;
   assert.equal(application['android:allowBackup'], 'false');
   assert.equal(application['android:enableOnBackInvokedCallback'], 'false', 'Sheets rely on the classic Back event.');

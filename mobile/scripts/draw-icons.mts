@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { palette } from '../../packages/kit/src/tokens';
 
@@ -18,17 +19,39 @@ function mark(paw: string, ring: string): string {
 const coloured = mark(palette.bright, palette.action);
 
 const ICONS = {
-  icon: { drawing: coloured, size: 1024, scale: 1, ground: palette.page },
-  favicon: { drawing: coloured, size: 48, scale: 1.2, ground: palette.page },
-  splash: { drawing: coloured, size: 512, scale: 0.85, ground: 'none' },
+  'assets/icon': { drawing: coloured, size: 1024, scale: 1, ground: palette.page },
+  'assets/favicon': { drawing: coloured, size: 48, scale: 1.2, ground: palette.page },
+  'assets/splash': { drawing: coloured, size: 512, scale: 0.85, ground: 'none' },
   // Android crops an adaptive icon to its middle.
-  'android-foreground': { drawing: coloured, size: 1024, scale: 0.68, ground: 'none' },
-  'android-monochrome': { drawing: mark('white', 'white'), size: 1024, scale: 0.68, ground: 'none' },
+  'assets/android-foreground': { drawing: coloured, size: 1024, scale: 0.68, ground: 'none' },
+  'assets/android-monochrome': { drawing: mark('white', 'white'), size: 1024, scale: 0.68, ground: 'none' },
+  // The ring lies inside the circle that a maskable icon must keep to.
+  'public/icon-192': { drawing: coloured, size: 192, scale: 0.9, ground: palette.page },
+  'public/icon-512': { drawing: coloured, size: 512, scale: 0.9, ground: palette.page },
 };
 
 for (const [name, { drawing, size, scale, ground }] of Object.entries(ICONS)) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-512 -512 1024 1024">
     <rect x="-512" y="-512" width="1024" height="1024" fill="${ground}"/>
     <g transform="scale(${scale})">${drawing}</g></svg>`;
-  await sharp(Buffer.from(svg)).resize(size).png({ palette: true }).toFile(`assets/${name}.png`);
+  await sharp(Buffer.from(svg)).resize(size).png({ palette: true }).toFile(`${name}.png`);
 }
+
+// What lets a browser put the web build on a home screen.
+const manifest = {
+  id: '/app',
+  name: 'Pet Social Profile',
+  short_name: 'Pet Social',
+  start_url: '/app/',
+  scope: '/app',
+  display: 'standalone',
+  background_color: palette.page,
+  theme_color: palette.page,
+  icons: [192, 512].map((size) => ({
+    src: `icon-${size}.png`,
+    sizes: `${size}x${size}`,
+    type: 'image/png',
+    purpose: 'any maskable',
+  })),
+};
+await writeFile('public/manifest.webmanifest', `${JSON.stringify(manifest, null, 2)}\n`);

@@ -1,7 +1,7 @@
 // Runs the whole app as a phone does: from a cold start, through the real router, on real time.
 import { cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import * as React from 'react';
-import { networkState, notificationEvents } from './phone/native-modules';
+import { networkState, notificationEvents, taskManager } from './phone/native-modules';
 import { abandonConnections, cutSockets } from './phone/network';
 import { phone } from './phone/state';
 
@@ -29,15 +29,40 @@ export async function quit(): Promise<void> {
   timers.forEach(clearTimeout);
   timers.clear();
   notificationEvents.removeAllListeners(NOTIFICATION_TAP);
+  taskManager.removeAllListeners(taskManager.EVENT_NAME);
 }
 
 afterEach(quit);
 
 /** Every module but React is loaded afresh, so the app remembers only what it stored on the phone. */
-export async function launch(url: string | null = null): Promise<void> {
+async function startProcess(): Promise<void> {
   await quit();
   jest.resetModules();
   jest.doMock('react', () => React);
+  // This only registers the root view, which `launch` draws itself.
+  jest.doMock('expo-router/entry', () => ({}));
+  require('../index');
+}
+
+/** Wakes the closed app as the system does, with no screen and the phone locked. Resolves to its tasks' results. */
+export async function runBackgroundTasks(): Promise<unknown[]> {
+  await startProcess();
+  native().AppState.currentState = 'background';
+  phone.isLocked = true;
+  const results = [];
+  for (const taskName of [...phone.tasks.keys()]) {
+    const finished = new Promise((resolve) => {
+      taskManager.notifyTaskFinishedAsync.mockImplementation(async (_name, { result }) => resolve(result));
+    });
+    taskManager.emit(taskManager.EVENT_NAME, { executionInfo: { eventId: '1', taskName } });
+    results.push(await finished);
+  }
+  phone.isLocked = false;
+  return results;
+}
+
+export async function launch(url: string | null = null): Promise<void> {
+  await startProcess();
   // The server responds in its own time, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   phone.launchUrl = url;

@@ -1,6 +1,6 @@
 import { APP_SCHEME } from '@/lib/app-scheme';
 
-/** The router drops the fragment of a link that has a scheme, and a magic link's token is in its fragment. */
+/** The router drops the fragment of a link that has a scheme, and a mailed link's token is in its fragment. */
 export function redirectSystemPath({ path }: { path: string }): string {
-  return path.replace(`${APP_SCHEME}://magic`, '/magic');
+  return path.includes('#token=') ? path.replace(`${APP_SCHEME}://`, '/') : path;
 }

@@ -4,6 +4,7 @@ import { DarkTheme, Stack, ThemeProvider, useSitemap } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { RecoveredFilesNotice } from '@/components/media/recovered-files';
+import { AlertsOffer } from '@/components/notifications/alerts-offer';
 import { PushBanner } from '@/components/notifications/push-banner';
 import { ClashSheet } from '@/components/settings/clash-choice';
 import { ConnectionBanner } from '@/components/shell/connection-banner';
@@ -14,7 +15,7 @@ import { launch } from '@/data/launch';
 import { DataProvider } from '@/data/provider';
 import { useReturnToInterruptedForm } from '@/lib/forms/interrupted-form';
 import { useSession } from '@/lib/session';
-import { useWantedLink } from '@/lib/use-wanted-link';
+import { WantedScreen } from '@/lib/wanted-screen';
 
 export { CrashScreen as ErrorBoundary };
 
@@ -33,7 +34,6 @@ function useMemberRoutes(): string[] {
 function Gates(): ReactElement {
   const stage = useSession(({ session }) => (!session ? 'visitor' : session.needsSetup ? 'setup' : 'member'));
   const memberRoutes = useMemberRoutes();
-  useWantedLink(stage === 'member');
   useReturnToInterruptedForm(stage === 'member');
   return (
     <>
@@ -51,8 +51,10 @@ function Gates(): ReactElement {
           <Stack.Screen name="(entry)/sign-in" />
         </Stack.Protected>
       </Stack>
+      <WantedScreen />
       {stage === 'member' && <MemberTasks />}
       {stage === 'member' && <ClashSheet />}
+      {stage === 'member' && <AlertsOffer />}
       {stage === 'member' && <RecoveredFilesNotice />}
     </>
   );

@@ -6,7 +6,7 @@ import { openDeviceValues } from '@/lib/device-values';
 import { deviceFiles } from '@/lib/device/files';
 import { deviceStorage } from '@/lib/device/storage';
 import { tokenStore } from '@/lib/device/token';
-import { currentToken, setNeedsSetup, useSession, type Session } from '@/lib/session';
+import { currentToken, readSavedSession, setNeedsSetup, useSession, type Session } from '@/lib/session';
 import { editTable } from './edit-table';
 import { openEdits } from './queue/define-edit';
 import { holdRead } from './reads/fetch-page';
@@ -56,7 +56,7 @@ export function watchSession(): () => void {
 
 export async function restoreSession(): Promise<void> {
   try {
-    const session = JSON.parse((await tokenStore.read()) ?? 'null') as Session | null;
+    const session = await readSavedSession();
     if (session) await openAccount(session);
     useSession.setState({ session });
   } finally {

@@ -5,7 +5,7 @@ import { waitingHearts } from './hearts';
 import { muteWording, type Switches } from './mute-wording';
 import { handleOf } from './owners';
 import { petName } from './pets';
-import { askForPushOnce } from './push-permission';
+import { offerAlertsOnce } from './push';
 import { defineEdit } from './queue/define-edit';
 import { showOutcome } from './queue/show-outcome';
 import { isStopped } from './queue/queued-edit';
@@ -68,12 +68,12 @@ export const followAllPets = defineEdit('followAllPets', {
 
 export function follow(pet: Pick<PetSummary, 'id'>): void {
   void followPet.queue({ params: { id: pet.id }, body: {} });
-  void askForPushOnce();
+  offerAlertsOnce();
 }
 
 export function followAll({ id, handle }: Pick<OwnerSummary, 'id' | 'handle'>): void {
   void showOutcome(followAllPets.queue({ params: { id } }), { saved: `You follow all of @${handle}’s pets.` });
-  void askForPushOnce();
+  offerAlertsOnce();
 }
 
 export function setMuted(pet: PetSummary, muted: boolean, switches: Switches): void {

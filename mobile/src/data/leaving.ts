@@ -1,6 +1,8 @@
-import { counted } from '@pet-social/domain';
+import { counted, EXPORT_FILE_NAME } from '@pet-social/domain';
 import { askToConfirm, showToast } from '@pet-social/kit';
 import { callApi } from '@/lib/client';
+import { download } from '@/lib/device/download';
+import { serverUrl } from '@/lib/server-address';
 import { useSession } from '@/lib/session';
 import { forgetAccount } from './account';
 import { useQueue } from './queue/store';
@@ -23,6 +25,11 @@ export async function logOut(): Promise<void> {
   await callApi('logOut', {}, session.token).catch((error: unknown) =>
     console.warn('The server was not told of the log-out.', error),
   );
+}
+
+export async function downloadMyData(): Promise<void> {
+  const { url } = await callApi('createExportLink', {});
+  await download(serverUrl(url), EXPORT_FILE_NAME);
 }
 
 export async function deleteAccount(): Promise<void> {

@@ -1,5 +1,6 @@
 import type { SignedIn } from '@pet-social/domain';
 import { create } from 'zustand';
+import { tokenStore } from './device/token';
 
 export interface Session extends SignedIn {
   needsSetup: boolean;
@@ -14,6 +15,10 @@ interface SessionState {
 }
 
 export const useSession = create<SessionState>(() => ({ restored: false, session: null }));
+
+export async function readSavedSession(): Promise<Session | null> {
+  return JSON.parse((await tokenStore.read()) ?? 'null');
+}
 
 export function currentToken(): string | undefined {
   return useSession.getState().session?.token;

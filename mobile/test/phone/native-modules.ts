@@ -14,6 +14,13 @@ export const notificationEvents = Object.assign(new NativeModule(), {
   clearLastNotificationResponse: () => void (phone.launchTap = null),
 });
 
+export const taskManager = Object.assign(new NativeModule(), {
+  __expo_module_name__: 'ExpoTaskManager',
+  EVENT_NAME: 'TaskManager.executeTask',
+  isTaskRegisteredAsync: async (name) => phone.tasks.has(name),
+  notifyTaskFinishedAsync: jest.fn(),
+});
+
 export const EXPO_MODULES = {
   ...FILE_MODULES,
   // The tests stand for a build of our own.
@@ -23,8 +30,17 @@ export const EXPO_MODULES = {
   ExpoDevice: { manufacturer: 'Acme', modelName: 'Phone 9', osVersion: '99.1' },
   ExpoLinking: { getLinkingURL: () => phone.launchUrl },
   ExpoSecureStore: {
-    getValueWithKeyAsync: async (key) => phone.keychain.get(key) ?? null,
-    setValueWithKeyAsync: async (value, key) => void phone.keychain.set(key, value),
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+    async getValueWithKeyAsync(key) {
+      const isSealed = phone.isLocked && Platform.OS === 'ios' && !phone.readableWhileLocked.has(key);
+      if (isSealed && phone.keychain.has(key)) throw new Error('User interaction is not allowed.');
+      return phone.keychain.get(key) ?? null;
+    },
+    // An entry that exists keeps its accessibility.
+    async setValueWithKeyAsync(value, key, { keychainAccessible }) {
+      if (!phone.keychain.has(key) && keychainAccessible === 1) phone.readableWhileLocked.add(key);
+      phone.keychain.set(key, value);
+    },
     getValueWithKeySync: (key) => phone.keychain.get(key) ?? null,
     setValueWithKeySync: (value, key) => void phone.keychain.set(key, value),
     deleteValueWithKeyAsync: async (key) => void phone.keychain.delete(key),
@@ -39,12 +55,30 @@ export const EXPO_MODULES = {
     getPermissionsAsync: () => readPermission('notifications'),
     requestPermissionsAsync: () => askPermission('notifications'),
   },
-  ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => null },
+  ExpoNotificationChannelManager: {
+    setNotificationChannelAsync: async (id, { importance }) => void phone.channels.set(id, importance),
+  },
   ExpoNotificationChannelGroupManager: {},
   NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
   ExpoNotificationScheduler: {
-    scheduleNotificationAsync: async (identifier, content) => void phone.notifications.push({ identifier, content }),
+    async scheduleNotificationAsync(identifier, content, trigger) {
+      phone.notifications.push({ identifier, content, trigger });
+    },
   },
+  ExpoNotificationPresenter: {
+    getPresentedNotificationsAsync: async () => phone.notifications.map((request) => ({ request })),
+    async dismissNotificationAsync(id) {
+      phone.notifications = phone.notifications.filter(({ identifier }) => identifier !== id);
+    },
+    dismissAllNotificationsAsync: async () => void (phone.notifications = []),
+  },
+  ExpoBackgroundTask: {
+    getStatusAsync: async () => (phone.allowsBackgroundWork ? 2 : 1),
+    registerTaskAsync: async (name, options) => void phone.tasks.set(name, options),
+    unregisterTaskAsync: async (name) => void phone.tasks.delete(name),
+  },
+  ExpoTaskManager: taskManager,
+  ExpoSharing: { shareAsync: async (uri) => void phone.sharedFiles.push(uri) },
 };
 
 /** Only Android's native side has a verdict on the internet. */

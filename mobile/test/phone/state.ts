@@ -2,6 +2,8 @@
 
 const blankPhone = () => ({
   keychain: new Map<string, string>(),
+  readableWhileLocked: new Set<string>(),
+  isLocked: false,
   storage: new Map<string, string>(),
   /** What the member says when the app asks. */
   allows: { photos: true, camera: true, location: true, notifications: true },
@@ -17,7 +19,13 @@ const blankPhone = () => ({
   picker: jest.fn(async (_options: object): Promise<object[]> => []),
   /** What Android kept while the app was closed. */
   pendingAssets: null as object[] | null,
-  notifications: [] as { identifier: string; content: { body: string } }[],
+  notifications: [] as { identifier: string; content: { body: string }; trigger: object | null }[],
+  /** Android's notification channels, with their importance. */
+  channels: new Map<string, number>(),
+  allowsBackgroundWork: true,
+  /** The background tasks that are registered, with their options. */
+  tasks: new Map<string, object>(),
+  sharedFiles: [] as string[],
   /** The tap on a notification that started the app. */
   launchTap: null as object | null,
 });

@@ -99,7 +99,7 @@ test('a preview says whom a link signs in, and spends nothing', async () => {
   const body = { token: await mailedToken('curious@example.test', { resetsPassword: true }) };
   expect(mail.received.at(-1).subject).toMatch(/new password/);
   const preview = await server.visitor.call(api.previewMagicLink, { body });
-  expect(preview).toEqual({ email: 'curious@example.test', resetsPassword: true });
+  expect(preview).toEqual({ email: 'curious@example.test', authUserId: null });
   await redeem(body.token);
   expect((await server.visitor.callForError(api.previewMagicLink, { body })).code).toBe('link_spent');
 });

@@ -32,14 +32,14 @@ export async function sendMagicLink(services: Services, request: MagicLinkReques
     ...PURPOSES[resetsPassword ? 'reset' : 'signIn'],
     lifetime: `${MAGIC_LINK_MINUTES} minutes`,
     // Browsers send no fragment, so the token reaches no log. The page that it opens can hand it to the phone app.
-    link: `${publicUrl()}/app/magic#token=${token}`,
+    link: `${publicUrl()}/app/magic${resetsPassword ? '?reset=1' : ''}#token=${token}`,
   });
 }
 
 /** Lets the app ask before a link takes the place of another account. */
 export async function previewMagicLink({ db, clock }: Services, token: string): Promise<LinkPreview> {
   const link = await db.first<LinkPreview>(sql`
-    select email, resets_password as "resetsPassword" from magic_links
+    select email, a.id as "authUserId" from magic_links left join accounts a using (email)
     where token_hash = ${hashToken(token)} and expires_at > ${clock()}`);
   if (!link) throw linkSpent();
   return link;

@@ -6,12 +6,12 @@ import { SessionEndedNotice } from '@/components/entry/session-ended';
 import { SignInForm } from '@/components/entry/sign-in-form';
 
 export default function SignInScreen(): ReactElement {
-  const { by } = useLocalSearchParams<{ by?: 'link' }>();
+  const { by } = useLocalSearchParams<{ by?: string }>();
   return (
     <Screen>
       <Brand caption="A profile for every animal, and neighbours who help when one is lost." />
       <SessionEndedNotice />
-      <SignInForm startsWithLink={by === 'link'} />
+      <SignInForm startsWith={by === 'link' || by === 'reset' ? by : 'logIn'} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { askToConfirm, Card, Icon, Screen, Text } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FormSubmit } from '@/components/common/form-parts';
+import { DownloadCard } from '@/components/settings/download-card';
 import { deleteAccount } from '@/data/leaving';
 import { useAction } from '@/lib/forms/use-action';
 
@@ -38,6 +39,7 @@ export default function DeleteAccountScreen(): ReactElement {
           </View>
         ))}
       </Card>
+      <DownloadCard label="Keep a copy first" />
       <Card label="When">
         <Text>
           Everything is hidden from other members at once, and erased from the server within 30 days. You can sign up

@@ -18,6 +18,12 @@ function useGroups(): Record<string, Row[]> {
       ['person-outline', 'Edit profile', 'Photo, name, handle and bio', '/settings/profile'],
       ['location-outline', 'Home area and alerts', 'Where you hear about lost pets', '/settings/area'],
       ['notifications-outline', 'Notifications', 'What you are told about', '/settings/notifications'],
+      [
+        'mail-outline',
+        'Email',
+        me?.emailConfirmed === false ? 'Your address is not confirmed yet' : 'Alerts and a digest',
+        '/settings/email',
+      ],
     ],
     Community: [
       ...(me?.isModerator ? [MODERATION] : []),
@@ -39,6 +45,7 @@ function useGroups(): Record<string, Row[]> {
         unsent ? `${counted(unsent, 'change')} on this device only` : 'Everything is saved',
         '/settings/waiting',
       ],
+      ['download-outline', 'Download my data', 'Your records, photos and videos', '/settings/download'],
     ],
   };
 }

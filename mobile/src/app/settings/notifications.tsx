@@ -3,7 +3,7 @@ import { Card, MenuGroup, MenuRow, Screen, SwitchRow, Text } from '@pet-social/k
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ReadState } from '@/components/common/read-state';
-import { SystemPermission } from '@/components/notifications/system-permission';
+import { ClosedAppCard } from '@/components/notifications/closed-app-card';
 import { updateMe, useMe } from '@/data/me';
 
 function setSwitch(kind: NotificationKind, on: boolean): void {
@@ -17,8 +17,8 @@ export default function NotificationSettingsScreen(): ReactElement {
   const switches = read.data?.notificationSwitches;
   return (
     <Screen back title="Notifications">
-      <SystemPermission />
-      <Text tone="soft">What you switch off is still listed in Alerts, with no banner and no unread dot.</Text>
+      <ClosedAppCard me={read.data} />
+      <Text tone="soft">What you switch off is still listed in Alerts, with no banner, unread dot or email.</Text>
       {switches ? (
         SWITCH_GROUPS.map((group) => (
           <Card key={group} label={group}>

@@ -42,7 +42,7 @@ export function FormDate<Typed extends FieldValues, Checked extends FieldValues>
 interface FormSubmitProps {
   form: Action;
   label: string;
-  variant?: 'filled' | 'alarm';
+  variant?: 'filled' | 'outlined' | 'alarm';
 }
 
 /** A form's main button, under any refusal that belongs to no field. */

@@ -1,58 +1,53 @@
 import { api, MAGIC_LINK_MINUTES, PASSWORD_LENGTH } from '@pet-social/domain';
-import { Button, Notice, Segments } from '@pet-social/kit';
+import { Button, Segments } from '@pet-social/kit';
 import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
 import { signIn } from '@/data/account';
 import { callApi } from '@/lib/client';
 import { useValidatedForm } from '@/lib/forms/use-validated-form';
+import { wantedScreen } from '@/lib/wanted-screen';
 import { TermsLine } from '../about/terms-line';
 import { FormSubmit, FormText } from '../common/form-parts';
+import { LinkSent } from '../common/link-sent';
 import { PasswordField } from './password-field';
 
+const linkForm = api.sendMagicLink.body.extend({ password: z.string() });
+
 const WAYS = {
-  logIn: { schema: api.logIn.body, button: 'Log in' },
-  signUp: { schema: api.signUp.body, button: 'Create account' },
-  sendMagicLink: { schema: api.sendMagicLink.body.extend({ password: z.string() }), button: 'Send link' },
+  logIn: { schema: api.logIn.body, button: 'Log in', hint: undefined },
+  signUp: { schema: api.signUp.body, button: 'Create account', hint: undefined },
+  link: {
+    schema: linkForm,
+    button: 'Send link',
+    hint: 'We’ll send a link that signs you in, whether or not you’re new.',
+  },
+  reset: { schema: linkForm, button: 'Send link', hint: 'We’ll send a link that lets you choose a new password.' },
 };
+
+type Way = keyof typeof WAYS;
 
 const TABS = [
   { value: 'logIn', label: 'Log in' },
   { value: 'signUp', label: 'Sign up' },
 ] as const;
 
-function LinkSent({ email, sendsMail }: { email: string; sendsMail: boolean }): ReactElement {
-  return sendsMail ? (
-    <Notice
-      tone="good"
-      icon="mail-outline"
-      title="Check your email"
-      message={`We sent a link to ${email}. It works once, for ${MAGIC_LINK_MINUTES} minutes.`}
-    />
-  ) : (
-    <Notice
-      tone="caution"
-      title="This server sends no email"
-      message="Your link was left in the server’s outbox. Ask whoever runs it for the link, or use a password."
-    />
-  );
-}
-
-export function SignInForm({ startsWithLink }: { startsWithLink: boolean }): ReactElement {
-  const [way, setWay] = useState<keyof typeof WAYS>(startsWithLink ? 'sendMagicLink' : 'logIn');
+export function SignInForm({ startsWith }: { startsWith: Way }): ReactElement {
+  const [way, setWay] = useState(startsWith);
   const [sent, setSent] = useState<{ email: string; sendsMail: boolean }>();
-  const byLink = way === 'sendMagicLink';
+  const byLink = way === 'link' || way === 'reset';
   const form = useValidatedForm({
     schema: WAYS[way].schema,
     defaultValues: { email: '', password: '' },
     guarded: false,
     save: async ({ email, password }) => {
       setSent(undefined);
-      if (byLink) setSent({ email, ...(await callApi(way, { body: { email } })) });
-      else await signIn(await callApi(way, { body: { email, password } }));
+      if (!byLink) return signIn(await callApi(way, { body: { email, password } }));
+      const body = { email, returnTo: wantedScreen(), resetsPassword: way === 'reset' };
+      setSent({ email, ...(await callApi('sendMagicLink', { body })) });
     },
   });
 
-  function choose(next: keyof typeof WAYS): void {
+  function choose(next: Way): void {
     setWay(next);
     setSent(undefined);
     form.clearErrors();
@@ -65,7 +60,7 @@ export function SignInForm({ startsWithLink }: { startsWithLink: boolean }): Rea
         form={form}
         name="email"
         label="Email"
-        hint={byLink ? 'We’ll send a link that signs you in, whether you’re new or forgot your password.' : undefined}
+        hint={WAYS[way].hint}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -84,7 +79,7 @@ export function SignInForm({ startsWithLink }: { startsWithLink: boolean }): Rea
           onSubmitEditing={form.submit}
         />
       )}
-      {sent && <LinkSent {...sent} />}
+      {sent && <LinkSent {...sent} lifetime={`${MAGIC_LINK_MINUTES} minutes`} />}
       <FormSubmit form={form} label={WAYS[way].button} />
       {way !== 'logIn' && <TermsLine />}
       {byLink ? (
@@ -94,12 +89,10 @@ export function SignInForm({ startsWithLink }: { startsWithLink: boolean }): Rea
           variant="outlined"
           icon="mail-outline"
           label="Get a magic link instead"
-          onPress={() => choose('sendMagicLink')}
+          onPress={() => choose('link')}
         />
       )}
-      {way === 'logIn' && (
-        <Button variant="plain" label="Forgot your password?" onPress={() => choose('sendMagicLink')} />
-      )}
+      {way === 'logIn' && <Button variant="plain" label="Forgot your password?" onPress={() => choose('reset')} />}
     </>
   );
 }

@@ -26,7 +26,7 @@ export interface DeviceFiles {
   /** Where a held file is now: an update of the app can move its folder. */
   locate(account: string, file: HeldFile): Promise<string>;
   release(account: string, file: HeldFile): Promise<void>;
-  /** Erases an account's held files, what was picked, and the pictures that were viewed. */
+  /** Erases an account's held files, what was picked or downloaded, and the pictures that were viewed. */
   forget(account: string): Promise<void>;
   send(request: FileRequest): Promise<{ status: number; body: string }>;
 }

@@ -5,6 +5,8 @@ import type { DeviceFiles } from './device-files';
 /** Where expo-image-picker and expo-image-manipulator leave their files, in the cache folder. */
 const PICKED_FOLDERS = ['ImagePicker', 'ImageManipulator'];
 
+export const DOWNLOADS_FOLDER = 'Downloads';
+
 const folderOf = (account: string): Directory => new Directory(Paths.document, 'uploads', account);
 
 function remove(entry: File | Directory): void {
@@ -25,7 +27,7 @@ export const deviceFiles: DeviceFiles = {
   release: async (_account, { uri }) => remove(new File(uri)),
   async forget(account) {
     remove(folderOf(account));
-    for (const name of PICKED_FOLDERS) remove(new Directory(Paths.cache, name));
+    for (const name of [...PICKED_FOLDERS, DOWNLOADS_FOLDER]) remove(new Directory(Paths.cache, name));
     await Image.clearDiskCache();
   },
   send: async ({ uri, posterUri, url, method, headers, fields, signal, onProgress }) =>

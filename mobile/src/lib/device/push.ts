@@ -1,42 +1,51 @@
-import { ownerNotification, type OwnerNotification } from '@pet-social/domain';
+import { ownerNotification } from '@pet-social/domain';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking } from 'react-native';
+import { useSession } from '../session';
 import { onSocketEvent } from '../socket';
-import type { PushChannel, PushPermission } from './push-channel';
+import { canCheck, startChecking, stopChecking } from './background-check';
+import type { PushChannel } from './push-channel';
+import { announce, createChannels, isTurnedOn, turnOff, turnOn } from './system-list';
+import { allowReadingWhileLocked } from './token';
 
-const ANDROID_CHANNEL = 'alerts';
+const currentAccount = (): string => useSession.getState().session?.authUserId ?? '';
+const warn = (error: unknown): void => console.warn('System notifications are not working.', error);
 
-async function permission(): Promise<PushPermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
-  return canAskAgain ? 'askable' : 'blocked';
-}
-
-/** The socket lives on for a while behind other apps, where our own banner can't be seen. */
-async function showInSystemList(notification: OwnerNotification): Promise<void> {
-  if ((await permission()) !== 'granted') return;
-  await Notifications.scheduleNotificationAsync({
-    identifier: notification.id,
-    content: { body: notification.text, data: notification },
-    trigger: { channelId: ANDROID_CHANNEL },
-  });
+/** Checks stop when a session ends. */
+async function resumeChecking(account: string): Promise<void> {
+  if (await isTurnedOn(account)) await startChecking();
 }
 
 export const pushChannel: PushChannel = {
-  permission,
   openSettings: () => Linking.openSettings(),
 
+  async status() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted) return canAskAgain ? 'off' : 'blocked';
+    if (!(await isTurnedOn(currentAccount()))) return 'off';
+    return (await canCheck()) ? 'on' : 'limited';
+  },
+
   async register() {
+    const account = currentAccount();
     // Android shows its question only once a channel exists.
-    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
-      name: 'Alerts',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-    await Notifications.requestPermissionsAsync();
+    await createChannels();
+    if ((await Notifications.requestPermissionsAsync()).granted) {
+      await allowReadingWhileLocked();
+      await turnOn(account);
+      await startChecking();
+    }
     return null;
   },
 
+  async unregister() {
+    await turnOff(currentAccount());
+    await stopChecking();
+  },
+
   onReceive(handler) {
+    const account = currentAccount();
+
     function hearTap(response: Notifications.NotificationResponse | null): void {
       const carried = ownerNotification.safeParse(response?.notification.request.content.data);
       if (!carried.success) return;
@@ -47,14 +56,18 @@ export const pushChannel: PushChannel = {
     const stopListening = onSocketEvent((event) => {
       if (event.type !== 'notification.created') return;
       handler({ notification: event.data, tapped: false });
-      if (AppState.currentState === 'background') void showInSystemList(event.data);
+      // The socket lives on for a while behind other apps, where our own banner can't be seen.
+      announce(account, [event.data], { wasSeen: AppState.currentState !== 'background' }).catch(warn);
     });
     const taps = Notifications.addNotificationResponseReceivedListener(hearTap);
     // A tap may be what started the app.
     hearTap(Notifications.getLastNotificationResponse());
+    resumeChecking(account).catch(warn);
     return () => {
       stopListening();
       taps.remove();
+      // One member's news must not stay on the phone for the next.
+      if (currentAccount() !== account) Notifications.dismissAllNotificationsAsync().catch(warn);
     };
   },
 };

@@ -4,7 +4,8 @@ import type { PushChannel } from './push-channel';
 /** In a browser a push shows in the app alone, so there is no permission to ask for or to change. */
 export const pushChannel: PushChannel = {
   register: async () => null,
-  permission: async () => 'unavailable',
+  unregister: async () => undefined,
+  status: async () => 'unavailable',
   openSettings: async () => undefined,
   onReceive: (handler) =>
     onSocketEvent((event) => {

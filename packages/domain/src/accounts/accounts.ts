@@ -49,7 +49,8 @@ const magicLinkRequest = z.object({
 });
 export type MagicLinkRequest = z.infer<typeof magicLinkRequest>;
 
-const linkPreview = z.object({ email: z.string(), resetsPassword: z.boolean() });
+/** `authUserId` is null for an address that has no account yet. */
+const linkPreview = z.object({ email: z.string(), authUserId: z.string().nullable() });
 export type LinkPreview = z.infer<typeof linkPreview>;
 
 const redeemedLink = signedIn.extend({

@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { defineBackgroundCheck } from './src/lib/device/background-check';
+
+defineBackgroundCheck();
