@@ -23,13 +23,13 @@ export const HOUR = 60 * 60 * 1000;
 export const DAY = 24 * HOUR;
 
 /** The real server on a free port: on a new database at `TEST_DATABASE_URL` if that is set, and else in memory. */
-export async function startTestServer(env: NodeJS.ProcessEnv = {}): Promise<TestServer> {
+export async function startTestServer(env: NodeJS.ProcessEnv = {}, startAt?: Date): Promise<TestServer> {
   const { TEST_DATABASE_URL } = process.env;
   const database = TEST_DATABASE_URL ? await createScratchDatabase(TEST_DATABASE_URL) : undefined;
   const folder = await mkdtemp(join(tmpdir(), 'pet-social-'));
   const storage = database ? { DATABASE_URL: database.url } : { IN_MEMORY: '1' };
   const logLines: string[] = [];
-  let skipped = 0;
+  let skipped = startAt ? +startAt - Date.now() : 0;
 
   function write(line: string): void {
     logLines.push(line);

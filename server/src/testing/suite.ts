@@ -12,8 +12,8 @@ export function serverForSuite(env?: NodeJS.ProcessEnv): TestServer {
 }
 
 /** A server for the running test alone. */
-export async function serverForTest(env?: NodeJS.ProcessEnv): Promise<TestServer> {
-  const server = await startTestServer(env);
+export async function serverForTest(env?: NodeJS.ProcessEnv, startAt?: Date): Promise<TestServer> {
+  const server = await startTestServer(env, startAt);
   onTestFinished(server.stop);
   return server;
 }
