@@ -7,7 +7,7 @@ import {
   type VouchBadge,
 } from '@pet-social/domain';
 import sql, { raw, type Sql } from 'sql-template-tag';
-import type { Audience } from '../visibility/visibility';
+import type { Audience } from '../lib/viewer';
 import { signedAddress } from './picture';
 
 const namesWhere = <Name extends string>(names: readonly Name[], condition: (name: Name) => string): string =>

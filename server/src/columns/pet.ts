@@ -3,8 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { nested } from '../lib/database/db';
 import { fieldColumns } from './pet-fields';
 import { coverPicture } from './picture';
-import type { Viewer } from '../lib/viewer';
-import type { Audience } from '../visibility/visibility';
+import type { Audience, Viewer } from '../lib/viewer';
 import { REPORT_COLUMNS } from './report';
 import { ownerSummaryColumns } from './owner';
 
@@ -22,7 +21,7 @@ export function petMentionColumns(viewer: Audience): Sql {
 }
 
 /** A `PetSummary`, from `pets p` and its owner `o`. */
-export function petSummaryColumns(viewer: Viewer): Sql {
+export function petSummaryColumns(viewer: Audience): Sql {
   return sql`
     ${petMentionColumns(viewer)}, o.handle as "ownerHandle", p.completeness,
     p.follower_count as "followerCount", iso(p.updated_at) as "updatedAt"`;

@@ -3,7 +3,7 @@
 import type { PictureSize } from '@pet-social/domain';
 import { millisecondsInDay, secondsInDay } from 'date-fns/constants';
 import sql, { raw, type Sql } from 'sql-template-tag';
-import type { Audience } from '../visibility/visibility';
+import type { Audience } from '../lib/viewer';
 
 export const SIGNING_KEY = sql`(select key from signing_key)`;
 /** In hex digits. A guess costs a request, so 80 bits are plenty. */

@@ -4,8 +4,10 @@ import { groupChanges, type LoggedChange } from '../change-log/read';
 import { petMentionColumns } from '../columns/pet';
 import { signedPicture } from '../columns/picture';
 import { type Db } from '../lib/database/db';
+import { createPageReader, type PageReader } from '../lib/database/page-reader';
 import { newestFirst, readPage, type PageClauses } from '../lib/database/paging';
-import type { Viewer } from '../lib/viewer';
+import type { Services } from '../lib/services';
+import type { Audience, Viewer } from '../lib/viewer';
 import { requireVisiblePet } from '../pets/read';
 import { seesOwner } from '../visibility/visibility';
 
@@ -25,7 +27,7 @@ const cardsOf = (petId: Sql, page: PageClauses): Sql =>
  * A page's cards can only be of the pets whose newest cards lead it, so the work grows with the number of follows
  * and never with their history.
  */
-function followedCards(viewer: Viewer, page: PageClauses): Sql {
+function followedCards(viewer: Audience, page: PageClauses): Sql {
   return sql`
     select c.*
     from (
@@ -42,36 +44,37 @@ function toCard(row: CardRow): FeedCard {
   return { id, pet: row, changes, text, heartCount, hearted, createdAt, updatedAt };
 }
 
-async function readCards(
-  db: Db,
-  viewer: Viewer,
-  cursor: string | undefined,
-  cards: (page: PageClauses) => Sql,
-): Promise<Page<FeedCard>> {
-  const { items, nextCursor } = await readPage<CardRow>(
-    db,
-    newestFirst('c.changed_at', 'c.id'),
-    cursor,
-    (page) => sql`
-      select c.id as "cardId", iso(c.first_changed_at) as "createdAt", iso(c.changed_at) as "updatedAt",
-             c.changes as logged, c.heart_count as "heartCount",
-             c.heart_count > 0 and (select true from hearts where card_id = c.id and owner_id = ${viewer.id}) is not null
-               as hearted,
-             case when c.photo_ids is not null
-               then (select json_agg(${signedPicture(viewer, sql`photo`)}) from unnest(c.photo_ids) photo) end as pictures,
-             ${petMentionColumns(viewer)}, (select ${seesOwner(viewer, 'o')} from owners o where o.id = p.owner_id) as "isShown", ${page.position}
-      from (${cards(page)}) c, lateral (select * from pets where id = c.pet_id offset 0) p
-      ${page.orderAndLimit}`,
-    ({ isShown }) => isShown,
-  );
-  return { items: items.map(toCard), nextCursor };
+const LATEST_CHANGE_FIRST = newestFirst('c.changed_at', 'c.id');
+
+function selectCards(viewer: Audience, page: PageClauses, cards: Sql): Sql {
+  return sql`
+    select c.id as "cardId", iso(c.first_changed_at) as "createdAt", iso(c.changed_at) as "updatedAt",
+           c.changes as logged, c.heart_count as "heartCount",
+           c.heart_count > 0 and (select true from hearts where card_id = c.id and owner_id = ${viewer.id}) is not null
+             as hearted,
+           case when c.photo_ids is not null
+             then (select json_agg(${signedPicture(viewer, sql`photo`)}) from unnest(c.photo_ids) photo) end as pictures,
+           (select ${seesOwner(viewer, 'o')} from owners o where o.id = p.owner_id) as "isShown",
+           ${petMentionColumns(viewer)}, ${page.position}
+    from (${cards}) c, lateral (select * from pets where id = c.pet_id offset 0) p
+    ${page.orderAndLimit}`;
 }
 
-export function listFeed(db: Db, viewer: Viewer, cursor?: string): Promise<Page<FeedCard>> {
-  return readCards(db, viewer, cursor, (page) => followedCards(viewer, page));
+const toCards = ({ items, nextCursor }: Page<CardRow>): Page<FeedCard> => ({ items: items.map(toCard), nextCursor });
+
+export function createFeedReader(services: Services): PageReader<FeedCard> {
+  const read = createPageReader<CardRow, never>(services, {
+    order: LATEST_CHANGE_FIRST,
+    argumentTypes: {},
+    query: (viewer, page) => selectCards(viewer, page, followedCards(viewer, page)),
+    keep: ({ isShown }) => isShown,
+  });
+  return async (viewer, cursor) => toCards(await read(viewer, cursor, {}));
 }
 
 export async function listPetUpdates(db: Db, viewer: Viewer, petId: string, cursor?: string): Promise<Page<FeedCard>> {
   await requireVisiblePet(db, viewer, petId);
-  return readCards(db, viewer, cursor, (page) => sql`${cardsOf(sql`${petId}`, page)} ${page.limit}`);
+  const query = (page: PageClauses): Sql =>
+    selectCards(viewer, page, sql`${cardsOf(sql`${petId}`, page)} ${page.limit}`);
+  return toCards(await readPage(db, LATEST_CHANGE_FIRST, cursor, query));
 }

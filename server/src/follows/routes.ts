@@ -2,7 +2,7 @@ import { api } from '@pet-social/domain';
 import { changeLogBackfill } from '../change-log/revise';
 import { deliverChange } from '../delivery/delivery';
 import type { Area } from '../lib/http/serve';
-import { listFeed, listPetUpdates } from './feed';
+import { createFeedReader, listPetUpdates } from './feed';
 import { countOwnerFollows, followAll } from './follow-all';
 import { listFollowers } from './followers';
 import { follow, listFollowing, mute, unfollow } from './follows';
@@ -21,7 +21,8 @@ export const follows: Area = {
     serve(api.getOwnerFollows, ({ viewer, params }) => countOwnerFollows(db, viewer, params.id));
     serve(api.followAllPets, ({ viewer, params }) => followAll(services, viewer, params.id));
 
-    serve(api.listFeed, ({ viewer, query }) => listFeed(db, viewer, query.cursor));
+    const readFeed = createFeedReader(services);
+    serve(api.listFeed, ({ viewer, query }) => readFeed(viewer, query.cursor));
     serve(api.listPetUpdates, ({ viewer, params, query }) => listPetUpdates(db, viewer, params.id, query.cursor));
     serve(api.giveHeart, ({ viewer, params }) => giveHeart(services, viewer, params.id));
     serve(api.removeHeart, ({ viewer, params }) => removeHeart(db, viewer, params.id));

@@ -7,7 +7,6 @@ import {
   type ChangeKind,
   type NotificationDetails,
   type OwnerNotification,
-  type Page,
   type PetMention,
 } from '@pet-social/domain';
 import sql, { raw, type Sql } from 'sql-template-tag';
@@ -17,9 +16,10 @@ import { ownerSummaryColumns } from '../columns/owner';
 import { petMentionColumns } from '../columns/pet';
 import { signedPicture } from '../columns/picture';
 import { nested, type Db } from '../lib/database/db';
-import { newestFirst, readPage, type PageClauses } from '../lib/database/paging';
-import type { Viewer } from '../lib/viewer';
-import type { Audience } from '../visibility/visibility';
+import { createPageReader, type PageReader } from '../lib/database/page-reader';
+import { newestFirst, type PageClauses } from '../lib/database/paging';
+import type { Services } from '../lib/services';
+import type { Audience } from '../lib/viewer';
 import {
   changeTime,
   FROM_CHANGES,
@@ -125,7 +125,7 @@ function toNotification(row: Row): OwnerNotification {
  * The notifications that can be on a page. News moves one forward by less than a window, so none can that opened
  * a window before the last of a pageful that are surely past the cursor.
  */
-function candidates(viewer: Viewer, page: PageClauses): Sql {
+function candidates(viewer: Audience, page: PageClauses): Sql {
   const own = sql`from notifications n where n.owner_id = ${viewer.id} and ${page.isAfterCursor(sql`n.created_at, n.id`)}`;
   return sql`
     select n.* ${own} and n.created_at > coalesce((
@@ -133,19 +133,23 @@ function candidates(viewer: Viewer, page: PageClauses): Sql {
       order by n.created_at desc offset ${raw(String(PAGE_SIZE))} limit 1), '-infinity')`;
 }
 
-export async function listNotifications(db: Db, viewer: Viewer, cursor?: string): Promise<Page<OwnerNotification>> {
-  const { items, nextCursor } = await readPage<Row>(
-    db,
-    newestFirst('n.shown_at', 'n.id'),
-    cursor,
-    (page) => {
-      const onPage = sql`
-        select * from (${withTimes(viewer, candidates(viewer, page))}) n where ${page.afterCursor} ${page.orderAndLimit}`;
-      return sql`${selectShown(viewer, onPage, sql`, ${page.position}`)} ${page.orderAndLimit}`;
-    },
-    ({ isShown }) => isShown,
-  );
-  return { items: items.map(toNotification), nextCursor };
+function selectPage(viewer: Audience, page: PageClauses): Sql {
+  const onPage = sql`
+    select * from (${withTimes(viewer, candidates(viewer, page))}) n where ${page.afterCursor} ${page.orderAndLimit}`;
+  return sql`${selectShown(viewer, onPage, sql`, ${page.position}`)} ${page.orderAndLimit}`;
+}
+
+export function createNotificationReader(services: Services): PageReader<OwnerNotification> {
+  const read = createPageReader<Row, never>(services, {
+    order: newestFirst('n.shown_at', 'n.id'),
+    argumentTypes: {},
+    query: selectPage,
+    keep: ({ isShown }) => isShown,
+  });
+  return async (viewer, cursor) => {
+    const { items, nextCursor } = await read(viewer, cursor, {});
+    return { items: items.map(toNotification), nextCursor };
+  };
 }
 
 /** Each notification as its own owner sees it. */

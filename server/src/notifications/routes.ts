@@ -2,7 +2,7 @@ import { api } from '@pet-social/domain';
 import type { Area } from '../lib/http/serve';
 import { markRead } from './mark-read';
 import { listPendingNews } from './pending';
-import { listNotifications } from './read';
+import { createNotificationReader } from './read';
 import { pruneNotifications } from './retention';
 import { countUnread } from './unread';
 
@@ -10,8 +10,9 @@ export const notifications: Area = {
   jobs: [pruneNotifications],
   routes({ serve, services }) {
     const { db } = services;
+    const readNotifications = createNotificationReader(services);
     serve(api.listNotifications, async ({ viewer, query }) => {
-      const page = await listNotifications(db, viewer, query.cursor);
+      const page = await readNotifications(viewer, query.cursor);
       const isWholeList = !query.cursor && !page.nextCursor;
       const unreadOnPage = { unreadCount: page.items.filter(({ read }) => !read).length };
       return { ...page, ...(isWholeList ? unreadOnPage : await countUnread(db, viewer)) };

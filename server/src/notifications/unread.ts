@@ -6,8 +6,8 @@ import { MAX_UNREAD_COUNT, type NotificationKind } from '@pet-social/domain';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { WINDOW } from '../change-log/change-log';
 import type { Db } from '../lib/database/db';
-import type { Viewer } from '../lib/viewer';
-import { seesOwner, type Audience } from '../visibility/visibility';
+import type { Audience, Viewer } from '../lib/viewer';
+import { seesOwner } from '../visibility/visibility';
 
 /** The `notified_once` index names these too. */
 export const COMBINED_KINDS: NotificationKind[] = ['pet_updated', 'new_follower', 'heart'];

@@ -6,7 +6,7 @@ import { found, notFound } from '../lib/http/errors';
 import type { Viewer } from '../lib/viewer';
 import { seesOwner } from '../visibility/visibility';
 
-export type OwnerKey = { id: string; handle?: undefined } | { id?: undefined; handle: string };
+type OwnerKey = { id: string; handle?: undefined } | { id?: undefined; handle: string };
 
 /** No handle can look like an id. */
 export function parseOwnerKey(idOrHandle: string): OwnerKey {

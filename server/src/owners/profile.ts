@@ -1,17 +1,19 @@
 import { badgeName, type OwnerProfile, type Page, type PetSummary } from '@pet-social/domain';
-import DataLoader from 'dataloader';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { petSummaryColumns } from '../columns/pet';
+import { batchQuery } from '../lib/database/batch';
 import { nested, type Db } from '../lib/database/db';
 import { newestFirst, readPage } from '../lib/database/paging';
 import { found } from '../lib/http/errors';
 import type { Services } from '../lib/services';
-import type { Viewer } from '../lib/viewer';
+import type { Audience, Viewer } from '../lib/viewer';
 import { seesOwner } from '../visibility/visibility';
-import { holderOf, parseOwnerKey, visibleOwnerId, type OwnerKey } from './find';
+import { holderOf, isOwner, parseOwnerKey, visibleOwnerId } from './find';
 import { joinKnownVouchers, standingColumns } from './standing';
 
-type ProfileRequest = OwnerKey & { viewerId: string };
+interface ProfileRow {
+  profile: OwnerProfile;
+}
 
 /** A suspended voucher can take a badge away for a while, and its date is kept for its return. */
 function withDatesOfHeldBadges(owner: OwnerProfile): OwnerProfile {
@@ -22,47 +24,38 @@ function withDatesOfHeldBadges(owner: OwnerProfile): OwnerProfile {
 }
 
 /** The counts are stored, so a profile costs the same however many pets and vouches its owner has. */
-async function readProfiles(
-  db: Db,
-  now: Date,
-  requests: readonly ProfileRequest[],
-): Promise<(OwnerProfile | undefined)[]> {
-  const viewer = { id: sql`asked.viewer_id`, now };
-  const profile = nested(
-    sql`
-      ${standingColumns(viewer)}, o.bio, o.pet_count as "petCount", o.established as "isEstablished",
-      o.new_account_vouch_count as "newAccountVouchCount", o.how_known_counts as "howKnownCounts",
-      o.helped_pet_count as "helpedPetCount", o.helped_owner_count as "helpedOwnerCount",
-      o.badges_since as "badgesSince", o.id = asked.viewer_id as "isYou",
-      (select email_proven_at from accounts where id = o.account_id) is not null as "addressConfirmed"`,
-    sql`
-      from owners o ${joinKnownVouchers(viewer)}
-      where o.id = coalesce(asked.id, ${holderOf(sql`asked.handle`, now)}) and ${seesOwner(viewer, 'o')}`,
-  );
-  const rows = await db.all<{ profile: OwnerProfile | null }>(sql`
-    select ${profile} as profile
-    from unnest(${requests.map(({ viewerId }) => viewerId)}::uuid[], ${requests.map(({ id }) => id)}::uuid[],
-                ${requests.map(({ handle }) => handle)}::text[]) with ordinality asked (viewer_id, id, handle, place)
-    order by place`);
-  return rows.map(({ profile }) => (profile ? withDatesOfHeldBadges(profile) : undefined));
+function selectProfile(viewer: Audience, isWanted: Sql): Sql {
+  const profile = nested(sql`
+    ${standingColumns(viewer)}, o.bio, o.pet_count as "petCount", o.established as "isEstablished",
+    o.new_account_vouch_count as "newAccountVouchCount", o.how_known_counts as "howKnownCounts",
+    o.helped_pet_count as "helpedPetCount", o.helped_owner_count as "helpedOwnerCount",
+    o.badges_since as "badgesSince", o.id = ${viewer.id} as "isYou",
+    (select email_proven_at from accounts where id = o.account_id) is not null as "addressConfirmed"`);
+  return sql`
+    select ${profile} as profile from owners o ${joinKnownVouchers(viewer)}
+    where ${isWanted} and ${seesOwner(viewer, 'o')} limit 1`;
 }
+
+const toProfile = ([row]: ProfileRow[]): OwnerProfile => withDatesOfHeldBadges(found(row, 'owner').profile);
 
 export async function readOwner(db: Db, viewer: Viewer, idOrHandle: string): Promise<OwnerProfile> {
-  const [owner] = await readProfiles(db, viewer.now, [{ viewerId: viewer.id, ...parseOwnerKey(idOrHandle) }]);
-  return found(owner, 'owner');
+  return toProfile(await db.all(selectProfile(viewer, isOwner(idOrHandle, viewer.now))));
 }
 
-/** Like `readOwner`, but requests that arrive together share one query. Nothing is cached. */
+/** Like `readOwner`, but in batches. */
 export function createOwnerReader({
   db,
   clock,
 }: Services): (viewer: Viewer, idOrHandle: string) => Promise<OwnerProfile> {
-  const loader = new DataLoader((requests: readonly ProfileRequest[]) => readProfiles(db, clock(), requests), {
-    cache: false,
-    maxBatchSize: 100,
+  const types = { viewerId: 'uuid', id: 'uuid', handle: 'text' } as const;
+  const read = batchQuery<ProfileRow, keyof typeof types>(db, types, ({ viewerId, id, handle }) => {
+    const now = clock();
+    return selectProfile({ id: viewerId, now }, sql`o.id = coalesce(${id}, ${holderOf(handle, now)})`);
   });
-  return async (viewer, idOrHandle) =>
-    found(await loader.load({ viewerId: viewer.id, ...parseOwnerKey(idOrHandle) }), 'owner');
+  return async (viewer, idOrHandle) => {
+    const { id = null, handle = null } = parseOwnerKey(idOrHandle);
+    return toProfile(await read({ viewerId: viewer.id, id, handle }));
+  };
 }
 
 export async function listOwnerPets(

@@ -2,7 +2,7 @@ import { MAX_NAMED_VOUCHERS } from '@pet-social/domain';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { ownerNameColumns, ownerSummaryColumns } from '../columns/owner';
 import { nested } from '../lib/database/db';
-import type { Audience } from '../visibility/visibility';
+import type { Audience } from '../lib/viewer';
 
 /**
  * An owner's vouches from people whom the viewer has vouched for. `offset 0` makes it start from the viewer's few

@@ -1,7 +1,7 @@
 import { PET_FIELD_NAMES, type PetProfile, type PetValues } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { lockMembers } from '../lib/database/locks';
+import { lockingId } from '../lib/database/locks';
 import { notYours } from '../lib/http/errors';
 import type { Viewer } from '../lib/viewer';
 import { OWNER_ONLY_COLUMNS } from '../columns/pet';
@@ -25,9 +25,9 @@ export const STORED_PET_COLUMNS = sql`
 
 /** Reads the viewer's own pet, which nothing else can change until the transaction ends. Anyone else's is an error. */
 export async function lockOwnPet(tx: Db, viewer: Viewer, petId: string): Promise<StoredPet> {
-  await lockMembers(tx, [viewer.id]);
   const pet = await tx.first<StoredPet>(sql`
-    select ${STORED_PET_COLUMNS} from pets p where p.id = ${petId} and p.owner_id = ${viewer.id}`);
+    select ${STORED_PET_COLUMNS} from pets p
+    where p.id = ${petId} and p.owner_id = ${await lockingId(tx, viewer.id)} for no key update`);
   if (pet) return pet;
   await requireVisiblePet(tx, viewer, petId);
   throw notYours('pet');

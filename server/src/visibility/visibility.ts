@@ -1,10 +1,5 @@
 import sql, { raw, type Sql } from 'sql-template-tag';
-
-/** A viewer, or a column that names one for each row. */
-export interface Audience {
-  id: string | Sql;
-  now: Date;
-}
+import type { Audience } from '../lib/viewer';
 
 /** Whether the `owners` row with this alias, and so all that is theirs, is visible: not deleted, suspended or blocked. */
 export function seesOwner(viewer: Audience, alias: string): Sql {

@@ -2,7 +2,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import sql, { type Sql } from 'sql-template-tag';
 import { markOutage } from './outage';
-import { isDeadlock, RestartTransaction, retryDeadlocks } from './retries';
+import { RestartTransaction, retryDeadlocks } from './retries';
 import { deadlineForPool } from './stalls';
 
 /** The database, or one transaction in it. */
@@ -115,13 +115,7 @@ export function createDb(pool: pg.Pool, log: Logger, timeoutSeconds: number): Db
     const runAlone: Db['query'] = (config) =>
       connected((query) => (config.values ? query(config) : runScript(query, config)));
     return {
-      ...readers((config) =>
-        // Reads come this way too, so retrying is set up only once it is needed.
-        runAlone(config).catch((error) => {
-          if (!isDeadlock(error)) throw error;
-          return retryDeadlocks(log, () => runAlone(config));
-        }),
-      ),
+      ...readers((config) => retryDeadlocks(log, () => runAlone(config))),
       transaction: (work) => retryDeadlocks(log, () => connected((query) => runTransaction(query, work))),
       afterCommit: (action) => action(),
       allowingSeconds: (longer) => allowing(Math.max(timeoutSeconds, longer)),

@@ -23,6 +23,12 @@ function selectMembers(members: Members): Sql {
   return sql`select id from owners where id = any (${Array.isArray(members) ? members : sql`array(${members})`})`;
 }
 
+function remember(tx: Db, lockedIds: string[]): void {
+  heldLocks.set(tx, new Set(lockedIds));
+  // Outside a transaction this runs at once, as a lock ends with its statement.
+  tx.afterCommit(() => heldLocks.delete(tx));
+}
+
 /**
  * Locks members until the transaction ends. Only its first call waits, and in the order of their ids, so two
  * transactions never wait for each other. If a later call finds a member busy, the transaction starts again and locks
@@ -32,9 +38,10 @@ export async function lockMembers(tx: Db, members: Members): Promise<void> {
   const held = heldLocks.get(tx);
   if (!held) {
     const locked = await tx.all<{ id: string }>(sql`${selectMembers(members)} order by id for no key update`);
-    heldLocks.set(tx, new Set(locked.map(({ id }) => id)));
-    // Outside a transaction this runs at once, as the locks are already gone.
-    return tx.afterCommit(() => heldLocks.delete(tx));
+    return remember(
+      tx,
+      locked.map(({ id }) => id),
+    );
   }
   if (Array.isArray(members) && members.every((id) => held.has(id))) return;
 
@@ -43,6 +50,16 @@ export async function lockMembers(tx: Db, members: Members): Promise<void> {
            array(${selectMembers(members)} for no key update skip locked) as locked`);
   for (const id of wanted) held.add(id);
   if (locked.length < wanted.length) throw new RestartTransaction((again) => lockMembers(again, [...held]));
+}
+
+/**
+ * A member's id for a `where` clause, which locks them in the same round trip. That statement sees rows as they were
+ * before it waited, so it must lock what it selects.
+ */
+export async function lockingId(tx: Db, id: string): Promise<Sql> {
+  if (heldLocks.has(tx)) return lockMembers(tx, [id]).then(() => sql`${id}`);
+  remember(tx, [id]);
+  return sql`(select id from owners where id = ${id} for no key update)`;
 }
 
 /** Locks the viewer and `others`. The viewer may have been suspended or deleted since their session was checked. */

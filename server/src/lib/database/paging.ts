@@ -50,33 +50,34 @@ function cursorValues(cursor: string, { keys }: PageOrder): Sql[] {
 
 const cursorAt = ({ position }: { position: string }): string => Buffer.from(position).toString('base64url');
 
-/** `keep` is for a condition too costly to put before the query's limit. Reading goes on until the page is full. */
-export async function readPage<Item>(
-  db: Db,
-  order: PageOrder,
-  cursor: string | undefined,
-  query: (page: PageClauses) => Sql,
-  keep: (item: Item) => boolean = () => true,
-): Promise<Page<Item>> {
+export function pageClauses(order: PageOrder, cursor?: string): PageClauses {
   const columns = Object.keys(order.keys);
   const keys = raw(columns.join());
   const beyond = raw(order.direction === 'asc' ? '>' : '<');
   const orderBy = columns.map((column) => `${column} ${order.direction}`).join();
+  const cursorKeys = cursor && join(cursorValues(cursor, order));
+  const isAfterCursor = (values: Sql): Sql => (cursorKeys ? sql`(${values}) ${beyond} (${cursorKeys})` : sql`true`);
+  return {
+    position: sql`json_build_array(${keys})::text as position`,
+    afterCursor: isAfterCursor(keys),
+    isAfterCursor,
+    limit: LIMIT,
+    orderAndLimit: sql`order by ${raw(orderBy)} ${LIMIT}`,
+  };
+}
 
-  const kept: (Item & { position: string })[] = [];
+export type Positioned<Item> = Item & { position: string };
+
+/** `keep` is for a condition too costly to put before the query's limit. Reading goes on until the page is full. */
+export async function fillPage<Item>(
+  cursor: string | undefined,
+  readRows: (after?: string) => Promise<Positioned<Item>[]>,
+  keep: (item: Item) => boolean = () => true,
+): Promise<Page<Item>> {
+  const kept: Positioned<Item>[] = [];
   let after = cursor;
   do {
-    const cursorKeys = after && join(cursorValues(after, order));
-    const isAfterCursor = (values: Sql): Sql => (cursorKeys ? sql`(${values}) ${beyond} (${cursorKeys})` : sql`true`);
-    const rows = await db.all<(typeof kept)[number]>(
-      query({
-        position: sql`json_build_array(${keys})::text as position`,
-        afterCursor: isAfterCursor(keys),
-        isAfterCursor,
-        limit: LIMIT,
-        orderAndLimit: sql`order by ${raw(orderBy)} ${LIMIT}`,
-      }),
-    );
+    const rows = await readRows(after);
     kept.push(...rows.filter(keep));
     const extra = rows[PAGE_SIZE];
     after = extra && cursorAt(extra);
@@ -84,4 +85,13 @@ export async function readPage<Item>(
 
   const last = kept.length > PAGE_SIZE ? kept[PAGE_SIZE - 1] : undefined;
   return { items: kept.slice(0, PAGE_SIZE), nextCursor: last ? cursorAt(last) : null };
+}
+
+export function readPage<Item>(
+  db: Db,
+  order: PageOrder,
+  cursor: string | undefined,
+  query: (page: PageClauses) => Sql,
+): Promise<Page<Item>> {
+  return fillPage<Item>(cursor, (after) => db.all(query(pageClauses(order, after))));
 }

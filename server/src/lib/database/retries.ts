@@ -1,4 +1,3 @@
-import pRetry from 'p-retry';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Db } from './db';
@@ -10,16 +9,18 @@ export class RestartTransaction extends Error {
   }
 }
 
-export const isDeadlock = (error: unknown): boolean => error instanceof pg.DatabaseError && error.code === '40P01';
+const MAX_TRIES = 6;
+
+const isDeadlock = (error: unknown): boolean => error instanceof pg.DatabaseError && error.code === '40P01';
 
 /** The order of locks prevents deadlocks. This is for one that it misses, so each is logged. */
-export function retryDeadlocks<Result>(log: Logger, attempt: () => Promise<Result>): Promise<Result> {
-  return pRetry(attempt, {
-    retries: 5,
-    minTimeout: 10,
-    shouldRetry({ error }) {
-      if (isDeadlock(error)) log.warn({ err: error }, 'A deadlock was broken, and its work will be tried again');
-      return isDeadlock(error);
-    },
-  });
+export async function retryDeadlocks<Result>(log: Logger, attempt: () => Promise<Result>): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await attempt();
+    } catch (err) {
+      if (!isDeadlock(err) || tries === MAX_TRIES) throw err;
+      log.warn({ err }, 'A deadlock was broken, and its work will be tried again');
+    }
+  }
 }

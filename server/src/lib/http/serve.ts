@@ -1,17 +1,13 @@
-import {
-  CLIENT_ID_HEADER,
-  socketClientId,
-  type Endpoint,
-  type EndpointResponse,
-  type ParsedInput,
-} from '@pet-social/domain';
+import type { Endpoint, EndpointResponse, ParsedInput } from '@pet-social/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import * as z from 'zod';
 import type { FindSession, Session } from './session';
 import type { AdminCommand } from '../admin-command';
 import type { Backfill } from '../database/backfills';
 import type { Job } from '../jobs';
 import type { Services } from '../services';
 import type { Viewer } from '../viewer';
+import { createWriteAnnouncer } from './announce-writes';
 import { requireRoom } from './disk-guard';
 import { parseInput } from './problems';
 import { HttpError, signedOut } from './errors';
@@ -48,11 +44,9 @@ export interface Area {
 }
 
 /** Binds handlers to endpoints: the caller and the request are checked first, and the response is shaped last. */
-export function createServe(
-  app: FastifyInstance,
-  { clock, db, disk, events }: Services,
-  findSession: FindSession,
-): Serve {
+export function createServe(app: FastifyInstance, services: Services, findSession: FindSession): Serve {
+  const { clock, disk } = services;
+  const announceWrite = createWriteAnnouncer(app, services);
   app.decorateRequest('session', null);
 
   async function requireSession(request: FastifyRequest, { access }: Endpoint): Promise<void> {
@@ -64,15 +58,8 @@ export function createServe(
     request.session = session;
   }
 
-  /** Notifies the member's other devices of a write. It has committed, so the response neither waits nor fails with this. */
-  function announceWrite({ headers, log }: FastifyRequest, ownerId: string): void {
-    const clientId = socketClientId.safeParse(headers[CLIENT_ID_HEADER]).data;
-    events
-      .publish(db, [{ type: 'wrote', ownerId, clientId }])
-      .catch((err) => log.warn({ err }, "A member's other devices could not be notified of a write"));
-  }
-
-  return (endpoint, handler) =>
+  return (endpoint, handler) => {
+    const responseSchema = endpoint.response && z.compile(endpoint.response);
     app.route({
       method: endpoint.method,
       url: endpoint.path,
@@ -96,8 +83,9 @@ export function createServe(
         // A handler that streams a file has sent its own response.
         if (reply.raw.headersSent) return reply;
         reply.header('cache-control', 'no-store');
-        if (!endpoint.response) return reply.code(204).send();
-        return reply.code(endpoint.status ?? 200).send(endpoint.response.parse(response));
+        if (!responseSchema) return reply.code(204).send();
+        return reply.code(endpoint.status ?? 200).send(responseSchema.parse(response));
       },
     });
+  };
 }
