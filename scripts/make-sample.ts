@@ -26,5 +26,8 @@ console.log(await backUp(server.services, folder));
 const members = { owner: owner.email, friend: friend.email, ids };
 await writeFile(join(folder, 'made-up-members.json'), `${JSON.stringify(members, null, 2)}\n`);
 const requests = await recordRequests(world);
-await writeFile(`${folder}.requests.jsonl`, requests.map((request) => `${JSON.stringify(request)}\n`));
+await writeFile(
+  `${folder}.requests.jsonl`,
+  requests.map((request) => `${JSON.stringify(request)}\n`),
+);
 await server.stop();

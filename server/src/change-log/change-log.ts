@@ -32,10 +32,13 @@ export function logChanges(
   { changedAt, cardOpenedAt }: ChangeTimes,
   changes: PetChange[],
 ): Sql {
+  // Only the latest bio is quoted, so only that one has to be looked for.
+  const bios = sql`pet_id = ${pet.id} and kind = 'bio'`;
   const unquoteEarlierBio = sql`,
     unquoted as (
       update pet_changes set label = null
-      where pet_id = ${pet.id} and kind = 'bio' and card_opened_at < ${cardOpenedAt} and label is not null)`;
+      where ${bios} and label is not null and card_opened_at = (
+        select max(card_opened_at) from pet_changes where ${bios} and card_opened_at < ${cardOpenedAt}))`;
   return sql`
     card as (
       insert into feed_cards (pet_id, opened_at, changed_at) values (${pet.id}, ${cardOpenedAt}, ${changedAt})

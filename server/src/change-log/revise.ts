@@ -67,8 +67,25 @@ async function revise(tx: Db, rows: Sql): Promise<void> {
     where ${rows} and (label, photo_id) is distinct from (${LABEL_NOW}, ${PHOTO_NOW})`);
 }
 
-/** Brings a pet's log in line with what is visible now. Call it once the pet and its parts are written. */
-export const reviseLog = (tx: Db, petId: string): Promise<void> => revise(tx, sql`ch.pet_id = ${petId}`);
+const PART_KINDS: ChangeKind[] = ['caption', 'health', 'healthEdit'];
+const FIELD_KINDS = changeKind.options.filter((kind) => VISIBLE_WHILE[kind] && !PART_KINDS.includes(kind));
+
+/** Withdraws the changes to a pet's own fields that are no longer visible. Call it once the pet is written. */
+export function reviseFields(tx: Db, pet: { id: string; bio: string }): Promise<void> {
+  // Every card can have a bio, so those are looked at only when they must all go.
+  const kinds = FIELD_KINDS.filter((kind) => kind !== 'bio' || !pet.bio);
+  return revise(tx, sql`ch.pet_id = ${pet.id} and ch.kind = any (${kinds})`);
+}
+
+/** Brings the log in line with a pet's reports, and with these of its photos, milestones and health entries. */
+export function reviseParts(tx: Db, petId: string, ids: string[] = []): Promise<void> {
+  return revise(
+    tx,
+    sql`(ch.media_id = any (${ids}) or ch.achievement_id = any (${ids}) or ch.health_entry_id = any (${ids})
+      or ch.pet_id = ${petId} and ch.kind in ('lost', 'achievement', 'achievementEdit')
+         and (ch.kind = 'lost' or ch.photo_id = any (${ids})))`,
+  );
+}
 
 export const changeLogBackfill: Backfill = { name: 'change-log', run: (tx) => revise(tx, sql`true`) };
 

@@ -18,8 +18,9 @@ export async function cancelUpload(outer: Services, viewer: Viewer, petId: strin
       sql`insert into cancelled_uploads values (${petId}, ${mediaId}, ${viewer.now}) on conflict do nothing`,
     );
     const wasStored = await db.run(sql`delete from media where id = ${mediaId} and pet_id = ${petId}`);
-    if (wasStored) await queueFileSweep(services);
-    return { changes: [] };
+    if (!wasStored) return { changes: [] };
+    await queueFileSweep(services);
+    return { changes: [], alteredId: mediaId };
   });
 }
 

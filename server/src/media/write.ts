@@ -13,7 +13,7 @@ export async function updateMedia(services: Services, viewer: Viewer, id: string
     const before = await readMedia(db, viewer, id);
     await db.run(sql`update media set caption = ${{ ...before, ...patch }.caption} where id = ${id}`);
     const isChange = before.purpose === 'gallery' && addsOrAlters(before, patch);
-    return { changes: isChange ? [{ kind: 'caption', mediaId: id }] : [] };
+    return { changes: isChange ? [{ kind: 'caption', mediaId: id }] : [], alteredId: id };
   });
   return readMedia(services.db, viewer, id);
 }
@@ -23,6 +23,6 @@ export async function deleteMedia(outer: Services, viewer: Viewer, id: string): 
   await savePet(outer, viewer, petId, async (services) => {
     await services.db.run(sql`delete from media where id = ${id}`);
     await queueFileSweep(services);
-    return { changes: [] };
+    return { changes: [], alteredId: id };
   });
 }

@@ -33,7 +33,7 @@ async function removeMedia(outer: Services, owner: Viewer, id: string): Promise<
   return savePet(outer, owner, petId, async (services) => {
     await services.db.run(sql`delete from media where id = ${id}`);
     await queueFileSweep(services);
-    return { changes: [] };
+    return { changes: [], alteredId: id };
   });
 }
 

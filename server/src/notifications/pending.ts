@@ -7,6 +7,7 @@ import {
   type OwnerNotification,
 } from '@pet-social/domain';
 import sql, { raw, type Sql } from 'sql-template-tag';
+import { WINDOW } from '../change-log/change-log';
 import type { Db } from '../lib/database/db';
 import type { Viewer } from '../lib/viewer';
 import { readForOwners } from './read';
@@ -29,10 +30,15 @@ export function isPending(now: Date, since?: Sql): Sql {
 
 /** The ids of the owner `o`'s pending notifications: lost and found first, then followed pets, then the rest. */
 export function pendingIds(now: Date, since?: Sql): Sql {
+  const limit = raw(`limit ${MAX_UNREAD_COUNT}`);
+  // The newest of each kind are enough to choose from, however many are unread.
   return sql`to_json(array(
-    select n.id from notifications n where n.owner_id = o.id and ${isPending(now, since)}
-    order by n.kind = any (${URGENT_KINDS}) desc, n.kind = 'pet_updated' desc, n.created_at desc
-    limit ${raw(String(MAX_UNREAD_COUNT))}))`;
+    select n.id from unnest(${notificationKind.options}::text[]) kinds (kind), lateral (
+      select n.id, n.created_at from notifications n
+      where n.owner_id = o.id and n.kind = kinds.kind and ${isPending(now, since)}
+        ${since ? sql`and n.created_at > ${since} - ${WINDOW}` : sql``}
+      order by n.created_at desc ${limit}) n
+    order by kinds.kind = any (${URGENT_KINDS}) desc, kinds.kind = 'pet_updated' desc, n.created_at desc ${limit}))`;
 }
 
 export async function listPendingNews(db: Db, { id, now }: Viewer): Promise<OwnerNotification[]> {

@@ -1,6 +1,6 @@
 import type { LostReport } from '@pet-social/domain';
 import sql from 'sql-template-tag';
-import { reviseLog } from '../change-log/revise';
+import { reviseParts } from '../change-log/revise';
 import { sendToOwners } from '../lib/events';
 import type { Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
@@ -17,7 +17,7 @@ export async function closeReport(
   await tx.run(sql`
     with closed as (update lost_reports set state = ${state}, closed_at = ${owner.now} where id = ${id})
     update pets set status = 'normal' where id = ${petId}`);
-  await reviseLog(tx, petId);
+  await reviseParts(tx, petId);
   const { ids } = await tx.one<{ ids: string[] }>(sql`
     select json_agg(id) as ids from (
       select owner_id as id from notifications where report_id = ${id}

@@ -8,7 +8,7 @@ import {
 } from '@pet-social/domain';
 import sql from 'sql-template-tag';
 import { changeTimes, logChanges } from '../change-log/change-log';
-import { amendLog, reviseLog } from '../change-log/revise';
+import { amendLog, reviseFields, reviseParts } from '../change-log/revise';
 import { queueDelivery } from '../delivery/delivery';
 import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';
@@ -24,7 +24,11 @@ export interface PetEdit {
   changes: PetChange[];
   /** New values for the pet's own fields. An edit that writes the pet's parts leaves this out. */
   fields?: Partial<PetValues>;
+  /** The photo, milestone or health entry that was edited or deleted, so that earlier news of it is revised. */
+  alteredId?: string;
 }
+
+const partOf = (change: PetChange): string | [] => change.mediaId ?? change.achievementId ?? change.healthEntryId ?? [];
 
 /** Reads the pet again after its parts were written. A pet with gallery photos always has a cover. */
 async function afterPartsChanged(tx: Db, viewer: Viewer, petId: string): Promise<StoredPet> {
@@ -46,7 +50,7 @@ export function savePet(
   return inTransaction(outer, async (services) => {
     const { db: tx } = services;
     const before = await lockOwnPet(tx, viewer, petId);
-    const { changes: edited, fields } = await edit(services, before);
+    const { changes: edited, fields, alteredId } = await edit(services, before);
     const pet = fields ? { ...before, ...fields } : await afterPartsChanged(tx, viewer, petId);
 
     const changes = await amendLog(tx, petId, edited, viewer.now);
@@ -61,7 +65,8 @@ export function savePet(
         updated_at = ${times?.changedAt ?? pet.updatedAt}, card_opened_at = ${times?.cardOpenedAt ?? pet.cardOpenedAt}
       from owners o where p.id = ${petId} and o.id = p.owner_id
       returning ${petProfileColumns(viewer)}`);
-    if (!fields || takesAnythingAway(before, pet)) await reviseLog(tx, petId);
+    if (!fields) await reviseParts(tx, petId, alteredId ? [alteredId] : changes.flatMap(partOf));
+    else if (takesAnythingAway(before, pet)) await reviseFields(tx, pet);
     return saved;
   });
 }
