@@ -22,7 +22,7 @@ async function installBrowser({ tool }: CheckContext): Promise<void> {
 }
 
 /** Parts of the names of the test files that make up the fault run. */
-const FAULT_TESTS = ['faults', 'sockets', 'backups', 'floods', 'jobs', 'realtime', 'data/model', 'simultaneous'];
+const FAULT_TESTS = ['faults', 'sockets', 'backups', 'floods', 'jobs', 'realtime', 'data/model'];
 
 export const CHECKS = {
   format: ({ tool }) => tool('prettier --check --cache .'),

@@ -72,7 +72,10 @@ export async function updateAchievement(
     if (patch.mediaId) await requireGalleryPhoto(db, petId, patch.mediaId, 'mediaId');
     const { title, date, mediaId } = { ...before, ...patch };
     await db.run(sql`update achievements set title = ${title}, date = ${date}, media_id = ${mediaId} where id = ${id}`);
-    return { changes: addsOrAlters(before, patch) ? [{ kind: 'achievementEdit', achievementId: id }] : [], alteredId: id };
+    return {
+      changes: addsOrAlters(before, patch) ? [{ kind: 'achievementEdit', achievementId: id }] : [],
+      alteredId: id,
+    };
   });
   return readAchievement(services.db, viewer, id);
 }

@@ -89,7 +89,10 @@ export async function updateHealthEntry(
   patch: HealthEntryPatch,
 ): Promise<HealthEntry> {
   const { petId } = await readHealthEntry(outer.db, viewer, id);
-  await savePet(outer, viewer, petId, async (services) => ({ changes: await applyPatch(services, viewer, id, patch), alteredId: id }));
+  await savePet(outer, viewer, petId, async (services) => ({
+    changes: await applyPatch(services, viewer, id, patch),
+    alteredId: id,
+  }));
   return readHealthEntry(outer.db, viewer, id);
 }
 

@@ -26,8 +26,9 @@ export class Hub {
     private readonly findSession: FindSession,
   ) {
     services.events.subscribe((event) => {
+      if (!this.audienceOf(event).some((id) => this.listeners.has(id))) return;
       // Only those whom the event was for have missed anything.
-      pRetry(() => this.hear(event), READ_RETRIES).catch((err) => {
+      pRetry(() => this.deliver(event), READ_RETRIES).catch((err) => {
         services.log.error({ err }, 'An event could not be delivered');
         this.askToReconnect(this.audienceOf(event));
       });
@@ -56,7 +57,7 @@ export class Hub {
     await this.closeIfEnded(listener);
   }
 
-  private async hear(event: ServerEvent): Promise<void> {
+  private async deliver(event: ServerEvent): Promise<void> {
     switch (event.type) {
       case 'send':
         return this.send(event.ownerIds, event.event);

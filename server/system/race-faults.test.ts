@@ -1,17 +1,21 @@
+// Only PostgreSQL has races: the embedded database runs one transaction at a time.
 import { api } from '@pet-social/domain';
 import fc from 'fast-check';
 import pLimit from 'p-limit';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
-import { purgeOwner } from './accounts/deletion';
-import { BusyCommunity } from './testing/busy-community';
-import { OPERATIONS } from './testing/mixed-operations';
-import { DAY } from './testing/server';
-import { serverForTest } from './testing/suite';
-import { about, lostAndSeen } from './testing/trust';
+import { purgeOwner } from '../src/accounts/deletion';
+import { BusyCommunity } from '../src/testing/busy-community';
+import { OPERATIONS } from '../src/testing/mixed-operations';
+import { hasPostgres } from '../src/testing/postgres';
+import { DAY } from '../src/testing/server';
+import { storageForSuite } from '../src/testing/storage';
+import { serverForTest } from '../src/testing/suite';
+import { about, lostAndSeen } from '../src/testing/trust';
 
 const { MEMBERS, OPERATION_COUNT } =
   process.env.FAULT_RUN === 'full' ? { MEMBERS: 30, OPERATION_COUNT: 20_000 } : { MEMBERS: 10, OPERATION_COUNT: 2000 };
+const storage = storageForSuite();
 const AT_ONCE = 12;
 const OPERATIONS_PER_CHECK = 500;
 
@@ -58,11 +62,10 @@ async function expectCountsToMatch({ moderator: outsider }, member) {
   for (const pet of pets) await expectPetCountsToMatch(member, pet);
 }
 
-test(
+test.skipIf(!hasPostgres())(
   `${OPERATION_COUNT} mixed, simultaneous operations cause no error or deadlock, and every count equals its list`,
-  { timeout: 30 * 60_000 },
   async () => {
-    const server = await serverForTest();
+    const server = await serverForTest(await storage.fresh('PostgreSQL'));
     const community = await BusyCommunity.gather(server, MEMBERS);
     // Starting warns if the web app is not built.
     server.logLines.length = 0;
@@ -87,25 +90,21 @@ test(
   },
 );
 
-// It needs a second connection, which the embedded database does not have.
-test.skipIf(!process.env.TEST_DATABASE_URL)(
-  'a pet is marked found while one of its reporters is being purged',
-  async () => {
-    const server = await serverForTest();
-    const { services } = server;
-    const [owner, leaving, staying] = await Promise.all([server.member(), server.member(), server.member()]);
-    const report = await lostAndSeen(owner, await owner.addPet(), [leaving, staying]);
-    await server.jobsDone();
+test.skipIf(!hasPostgres())('a pet is marked found while one of its reporters is being purged', async () => {
+  const server = await serverForTest(await storage.fresh('PostgreSQL'));
+  const { services } = server;
+  const [owner, leaving, staying] = await Promise.all([server.member(), server.member(), server.member()]);
+  const report = await lostAndSeen(owner, await owner.addPet(), [leaving, staying]);
+  await server.jobsDone();
 
-    let found;
-    await services.db.transaction(async (db) => {
-      await purgeOwner.run({ ...services, db }, { ownerId: leaving.id });
-      found = owner.send(api.markFound, about(report));
-      const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-      await expect.poll(() => services.db.run(waiting)).toBeGreaterThan(0);
-    });
+  let found;
+  await services.db.transaction(async (db) => {
+    await purgeOwner.run({ ...services, db }, { ownerId: leaving.id });
+    found = owner.send(api.markFound, about(report));
+    const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    await expect.poll(() => services.db.run(waiting)).toBeGreaterThan(0);
+  });
 
-    expect((await found).status).toBe(200);
-    expect((await staying.call(api.getOwner, about(staying))).badges).toEqual(['helper']);
-  },
-);
+  expect((await found).status).toBe(200);
+  expect((await staying.call(api.getOwner, about(staying))).badges).toEqual(['helper']);
+});
