@@ -18,7 +18,7 @@ interface ProfileRow {
 /** A suspended voucher can take a badge away for a while, and its date is kept for its return. */
 function withDatesOfHeldBadges(owner: OwnerProfile): OwnerProfile {
   owner.badgesSince = Object.fromEntries(
-    badgeName.options.map((badge) => [badge, owner.badges.includes(badge) ? owner.badgesSince[badge] : null]),
+    badgeName.options.map((badge) => [badge, (owner.badges.includes(badge) && owner.badgesSince[badge]) || null]),
   ) as OwnerProfile['badgesSince'];
   return owner;
 }
