@@ -37,6 +37,8 @@ function findLayoutFaults(): string[] {
     const isShortened = style.textOverflow === 'ellipsis' && holder.scrollWidth > holder.clientWidth + 1;
     if (isShortened && box.width < 4 * fontSize) faults.add(`${name} is shortened to almost nothing`);
 
+    // An address has to break somewhere.
+    if (text.includes('://')) continue;
     for (const { 0: word, index } of node.textContent!.matchAll(/[\p{L}\p{N}’]+/gu)) {
       const range = new Range();
       range.setStart(node, index);

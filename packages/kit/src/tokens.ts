@@ -40,6 +40,9 @@ export const TYPE_SCALE = {
   label: { size: 12, lineHeight: 16, letterSpacing: 0.9, maxScale: 2 },
 } as const;
 
+/** The limit for text that takes its room from the content, as in a title bar or over a picture. */
+export const PINNED_TEXT_SCALE = 1.3;
+
 /** A CSS length that follows a browser's font size as phones follow the system's, up to `maxScale`. */
 export const scaledLength = (points: number, maxScale: number): string =>
   `min(${points / REM}rem, ${points * maxScale}px)`;

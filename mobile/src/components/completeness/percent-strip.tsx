@@ -1,4 +1,4 @@
-import { ProgressBar, Text, type Accent } from '@pet-social/kit';
+import { ProgressBar, PINNED_TEXT_SCALE, Text, type Accent } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { percentTone } from '@/components/pets/small-bar';
@@ -23,7 +23,7 @@ export function PercentStrip({ percent, note, falling }: PercentStripProps): Rea
       </View>
       <View className="flex-1 gap-1 pt-1">
         <ProgressBar percent={percent} label="Profile completeness" tone={tone} />
-        <Text variant="note" tone={falling ? tone : 'soft'} maxFontSizeMultiplier={1.3}>
+        <Text variant="note" tone={falling ? tone : 'soft'} maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {note}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import { CHANGE_WINDOW_HOURS, counted, type PetSummary } from '@pet-social/domain';
-import { Icon, Text } from '@pet-social/kit';
+import { Icon, PINNED_TEXT_SCALE, Text, useIsCramped } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -16,11 +16,12 @@ function wording({ pet, silent }: AudienceNoteProps): string {
 }
 
 /** Tells an owner whether followers will see a save. It goes just above an editor's Save button. */
-export function AudienceNote(props: AudienceNoteProps): ReactElement {
+export function AudienceNote(props: AudienceNoteProps): ReactElement | null {
+  if (useIsCramped()) return null;
   return (
     <View role="status" className="flex-row items-center gap-2">
       <Icon name={props.silent ? 'notifications-off-outline' : 'people-outline'} size={16} tone="quiet" />
-      <Text variant="note" className="flex-1">
+      <Text variant="note" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="flex-1">
         {wording(props)}
       </Text>
     </View>

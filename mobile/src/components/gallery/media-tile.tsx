@@ -1,5 +1,5 @@
 import type { Media } from '@pet-social/domain';
-import { Pressable, Tag } from '@pet-social/kit';
+import { PINNED_TEXT_SCALE, Pressable, Tag } from '@pet-social/kit';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Picture } from '@/components/media/picture';
@@ -17,7 +17,7 @@ interface MediaTileProps {
 function Corner(tag: ComponentProps<typeof Tag>): ReactElement {
   return (
     <View className="absolute bottom-1.5 left-1.5 rounded-full bg-page">
-      <Tag {...tag} />
+      <Tag maxFontSizeMultiplier={PINNED_TEXT_SCALE} {...tag} />
     </View>
   );
 }

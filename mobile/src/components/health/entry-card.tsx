@@ -1,5 +1,5 @@
 import type { HealthEntry } from '@pet-social/domain';
-import { Card, IconButton, IconDisc, Tag, Text } from '@pet-social/kit';
+import { Card, IconButton, IconDisc, Tag, Text, useLargeText } from '@pet-social/kit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SlotPhoto } from '@/components/media/slot-photo';
@@ -39,6 +39,7 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, due, onEdit }: EntryCardProps): ReactElement {
   const { type, date, title, notes, clinic, vaccine, nextDueDate, isPublic } = entry;
+  const largeText = useLargeText();
   const facts = Object.entries({
     Clinic: clinic,
     Vaccine: vaccine === title ? null : vaccine,
@@ -52,7 +53,7 @@ export function EntryCard({ entry, due, onEdit }: EntryCardProps): ReactElement 
   return (
     <Card label={formatDay(date)} badge={onEdit && audience}>
       <View className="flex-row items-center gap-3">
-        <IconDisc name={ENTRY_TYPES[type].icon} />
+        {!largeText && <IconDisc name={ENTRY_TYPES[type].icon} />}
         <View className="flex-1">
           <Text variant="strong">{title}</Text>
           <Text variant="note">{ENTRY_TYPES[type].label}</Text>

@@ -1,5 +1,5 @@
 import { isolate, type Achievement } from '@pet-social/domain';
-import { Button, Card, EmptyState, IconButton, IconDisc, Text } from '@pet-social/kit';
+import { Button, Card, EmptyState, IconButton, IconDisc, Text, useLargeText } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -18,14 +18,15 @@ function openEditor(id: string, params: { achievementId?: string; title?: string
 function MilestoneCard({ milestone, editable }: { milestone: Achievement; editable: boolean }): ReactElement {
   const { id, petId, title, date, media } = milestone;
   const upload = useSlotUpload(id, 'mediaId');
+  const largeText = useLargeText();
   return (
-    <Card className="flex-row items-center">
+    <Card className="flex-row flex-wrap items-center">
       {upload || media ? (
-        <View className="w-28">
+        <View className={largeText ? 'w-full' : 'w-28'}>
           <SlotPhoto petId={petId} label={`Photo of ${title}`} stored={media} upload={upload} />
         </View>
       ) : (
-        <IconDisc name="trophy-outline" />
+        !largeText && <IconDisc name="trophy-outline" />
       )}
       <View className="flex-1">
         <Text variant="strong">{title}</Text>

@@ -1,5 +1,5 @@
 import type { PetSummary } from '@pet-social/domain';
-import { Skeleton, spacing } from '@pet-social/kit';
+import { Skeleton, spacing, useLargeText } from '@pet-social/kit';
 import type { ComponentProps, ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
@@ -9,7 +9,8 @@ type PetGridProps = Pick<ComponentProps<typeof PagedList<PetSummary>>, 'list' | 
 
 /** A paged grid of pet tiles. Put it in a `ScreenFrame`. */
 export function PetGrid(props: PetGridProps): ReactElement {
-  const columns = useWindowDimensions().width < spacing.column ? 2 : 3;
+  const usualColumns = useWindowDimensions().width < spacing.column ? 2 : 3;
+  const columns = useLargeText() ? usualColumns - 1 : usualColumns;
   const skeleton = (
     <View className="flex-row gap-3">
       {Array.from({ length: columns }, (_, column) => (

@@ -1,4 +1,4 @@
-import { askToConfirm } from '@pet-social/kit';
+import { askToDiscard } from '@pet-social/kit';
 import { useNavigation, usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
@@ -8,16 +8,7 @@ export function useLeaveGuard(hasChanges: boolean, isSaving?: () => boolean): vo
   const navigation = useNavigation();
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const leave =
-      isSaving?.() ||
-      (await askToConfirm({
-        title: 'Discard your changes?',
-        message: 'What you entered here hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
-    if (leave) navigation.dispatch(data.action);
+    if (isSaving?.() || (await askToDiscard())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -5,6 +5,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../parts/button';
 import { Text } from '../parts/text';
+import { PINNED_TEXT_SCALE } from '../tokens';
 import { useLargeText } from '../use-large-text';
 import { useBottomInset } from './use-bottom-inset';
 
@@ -53,6 +54,7 @@ export function ScreenFrame({
                   variant={back ? 'subhead' : 'heading'}
                   role="heading"
                   aria-level={1}
+                  maxFontSizeMultiplier={PINNED_TEXT_SCALE}
                   numberOfLines={back && actions ? 1 : 2}
                 >
                   {title}

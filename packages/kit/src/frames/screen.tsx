@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import type { ScrollView } from 'react-native';
+import { useIsCramped } from '../use-is-cramped';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { ScrollArea } from './scroll-area';
 import { useRefreshControl } from './use-refresh-control';
@@ -10,10 +11,11 @@ interface ScreenProps extends ScreenFrameProps {
 }
 
 /** A heading, a caption, then a scrolling stack of cards or fields. */
-export function Screen({ onRefresh, scrollRef, children, ...frame }: ScreenProps): ReactElement {
+export function Screen({ onRefresh, scrollRef, header, children, ...frame }: ScreenProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const isCramped = useIsCramped();
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame header={!isCramped && header} {...frame}>
       <ScrollArea ref={scrollRef} refreshControl={refreshControl} className="gap-4 px-gutter pb-8 pt-1">
         {children}
       </ScrollArea>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Pressable, type PressableProps } from '../taps/pressable';
 import { palette, type Tone } from '../tokens';
+import { useLargeText } from '../use-large-text';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -27,13 +28,14 @@ interface ButtonProps extends Omit<PressableProps, 'children'> {
 export function Button(props: ButtonProps): ReactElement {
   const { label, variant = 'filled', icon, busy = false, compact, disabled, className, ...rest } = props;
   const { classes, tone } = VARIANTS[variant];
+  const shownIcon = useLargeText() ? undefined : icon;
   return (
     <Pressable
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-control py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-control py-2',
         compact ? 'min-h-11 px-3' : 'min-h-12 px-4',
         disabled && 'opacity-50',
         classes,
@@ -41,7 +43,11 @@ export function Button(props: ButtonProps): ReactElement {
       )}
       {...rest}
     >
-      {busy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : icon && <Icon name={icon} tone={tone} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[tone]} />
+      ) : (
+        shownIcon && <Icon name={shownIcon} tone={tone} />
+      )}
       <Text variant="strong" tone={tone} className="shrink text-center">
         {label}
       </Text>

@@ -27,6 +27,8 @@ export function DateField(props: DateFieldProps): ReactElement {
           value={value && mode === 'datetime' ? local(new Date(value)) : (value ?? '')}
           onChange={({ target }) => onChange(target.value ? fromInput(target.value) : null)}
           className="min-w-0 flex-1 self-stretch rounded-control bg-transparent px-3 text-prose text-bright"
+          // The input cannot wrap, so large text stops growing where the time would be cut off.
+          style={mode === 'datetime' ? { fontSize: 'min(1rem, 6vw)' } : undefined}
         />
       </View>
     </Field>

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '../use-large-text';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -17,6 +18,7 @@ export interface FieldProps {
 /** The label above a control, and its hint, error and counter below. */
 export function Field(props: FieldProps & { children: ReactNode; ref?: Ref<View> }): ReactElement {
   const { label, hideLabel, hint, error, counter, children, ref } = props;
+  const messageWidth = useLargeText() && (error || hint) ? 'w-full' : 'flex-1';
   return (
     <View ref={ref} collapsable={false} className="gap-1.5">
       {!hideLabel && (
@@ -26,16 +28,16 @@ export function Field(props: FieldProps & { children: ReactNode; ref?: Ref<View>
       )}
       {children}
       {Boolean(error || hint || counter) && (
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap justify-end gap-x-3">
           {error ? (
-            <View role="alert" className="flex-1 flex-row gap-1">
+            <View role="alert" className={clsx('flex-row gap-1', messageWidth)}>
               <Icon name="alert-circle" size={18} tone="alarm" />
               <Text variant="note" tone="alarm" className="flex-1">
                 {error}
               </Text>
             </View>
           ) : (
-            <Text variant="note" tone="quiet" className="flex-1">
+            <Text variant="note" tone="quiet" className={messageWidth}>
               {hint}
             </Text>
           )}

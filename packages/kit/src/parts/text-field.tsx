@@ -37,7 +37,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={clsx(
             'min-w-0 flex-1 self-stretch rounded-control px-3 py-2.5 text-[1rem] text-bright web:outline-none',
-            input.multiline && 'min-h-28',
+            // Longer text scrolls in the box, where the system keeps the caret in view above the keyboard.
+            input.multiline && 'max-h-40 min-h-28',
           )}
           onChangeText={(typed) => {
             setBeforeTyping(beforeTyping ?? text);

@@ -1,5 +1,5 @@
 import type { Media } from '@pet-social/domain';
-import { IconButton, ScreenFrame, Text } from '@pet-social/kit';
+import { IconButton, PINNED_TEXT_SCALE, ScreenFrame, Text } from '@pet-social/kit';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -51,7 +51,9 @@ export default function MediaViewerScreen(): ReactElement {
       {media ? (
         <View className="flex-row items-center gap-2 px-2 py-3">
           {index >= 0 && <IconButton icon="arrow-back" label="Newer" disabled={!newer} onPress={() => show(newer)} />}
-          <Text className="flex-1 text-center">{media.caption}</Text>
+          <Text maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="flex-1 text-center">
+            {media.caption}
+          </Text>
           {index >= 0 && (
             <IconButton icon="arrow-forward" label="Older" disabled={!older} onPress={() => show(older)} />
           )}
