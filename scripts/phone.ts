@@ -36,6 +36,6 @@ In a phone's browser, with nothing to install:  ${EXPO_PUBLIC_SERVER_URL}/app
 
 The QR code below needs Expo Go for SDK ${sdk}. The one in the stores may be for another SDK.
   Android   https://expo.dev/go
-  iPhone    https://sign.expo.dev
+  iPhone    https://sign.expo.dev, then "npx expo login" with the account that Expo Go uses
 `);
 await run(['expo', 'start', '--go'], { cwd: 'mobile', env: { EXPO_PUBLIC_SERVER_URL } });
