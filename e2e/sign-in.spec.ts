@@ -2,6 +2,7 @@ import { api } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import { expect, expectAccessible, shown, test } from './support';
 import { expectTabs, logIn, setUpOwner, signUp } from './support/entry';
+import { storedText } from './support/storage';
 
 test('a visitor signs up, sets up a profile and stays signed in', async ({ page, server }) => {
   const handle = `u${randomUUID().slice(-8)}`;
@@ -44,6 +45,7 @@ test('a link that a visitor opened is followed after log-in', async ({ page, ser
   const member = await server.member();
   await page.goto('/app/settings/rules');
   await expect(page).toHaveURL(/sign-in/);
+  await expect.poll(() => storedText(page)).toContain('/settings/rules');
   await page.reload();
   await logIn(page, member.email);
   await expect(page.getByRole('heading', { name: 'Community rules' })).toBeVisible();

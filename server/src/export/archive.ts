@@ -50,10 +50,9 @@ export async function* archiveEntries(services: Services, viewer: Viewer): Async
   });
 
   yield text('README.txt', README);
-  const { avatarUrl, ...profile } = await readMe(db, viewer);
-  const location = await db.one<object>(sql`
-    select last_lat as "lastLat", last_lng as "lastLng" from owners where id = ${viewer.id}`);
-  yield text('profile.json', JSON.stringify({ ...profile, ...location }, null, 2));
+  // These only serve to draw a profile. The avatar's file is in the media folder.
+  const { avatarUrl, knownVouchers, knownVoucherCount, yourVouch, ...profile } = await readMe(db, viewer);
+  yield text('profile.json', JSON.stringify(profile, null, 2));
   for (const [name, query] of Object.entries(recordLists(viewer))) {
     yield text(`${name}.json`, asJsonList(readRows(db, query)));
   }

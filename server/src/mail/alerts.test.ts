@@ -59,6 +59,7 @@ test('an owner is mailed a sighting, with the warning never to pay', async () =>
   await lose(scene, [scene.follower]);
   const [{ subject, text }] = mail.mailTo(scene.owner.email);
   expect(subject).toBe(`@${scene.follower.handle} reported a sighting of Quill`);
+  expect(text).toContain('A new member');
   expect(text).toContain(`> By the bins\n\n${NEVER_PAY}`);
 });
 

@@ -26,12 +26,13 @@ interface Alert extends Recipient {
 
 function describe(
   alert: Alert,
-  { kind }: OwnerNotification,
+  { kind, actor }: OwnerNotification,
   now: Date,
 ): Pick<Letter, 'details' | 'action' | 'caution'> {
   if (kind === 'pet_found') return { details: [], action: 'Open the report' };
   if (kind === 'sighting') {
     const details: Detail[] = [['They wrote', alert.sightingNote ?? '']];
+    if (actor?.isNew) details.unshift(['From', 'A new member']);
     return { details, action: 'See where, and who sent it', caution: NEVER_PAY };
   }
   const details: Detail[] = [

@@ -23,7 +23,7 @@ export default function MagicLinkScreen(): ReactElement {
   if (!redeemed) {
     return (
       <Screen>
-        <Brand caption={isReset ? 'Sign in, and choose a new password.' : 'One tap and you’re in.'} />
+        <Brand caption={isReset ? 'Sign in, and choose a new password.' : 'Sign in with your magic link.'} />
         <RedeemLink
           key={token}
           token={token}
