@@ -1,4 +1,5 @@
-import { ProgressBar, PINNED_TEXT_SCALE, Text, type Accent } from '@pet-social/kit';
+import { PINNED_TEXT_SCALE, ProgressBar, Text, useLargeText, type Accent } from '@pet-social/kit';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { percentTone } from '@/components/pets/small-bar';
@@ -15,9 +16,16 @@ interface PercentStripProps {
 
 /** The bar in one low row, to stay above a form. */
 export function PercentStrip({ percent, note, falling }: PercentStripProps): ReactElement {
+  // Under large text the form needs the room that a frame would take.
+  const framed = !useLargeText();
   const tone: Accent = falling ? 'caution' : percentTone(percent);
   return (
-    <View className="flex-row items-center gap-3 rounded-inset border border-hairline bg-card px-3 py-2">
+    <View
+      className={clsx(
+        'flex-row items-center gap-3',
+        framed && 'rounded-inset border border-hairline bg-card px-3 py-2',
+      )}
+    >
       <View className="min-w-14">
         <RollingPercent percent={percent} tone={tone} variant="heading" />
       </View>

@@ -11,7 +11,7 @@ import {
 import type { Accent, IconName } from '@pet-social/kit';
 
 const ICONS: Record<ChangeKind, IconName> = {
-  died: 'flower-outline',
+  died: 'leaf-outline',
   lost: 'warning',
   found: 'home',
   joined: 'paw',

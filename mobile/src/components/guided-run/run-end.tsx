@@ -11,28 +11,20 @@ import { useSharePet } from '@/components/follows/share-pet-button';
 import { leaveForProfile } from '@/components/pets/leave-for-profile';
 import { PetAvatar } from '@/components/pets/pet-avatar';
 import { stepsFor } from '@/data/completeness';
-import { useAllMyPets } from '@/data/pets';
 import { RunHeading } from './run-heading';
 import { RunPage } from './run-page';
 import type { Run } from './use-run';
 
 function summary(pet: PetProfile, { waiting, coverUpload }: Run): string {
-  if (waiting) return 'Your answers are kept on this device, and will be sent by themselves.';
+  if (waiting) return 'Your answers are waiting on this device, and go as soon as they can.';
   if (coverUpload) return 'Your answers are saved.';
   if (pet.completeness === 100) return 'Everything is filled in. You can still edit anything, any time.';
   return 'That is all for now. What you skipped won’t be asked again unless you take it up.';
 }
 
-/** The next of the member's pets that has steps left, going round from this one. */
-function useNextPet(pet: PetProfile): PetProfile | undefined {
-  const { items } = useAllMyPets();
-  const here = items.findIndex(({ id }) => id === pet.id);
-  return [...items.slice(here + 1), ...items.slice(0, Math.max(here, 0))].find((each) => stepsFor(each).length > 0);
-}
-
 export function RunEnd({ pet, run }: { pet: PetProfile; run: Run }): ReactElement {
   const celebrating = useCelebration(pet);
-  const next = useNextPet(pet);
+  const next = run.nextPet;
   const missing = run.rows.filter(({ part, earned }) => !earned && !(part === 'cover' && run.coverUpload));
   const share = useSharePet(pet.id);
   const footer = (

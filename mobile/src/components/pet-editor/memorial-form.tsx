@@ -63,7 +63,7 @@ export function MemorialForm({ pet }: { pet: PetProfile }): ReactElement {
           <Consequence icon="images-outline">
             Every photo, milestone and word stays, and you can still add more.
           </Consequence>
-          <Consequence icon="leaf-outline">The bar goes, and nothing more is asked of you.</Consequence>
+          <Consequence icon="moon-outline">The bar goes, and nothing more is asked of you.</Consequence>
           {pet.followerCount > 0 && (
             <Consequence icon="people-outline">{`Followers read “${name} has passed away”, once.`}</Consequence>
           )}

@@ -14,7 +14,7 @@ export function PetHeading({ pet }: { pet: PetProfile }): ReactElement {
       <View className="max-w-full gap-0.5">
         {pet.diedOn !== null && (
           <View className="flex-row items-center gap-1.5 pb-1">
-            <Icon name="flower-outline" size={16} />
+            <Icon name="leaf-outline" size={16} />
             <Text variant="label" className="shrink">
               In memory of
             </Text>

@@ -10,7 +10,7 @@ export function SmallBar({ pet }: { pet: Pick<PetSummary, 'id' | 'name' | 'compl
   if (pet.diedOn) {
     return (
       <View className="flex-row items-center gap-1.5">
-        <Icon name="flower-outline" size={14} />
+        <Icon name="leaf-outline" size={14} />
         <Text variant="note" className="shrink">
           In memory
         </Text>

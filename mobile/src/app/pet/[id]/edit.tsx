@@ -55,7 +55,7 @@ function EditPet({ pet, focus }: { pet: PetProfile; focus?: string }): ReactElem
     <PetEditor title={`Edit ${pet.name}`} form={form} pet={pet} focus={focus}>
       <MenuGroup>
         <MenuRow
-          icon="flower-outline"
+          icon="leaf-outline"
           tone="soft"
           label={pet.diedOn ? 'Memorial' : 'Make this a memorial'}
           caption={pet.diedOn ? 'Change the date, or undo it' : 'For a pet that has died'}
