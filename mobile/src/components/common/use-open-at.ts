@@ -20,7 +20,9 @@ export function useOpenAt<Each extends { id: string }>(
   useEffect(() => {
     if (!isDrawn || index < 0 || reachedId.current === id) return;
     reachedId.current = id;
-    void ref.current?.scrollToIndex({ index, animated: false });
+    const scroll = (): Promise<void> | undefined => ref.current?.scrollToIndex({ index, animated: false });
+    // The first scroll goes by estimated heights, and has the rows near the item measured.
+    void scroll()?.then(scroll);
   }, [isDrawn, index, id]);
   return { ref, onLoad: () => setIsDrawn(true) };
 }

@@ -10,8 +10,8 @@ async function call(digits: string): Promise<void> {
 }
 
 /** The owner's words, and a button for each phone number in them. */
-export function ContactNote({ note }: { note: string }): ReactElement {
-  const numbers = findPhoneNumbers(note).slice(0, MAX_CALL_BUTTONS);
+export function ContactNote({ note, offersCalls }: { note: string; offersCalls: boolean }): ReactElement {
+  const numbers = offersCalls ? findPhoneNumbers(note).slice(0, MAX_CALL_BUTTONS) : [];
   return (
     <>
       <View className="gap-0.5">

@@ -12,7 +12,7 @@ import { ContactNote } from './contact-note';
 import { ShareReportButton } from './share-report-button';
 
 interface ReportCardProps {
-  pet: Pick<PetSummary, 'name' | 'speciesName' | 'breed'>;
+  pet: Pick<PetSummary, 'name' | 'ownerId' | 'speciesName' | 'breed'>;
   report: LostReport;
   sightingPins?: Pin[];
   children?: ReactNode;
@@ -22,7 +22,8 @@ interface ReportCardProps {
 export function ReportCard({ pet, report, sightingPins = [], children }: ReportCardProps): ReactElement {
   const { id, lat, lng, lastSeenAt, description, contactNote } = report;
   const pin: Pin = { id, lat, lng, label: `${pet.name} was last seen here`, tone: 'alarm' };
-  const where = offsetFromOwnPlace(useMe().data, report) ?? 'Last seen here';
+  const me = useMe().data;
+  const where = offsetFromOwnPlace(me, report) ?? 'Last seen here';
   return (
     <Card tint="alarm">
       <View className="flex-row gap-3">
@@ -37,7 +38,7 @@ export function ReportCard({ pet, report, sightingPins = [], children }: ReportC
       {description !== '' && <Text>{description}</Text>}
       <DeviceMap pins={[pin, ...sightingPins]} fallback={null} />
       <PlaceLink point={report} label={pin.label} title={where} tone="alarm" />
-      {contactNote !== '' && <ContactNote note={contactNote} />}
+      {contactNote !== '' && <ContactNote note={contactNote} offersCalls={pet.ownerId !== me?.id} />}
       {children}
       <ShareReportButton pet={pet} report={report} />
     </Card>
