@@ -7,7 +7,7 @@ alter table pets alter breed_words set default '', alter breed_words set not nul
 alter table owners add search_words text collate "C" not null default '';
 insert into backfills values ('search-words');
 
--- A record has a row for the first 2 to 5 letters from each of its words, so the matches of a search are read from
+-- A record has a row for the first 2 to 10 letters from each of its words, so the matches of a search are read from
 -- the key in alphabetical order, once each, however many there are.
 create table search_prefixes (
   scope text collate "C" not null,
@@ -21,7 +21,7 @@ create table search_prefixes (
 
 create function prefixes_of(words text) returns setof text language sql immutable as $$
   select distinct left(array_to_string(list[start:], ''), size)
-  from string_to_array(words, ' ') list, generate_subscripts(list, 1) start, generate_series(2, 5) size $$;
+  from string_to_array(words, ' ') list, generate_subscripts(list, 1) start, generate_series(2, 10) size $$;
 
 -- Null words stand for a record that was not there before, or is gone.
 create procedure move_prefixes(text, uuid, old_words text, old_name text, new_words text, new_name text)

@@ -9,7 +9,7 @@ import type { Viewer } from '../lib/viewer';
 import { joinVisibleOwner, seesOwner } from '../visibility/visibility';
 
 /** The longest prefix that `search_prefixes` holds. */
-const MAX_PREFIX_LENGTH = 5;
+const MAX_PREFIX_LENGTH = 10;
 
 const ALPHABETICAL: PageOrder = { direction: 'asc', keys: { 's.words': 'text', 's.name': 'text', 's.id': 'uuid' } };
 
