@@ -7,7 +7,7 @@ const RULES = {
   'Share what is yours': 'Post your own animals and pictures. Keep other people’s addresses and details private.',
   'Keep alerts true': 'Mark a pet lost or report a sighting only when it is real. People go out searching.',
   'Vouch honestly': 'Vouch for owners whom you know and trust. Don’t trade vouches or use extra accounts.',
-  'Speak up': 'Report a profile, pet or photo that breaks these rules. The operator can suspend its owner.',
+  'Speak up': 'Report whatever breaks these rules. A moderator can remove it, or suspend its owner.',
 };
 
 export function CommunityRules(): ReactElement {
