@@ -14,7 +14,7 @@ test('a moderator hears of a report, sees the photo and removes it', async ({ se
   await reporter.call(api.reportAbuse, { body });
 
   const page = await openAs(mod, '/alerts');
-  await page.getByRole('link', { name: /A member reported a photo or video/ }).click();
+  await page.getByRole('link', { name: /A member flagged a photo or video/ }).click();
   const card = page.getByRole('group', { name: `Report of a photo or video by @${owner.handle}` });
   await expect(card).toContainText(/Rude words.*Not for children/);
   await expect(card.getByRole('img', { name: 'The reported photo' }).locator('img').last()).toHaveJSProperty(

@@ -16,7 +16,8 @@ test('a scam is plain without leaving the report, and earns nothing once dismiss
   const body = { lat: lat + DEGREES_IN_530_KM, lng, note: 'I have him. Send 200 for transport.' };
   await scammer.call(api.reportSighting, { ...about(report), body });
 
-  const page = await openAs(owner, `/lost/${report.id}`);
+  const page = await openAs(owner, '/alerts');
+  await page.getByRole('link', { name: new RegExp(`@${scammer.handle} reported a sighting.* New member`) }).click();
   const [scam, honest] = [scammer, neighbour].map(({ handle }) =>
     page.getByRole('group', { name: `Sighting by @${handle}` }),
   );
@@ -78,4 +79,23 @@ test('a dismissal made offline goes before Mark found, and thanks can come later
   await button(page, `Thank @${helper.handle}`).click();
   await expect(shown(page, /^Thanked$/)).toBeVisible();
   expect(await owner.readAll(api.listThanks, about(helper))).toMatchObject([{ petName: 'Quill' }]);
+});
+
+test('a sighting made offline is listed at once, and its reporter can take it back', async ({ server, openAs }) => {
+  const [owner, reporter] = await crowd(server, 2);
+  const report = await lostAndSeen(owner, await owner.addPet(), []);
+  const page = await openAs(reporter, `/lost/${report.id}`);
+  await button(page, 'Report a sighting').click();
+  await page.getByRole('textbox', { name: 'Where you saw them' }).fill('Behind the bakery');
+  await page.context().setOffline(true);
+  await button(page, 'Send sighting').click();
+  const card = page.getByRole('group', { name: `Sighting by @${reporter.handle}` });
+  await expect(card).toContainText(/Behind the bakery.*No pin/);
+
+  await page.context().setOffline(false);
+  const received = () => owner.readAll(api.listSightings, about(report));
+  await expect.poll(received).toHaveLength(1);
+  await button(page, 'Take back').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Take back' }).click();
+  await expect.poll(received).toEqual([]);
 });

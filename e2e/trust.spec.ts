@@ -56,7 +56,7 @@ test('a badge shows what stands behind it', async ({ server, openAs }) => {
   const page = await openAs(viewer, `/owner/${owner.handle}`);
   const sheet = page.getByRole('dialog');
   await expect(
-    shown(page, `@${vouchers[0].handle}, whom you vouch for`).or(shown(page, `@${vouchers[0].handle} and @`)),
+    shown(page, `@${vouchers[1].handle} and @${vouchers[0].handle}, whom you vouch for, vouch for them`),
   ).toBeVisible();
   await expect(shown(page, /help(ed|ing) /i)).toBeHidden();
   await badge(page, 'Helper').click();
@@ -113,7 +113,8 @@ test('a vouch past the daily limit gets a clear message', async ({ openAs }) => 
     );
     await button(page, 'Close').click();
     await expect(button(page, '0 Vouches')).toBeVisible();
-    await page.close();
+    // The context holds the connections, and the server waits for those before it stops.
+    await page.context().close();
   } finally {
     await limited.stop();
   }

@@ -30,7 +30,7 @@ test('a moderator is notified of a report, sees the photo in spite of a block, a
   const second = await server.member();
   await owner.call(api.blockOwner, about(mod));
   const filed = await report('media', photo);
-  expect(await notificationTexts(mod)).toEqual(['A member reported a photo or video. Reason: Unsuitable content']);
+  expect(await notificationTexts(mod)).toEqual(['A member flagged a photo or video. Reason: Unsuitable content']);
 
   const [shown] = await open();
   expect(shown).toMatchObject({ id: filed.id, content: 'Rude', removable: true, reporter: { id: reporter.id } });

@@ -28,7 +28,7 @@ function useGroups(): Record<string, Row[]> {
     Community: [
       ...(me?.isModerator ? [MODERATION] : []),
       ['ban-outline', 'Blocked members', 'Who is hidden from you', '/settings/blocked'],
-      ['flag-outline', 'Report a member', 'By handle, also after a block', '/settings/report'],
+      ['flag-outline', 'Report a member', 'Also after a block', '/settings/report'],
       ['people-outline', 'Community rules', 'And how to reach the operator', '/settings/rules'],
       ['shield-checkmark-outline', 'Privacy notice', 'What is kept, and who sees it', '/privacy'],
     ],

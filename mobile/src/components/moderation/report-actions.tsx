@@ -30,7 +30,8 @@ function stepsFor({ subject, owner: { handle } }: OpenReport): Record<Moderation
     suspend: {
       label: 'Suspend',
       question: `Suspend @${handle}?`,
-      consequence: 'They are signed out and hidden, with their pets and vouches. Only the operator can restore them.',
+      consequence:
+        'They are signed out and hidden, with their pets and vouches. Only whoever runs this server can undo it.',
       done: `Suspended @${handle}.`,
     },
   };

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChangeRow, MoreChangesButton } from '@/components/feed/change-row';
 import { Picture } from '@/components/media/picture';
+import { NEW_MEMBER } from '@/components/owners/owner-words';
 import { markOneRead, openNotification } from '@/data/notifications';
 import { timeOfDay } from '@/lib/format-date';
 import { lookOf } from './kinds';
@@ -64,9 +65,10 @@ interface NotificationRowProps extends Props {
 }
 
 export function NotificationRow({ notification, first, last }: NotificationRowProps): ReactElement {
-  const { text, read, createdAt } = notification;
+  const { text, read, createdAt, actor, actorCount = 1 } = notification;
   const { title, tone } = lookOf(notification);
-  const caption = `${title} · ${timeOfDay(createdAt)}`;
+  const isFromNewMember = actor?.isNew && actorCount === 1;
+  const caption = [title, isFromNewMember && NEW_MEMBER, timeOfDay(createdAt)].filter(Boolean).join(' · ');
   const largeText = useLargeText();
   return (
     <View

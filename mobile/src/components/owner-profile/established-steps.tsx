@@ -43,6 +43,13 @@ export function EstablishedSteps({ owner, pets }: { owner: OwnerProfile; pets: P
             label={pet ? 'Add a photo' : 'Add your pet'}
             onPress={() => router.push(pet ? `/pet/${pet.id}/cover` : '/pet/new')}
           />
+          <Button
+            variant="outlined"
+            compact
+            className="grow"
+            label="Confirm email"
+            onPress={() => router.push('/settings/email')}
+          />
         </View>
       )}
     </Card>

@@ -42,7 +42,9 @@ export function HandleField<Typed extends FieldValues & { handle: string }, Chec
         icon="at"
         value={value}
         hint={
-          available ? `@${handle} is available.${oldLinks}` : '3 to 20 letters, digits or _. Others find you by it.'
+          available
+            ? `@${handle} is available.${oldLinks}`
+            : 'Your username: 3 to 20 letters, digits or _. Others find you by it.'
         }
         error={fieldState.error?.message ?? (available === false ? refusal : undefined)}
         trailing={<View className="w-8">{available && <Icon name="checkmark-circle" tone="good" />}</View>}

@@ -31,12 +31,15 @@ export function ReportForm({ subject, subjectId, name, onSent }: Reported & { on
   const { field, fieldState } = useController({ control: form.control, name: 'reason' });
   return (
     <>
-      <Text tone="soft">Only this server’s moderators see your report. The member isn’t told who sent it.</Text>
+      <Text tone="soft">
+        Only moderators and whoever runs this server see your report. The member isn’t told who sent it.
+      </Text>
       {subjectId === undefined && (
         <FormText
           form={form}
           name="subjectId"
           label="Their handle"
+          hint="The name after the @."
           icon="at"
           autoCapitalize="none"
           autoCorrect={false}

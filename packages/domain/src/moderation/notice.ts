@@ -35,7 +35,7 @@ export function moderationText(notice: ModerationNotice): string {
   const [thing, reason] = [REPORTED_THINGS[notice.subject], ABUSE_REASON_TITLES[notice.reason]];
   switch (notice.event) {
     case 'reported':
-      return `A member reported ${thing}. Reason: ${reason}`;
+      return `A member flagged ${thing}. Reason: ${reason}`;
     case 'handled':
       return `A moderator handled your report of ${thing}, and ${notice.acted ? 'took action' : 'took no action'}`;
     case 'removed':

@@ -31,7 +31,7 @@ export const COMMUNITY_KINDS = {
     urgent: false,
     switch: { group: 'Community', label: 'Vouches', caption: 'Someone vouches for you' },
     text: (facts) => `${actorName(facts)} vouched for you`,
-    path: ({ actor }) => `/owner/${actor?.handle}`,
+    path: ({ ownerId }) => `/owner/${ownerId}/vouches`,
   },
   badge_earned: {
     title: 'New badge',
