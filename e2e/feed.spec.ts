@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { followedPet } from '../server/src/testing/followers';
 import { uploadPhoto } from '../server/src/testing/media';
 import { expect, expectAccessible, shown, test } from './support';
-import { cards, tab } from './support/news';
+import { cards, link, tab } from './support/news';
 import { storedText } from './support/storage';
 
 const newMarks = (page: Page) => shown(page, /^New$/);
@@ -73,7 +73,7 @@ test('a card is marked as updated since you looked, also after a restart, until 
   await page.goto('about:blank');
   await edit({ tricks: ['Roll up'] });
   await page.goto('/app');
-  await expect(cards(page)).toContainText('Quill learned Roll up');
+  await expect(cards(page)).toContainText('Learned Roll up');
   await expect(mark).toBeVisible();
   await expectSeen(page, await topCard());
   await expectAccessible(page);
@@ -112,7 +112,7 @@ test('news waits behind a button and moves nothing, and older pages load', async
   await expectAccessible(page);
 
   await button.click();
-  await expect(cards(page).filter({ hasText: 'Pet 3 has a new bio' })).toBeInViewport();
+  await expect(link(cards(page), 'Pet 3 has a new bio')).toBeInViewport();
   await expect(button).toBeHidden();
 });
 
@@ -144,7 +144,7 @@ test('a combined change sends no push, yet an open Home finds it', async ({ serv
   await edit({ tricks: ['Roll up'] });
   await page.clock.fastForward('01:00');
   await page.getByRole('button', { name: 'New updates' }).click();
-  await expect(cards(page)).toContainText('learned Roll up');
+  await expect(cards(page)).toContainText('Learned Roll up');
 });
 
 test('withdrawn content leaves cards, notifications, the count and the saved cache', async ({ server, openAs }) => {

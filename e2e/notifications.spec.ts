@@ -1,4 +1,4 @@
-import { api } from '@pet-social/domain';
+import { api, notificationKind } from '@pet-social/domain';
 import type { Page } from '@playwright/test';
 import { followedPet } from '../server/src/testing/followers';
 import { uploadPhoto } from '../server/src/testing/media';
@@ -140,7 +140,10 @@ test('the kinds are listed by day, and each opens its subject', async ({ server,
   const ours = await me.call(api.markLost, { params: { id: mine.id }, body: LOST });
   await server.jobsDone();
   await me.call(api.reportSighting, { params: { id: theirs.id }, body: { ...place, note: 'By the gate' } });
-  await owner.call(api.reportSighting, { params: { id: ours.id }, body: { ...place, note: 'In the shed' } });
+  const sighting = await owner.call(api.reportSighting, {
+    params: { id: ours.id },
+    body: { ...place, note: 'In the shed' },
+  });
   await owner.call(api.markFound, { params: { id: theirs.id } });
   await server.jobsDone();
 
@@ -153,7 +156,7 @@ test('the kinds are listed by day, and each opens its subject', async ({ server,
   const destinations = {
     'You earned the Helper badge': `/owner/${me.id}`,
     'Thank you for your sighting': `/lost/${theirs.id}`,
-    'reported a sighting of Moss': `/lost/${ours.id}`,
+    'reported a sighting of Moss': `/lost/${ours.id}?sighting=${sighting.id}`,
     'Quill was lost near you': `/lost/${theirs.id}`,
     'asked to add a relative': `/pet/${mine.id}?section=family`,
     'vouched for you': `/owner/${me.id}/vouches`,
@@ -172,7 +175,7 @@ test('the kinds are listed by day, and each opens its subject', async ({ server,
 test('a kind that is switched off is listed with no banner and no dot', async ({ server, openAs }) => {
   const { follower, edit } = await followedPet(server);
   const page = await openAs(follower, '/settings/notifications');
-  await expect(page.getByRole('switch')).toHaveCount(7);
+  await expect(page.getByRole('switch')).toHaveCount(notificationKind.options.length);
   await expect(shown(page, 'only email can reach you')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('switch', { name: 'Pets you follow' }).uncheck();

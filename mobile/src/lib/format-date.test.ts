@@ -4,10 +4,10 @@ import { formatDateTime, formatDay, dayName, timeAgo } from './format-date';
 const now = +new Date('2027-01-20T00:30');
 
 test.each([
-  ['2027-01-20T00:32', 'now', 'Today'],
-  ['2027-01-20T00:25', '5 min', 'Today'],
-  ['2027-01-19T23:30', '1 h', 'Yesterday'],
-  ['2027-01-18T23:30', '1 d', 'Monday, Jan 18'],
+  ['2027-01-20T00:32', 'just now', 'Today'],
+  ['2027-01-20T00:25', '5 minutes ago', 'Today'],
+  ['2027-01-19T23:30', '1 hour ago', 'Yesterday'],
+  ['2027-01-18T23:30', '1 day ago', 'Monday, Jan 18'],
   ['2027-01-13T00:30', 'Jan 13', 'Wednesday, Jan 13'],
   ['2026-12-31T12:00', 'Dec 31, 2026', 'Dec 31, 2026'],
 ])('%s is "%s", under "%s"', (instant, ago, day) => {

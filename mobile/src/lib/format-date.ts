@@ -1,3 +1,4 @@
+import { counted } from '@pet-social/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
@@ -24,13 +25,13 @@ export function formatMonth(instant: string): string {
   return format(instant, 'MMM yyyy');
 }
 
-/** "now", "5 min", "2 h", "3 d", and after a week the date. */
+/** "just now", "5 minutes ago", "3 days ago", and after a week the date. */
 export function timeAgo(instant: string, now: number): string {
   const minutes = differenceInMinutes(now, instant);
-  if (minutes < 1) return 'now';
-  if (minutes < HOUR) return `${minutes} min`;
-  if (minutes < DAY) return `${Math.floor(minutes / HOUR)} h`;
-  if (minutes < 7 * DAY) return `${Math.floor(minutes / DAY)} d`;
+  if (minutes < 1) return 'just now';
+  if (minutes < HOUR) return `${counted(minutes, 'minute')} ago`;
+  if (minutes < DAY) return `${counted(Math.floor(minutes / HOUR), 'hour')} ago`;
+  if (minutes < 7 * DAY) return `${counted(Math.floor(minutes / DAY), 'day')} ago`;
   return isSameYear(instant, now) ? format(instant, 'MMM d') : formatDay(instant);
 }
 

@@ -93,7 +93,7 @@ async function play(steps) {
       return members[member].call(api.updateMe, { body: { notificationSwitches: { [kind]: on } } });
     },
     async read({ member, all }) {
-      model.read(member, all ? Infinity : 1);
+      model.read(member, all);
       const [first] = (await members[member].call(api.listNotifications)).items;
       const body = all ? {} : { ids: first ? [first.id] : [], upTo: first?.createdAt };
       return members[member].call(api.markNotificationsRead, { body });

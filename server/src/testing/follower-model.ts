@@ -92,9 +92,16 @@ export class FollowerModel {
     );
   }
 
-  /** Marks the member's first few notifications read. */
-  read(member: number, count: number): void {
-    for (const { unseen } of this.entriesOf(member).slice(0, count)) unseen.clear();
+  /**
+   * Marks the member's first notification read, or all of them, as far as the latest news that each shows. A later
+   * heart or follow that was taken back meanwhile is still unseen if it returns, unless its window was over.
+   */
+  read(member: number, all: boolean): void {
+    const entries = all ? this.entries.filter((each) => each.member === member) : this.entriesOf(member).slice(0, 1);
+    for (const entry of entries) {
+      const upTo = all && !this.isOpen(entry) ? Infinity : (shown(entry).at(-1)?.order ?? 0);
+      for (const news of entry.unseen) if (news.order <= upTo) entry.unseen.delete(news);
+    }
   }
 
   isVisible = (pet: string, item: string): boolean => this.visible.has(`${pet} ${item}`);

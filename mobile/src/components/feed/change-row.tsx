@@ -1,4 +1,11 @@
-import { changePath, changeSentence, counted, type Change, type PetMention } from '@pet-social/domain';
+import {
+  changePath,
+  changeSentence,
+  counted,
+  namelessSentence,
+  type Change,
+  type PetMention,
+} from '@pet-social/domain';
 import { Icon, IconDisc, Pressable, Text, useLargeText } from '@pet-social/kit';
 import { clsx } from 'clsx';
 import { router, type Href } from 'expo-router';
@@ -28,6 +35,7 @@ export function ChangeRow({ pet, change, isLead, onOpen }: ChangeRowProps): Reac
   return (
     <Pressable
       role="link"
+      aria-label={detail ? `${sentence}. ${detail}` : sentence}
       onPress={() => {
         onOpen?.();
         openChange(pet.id, change);
@@ -41,7 +49,7 @@ export function ChangeRow({ pet, change, isLead, onOpen }: ChangeRowProps): Reac
       )}
       <View className="flex-1 gap-0.5">
         <Text variant={isLead ? 'subhead' : 'prose'} tone={tone === 'alarm' ? tone : 'bright'}>
-          {sentence}
+          {isLead ? sentence : namelessSentence(change)}
         </Text>
         {detail !== undefined && (
           <Text variant={isLead ? 'prose' : 'note'} tone="soft" numberOfLines={largeText ? 6 : 3}>

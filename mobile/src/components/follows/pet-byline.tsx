@@ -12,10 +12,9 @@ interface PetBylineProps {
   children?: ReactNode;
 }
 
-/** A pet's face, name and breed, which open its profile. A long breed gives way to the `note` after it. */
+/** A pet's face, name and species, which open its profile. A long species gives way to the `note` after it. */
 export function PetByline({ pet, note, children }: PetBylineProps): ReactElement {
   const largeText = useLargeText();
-  const breed = pet.breed ?? pet.speciesName;
   return (
     <Pressable
       role="link"
@@ -28,13 +27,13 @@ export function PetByline({ pet, note, children }: PetBylineProps): ReactElement
           {pet.name}
         </Text>
         {largeText ? (
-          <Text variant="note" numberOfLines={1}>
-            {note ?? breed}
+          <Text variant="note" numberOfLines={2}>
+            {note ?? pet.speciesName}
           </Text>
         ) : (
           <View className="flex-row items-center gap-1">
             <Text variant="note" numberOfLines={1} className="shrink">
-              {breed}
+              {pet.speciesName}
             </Text>
             {note !== undefined && (
               <Text variant="note" className="shrink-0">

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { BLANK_PET_VALUES } from '../pets/pet-fields';
-import { changePath, changeSentence } from './change-kinds';
+import { changePath, changeSentence, namelessSentence } from './change-kinds';
 import { changeKind } from './changes';
 import { profileChanges } from './profile-changes';
 
@@ -39,6 +39,15 @@ test('every change makes one short sentence with no gaps', () => {
     },
   );
   fc.assert(readsWell, { seed: 4 });
+});
+
+test('a later sentence leaves the name out, unless the name is the news', () => {
+  const rename = { ...named('name', 'Moss'), formerName: 'quill' };
+  expect([named('trick', 'Sit'), some('breed'), rename].map(namelessSentence)).toEqual([
+    'Learned Sit',
+    'Breed was updated',
+    'quill is now called Moss',
+  ]);
 });
 
 test.each([

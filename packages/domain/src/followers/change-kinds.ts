@@ -98,6 +98,11 @@ export function changeSentence(pet: { name: string }, change: Change): string {
   return CHANGE_KINDS[change.kind].sentence(isolate(pet.name), change);
 }
 
+/** The same sentence under one that has already named the pet: "Learned Roll up". */
+export function namelessSentence(change: Change): string {
+  return changeSentence({ name: '' }, change).replace(/^(?:’s)? (.)/, (_, initial: string) => initial.toUpperCase());
+}
+
 /** The screen that shows a change. */
 export function changePath(petId: string, { kind, count, mediaId, activeReportId }: Change): string {
   if (activeReportId) return `/lost/${activeReportId}`;
