@@ -38,7 +38,7 @@ function findLayoutFaults(): string[] {
     if (isShortened && box.width < 4 * fontSize) faults.add(`${name} is shortened to almost nothing`);
 
     // An address has to break somewhere.
-    if (text.includes('://')) continue;
+    if (/:\/\/|\w@/.test(text)) continue;
     for (const { 0: word, index } of node.textContent!.matchAll(/[\p{L}\p{N}’]+/gu)) {
       const range = new Range();
       range.setStart(node, index);

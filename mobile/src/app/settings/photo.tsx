@@ -83,7 +83,7 @@ export default function ProfilePhotoScreen(): ReactElement {
         )}
         {!draft && (me ? <OwnerAvatar owner={me} size={AVATAR_POINTS} /> : <ReadState read={read} />)}
         {(!draft || (draft.crop && !largeText)) && (
-          <Text variant="note" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="max-w-sm text-center">
+          <Text variant="note" maxFontSizeMultiplier={PINNED_TEXT_SCALE} className="w-full max-w-sm text-center">
             {draft
               ? 'Drag and pinch to fit the circle. Only this square is sent.'
               : 'Every member can see your photo. Where it was taken is removed from it.'}

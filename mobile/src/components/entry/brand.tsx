@@ -9,7 +9,7 @@ export function Brand({ caption }: { caption: string }): ReactElement {
       <Text variant="heading" role="heading" aria-level={1} className="mt-2 text-center">
         Pet Social Profile
       </Text>
-      <Text tone="soft" className="max-w-xs text-center">
+      <Text tone="soft" className="w-full max-w-xs text-center">
         {caption}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import type { CompletenessPart, PetProfile } from '@pet-social/domain';
-import { ScreenFrame } from '@pet-social/kit';
+import { ScreenFrame, useIsCramped } from '@pet-social/kit';
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { PercentStrip } from '@/components/completeness/percent-strip';
@@ -35,6 +35,7 @@ function progressNote({ previous, waiting, coverUpload }: Run): string {
 /** One question a screen for each part that the pet lacks, under a bar that stays and rises. */
 export function GuidedRun({ pet, startAt }: { pet: PetProfile; startAt?: string }): ReactElement {
   const run = useRun(pet, startAt);
+  const isCramped = useIsCramped();
   const { asked } = run;
   const Step = asked && STEPS[asked.part];
   return (
@@ -49,7 +50,7 @@ export function GuidedRun({ pet, startAt }: { pet: PetProfile; startAt?: string 
           </View>
         )
       }
-      header={<PercentStrip percent={pet.completeness} note={progressNote(run)} />}
+      header={!isCramped && <PercentStrip percent={pet.completeness} note={progressNote(run)} />}
     >
       {Step ? <Step key={asked.part} pet={pet} row={asked} onDone={run.moveOn} /> : <RunEnd pet={pet} run={run} />}
     </ScreenFrame>

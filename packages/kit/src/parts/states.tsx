@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
         {title}
       </Text>
       {message !== undefined && (
-        <Text tone="soft" className="max-w-sm text-center">
+        <Text tone="soft" className="w-full max-w-sm text-center">
           {message}
         </Text>
       )}
