@@ -6,6 +6,9 @@ import type { PagedRead } from '@/data/reads/use-paged';
 import { useKeptScroll } from './kept-scroll';
 import { ReadState } from './read-state';
 
+/** The default on phones. In a browser it is twice this, which draws and fetches two screens that may never be seen. */
+const DRAW_DISTANCE = 250;
+
 interface PagedListProps<Each> extends Pick<
   FlashListProps<Each>,
   'getItemType' | 'extraData' | 'onLoad' | 'onScroll' | 'viewabilityConfigCallbackPairs'
@@ -53,6 +56,7 @@ export function PagedList<Each extends { id: string }>(props: PagedListProps<Eac
       ListFooterComponent={list.hasMore ? <View style={cell}>{more}</View> : null}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter - gap / 2, paddingBottom: spacing.gutter, minHeight }}
       onViewableItemsChanged={({ viewableItems }) => list.setInView?.(viewableItems.map(({ key }) => key))}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       // Otherwise a new first item arrives out of sight, above the old one.
