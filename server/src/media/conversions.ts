@@ -4,8 +4,8 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import { HttpError } from '../lib/http/errors';
 
 const MAX_RUNNING = 2;
-export const MAX_CONVERSIONS_PER_MEMBER = 30;
-export const MAX_CONVERSIONS = 300;
+export const MAX_CONVERSIONS_PER_MEMBER = 100;
+export const MAX_CONVERSIONS = 500;
 const RETRY = { retryAfterSeconds: 30 };
 
 export type ConversionQueue = <Result>(memberId: string, convert: () => Promise<Result>) => Promise<Result>;
