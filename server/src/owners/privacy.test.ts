@@ -57,6 +57,8 @@ test("the check itself notices each private detail in the owner's own record", a
     'emailUrgent',
     'homeLat',
     'homeLng',
+    'lastLat',
+    'lastLng',
     'pushToken',
   ]);
 });

@@ -103,7 +103,17 @@ test('owners are found by handle or display name, with nothing private', async (
   const owner = await server.member({ handle: 'mossfern', displayName: 'Fern', homeLat: 51, homeLng: 0 });
   await Promise.all([owner.addPet(), owner.addPet()]);
   expect((await member.call(api.search, { query: { q: '@MO', scope: 'owner' } })).items).toEqual([
-    { id: owner.id, handle: 'mossfern', displayName: 'Fern', avatarUrl: null, badges: [], petCount: 2 },
+    {
+      id: owner.id,
+      handle: 'mossfern',
+      displayName: 'Fern',
+      avatarUrl: null,
+      badges: [],
+      cautionedBadges: [],
+      badgeCaution: false,
+      isNew: true,
+      petCount: 2,
+    },
   ]);
   expect(await find('fern', 'owner')).toEqual(['mossfern']);
   await owner.call(api.updateMe, { body: { displayName: 'Ann Bracken' } });
