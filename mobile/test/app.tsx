@@ -1,5 +1,5 @@
 // Runs the whole app as a phone does: from a cold start, through the real router, on real time.
-import { cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as React from 'react';
 import { networkState, notificationEvents, taskManager } from './phone/native-modules';
 import { abandonConnections, cutSockets } from './phone/network';
@@ -68,6 +68,7 @@ export async function launch(url: string | null = null): Promise<void> {
   phone.launchUrl = url;
   native().Linking.getInitialURL.mockResolvedValue(url);
   native().AppState.currentState = 'active';
+  native().Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
   const { ExpoRoot } = require('expo-router');
   const { requireContext } = require('expo-router/internal/testing');
@@ -78,6 +79,10 @@ export async function launch(url: string | null = null): Promise<void> {
 export async function tap(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
+
+/** Unlike a failing `toBeNull`, this doesn't print the element at each try, which takes seconds. */
+export const waitUntilGone = (query: () => unknown): Promise<void> =>
+  waitFor(() => expect(Boolean(query())).toBe(false));
 
 export async function type(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -98,6 +103,13 @@ export function moveApp(state: 'active' | 'background'): void {
 export const openLink = (url: string): void => emit(native().Linking, 'url', { url });
 
 export const systemEvent = (name: string, value?: unknown): void => native().DeviceEventEmitter.emit(name, value);
+
+/** Null closes it. Android sends only the events that follow the movement. */
+export function moveKeyboard(endCoordinates: { screenY: number; height: number } | null): void {
+  for (const when of native().Platform.OS === 'ios' ? ['Will', 'Did'] : ['Did']) {
+    systemEvent(`keyboard${when}${endCoordinates ? 'Show' : 'Hide'}`, { endCoordinates });
+  }
+}
 
 export const tapNotification = (request: object): void =>
   notificationEvents.emit(NOTIFICATION_TAP, { notification: { request } });

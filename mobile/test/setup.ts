@@ -6,19 +6,20 @@ import { phoneFetch, PhoneSocket } from './phone/network';
 import { erasePhone } from './phone/state';
 
 const core = jest.requireMock('expo-modules-core');
+const findPresetModule = core.requireOptionalNativeModule;
 function findModule(name) {
-  if (!(name in EXPO_MODULES)) EXPO_MODULES[name] = core.requireOptionalNativeModule(name);
+  if (!(name in EXPO_MODULES)) EXPO_MODULES[name] = findPresetModule(name);
   return EXPO_MODULES[name];
 }
-jest.doMock('expo-modules-core', () => ({
-  ...core,
-  requireOptionalNativeModule: findModule,
-  requireNativeModule: findModule,
-}));
+Object.assign(core, { requireOptionalNativeModule: findModule, requireNativeModule: findModule });
+jest.doMock('expo-modules-core', () => core);
 Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(REACT_NATIVE_MODULES));
 Object.assign(globalThis, { fetch: phoneFetch, WebSocket: PhoneSocket });
 // Expo has installed its globals, and would replace `fetch` again at each launch.
 jest.doMock('expo/src/winter', () => ({}));
+
+// Hermes has none of these.
+for (const name of ['Segmenter', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'DisplayNames']) delete Intl[name];
 
 beforeEach(() => {
   erasePhone();
@@ -27,7 +28,6 @@ beforeEach(() => {
 
 // These draw or measure native views, which Jest has none of.
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

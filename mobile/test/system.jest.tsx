@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { changeNetwork, launch, moveApp, native, openLink, systemEvent, tap, type } from './app';
 import { newMember, PASSWORD, signedInMember } from './members';
-import { foreignRequests, openSockets } from './phone/network';
+import { deafenSockets, foreignRequests, openSockets } from './phone/network';
 import { phone } from './phone/state';
 
 const SERVER = process.env.EXPO_PUBLIC_SERVER_URL;
@@ -62,20 +62,17 @@ it('is online exactly when its own server responds, whatever the system says of 
   expect(foreignRequests()).toEqual([]);
 });
 
-it('asks for location only after a tap', async () => {
-  await signedInMember();
-  await launch('petsocial://alerts');
-  await screen.findByRole('button', { name: 'Use my location' });
-  expect(phone.prompts).toEqual([]);
+it('catches up on what it missed while it was suspended', async () => {
+  const member = await signedInMember();
+  await launch(`petsocial://pet/${member.pet.id}`);
+  await screen.findByRole('button', { name: 'Edit' });
+  await waitFor(() => expect(openSockets()).toBe(1));
 
-  phone.allows.location = false;
-  await tap('Use my location');
-  await tap('Settings');
-  expect(native().Linking.openSettings).toHaveBeenCalled();
   moveApp('background');
-  phone.allows.location = true;
+  deafenSockets();
+  await member.call('updatePet', { params: { id: member.pet.id }, body: { bio: 'Changed on another device.' } });
   moveApp('active');
-  await screen.findByText(/km of your last location/);
+  await screen.findByText('Changed on another device.');
 });
 
 it('hides what is behind a sheet, and asks before Back or a screen reader’s escape loses its text', async () => {

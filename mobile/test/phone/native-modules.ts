@@ -1,5 +1,5 @@
 // Stand-ins for the native modules, written from their Swift and Kotlin. The libraries' own JavaScript runs on top.
-import { randomFillSync, randomUUID } from 'node:crypto';
+import { hash, randomFillSync, randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import { APP_SCHEME } from '@/lib/app-scheme';
 import { FILE_MODULES } from './files';
@@ -26,7 +26,11 @@ export const EXPO_MODULES = {
   // The tests stand for a build of our own.
   ExpoGo: null,
   ExponentConstants: { executionEnvironment: 'bare', manifest: { scheme: APP_SCHEME, version: '1.0.0' } },
-  ExpoCrypto: { randomUUID, getRandomValues: randomFillSync },
+  ExpoCrypto: {
+    randomUUID,
+    getRandomValues: randomFillSync,
+    digestStringAsync: async (algorithm, text) => hash(algorithm.replace('-', ''), text),
+  },
   ExpoDevice: { manufacturer: 'Acme', modelName: 'Phone 9', osVersion: '99.1' },
   ExpoLinking: { getLinkingURL: () => phone.launchUrl },
   ExpoSecureStore: {
@@ -48,7 +52,10 @@ export const EXPO_MODULES = {
   ExpoLocation: Object.assign(new NativeModule(), {
     getForegroundPermissionsAsync: () => readPermission('location'),
     requestForegroundPermissionsAsync: () => askPermission('location'),
-    getCurrentPositionAsync: async () => ({ coords: await phone.position }),
+    async getCurrentPositionAsync(options) {
+      phone.locationReads.push(options);
+      return { coords: await phone.position };
+    },
   }),
   ExpoNotificationsEmitter: notificationEvents,
   ExpoNotificationPermissionsModule: {

@@ -7,6 +7,9 @@ export const nodeFetch: typeof fetch = globalThis.originalfetch;
 
 const sockets = new Set<NodeSocket>();
 let appRun = 0;
+let running = 0;
+
+export const runningRequests = (): number => running;
 
 const isOurs = (url: string): boolean =>
   url.replace(/^ws/, 'http').startsWith(`${process.env.EXPO_PUBLIC_SERVER_URL}/`);
@@ -23,7 +26,8 @@ export const foreignRequests = (): string[] => phone.requests.filter((url) => !i
 export function phoneFetch(url: string, init?: RequestInit): Promise<Response> {
   const run = appRun;
   const response = canReach(url) ? nodeFetch(url, init) : Promise.reject(new TypeError('Network request failed'));
-  return response.finally(() => run !== appRun && new Promise(() => {}));
+  running++;
+  return response.finally(() => running--).finally(() => run !== appRun && new Promise(() => {}));
 }
 
 export class PhoneSocket extends NodeSocket {
@@ -42,8 +46,13 @@ export function cutSockets(): void {
   sockets.clear();
 }
 
+/** They still look open to the app, as after a suspension. */
+export function deafenSockets(): void {
+  for (const socket of sockets) socket.removeAllListeners().on('error', () => {});
+}
+
 export function abandonConnections(): void {
   appRun++;
-  for (const socket of sockets) socket.removeAllListeners().on('error', () => {});
+  deafenSockets();
   cutSockets();
 }

@@ -14,6 +14,8 @@ const blankPhone = () => ({
   /** Every address that the app has tried. */
   requests: [] as string[],
   position: { latitude: 51.5, longitude: -0.12 },
+  /** The options of each request for the position. */
+  locationReads: [] as object[],
   launchUrl: null as string | null,
   /** The system's picker: it gets the app's options, and resolves to assets. */
   picker: jest.fn(async (_options: object): Promise<object[]> => []),
