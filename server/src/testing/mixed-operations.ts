@@ -97,6 +97,7 @@ export const OPERATIONS: [weight: number, Operation][] = [
   [12, request(api.followPet, { on: 'pet', byAnyone: true, body: (_, pick) => ({ muted: pick([false, false, true]) }) })],
   [3, request(api.followAllPets, { on: 'member' })],
   [4, request(api.unfollowPet, { on: 'pet', byAnyone: true })],
+  [2, request(api.mutePet, { on: 'pet', byAnyone: true, body: (_, pick) => ({ muted: pick([true, false]) }) })],
   [8, request(api.giveHeart, { on: 'card' })],
   [3, request(api.removeHeart, { on: 'card' })],
   [10, request(api.markNotificationsRead)],
