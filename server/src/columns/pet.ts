@@ -3,7 +3,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { nested } from '../lib/database/db';
 import { fieldColumns } from './pet-fields';
 import { coverPicture } from './picture';
-import type { Audience, Viewer } from '../lib/viewer';
+import type { Audience } from '../lib/viewer';
 import { REPORT_COLUMNS } from './report';
 import { ownerSummaryColumns } from './owner';
 
@@ -28,7 +28,7 @@ export function petSummaryColumns(viewer: Audience): Sql {
 }
 
 /** A `PetProfile`, from `pets p` and its owner `o`. */
-export function petProfileColumns(viewer: Viewer): Sql {
+export function petProfileColumns(viewer: Audience): Sql {
   const follow = sql`select from follows f where f.pet_id = p.id and f.owner_id = ${viewer.id}`;
   return sql`
     ${petSummaryColumns(viewer)}, ${DETAIL_COLUMNS},

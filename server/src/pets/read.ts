@@ -1,16 +1,28 @@
 import type { Page, PetProfile, PetSummary } from '@pet-social/domain';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
+import { batchQuery } from '../lib/database/batch';
 import type { Db } from '../lib/database/db';
 import { newestFirst, readPage, type PageOrder } from '../lib/database/paging';
 import { found } from '../lib/http/errors';
-import type { Viewer } from '../lib/viewer';
+import type { Services } from '../lib/services';
+import type { Audience, Viewer } from '../lib/viewer';
 import { joinVisibleOwner } from '../visibility/visibility';
 import { petProfileColumns, petSummaryColumns } from '../columns/pet';
 
+function selectPet(viewer: Audience, petId: string | Sql): Sql {
+  return sql`select ${petProfileColumns(viewer)} from pets p ${joinVisibleOwner(viewer)} where p.id = ${petId} limit 1`;
+}
+
 export async function readPet(db: Db, viewer: Viewer, petId: string): Promise<PetProfile> {
-  const pet = await db.first<PetProfile>(sql`
-    select ${petProfileColumns(viewer)} from pets p ${joinVisibleOwner(viewer)} where p.id = ${petId}`);
-  return found(pet, 'pet');
+  return found(await db.first<PetProfile>(selectPet(viewer, petId)), 'pet');
+}
+
+/** Like `readPet`, but in batches. */
+export function createPetReader({ db, clock }: Services): (viewer: Viewer, petId: string) => Promise<PetProfile> {
+  const read = batchQuery<PetProfile, 'viewerId' | 'petId'>(db, { viewerId: 'uuid', petId: 'uuid' }, (args) =>
+    selectPet({ id: args.viewerId, now: clock() }, args.petId),
+  );
+  return async (viewer, petId) => found((await read({ viewerId: viewer.id, petId }))[0], 'pet');
 }
 
 /** Throws a 404 unless the viewer may see the pet. */
