@@ -27,9 +27,12 @@ create function prefixes_of(words text) returns setof text language sql immutabl
 create procedure move_prefixes(text, uuid, old_words text, old_name text, new_words text, new_name text)
 language plpgsql as $$
 begin
-  delete from search_prefixes
-  where scope = $1 and prefix = any (array(select prefixes_of(old_words))) and words = old_words and name = old_name
-    and id = $2;
+  -- Planned while the table was empty, this would scan all of it for each record that is being filled in.
+  if old_words <> '' then
+    delete from search_prefixes
+    where scope = $1 and prefix = any (array(select prefixes_of(old_words))) and words = old_words and name = old_name
+      and id = $2;
+  end if;
   insert into search_prefixes select $1, prefixes_of(new_words), new_words, new_name, $2;
 end $$;
 

@@ -77,7 +77,7 @@ test.each(DATABASES)('a backup taken under load shows one moment: %s', async (da
   const pets = await db.all(sql`
     select id, bio, follower_count, photo_count, (select count(*) from follows where pet_id = p.id) as follows,
            (select count(*) from media where pet_id = p.id) as photos,
-           (select count(*) from notifications where pet_id = p.id) as notified
+           (select count(*) from notifications where pet_id = p.id and kind = 'pet_updated') as notified
     from pets p`);
   expect(pets.map(({ id }) => id)).toEqual(expect.arrayContaining(finishedBefore));
   for (const pet of pets) {
