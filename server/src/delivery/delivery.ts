@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
-import { lockMembers, ownersOfPets } from '../lib/database/locks';
+import { holdOffWrites, ownersOfPets } from '../lib/database/locks';
 import type { Job } from '../lib/jobs';
 import { inTransaction, type Services } from '../lib/services';
 import { notify } from '../notifications/notify';
@@ -59,7 +59,7 @@ async function finish(tx: Db, { petId, changedAt }: Delivery): Promise<void> {
 }
 
 /**
- * Notifies one batch of followers of a pet's oldest undelivered change. The lock on its owner makes servers take
+ * Notifies one batch of followers of a pet's oldest undelivered change. The lock on that delivery makes servers take
  * turns, and its progress commits with the notifications, so a retry notifies nobody twice.
  */
 export const deliverChange: Job<{ petId: string }> = {
@@ -67,10 +67,10 @@ export const deliverChange: Job<{ petId: string }> = {
   run: (outer, { petId }) =>
     inTransaction(outer, async (services) => {
       const { db: tx, jobs } = services;
-      await lockMembers(tx, ownersOfPets(petId));
+      await holdOffWrites(tx, ownersOfPets(petId));
       const delivery = await tx.first<Delivery>(sql`
         select pet_id as "petId", changed_at as "changedAt", last_follower_id as "lastFollowerId"
-        from deliveries where pet_id = ${petId} order by changed_at limit 1`);
+        from deliveries where pet_id = ${petId} order by changed_at limit 1 for update`);
       if (!delivery) return;
 
       const batch = await readBatch(tx, delivery);

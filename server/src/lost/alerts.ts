@@ -1,7 +1,7 @@
 // Lost and found go out at once, each in a queue of its own, and are never combined with other news.
 import type { GeoPoint, NotificationKind } from '@pet-social/domain';
 import sql, { type Sql } from 'sql-template-tag';
-import { lockMembers } from '../lib/database/locks';
+import { holdOffWrites } from '../lib/database/locks';
 import { sendToOwners } from '../lib/events';
 import type { Job } from '../lib/jobs';
 import { inTransaction, type Services } from '../lib/services';
@@ -40,7 +40,7 @@ async function alert(
     await inTransaction(outer, async (services) => {
       const { db: tx, clock, events } = services;
       // The lock makes closing wait for this batch, so that all who are alerted hear of the end too.
-      await lockMembers(tx, [ownerId]);
+      await holdOffWrites(tx, [ownerId]);
       if (!(await tx.run(sql`select from lost_reports where id = ${id} and state = ${state}`))) return;
       const news = { kind, refId: id, reportId: id, petId, at: clock() };
       const notified = await notify(services, news, toOwners(ids.slice(start, start + NEIGHBOURS_PER_BATCH)));

@@ -62,6 +62,14 @@ export async function lockingId(tx: Db, id: string): Promise<Sql> {
   return sql`(select id from owners where id = ${id} for no key update)`;
 }
 
+/**
+ * For a batch of a fan-out, which takes no other lock on members. It keeps writes out but not other fan-outs, so a
+ * lost-pet alert never waits for the same owner's updates.
+ */
+export async function holdOffWrites(tx: Db, members: Members): Promise<void> {
+  await tx.run(sql`${selectMembers(members)} for share`);
+}
+
 /** Locks the viewer and `others`. The viewer may have been suspended or deleted since their session was checked. */
 export async function lockViewer(tx: Db, { id }: Viewer, others: Members = []): Promise<void> {
   await lockMembers(tx, Array.isArray(others) ? [id, ...others] : sql`select ${id}::uuid union all (${others})`);
