@@ -1,4 +1,4 @@
-import { api } from '@pet-social/domain';
+import { api, PREVIEW_SIZES } from '@pet-social/domain';
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
@@ -87,7 +87,9 @@ test.each(DATABASES)('a backup taken under load shows one moment: %s', async (da
       notified: pet.bio ? pet.follows : 0,
     });
   }
-  expect(Object.keys(await everyFile(media))).toHaveLength(2 * pets.filter(({ photos }) => photos).length);
+  expect(Object.keys(await everyFile(media))).toHaveLength(
+    (1 + PREVIEW_SIZES.length) * pets.filter(({ photos }) => photos).length,
+  );
 });
 
 test('a notification still on its way is delivered after the restore', async () => {
