@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { holdOffWrites, ownersOfPets } from '../lib/database/locks';
 import type { Job } from '../lib/jobs';
@@ -90,9 +90,12 @@ export const deliverChange: Job<{ petId: string }> = {
     }),
 };
 
-export async function queueDelivery({ db: tx, jobs }: Services, pet: ChangedPet, changedAt: Date): Promise<void> {
-  if (pet.followerCount === 0 || (pet.quietUntil && changedAt < pet.quietUntil)) return;
-  await tx.run(sql`
-    insert into deliveries (pet_id, changed_at, earliest_window_at) values (${pet.id}, ${changedAt}, ${changedAt})`);
+/** Queues the job if a follower may have no open window. Returns the `with` query that the save must run for it. */
+export async function queueDelivery({ db: tx, jobs }: Services, pet: ChangedPet, changedAt: Date): Promise<Sql[]> {
+  if (pet.followerCount === 0 || (pet.quietUntil && changedAt < pet.quietUntil)) return [];
   await jobs.enqueue(tx, deliverChange, { petId: pet.id });
+  return [
+    sql`delivery as (
+      insert into deliveries (pet_id, changed_at, earliest_window_at) values (${pet.id}, ${changedAt}, ${changedAt}))`,
+  ];
 }

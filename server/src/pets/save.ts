@@ -6,7 +6,7 @@ import {
   type PetProfile,
   type PetValues,
 } from '@pet-social/domain';
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { changeTimes, logChanges } from '../change-log/change-log';
 import { amendLog, reviseFields, reviseParts } from '../change-log/revise';
 import { queueDelivery } from '../delivery/delivery';
@@ -55,10 +55,10 @@ export function savePet(
 
     const changes = await amendLog(tx, petId, edited, viewer.now);
     const times = changes.length > 0 ? changeTimes(pet, viewer.now) : undefined;
-    if (times && changes.some(({ kind }) => !CHANGE_KINDS[kind].cardOnly))
-      await queueDelivery(services, pet, times.changedAt);
+    const notifies = times && changes.some(({ kind }) => !CHANGE_KINDS[kind].cardOnly);
+    const delivery = notifies ? await queueDelivery(services, pet, times.changedAt) : [];
     const saved = await tx.one<PetProfile>(sql`
-      ${times ? sql`with ${logChanges(pet, times, changes)}` : sql``}
+      ${times ? sql`with ${join([logChanges(pet, times, changes), ...delivery])}` : sql``}
       update pets p set
         ${fieldAssignments(pet)},
         name_words = ${nameWords(pet)}, breed_words = ${breedWords(pet)}, completeness = ${completenessOf(pet)},
