@@ -97,6 +97,7 @@ export async function expectNothingLost(env: NodeJS.ProcessEnv, { tally }: Write
   const awaitingSweep = new Set(keys.discarded.flatMap(fileKeys));
   const files = Object.entries(await everyFile(media)).filter(([key]) => !awaitingSweep.has(key));
   expect(files.map(([key]) => key).sort()).toEqual(keys.kept.flatMap(fileKeys).sort());
-  // Every upload was the same photo, so a cut-off file would be a third kind beside it and its thumbnail.
-  expect(new Set(files.map(([, contents]) => contents)).size).toBe(2);
+  // Every upload was the same photo, so each size has one content unless a file was cut off.
+  const variants = new Set(files.map(([key, contents]) => `${key.split('.')[1]} ${contents}`));
+  expect(variants.size).toBe(fileKeys('any').length);
 }
