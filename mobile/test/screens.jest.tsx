@@ -10,6 +10,8 @@ import { demoAddresses, memberRoutes } from '../../e2e/support/routes';
 
 const SECTIONS = ['health', 'milestones', 'family'].map((name) => `/pet/[id]?section=${name}`);
 const TABS = ['/', '/explore', '/alerts', '/me'];
+/** These end a link's journey, so they lead on and not back. */
+const WAYS_OUT = { '/+not-found': 'Go home', '/confirm-email': 'Continue' };
 
 let demo;
 let login;
@@ -69,7 +71,7 @@ it('draws every screen with no warning, and leaves each by Back', async () => {
     if (isTab) continue;
 
     if (Platform.OS === 'android') systemEvent('hardwareBackPress');
-    else await tap(/^(Back|Close)$/);
+    else await tap(WAYS_OUT[route] ?? 'Back');
     await screen.findByLabelText('Main');
   }
 }, 600_000);
