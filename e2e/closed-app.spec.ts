@@ -1,24 +1,12 @@
 import { api } from '@pet-social/domain';
 import { followedPet } from '../server/src/testing/followers';
-import { startMailServer, type MailServer } from '../server/src/testing/mail-server';
-import { startTestServer, type TestServer } from '../server/src/testing/server';
 import { lostAndSeen } from '../server/src/testing/trust';
 import { expect, expectAccessible, shown, test } from './support';
 import { logIn } from './support/entry';
+import { mailingServer } from './support/mailing';
 
 test.describe('by mail', () => {
-  let mail: MailServer;
-  let mailing: TestServer;
-
-  test.beforeAll(async () => {
-    mail = await startMailServer();
-    mailing = await startTestServer({ SMTP_URL: mail.url });
-  });
-
-  test.afterAll(async () => {
-    await mailing.stop();
-    await mail.stop();
-  });
+  const { mail, mailing } = mailingServer();
 
   test('the first follow offers mail, which a confirmed address gets until it unsubscribes', async ({
     openAs,

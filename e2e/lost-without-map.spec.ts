@@ -24,8 +24,6 @@ test('a report leads with its photo, and can be mapped, called and shared', asyn
   for (const part of ['Lost pet: Quill', 'Shy', '10° S, 6° E', 'Ring 555 0100', `/app/lost/${id}`]) {
     expect(text).toContain(part);
   }
-  await page.goto('/app/alerts');
-  await page.waitForTimeout(2000);
 });
 
 test('a sighting in words keeps its time, and its notification opens at it', async ({ server, openAs }) => {

@@ -1,25 +1,14 @@
 import { api, MAGIC_LINK_MINUTES } from '@pet-social/domain';
 import type { Page } from '@playwright/test';
 import { subscribe } from '../server/src/testing/mail';
-import { startMailServer, type MailServer } from '../server/src/testing/mail-server';
 import { startTestServer, type TestServer } from '../server/src/testing/server';
 import { expect, expectAccessible, shown, test } from './support';
 import { expectTabs, logIn, setUpOwner } from './support/entry';
+import { mailingServer } from './support/mailing';
 
 test.describe.configure({ mode: 'default' });
 
-let mail: MailServer;
-let mailing: TestServer;
-
-test.beforeAll(async () => {
-  mail = await startMailServer();
-  mailing = await startTestServer({ SMTP_URL: mail.url });
-});
-
-test.afterAll(async () => {
-  await mailing.stop();
-  await mail.stop();
-});
+const { mail, mailing } = mailingServer();
 
 async function askForLink(page: Page, server: TestServer, email: string, path = '') {
   await page.goto(server.url + path);

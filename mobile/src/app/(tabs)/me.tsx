@@ -33,7 +33,7 @@ export default function MeScreen(): ReactElement {
       caption="Your profile and your pets"
       actions={<IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />}
     >
-      <MyPets header={header} onRefresh={read.refetch} />
+      <MyPets header={header} />
     </ScreenFrame>
   );
 }

@@ -23,20 +23,18 @@ interface PagedListProps<Each> extends Pick<
   skeleton?: ReactElement;
   columns?: number;
   gap?: number;
-  /** For a pull that should refresh more than the list. */
-  onRefresh?: () => Promise<unknown>;
   ref?: Ref<FlashListRef<Each>>;
 }
 
 /** A virtualised list that loads its next page as the end comes near. Put it in a `ScreenFrame`. */
 export function PagedList<Each extends { id: string }>(props: PagedListProps<Each>): ReactElement {
-  const { list, renderItem, empty, header, skeleton, columns = 1, gap = spacing.grid, onRefresh, ref, ...rest } = props;
+  const { list, renderItem, empty, header, skeleton, columns = 1, gap = spacing.grid, ref, ...rest } = props;
   const scroller = useRef<FlashListRef<Each>>(null);
   useImperativeHandle(ref, () => scroller.current as FlashListRef<Each>);
   const { minHeight, ...kept } = useKeptScroll((offset) =>
     scroller.current?.scrollToOffset({ offset, animated: false }),
   );
-  const refreshControl = useRefreshControl(() => Promise.all([list.refetch(), onRefresh?.()]));
+  const refreshControl = useRefreshControl(list.refetch);
   // Each cell carries half the gap on either side, and the list's own padding makes up the gutter.
   const cell = { paddingHorizontal: gap / 2, paddingBottom: gap };
   const more = list.moreError ? (

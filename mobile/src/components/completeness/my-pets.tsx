@@ -23,11 +23,10 @@ function tally(pets: PetProfile[]): string | undefined {
 interface MyPetsProps {
   /** The rest of the screen, which scrolls with the list. */
   header: ReactNode;
-  onRefresh: () => Promise<unknown>;
 }
 
 /** The member's pets by name, so that no row moves when its percent does. Put it in a `ScreenFrame`. */
-export function MyPets({ header, onRefresh }: MyPetsProps): ReactElement {
+export function MyPets({ header }: MyPetsProps): ReactElement {
   const list = useAllMyPets();
   const addPet = { label: 'Add a pet', onPress: () => router.push('/pet/new') };
   const line = list.hasMore ? undefined : tally(list.items);
@@ -46,7 +45,6 @@ export function MyPets({ header, onRefresh }: MyPetsProps): ReactElement {
     <PagedList
       list={list}
       gap={ROW_GAP}
-      onRefresh={onRefresh}
       header={
         <>
           {header}

@@ -9,7 +9,7 @@ import { hasRelatives } from './hidden-relatives';
 import { LinkRequests } from './link-requests';
 import { RelativeList } from './relative-list';
 
-export function FamilySection({ pet, header, onRefresh }: SectionProps): ReactElement {
+export function FamilySection({ pet, header }: SectionProps): ReactElement {
   const read = useFamily(pet.id);
   const top = (
     <>
@@ -38,5 +38,5 @@ export function FamilySection({ pet, header, onRefresh }: SectionProps): ReactEl
       )}
     </>
   );
-  return <RelativeList pet={pet} read={read} header={top} onRefresh={onRefresh} />;
+  return <RelativeList pet={pet} read={read} header={top} />;
 }

@@ -10,11 +10,10 @@ interface RelativeListProps {
   pet: PetProfile;
   read: Read<Family>;
   header?: ReactNode;
-  onRefresh?: () => Promise<unknown>;
 }
 
 /** The tree's pets as rows, nearest relatives first. */
-export function RelativeList({ pet, read, header, onRefresh }: RelativeListProps): ReactElement {
+export function RelativeList({ pet, read, header }: RelativeListProps): ReactElement {
   const family = read.data;
   const hidden = family?.hiddenRelatives.map((each) => ({ ...each, id: each.linkId })) ?? [];
   const items = [...(family?.pets.slice(1) ?? []), ...hidden];
@@ -31,7 +30,6 @@ export function RelativeList({ pet, read, header, onRefresh }: RelativeListProps
           {cutShort}
         </>
       }
-      onRefresh={onRefresh}
       extraData={family}
       renderItem={(relative) => {
         if ('linkId' in relative) return <HiddenRelativeRow pet={pet} {...relative} />;

@@ -32,7 +32,7 @@ function emptyMessage({ name, ownerOnly, following }: PetProfile): string {
   return following ? 'The first one will show here and on Home.' : `Follow ${name} to see the first one.`;
 }
 
-export function GallerySection({ pet, header, onRefresh }: SectionProps): ReactElement {
+export function GallerySection({ pet, header }: SectionProps): ReactElement {
   const gallery = useGallery(pet.id);
   // An upload whose answer was lost may be in the gallery already.
   const uploads = useGalleryUploads(pet.id).filter(({ id }) => !gallery.items.some((media) => media.id === id));
@@ -44,7 +44,6 @@ export function GallerySection({ pet, header, onRefresh }: SectionProps): ReactE
       <PagedList
         columns={MEDIA_COLUMNS}
         list={{ ...gallery, items }}
-        onRefresh={onRefresh}
         header={
           <>
             {header}

@@ -11,7 +11,7 @@ import { EntryCard } from './entry-card';
 import { ENTRY_TYPE_OPTIONS } from './entry-types';
 import { useTypeFilter } from './type-filter';
 
-export function HealthSection({ pet, header, onRefresh }: SectionProps): ReactElement {
+export function HealthSection({ pet, header }: SectionProps): ReactElement {
   const list = useHealthEntries(pet.id);
   const [type, setType] = useTypeFilter();
   const items = type ? list.items.filter((entry) => entry.type === type) : list.items;
@@ -40,7 +40,6 @@ export function HealthSection({ pet, header, onRefresh }: SectionProps): ReactEl
   return (
     <PagedList
       list={{ ...list, items }}
-      onRefresh={onRefresh}
       header={
         <>
           {header}

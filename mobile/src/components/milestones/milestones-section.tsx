@@ -45,13 +45,12 @@ function MilestoneCard({ milestone, editable }: { milestone: Achievement; editab
   );
 }
 
-export function MilestonesSection({ pet, header, onRefresh }: SectionProps): ReactElement {
+export function MilestonesSection({ pet, header }: SectionProps): ReactElement {
   const list = useAchievements(pet.id);
   const isOwner = pet.ownerOnly !== null;
   return (
     <PagedList
       list={list}
-      onRefresh={onRefresh}
       header={
         <>
           {header}

@@ -8,7 +8,6 @@ import { FamilySection } from '@/components/family/family-section';
 import { GallerySection } from '@/components/gallery/gallery-section';
 import { HealthSection } from '@/components/health/health-section';
 import { MilestonesSection } from '@/components/milestones/milestones-section';
-import { refreshScreen } from '@/data/reads/refresh';
 import { Arrival, Landmark } from './landmark';
 
 const SECTIONS = [
@@ -64,7 +63,7 @@ export function PetSections({ pet, section, onScroll, children }: PetSectionsPro
   );
   return (
     <KeptScroll value={scrollMemory}>
-      <List pet={pet} header={header} onRefresh={refreshScreen} />
+      <List pet={pet} header={header} />
     </KeptScroll>
   );
 }

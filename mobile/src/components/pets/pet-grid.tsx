@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
 import { PetTile } from './pet-tile';
 
-type PetGridProps = Pick<ComponentProps<typeof PagedList<PetSummary>>, 'list' | 'empty' | 'header' | 'onRefresh'>;
+type PetGridProps = Pick<ComponentProps<typeof PagedList<PetSummary>>, 'list' | 'empty' | 'header'>;
 
 /** A paged grid of pet tiles. Put it in a `ScreenFrame`. */
 export function PetGrid(props: PetGridProps): ReactElement {

@@ -6,6 +6,4 @@ export interface SectionProps {
   pet: PetProfile;
   /** The profile and the segments, which scroll with the section's list. */
   header: ReactNode;
-  /** Refetches the profile when the list is pulled. */
-  onRefresh: () => Promise<unknown>;
 }

@@ -76,7 +76,6 @@ export default function LostReportScreen(): ReactElement {
         list={sightings}
         header={header}
         skeleton={<Skeleton />}
-        onRefresh={read.refetch}
         renderItem={(sighting) => (
           <View className={sighting.id === wantedId ? 'rounded-card border-2 border-action' : ''}>
             <SightingCard sighting={sighting} report={report} />

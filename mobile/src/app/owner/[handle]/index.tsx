@@ -95,7 +95,6 @@ export default function OwnerProfileScreen(): ReactElement {
           />
         }
         empty={<NoPets owner={shown} />}
-        onRefresh={read.refetch}
       />
     </ScreenFrame>
   );

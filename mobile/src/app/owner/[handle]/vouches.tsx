@@ -35,7 +35,7 @@ function groupTitle({ known }: ListedVouch, previous: ListedVouch | undefined): 
 
 export default function VouchesScreen(): ReactElement {
   const params = useOwnerParams();
-  const { data: owner, refetch } = useOwner(params);
+  const owner = useOwner(params).data;
   const vouches = useVouches(params, owner?.id);
   const viewerId = useMe().data?.id;
 
@@ -59,7 +59,6 @@ export default function VouchesScreen(): ReactElement {
         list={vouches}
         header={owner && owner.vouchCount > 0 && <Summary owner={owner} />}
         renderItem={renderVouch}
-        onRefresh={refetch}
         empty={
           <EmptyState
             icon="thumbs-up-outline"
