@@ -79,7 +79,6 @@ test('two members sign up, add, follow, hear and vouch, and it all survives a re
       await expect(owner.locator('img[src*="/media/"]').first()).not.toHaveJSProperty('naturalWidth', 0);
       await expect(follower.getByRole('button', { name: 'You vouch for them' })).toBeVisible();
       await follower.goto(server.url);
-      await follower.getByRole('button', { name: /more updates/ }).click();
       await expect(shown(follower, BIO)).toBeVisible();
     });
   } finally {
