@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
 // Tree shaking is still experimental, so only the web build, which the tests run, uses it.
@@ -42,5 +42,5 @@ for (const file of await readdir('dist', { recursive: true })) {
   if (!/\.(js|css|ttf)$/.test(file)) continue;
   const bytes = await readFile(`dist/${file}`);
   await writeFile(`dist/${file}.gz`, gzipSync(bytes, { level: 9 }));
-  await writeFile(`dist/${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+  await writeFile(`dist/${file}.br`, brotliCompressSync(bytes));
 }
