@@ -1,7 +1,7 @@
 import { api, HEARTBEAT_MS } from '@pet-social/domain';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { uploadPhoto } from '../../server/src/testing/media';
 import { serverForSuite } from '../../server/src/testing/suite';
 import { deviceOf } from './support/device';
@@ -180,6 +180,18 @@ test('within a minute an open screen drops what was withdrawn, and a failed refr
   await expect.poll(() => screen.shown).toMatchObject({ alerts: [{}], failed: true });
   device.link.mend();
   await expect.poll(() => screen.shown).toEqual({ alerts: [], failed: false });
+});
+
+test('a server that needs its operator is still online to the app', async () => {
+  const failing = vi
+    .spyOn(server.services.jobs, 'failing')
+    .mockReturnValue([{ name: 'mail', retrying: 1, givenUp: 0 }]);
+  onTestFinished(() => failing.mockRestore());
+  const device = await deviceOf(await server.member());
+  device.setOnline(false);
+  device.setOnline(true);
+  await expect.poll(() => device.app.useConnection.getState()).not.toBe('offline');
+  expect(device.app.useConnection.getState()).toBe('online');
 });
 
 test('a socket that has gone silent is replaced within a minute', async () => {

@@ -26,9 +26,9 @@ async function serverResponds(request: AbortController): Promise<boolean> {
   try {
     // The body is read, because a Wi-Fi sign-in page also responds with 200.
     const response = await fetch(serverUrl(api.getHealth.path), { signal: request.signal });
-    const { status, code } = await response.json();
-    // A server with a full disk can still be read from.
-    return status === 'ok' || code === 'disk_full';
+    const body = await response.json();
+    // A server that needs its operator still serves, and one with a full disk can be read from.
+    return api.getHealth.response.safeParse(body).success || body.code === 'disk_full';
   } catch {
     return false;
   } finally {
