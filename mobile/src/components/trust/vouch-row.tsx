@@ -32,7 +32,8 @@ function HiddenVoucher(): ReactElement {
 /** A voucher who is still new is marked beside their name already. */
 function StandingTag({ vouch: { voucher, byNewAccount } }: { vouch: ListedVouch }): ReactElement | null {
   if (voucher?.isNew) return null;
-  if (voucher?.isEstablished === false) return <Tag tone="caution" icon="hourglass-outline" label="Not established yet" />;
+  if (voucher?.isEstablished === false)
+    return <Tag tone="caution" icon="hourglass-outline" label="Not established yet" />;
   return byNewAccount ? <Tag icon="time-outline" label="Account was new" /> : null;
 }
 
@@ -50,7 +51,7 @@ function HideButton({ vouch: { id, noteHidden } }: { vouch: ListedVouch }): Reac
 }
 
 export function VouchRow({ vouch, viewerId }: { vouch: ListedVouch; viewerId: string | undefined }): ReactElement {
-  const { id, ownerId, voucher, note, noteHidden, byNewAccount } = vouch;
+  const { id, ownerId, voucher, note, noteHidden } = vouch;
   const isAboutYou = ownerId === viewerId;
   const hiddenBy = isAboutYou ? 'You hid these words from others' : 'The owner hid the words of this vouch';
   return (
