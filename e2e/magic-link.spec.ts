@@ -1,6 +1,7 @@
 import { api, MAGIC_LINK_MINUTES } from '@pet-social/domain';
 import type { Page } from '@playwright/test';
 import { subscribe } from '../server/src/testing/mail';
+import { startMailServer } from '../server/src/testing/mail-server';
 import { startTestServer, type TestServer } from '../server/src/testing/server';
 import { expect, expectAccessible, shown, test } from './support';
 import { expectTabs, logIn, setUpOwner } from './support/entry';
