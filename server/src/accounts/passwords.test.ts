@@ -89,6 +89,17 @@ test('changing the password needs the current one, and signs the other devices o
   await logIn(phone.email, NEW_PASSWORD);
 });
 
+test('a password change that is sent again after a lost reply succeeds', async () => {
+  const member = await server.member();
+  const body = { password: NEW_PASSWORD, currentPassword: TEST_PASSWORD };
+  await member.call(api.setPassword, { body });
+  await member.call(api.setPassword, { body });
+  await logIn(member.email, NEW_PASSWORD);
+
+  const withOldPassword = await member.callForError(api.setPassword, { body: { ...body, password: 'yet another one' } });
+  expect(withOldPassword.code).toBe('wrong_password');
+});
+
 test('a suspended member is told whom to contact, but only after giving the right password', async () => {
   const { id, email } = await server.member();
   await server.services.db.run(sql`update owners set suspended_at = now() where id = ${id}`);

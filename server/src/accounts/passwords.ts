@@ -17,6 +17,11 @@ interface Credentials {
   password: string;
 }
 
+interface PasswordChange {
+  password: string;
+  currentPassword?: string;
+}
+
 async function hashNewPassword(password: string): Promise<string> {
   const { dictionary } = await import('@zxcvbn-ts/language-common');
   if (dictionary['passwords-common'].includes(password.toLowerCase())) {
@@ -52,12 +57,18 @@ export async function logIn(outer: Services, { email, password }: Credentials): 
   });
 }
 
-async function requireCurrentPassword({ db, clock }: Services, session: Session, typed?: string): Promise<void> {
+async function requireCurrentPassword(
+  { db, clock }: Services,
+  session: Session,
+  { password, currentPassword: typed }: PasswordChange,
+): Promise<void> {
   const guard = await db.first<{ passwordHash: string }>(sql`
     select a.password_hash as "passwordHash" from sessions s join accounts a on a.id = s.account_id
     where s.token_hash = ${session.tokenHash} and a.password_hash is not null
       and not (s.by_magic_link and s.created_at > ${subMinutes(clock(), JUST_PROVEN_MINUTES)})`);
   if (!guard || (typed && (await verify(guard.passwordHash, typed)))) return;
+  // A change that is sent again after a lost reply finds the new password in place.
+  if (typed && (await verify(guard.passwordHash, password))) return;
   const problem = typed ? 'That is not your current password.' : 'Enter your current password.';
   throw invalid('currentPassword', `${problem} If you forgot it, sign in with a magic link.`, 'wrong_password');
 }
@@ -67,13 +78,9 @@ export async function spendUnusedLinks(tx: Db, accountId: string): Promise<void>
   await tx.run(sql`delete from magic_links where email = (select email from accounts where id = ${accountId})`);
 }
 
-export async function setPassword(
-  outer: Services,
-  session: Session,
-  { password, currentPassword }: { password: string; currentPassword?: string },
-): Promise<void> {
-  await requireCurrentPassword(outer, session, currentPassword);
-  const passwordHash = await hashNewPassword(password);
+export async function setPassword(outer: Services, session: Session, change: PasswordChange): Promise<void> {
+  await requireCurrentPassword(outer, session, change);
+  const passwordHash = await hashNewPassword(change.password);
   await inTransaction(outer, async (services) => {
     await services.db.run(sql`update accounts set password_hash = ${passwordHash} where id = ${session.accountId}`);
     // The update waited for whatever else was changing the account, which may have ended this session.
