@@ -144,11 +144,12 @@ test('an ended session says why, and what was typed comes back after logging in'
   await expect.poll(() => neighbour.call(api.getPet, { params })).toMatchObject({ bio: 'Half a thought' });
 });
 
-test('an account that is deleted elsewhere leaves nothing in this browser', async ({ server, openAs }) => {
+test('an account that is deleted elsewhere leaves nothing here, also on a poor link', async ({ server, openAs }) => {
   const owner = await server.member();
   await owner.addPet();
   const page = await openAs(owner, '/me');
   await expect.poll(() => storedText(page)).toContain('Quill');
+  await page.route(`**${api.checkAccount.path}`, (route) => route.abort(), { times: 1 });
   await owner.call(api.deleteMe);
   await expect(shown(page, 'This account was deleted')).toBeVisible();
   expect(await storedText(page)).toBe('[]');

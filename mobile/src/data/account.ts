@@ -10,7 +10,10 @@ import { currentToken, readSavedSession, setNeedsSetup, useSession, type Session
 import { editTable } from './edit-table';
 import { openEdits } from './queue/define-edit';
 import { holdRead } from './reads/fetch-page';
+import { queryClient } from './reads/query-client';
 import { openCache } from './reads/saved-cache';
+
+const CHECK_AGAIN_MS = 3000;
 
 let closers: (() => void)[] = [];
 
@@ -32,10 +35,16 @@ async function eraseAccount(authUserId: string): Promise<void> {
 
 /** The account may have been deleted from another device, and then nothing of it may stay here. */
 async function eraseIfDeleted({ authUserId }: Session): Promise<void> {
-  const { exists } = await callApi('checkAccount', { body: { authUserId } });
+  const { exists } = await queryClient.fetchQuery({
+    queryKey: ['account-exists', authUserId],
+    queryFn: () => callApi('checkAccount', { body: { authUserId } }),
+    // Nothing else would erase it later, so a poor link is waited out.
+    retry: (_, error) => error.isRetryable,
+    retryDelay: CHECK_AGAIN_MS,
+  });
   if (exists) return;
   await eraseAccount(authUserId);
-  useSession.setState(({ ended }) => ({ ended: ended && { ...ended, isDeleted: true } }));
+  useSession.setState(({ ended }) => (ended?.authUserId === authUserId ? { ended: { ...ended, isDeleted: true } } : {}));
 }
 
 /** Keeps the device in step with the session. Returns the function that stops it. */
