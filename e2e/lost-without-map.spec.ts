@@ -105,6 +105,16 @@ test('offline, Renew and Mark found claim nothing', async ({ server, openAs }) =
   await expect.poll(async () => (await owner.call(api.getLostReport, { params })).state).toBe('found');
 });
 
+test('“not sent” gives way as soon as Mark found has gone through', async ({ server, openAs }) => {
+  const { owner, markLost } = await petAt(server, -55);
+  const page = await openAs(owner, `/lost/${(await markLost()).id}`);
+  await page.route('**/found', (route) => route.abort(), { times: 1 });
+  await button(page, 'Mark found').click();
+  await button(page, 'Yes, found').click();
+  await expect(shown(page, /Welcome home/)).toBeVisible();
+  await expect(shown(page, 'Others still see the alert')).toBeHidden();
+});
+
 test('the nearby list follows a radius that is changed offline', async ({ server, openAs }) => {
   const { pin, markLost } = await petAt(server, -60);
   await markLost();

@@ -77,7 +77,10 @@ export function mockPlatform(hardware: Hardware): void {
     '@react-native-async-storage/async-storage': { default: asyncStorage(hardware) },
     '@react-native-community/netinfo': { default: netInfo },
     'expo-crypto': { getRandomValues: randomFillSync },
-    '@pet-social/kit': { showToast: (message: string) => hardware.toasts.push(message) },
+    '@pet-social/kit': {
+      showToast: (message: string) => hardware.toasts.push(message),
+      isToastShown: (message: string) => hardware.toasts.at(-1) === message,
+    },
     'expo-router': {},
     '@/lib/server-address': { SERVER_URL: hardware.link.url, serverUrl: (path: string) => hardware.link.url + path },
     '@/lib/device/files': { deviceFiles: deviceFiles(hardware) },

@@ -5,7 +5,7 @@ export { ScrollArea } from './frames/scroll-area';
 export { useRefreshControl } from './frames/use-refresh-control';
 export { askToConfirm, askToDiscard } from './overlays/question';
 export { Sheet } from './overlays/sheet';
-export { showToast } from './overlays/toast';
+export { isToastShown, showToast } from './overlays/toast';
 export { Avatar } from './parts/avatar';
 export { Button, IconButton } from './parts/button';
 export { Card } from './parts/card';

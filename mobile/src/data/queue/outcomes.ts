@@ -5,10 +5,13 @@ import type { ApiError } from '@/lib/api-error';
 export const OUTCOME_TIMEOUT_MS = 4000;
 
 export type Outcome<Response = unknown> =
-  { state: 'saved'; response: Response } | { state: 'waiting' } | { state: 'refused'; error: ApiError };
+  | { state: 'saved'; response: Response }
+  | { state: 'waiting'; whenSaved?: Promise<void> }
+  | { state: 'refused'; error: ApiError };
 
 export class Outcomes {
   private readonly expected = new Map<string, { resolve: (outcome: Outcome) => void; isForm: boolean }>();
+  private readonly overdue = new Map<string, () => void>();
 
   expect(id: string, isForm: boolean): Promise<Outcome> {
     return new Promise((resolve) => {
@@ -17,11 +20,17 @@ export class Outcomes {
     });
   }
 
-  /** Only the first outcome counts. Returns whether a form was waiting for it. */
+  /** Only the first outcome counts, but `waiting` also hears of the save. Returns whether a form expected it. */
   settle(id: string, outcome: Outcome): boolean {
     const expected = this.expected.get(id);
     this.expected.delete(id);
-    expected?.resolve(outcome);
+    if (outcome.state === 'waiting') {
+      expected?.resolve({ ...outcome, whenSaved: new Promise((resolve) => this.overdue.set(id, resolve)) });
+    } else {
+      expected?.resolve(outcome);
+      if (outcome.state === 'saved') this.overdue.get(id)?.();
+      this.overdue.delete(id);
+    }
     return expected?.isForm ?? false;
   }
 }

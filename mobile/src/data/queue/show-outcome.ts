@@ -1,4 +1,4 @@
-import { showToast } from '@pet-social/kit';
+import { isToastShown, showToast } from '@pet-social/kit';
 import type { Outcome } from './outcomes';
 
 interface Messages {
@@ -11,8 +11,12 @@ interface Messages {
 
 /** Says that something has happened only once it has. A refusal is left to the banner. */
 export async function showOutcome(outcome: Outcome | Promise<Outcome>, messages: Messages): Promise<void> {
-  const { state } = await outcome;
+  const first = await outcome;
   const { saved, action, waiting = 'Not sent yet. It will go as soon as it can.' } = messages;
-  if (state === 'saved') showToast(saved, { action });
-  if (state === 'waiting') showToast(waiting, { tone: 'caution' });
+  const showSaved = (): void => showToast(saved, { action });
+  if (first.state === 'saved') showSaved();
+  if (first.state !== 'waiting') return;
+  showToast(waiting, { tone: 'caution' });
+  // After a lost reply the edit goes within a second, and "not sent" would stay up untrue.
+  void first.whenSaved?.then(() => isToastShown(waiting) && showSaved());
 }

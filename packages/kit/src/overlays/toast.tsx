@@ -14,6 +14,10 @@ export function showToast(message: string, options?: Pick<NoticeProps, 'tone' | 
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function isToastShown(message: string): boolean {
+  return useToast.getState()?.message === message;
+}
+
 export function ToastHost(): ReactElement | null {
   const toast = useToast();
   const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
