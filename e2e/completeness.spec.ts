@@ -122,7 +122,7 @@ test('100% that is reached offline and discarded is still celebrated later', asy
   await page.context().setOffline(true);
   await addTrick(page);
   await expectPercent(page, 100);
-  await expect(shown(page, 'Waiting to sync')).toBeVisible();
+  await expect(shown(page, 'Waiting to be sent')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await button(page, 'Review').click();

@@ -92,7 +92,7 @@ test('offline it takes no more taps, and the answers and the photo go by themsel
 
   await answerAll(page, (step) => expectPercent(page, [15, 15, 30, 45, 55, 65, 75][step]));
   await expect(question(page, 'Waffles is at 85%')).toBeVisible();
-  await expect(shown(page, 'Waiting to sync')).toBeVisible();
+  await expect(shown(page, 'Waiting to be sent')).toBeVisible();
   expect((await stored(owner, pet)).completeness).toBe(15);
 
   await page.context().setOffline(false);

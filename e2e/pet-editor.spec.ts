@@ -117,9 +117,9 @@ test('a pet added offline opens at once, and reaches the server later', async ({
   await field(page, 'Species').fill('Axolotl');
   await save(page);
   await expectPercent(page, 15);
-  await expect(shown(page, 'Waiting to sync')).toBeVisible();
+  await expect(shown(page, 'Waiting to be sent')).toBeVisible();
   await page.context().setOffline(false);
-  await expect(shown(page, 'Waiting to sync')).toBeHidden();
+  await expect(shown(page, 'Waiting to be sent')).toBeHidden();
   expect((await owner.call(api.listMyPets)).items).toMatchObject([{ name: 'Noodle', completeness: 15 }]);
 });
 

@@ -40,7 +40,7 @@ function Invitation({ me: { handle, vouchCount } }: { me: PrivateOwner }): React
         <Fact icon="log-in-outline" text="They sign in or join, and can vouch for you straight away." />
         <Fact
           icon="hourglass-outline"
-          text={`Every vouch counts. A badge has a caution until enough come from established members. ${ESTABLISHED_RULE}`}
+          text={`Every vouch counts. A badge shows an hourglass until enough come from established members. ${ESTABLISHED_RULE}`}
         />
       </Card>
     </>

@@ -44,7 +44,9 @@ async function eraseIfDeleted({ authUserId }: Session): Promise<void> {
   });
   if (exists) return;
   await eraseAccount(authUserId);
-  useSession.setState(({ ended }) => (ended?.authUserId === authUserId ? { ended: { ...ended, isDeleted: true } } : {}));
+  useSession.setState(({ ended }) =>
+    ended?.authUserId === authUserId ? { ended: { ...ended, isDeleted: true } } : {},
+  );
 }
 
 /** Keeps the device in step with the session. Returns the function that stops it. */

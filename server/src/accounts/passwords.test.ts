@@ -96,7 +96,9 @@ test('a password change that is sent again after a lost reply succeeds', async (
   await member.call(api.setPassword, { body });
   await logIn(member.email, NEW_PASSWORD);
 
-  const withOldPassword = await member.callForError(api.setPassword, { body: { ...body, password: 'yet another one' } });
+  const withOldPassword = await member.callForError(api.setPassword, {
+    body: { ...body, password: 'yet another one' },
+  });
   expect(withOldPassword.code).toBe('wrong_password');
 });
 

@@ -5,7 +5,7 @@ import type { MailPreferences } from './preferences';
 
 export const MAIL_LISTS = {
   alerts: { name: 'emails about lost and found pets', off: { emailUrgent: false } },
-  digest: { name: 'the digest of unread news', off: { emailDigest: 'off' } },
+  digest: { name: 'the summary of unread news', off: { emailDigest: 'off' } },
 } satisfies Record<string, { name: string; off: MailPreferences }>;
 
 export type MailList = keyof typeof MAIL_LISTS;

@@ -21,15 +21,15 @@ function useGroups(): Record<string, Row[]> {
       [
         'mail-outline',
         'Email',
-        me?.emailConfirmed === false ? 'Your address is not confirmed yet' : 'Alerts and a digest',
+        me?.emailConfirmed === false ? 'Your address is not confirmed yet' : 'Lost pets, and a summary of news',
         '/settings/email',
       ],
     ],
     Community: [
       ...(me?.isModerator ? [MODERATION] : []),
       ['ban-outline', 'Blocked members', 'Who is hidden from you', '/settings/blocked'],
-      ['flag-outline', 'Report a member', 'Also after a block', '/settings/report'],
-      ['people-outline', 'Community rules', 'And how to reach the operator', '/settings/rules'],
+      ['flag-outline', 'Report a member', 'Even one who is blocked', '/settings/report'],
+      ['people-outline', 'Community rules', 'And who runs this server', '/settings/rules'],
       ['shield-checkmark-outline', 'Privacy notice', 'What is kept, and who sees it', '/privacy'],
     ],
     Account: [

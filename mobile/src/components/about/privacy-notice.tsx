@@ -21,7 +21,7 @@ const SECTIONS = {
   'For how long': [
     'What you add stays until you delete it. Your latest location goes when you stop sharing it.',
     'A sign-in ends after 90 days without use. A handle that you give up leads to you for a year.',
-    'Deleting your account hides everything at once, and erases it within 30 days. It stays in the operator’s backups until they remove those.',
+    'Deleting your account hides everything at once, and erases it within 30 days. It stays in this server’s backups until those are removed.',
     'You can download all of your data, or delete your account, in Settings.',
   ],
 };

@@ -20,7 +20,7 @@ export function LinkSent({ email, sendsMail, lifetime }: LinkSentProps): ReactEl
     <Notice
       tone="caution"
       title="This server sends no email"
-      message="Your link was left in the server’s outbox. Ask whoever runs it for the link."
+      message="Your link was saved on the server instead. Ask whoever runs it to pass it on."
     />
   );
 }

@@ -39,7 +39,7 @@ export function CompletenessCard({ pet }: { pet: PetProfile }): ReactElement {
             </Text>
             {!guiding && bar}
             {waiting ? (
-              <Tag label="Waiting to sync" tone="caution" icon="time-outline" className="self-start" />
+              <Tag label="Waiting to be sent" tone="caution" icon="time-outline" className="self-start" />
             ) : (
               guiding && <Text>{counted(steps.length, 'step')} to go</Text>
             )}

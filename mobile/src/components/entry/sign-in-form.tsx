@@ -19,7 +19,7 @@ const WAYS = {
   link: {
     schema: linkForm,
     button: 'Send link',
-    hint: 'We’ll send a link that signs you in, whether or not you’re new.',
+    hint: 'A magic link comes by email and signs you in with no password, even if you’re new.',
   },
   reset: { schema: linkForm, button: 'Send link', hint: 'We’ll send a link that lets you choose a new password.' },
 };

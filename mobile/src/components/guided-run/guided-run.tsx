@@ -27,7 +27,7 @@ const STEPS: Record<CompletenessPart, ComponentType<StepProps>> = {
 function progressNote({ previous, waiting, coverUpload }: Run): string {
   if (coverUpload && coverUpload.state !== 'pending') return 'The photo hasn’t uploaded';
   if (previous?.skipped) return `${previous.title} skipped`;
-  if (waiting) return 'Waiting to sync';
+  if (waiting) return 'Waiting to be sent';
   if (previous?.earned) return `${previous.title} saved, +${previous.points}%`;
   return coverUpload ? 'The photo counts once it has uploaded' : 'Each answer is saved as you go';
 }

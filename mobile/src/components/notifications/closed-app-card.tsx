@@ -11,7 +11,7 @@ function emailSummary(me: PrivateOwner): string {
   if (!me.emailConfirmed) return 'Waiting until you confirm your address';
   const chosen = [
     me.emailUrgent && 'lost pets within about a minute',
-    me.emailDigest !== 'off' && `a ${me.emailDigest} digest`,
+    me.emailDigest !== 'off' && `a ${me.emailDigest} summary`,
   ];
   return `On: ${chosen.filter(Boolean).join(', and ')}`;
 }

@@ -17,7 +17,7 @@ export function ConfirmAddress({ email }: { email: string }): ReactElement {
       {sent ? (
         <LinkSent email={email} lifetime={`${CONFIRMATION_LINK_HOURS} hours`} {...sent} />
       ) : (
-        <Text tone="caution">Confirm your address to get alerts or a digest by email.</Text>
+        <Text tone="caution">Confirm your address to get alerts or a summary by email.</Text>
       )}
       <FormSubmit
         form={send}

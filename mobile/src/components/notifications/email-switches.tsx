@@ -26,7 +26,7 @@ function setUrgent(emailUrgent: boolean): void {
 }
 
 function setDigest(emailDigest: EmailDigest): void {
-  void updateMe.queue({ body: { emailDigest } }, { label: `Set the email digest to ${emailDigest}` });
+  void updateMe.queue({ body: { emailDigest } }, { label: `Set the email summary to ${emailDigest}` });
 }
 
 export function EmailSwitches({ me }: { me: PrivateOwner }): ReactElement {
@@ -40,12 +40,12 @@ export function EmailSwitches({ me }: { me: PrivateOwner }): ReactElement {
       />
       <View className="gap-2">
         <View>
-          <Text>Email me a digest</Text>
+          <Text>Email me a summary</Text>
           <Text variant="note">{LATENESS[me.emailDigest]}</Text>
         </View>
         <Segments
           role="radio"
-          label="Email me a digest"
+          label="Email me a summary"
           options={DIGESTS}
           value={me.emailDigest}
           onChange={setDigest}

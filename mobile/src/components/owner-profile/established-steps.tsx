@@ -25,7 +25,7 @@ export function EstablishedSteps({ owner, pets }: { owner: OwnerProfile; pets: P
   return (
     <Card label="Become established">
       <Text tone="soft">
-        Your vouch counts already. Once you are established, it also helps a friend’s badge lose its caution.
+        Your vouch counts already. Once you are established, it also helps to clear the hourglass from a friend’s badge.
       </Text>
       <Step
         done={!isNew}

@@ -14,7 +14,7 @@ interface Angle {
 }
 
 const PROBLEMS = {
-  unreadable: 'Give a latitude and a longitude, such as 48.8584, 2.2945.',
+  unreadable: 'Give a map link, or a latitude and a longitude such as 48.8584, 2.2945. A place’s name won’t work.',
   comma: 'A comma here could be a decimal mark or a separator. Put a space between latitude and longitude.',
   split: 'It isn’t clear where the latitude ends. Put a semicolon after it, and mark degrees with °.',
   letterO: 'O means east in some languages and west in others. Use E or W.',
