@@ -78,7 +78,7 @@ test('a dismissal made offline goes before Mark found, and thanks can come later
   expect(await owner.readAll(api.listThanks, about(helper))).toEqual([]);
   await button(page, `Thank @${helper.handle}`).click();
   await expect(shown(page, /^Thanked$/)).toBeVisible();
-  expect(await owner.readAll(api.listThanks, about(helper))).toMatchObject([{ petName: 'Quill' }]);
+  await expect.poll(() => owner.readAll(api.listThanks, about(helper))).toMatchObject([{ petName: 'Quill' }]);
 });
 
 test('a sighting made offline is listed at once, and its reporter can take it back', async ({ server, openAs }) => {

@@ -95,6 +95,9 @@ test('typed text is not lost without a question', async ({ server, openAs }) => 
   await expect(page.getByLabel('Alert radius')).toHaveValue('25');
 
   await page.evaluate(() => history.back());
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page).toHaveURL('/app/settings/area');
+  await page.evaluate(() => history.back());
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
   await expect(page).toHaveURL('/app/settings');

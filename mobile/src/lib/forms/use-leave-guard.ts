@@ -1,20 +1,19 @@
 import { askToDiscard } from '@pet-social/kit';
 import { useNavigation, usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { guardBrowserExits } from '../device/browser-exits';
 
 /** Asks before a screen with unsaved changes closes, unless `isSaving` says that a save is closing it. */
 export function useLeaveGuard(hasChanges: boolean, isSaving?: () => boolean): void {
   const navigation = useNavigation();
+  const hasAgreed = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSaving?.() || (await askToDiscard())) navigation.dispatch(data.action);
+    if (hasAgreed.current || isSaving?.() || (await askToDiscard())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {
-    if (Platform.OS !== 'web' || !hasChanges) return;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [hasChanges]);
+    if (!hasChanges) return;
+    return guardBrowserExits(navigation.isFocused, async () => (hasAgreed.current = await askToDiscard()));
+  }, [hasChanges, navigation]);
 }
