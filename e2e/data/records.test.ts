@@ -69,9 +69,11 @@ test('offline, a new pet and its entry are in lists that were never opened', asy
     mine: app.useMyPets(),
     owned: app.useOwnerPets({ id: owner.handle }),
     entries: app.useHealthEntries(id),
+    family: app.useFamily(id),
   }));
   expect(shown.mine).toMatchObject({ items: [{ name: 'Moss', completeness: 25 }], moreError: { code: 'not_cached' } });
   expect(names(shown.owned)).toEqual(['Moss']);
+  expect(shown.family).toMatchObject({ data: { pets: [{ name: 'Moss' }], links: [] }, error: undefined });
   expect(shown.entries).toMatchObject({ items: [{ title: 'Shell' }], hasMore: false });
 });
 
@@ -234,4 +236,15 @@ test('an account that is deleted on one device is erased from the other, and a l
   expect(erased.hardware.storage.size).toBe(0);
   await expect.poll(() => kept.link.calls).toContain('POST /auth/account-check');
   expect(kept.hardware.storage.size).toBeGreaterThan(0);
+});
+
+test('a deleted account that the app was closed too soon to check is erased at the next start', async () => {
+  const member = await server.member();
+  const device = await deviceOf(member);
+  await expect.poll(() => device.hardware.storage.size).toBeGreaterThan(0);
+  device.link.fail('hold', (call) => call === 'POST /auth/account-check', 1);
+  await member.call(api.deleteMe);
+  await expect.poll(() => device.link.calls).toContain('POST /auth/account-check');
+  await device.start();
+  await expect.poll(() => device.hardware.storage.size).toBe(0);
 });

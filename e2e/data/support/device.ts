@@ -14,6 +14,7 @@ async function loadApp() {
     ...(await import('@/data/launch')),
     ...(await import('@/data/achievements')),
     ...(await import('@/data/edit-table')),
+    ...(await import('@/data/family')),
     ...(await import('@/data/follows')),
     ...(await import('@/data/gallery')),
     ...(await import('@/data/health')),
@@ -69,7 +70,7 @@ export class Device {
     const isReady = new Promise((resolve) => app.onSocketEvent(({ type }) => type === 'ready' && resolve(true)));
     this.stops.push(app.launch());
     await vi.waitUntil(() => app.useSession.getState().restored, { interval: 5, timeout: 60_000 });
-    if (this.link.isUp) await isReady;
+    if (this.link.isUp && this.hardware.session) await isReady;
   }
 
   stop(): void {

@@ -5,8 +5,9 @@ import { callApi } from '@/lib/client';
 import { openDeviceValues } from '@/lib/device-values';
 import { deviceFiles } from '@/lib/device/files';
 import { deviceStorage } from '@/lib/device/storage';
+import type { Rows } from '@/lib/device/storage-api';
 import { tokenStore } from '@/lib/device/token';
-import { currentToken, readSavedSession, setNeedsSetup, useSession, type Session } from '@/lib/session';
+import { currentToken, readSavedSession, setNeedsSetup, useSession } from '@/lib/session';
 import { editTable } from './edit-table';
 import { openEdits } from './queue/define-edit';
 import { holdRead } from './reads/fetch-page';
@@ -29,24 +30,35 @@ async function openAccount({ token, authUserId }: SignedIn): Promise<void> {
   closers.unshift(await openEdits(authUserId, token, editTable()));
 }
 
+/** The accounts whose session the server has ended, and whose rows are still here. */
+const endedAccounts = (): Rows<true> => deviceStorage('ended/');
+
 async function eraseAccount(authUserId: string): Promise<void> {
   await Promise.all([deviceStorage(`${authUserId}/`).clear(), deviceFiles.forget(authUserId)]);
+  await endedAccounts().remove([authUserId]);
 }
 
 /** The account may have been deleted from another device, and then nothing of it may stay here. */
-async function eraseIfDeleted({ authUserId }: Session): Promise<void> {
+async function eraseIfDeleted(authUserId: string): Promise<void> {
   const { exists } = await queryClient.fetchQuery({
     queryKey: ['account-exists', authUserId],
     queryFn: () => callApi('checkAccount', { body: { authUserId } }),
-    // Nothing else would erase it later, so a poor link is waited out.
+    // The next chance is the next launch, so a poor link is waited out.
     retry: (_, error) => error.isRetryable,
     retryDelay: CHECK_AGAIN_MS,
+    networkMode: 'always',
   });
   if (exists) return;
   await eraseAccount(authUserId);
   useSession.setState(({ ended }) =>
     ended?.authUserId === authUserId ? { ended: { ...ended, isDeleted: true } } : {},
   );
+}
+
+const warnNotChecked = (error: unknown): void => console.warn('An account was not checked.', error);
+
+async function checkEndedAccounts(): Promise<void> {
+  for (const authUserId of (await endedAccounts().readAll()).keys()) await eraseIfDeleted(authUserId);
 }
 
 /** Keeps the device in step with the session. Returns the function that stops it. */
@@ -56,7 +68,10 @@ export function watchSession(): () => void {
     if (!session) closeAccount();
     void (session ? tokenStore.write(JSON.stringify(session)) : tokenStore.erase());
     if (ended && ended === before.session) {
-      eraseIfDeleted(ended).catch((error: unknown) => console.warn('The account was not checked.', error));
+      endedAccounts()
+        .write([[ended.authUserId, true]])
+        .catch(warnNotChecked);
+      eraseIfDeleted(ended.authUserId).catch(warnNotChecked);
     }
   });
   return () => {
@@ -73,11 +88,13 @@ export async function restoreSession(): Promise<void> {
   } finally {
     useSession.setState({ restored: true });
   }
+  checkEndedAccounts().catch(warnNotChecked);
 }
 
 export async function signIn({ token, authUserId }: SignedIn): Promise<void> {
   useSession.setState({ session: null });
   await openAccount({ token, authUserId });
+  endedAccounts().remove([authUserId]).catch(warnNotChecked);
   let needsSetup = false;
   try {
     holdRead('getMe', {}, await callApi('getMe', {}, token));

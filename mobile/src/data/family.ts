@@ -1,10 +1,13 @@
-import { linkEnds, type Family, type LinkRequest } from '@pet-social/domain';
+import { linkEnds, petSummary, type Family, type LinkRequest } from '@pet-social/domain';
 import { petName } from './pets';
 import { defineEdit } from './queue/define-edit';
 import type { Lookup } from './queue/edit-rules';
+import { useIsUnsent } from './queue/store';
 import { usePaged, type PagedRead } from './reads/use-paged';
 import { useRecord, type Read } from './reads/use-record';
-import { useEditedSince, useRemovedSince } from './records/use-held';
+import { useEditedSince, useHeld, useRemovedSince } from './records/use-held';
+
+const NO_RELATIVES = { links: [], hiddenRelatives: [], truncated: false };
 
 /** Adds a link whose other end is not in the tree yet, if it touches the tree at all. */
 function withLink(family: Family, { fromPet, toPet, requester: _requester, ...link }: LinkRequest): Family {
@@ -38,7 +41,11 @@ export function useFamily(petId: string): Read<Family> {
   const read = useRecord('getFamily', { params: { id: petId } });
   const accepted = useEditedSince('link', read.readAt).filter(({ state }) => state === 'accepted');
   const removedIds = useRemovedSince('link', read.readAt);
-  return { ...read, data: read.data && withoutLinks(accepted.reduce(withLink, read.data), removedIds) };
+  const pet = useHeld(petSummary, petId);
+  // A pet that is not sent yet has no tree on the server, and no relatives but those linked here.
+  const alone = useIsUnsent(petId) && pet ? { ...NO_RELATIVES, pets: [{ ...pet, generation: 0 }] } : undefined;
+  const tree = read.data ?? alone;
+  return tree ? { ...read, error: undefined, data: withoutLinks(accepted.reduce(withLink, tree), removedIds) } : read;
 }
 
 export function useLinkRequests(): PagedRead<LinkRequest> {
