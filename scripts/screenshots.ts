@@ -10,6 +10,8 @@ import { Client } from '../server/src/client/client';
 import { startTestServer } from '../server/src/testing/server';
 
 const FOLDER = 'docs/screenshots';
+/** For pictures to load and fade in. */
+const SETTLE_MS = 4000;
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2, isMobile: true, hasTouch: true };
 
 const server = await startTestServer();
@@ -38,7 +40,9 @@ await mkdir(FOLDER, { recursive: true });
 const browser = await chromium.launch({ executablePath: chromiumPath() });
 const page = await browser.newPage({ ...PHONE, reducedMotion: 'reduce', storageState: await signedInStorage(member) });
 for (const [name, path] of Object.entries(SCREENS)) {
-  await page.goto(`${server.url}/app${path}`, { waitUntil: 'networkidle' });
+  await page.goto(`${server.url}/app${path}`);
+  await page.getByRole('heading').first().waitFor();
+  await page.waitForTimeout(SETTLE_MS);
   await sharp(await page.screenshot()).toFile(`${FOLDER}/${name}.webp`);
 }
 await browser.close();
