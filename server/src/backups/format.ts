@@ -1,4 +1,4 @@
-import { open } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
 import { join } from 'node:path';
 import * as z from 'zod';
 
@@ -31,11 +31,13 @@ export function describeContents({ rowCounts, fileCount }: Manifest): string {
   return `${rowCounts.owners} owners, ${rowCounts.pets} pets and ${fileCount} media files`;
 }
 
+/** Not `readline`, which on Node 24 also ends a line at U+2028, and that can be in a member's text. */
 export async function* linesOf(file: string): AsyncGenerator<string> {
-  const handle = await open(file);
-  try {
-    yield* handle.readLines();
-  } finally {
-    await handle.close();
+  let unfinished = '';
+  for await (const chunk of createReadStream(file, 'utf8')) {
+    const lines = `${unfinished}${chunk}`.split('\n');
+    unfinished = lines.pop() ?? '';
+    yield* lines;
   }
+  if (unfinished) yield unfinished;
 }
