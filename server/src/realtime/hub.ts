@@ -14,6 +14,8 @@ const READ_RETRIES = { retries: 1, minTimeout: 200, randomize: true, unref: true
 
 interface Listener extends SocketGreeting {
   socket: WebSocket;
+  /** Settles once its latest event has been delivered. */
+  lastDelivery?: Promise<void>;
 }
 
 /** The signed-in sockets of this server, and what each is sent. */
@@ -25,14 +27,7 @@ export class Hub {
     private readonly services: Services,
     private readonly findSession: FindSession,
   ) {
-    services.events.subscribe((event) => {
-      if (!this.audienceOf(event).some((id) => this.listeners.has(id))) return;
-      // Only those whom the event was for have missed anything.
-      pRetry(() => this.deliver(event), READ_RETRIES).catch((err) => {
-        services.log.error({ err }, 'An event could not be delivered');
-        this.askToReconnect(this.audienceOf(event));
-      });
-    });
+    services.events.subscribe((event) => this.enqueue(event));
   }
 
   async admit(socket: WebSocket, greeting: SocketGreeting): Promise<void> {
@@ -43,7 +38,7 @@ export class Hub {
       return socket.close(TRY_AGAIN_CLOSE_CODE, 'This member has too many sockets open.');
     }
 
-    const listener = { socket, ...greeting };
+    const listener: Listener = { socket, ...greeting };
     for (const id of [session.ownerId, session.accountId]) {
       const filed = this.listeners.get(id) ?? new Set();
       this.listeners.set(id, filed.add(listener));
@@ -57,23 +52,36 @@ export class Hub {
     await this.closeIfEnded(listener);
   }
 
-  private async deliver(event: ServerEvent): Promise<void> {
+  /** A push must be read before it is sent, so later events for the same sockets wait rather than overtake it. */
+  private enqueue(event: ServerEvent): void {
+    const listeners = this.listenersOf(this.audienceOf(event));
+    if (listeners.length === 0) return;
+    const delivery = Promise.all(listeners.map(({ lastDelivery }) => lastDelivery))
+      .then(() => pRetry(() => this.deliver(event, listeners), READ_RETRIES))
+      .catch((err) => {
+        this.services.log.error({ err }, 'An event could not be delivered');
+        // Only those whom the event was for have missed anything.
+        for (const { socket } of listeners) askToReconnect(socket);
+      });
+    for (const listener of listeners) listener.lastDelivery = delivery;
+  }
+
+  private async deliver(event: ServerEvent, listeners: Listener[]): Promise<void> {
     switch (event.type) {
       case 'send':
-        return this.send(event.ownerIds, event.event);
+        return send(listeners, event.event);
       case 'push':
         return this.push(event.pushes.filter(([ownerId]) => this.listeners.has(ownerId)).map(([, id]) => id));
       case 'wrote':
-        return this.send(
-          [event.ownerId],
+        return send(
+          listeners.filter(({ clientId }) => clientId && clientId !== event.clientId),
           { type: 'changed' },
-          ({ clientId }) => !!clientId && clientId !== event.clientId,
         );
       case 'sessionsEnded':
-        await Promise.all([...(this.listeners.get(event.accountId) ?? [])].map((each) => this.closeIfEnded(each)));
+        await Promise.all(listeners.map((listener) => this.closeIfEnded(listener)));
         return;
       case 'eventsMissed':
-        return this.askToReconnect(this.audienceOf(event));
+        for (const { socket } of listeners) askToReconnect(socket);
     }
   }
 
@@ -81,17 +89,7 @@ export class Hub {
     if (notificationIds.length === 0) return;
     const { db, clock } = this.services;
     for (const data of await readForOwners(db, clock(), notificationIds)) {
-      this.send([data.ownerId], { type: 'notification.created', data });
-    }
-  }
-
-  private send(ownerIds: string[], event: SocketEvent, wants: (listener: Listener) => boolean = () => true): void {
-    const message = JSON.stringify(socketEvent.parse(event));
-    for (const ownerId of ownerIds) {
-      for (const { socket } of [...(this.listeners.get(ownerId) ?? [])].filter(wants)) {
-        if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-        else socket.send(message);
-      }
+      send(this.listenersOf([data.ownerId]), { type: 'notification.created', data });
     }
   }
 
@@ -115,8 +113,16 @@ export class Hub {
     }
   }
 
-  private askToReconnect(ids: string[]): void {
-    for (const id of ids) for (const { socket } of this.listeners.get(id) ?? []) askToReconnect(socket);
+  private listenersOf(ids: string[]): Listener[] {
+    return ids.flatMap((id) => [...(this.listeners.get(id) ?? [])]);
+  }
+}
+
+function send(listeners: Listener[], event: SocketEvent): void {
+  const message = JSON.stringify(socketEvent.parse(event));
+  for (const { socket } of listeners) {
+    if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+    else socket.send(message);
   }
 }
 

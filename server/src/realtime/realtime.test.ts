@@ -44,6 +44,16 @@ test('an event of a transaction that rolls back is never sent', async () => {
   await expect.poll(() => events).toEqual([news('kept')]);
 });
 
+test('events arrive in the order in which they happened, even behind one that must first be read', async () => {
+  const [member, voucher] = await Promise.all([server.member(), server.member()]);
+  await voucher.call(api.giveVouch, { params: { id: member.id } });
+  const { items } = await member.call(api.listNotifications);
+  const { events } = await listenAs(member);
+  await publish({ type: 'push', pushes: [[member.id, items[0].id]] }, to(member, news('later')));
+  await expect.poll(() => events.at(-1)).toEqual(news('later'));
+  expect(events.at(-2)).toEqual({ type: 'notification.created', data: items[0] });
+});
+
 test.each(['hello', 'null', '{}', '{"token":7}', '{"token":""}', '{"token":"unknown"}'])(
   'the first message %s closes the socket',
   async (greeting) => {
