@@ -39,6 +39,17 @@ test('a change on another device shows in the profile and in every list', async 
   await expect.poll(() => [screen.shown.pet, ...names(screen.shown.mine)]).toEqual([undefined]);
 });
 
+test('a list keeps its items when a read only adds fields that it does not show', async () => {
+  const { follower, pets } = await followerOf(await server.member());
+  const device = await deviceOf(follower);
+  const list = await device.open((app) => app.usePaged('listFeed', {}));
+  await expect.poll(() => list.shown.items).toHaveLength(1);
+  const [card] = list.shown.items;
+  const profile = await device.open((app) => app.usePet(pets[0].id).data);
+  await expect.poll(() => profile.shown).toBeDefined();
+  expect(list.shown.items[0].pet).toBe(card.pet);
+});
+
 test('a read that began before a save cannot bring the old value back', async () => {
   const owner = await server.member();
   const params = { id: (await owner.addPet({ bio: 'Old' })).id };

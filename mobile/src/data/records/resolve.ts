@@ -22,7 +22,7 @@ function resolveObject(records: Records, shape: ObjectShape, reference: Values):
   if (shape.kind && isRemoved(records, shape.kind, id)) return undefined;
   const record: Values | undefined = shape.kind && records[shape.kind].get(id)?.fields;
 
-  return remembered(records, shape, record && shape.isAllShared ? record : reference, () => {
+  function build(): Values | undefined {
     const resolved: Values = {};
     for (const field of shape.fields) {
       const stored = (field.shared ? record : reference)?.[field.name];
@@ -32,7 +32,12 @@ function resolveObject(records: Records, shape: ObjectShape, reference: Values):
       else if (!field.optional) return undefined;
     }
     return resolved;
-  });
+  }
+
+  // A reference outlasts changes to the record's other fields, and a record outlasts a reference made in a render.
+  return remembered(records, shape, reference, () =>
+    record && shape.isAllShared ? remembered(records, shape, record, build) : build(),
+  );
 }
 
 /**
