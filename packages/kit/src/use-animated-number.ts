@@ -1,13 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import { useReducedMotion } from './use-reduced-motion';
 
 /** A value that eases to each new target, or jumps there under reduced motion. */
 export function useAnimatedNumber(target: number): Animated.Value {
-  const [value] = useState(() => new Animated.Value(target));
+  const [start] = useState(target);
+  const [value] = useState(() => new Animated.Value(start));
+  const hasMoved = useRef(false);
   const duration = useReducedMotion() ? 0 : 450;
 
   useEffect(() => {
+    // Easing to the value that it starts with would draw every bar on a new screen again for each frame.
+    hasMoved.current ||= target !== start;
+    if (!hasMoved.current) return;
     const animation = Animated.timing(value, {
       toValue: target,
       duration,
