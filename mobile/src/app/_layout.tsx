@@ -10,6 +10,7 @@ import { ClashSheet } from '@/components/settings/clash-choice';
 import { ConnectionBanner } from '@/components/shell/connection-banner';
 import { CrashScreen } from '@/components/shell/crash-screen';
 import { MemberTasks } from '@/components/shell/member-tasks';
+import { screenLayout } from '@/components/shell/screen-layout';
 import { STACK_OPTIONS } from '@/components/shell/stack-options';
 import { launch } from '@/data/launch';
 import { DataProvider } from '@/data/provider';
@@ -37,7 +38,7 @@ function Gates(): ReactElement {
   useReturnToInterruptedForm(stage === 'member');
   return (
     <>
-      <Stack {...STACK_OPTIONS} unstable_screenErrorBoundary={CrashScreen}>
+      <Stack {...STACK_OPTIONS} screenLayout={screenLayout} unstable_screenErrorBoundary={CrashScreen}>
         <Stack.Protected guard={stage === 'member'}>
           <Stack.Screen name="(tabs)" />
           {memberRoutes.map((name) => (

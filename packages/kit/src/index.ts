@@ -1,4 +1,5 @@
 export { AppFrame } from './frames/app-frame';
+export { Opening, useIsOpening } from './frames/opening';
 export { Screen } from './frames/screen';
 export { goBack, ScreenFrame } from './frames/screen-frame';
 export { ScrollArea } from './frames/scroll-area';

@@ -23,7 +23,11 @@ const SEARCHED: Record<SearchScope, string> = {
 /** So that a browser's Back and Reload find the search again. */
 function useSearchInAddress({ q, scope }: { q?: string; scope?: SearchScope }): void {
   const navigation = useNavigation<{ setParams: (params: object) => void }>();
-  useEffect(() => navigation.setParams({ q, scope }), [navigation, q, scope]);
+  const address = useLocalSearchParams();
+  const isInAddress = address.q === q && address.scope === scope;
+  useEffect(() => {
+    if (!isInAddress) navigation.setParams({ q, scope });
+  }, [navigation, isInAddress, q, scope]);
 }
 
 export default function ExploreScreen(): ReactElement {

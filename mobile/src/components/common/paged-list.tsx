@@ -1,4 +1,4 @@
-import { Notice, Skeleton, spacing, useRefreshControl } from '@pet-social/kit';
+import { Notice, Skeleton, spacing, useIsOpening, useRefreshControl } from '@pet-social/kit';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
@@ -35,6 +35,7 @@ export function PagedList<Each extends { id: string }>(props: PagedListProps<Eac
     scroller.current?.scrollToOffset({ offset, animated: false }),
   );
   const refreshControl = useRefreshControl(list.refetch);
+  const isOpening = useIsOpening();
   // Each cell carries half the gap on either side, and the list's own padding makes up the gutter.
   const cell = { paddingHorizontal: gap / 2, paddingBottom: gap };
   const more = list.moreError ? (
@@ -42,16 +43,17 @@ export function PagedList<Each extends { id: string }>(props: PagedListProps<Eac
   ) : (
     <Skeleton />
   );
+  const withoutRows = list.data ? list.items.length === 0 && empty : <ReadState read={list} skeleton={skeleton} />;
   return (
     <FlashList
       ref={scroller}
-      data={list.items}
+      data={isOpening ? null : list.items}
       numColumns={columns}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <View style={[cell, { gap: spacing.stack }]}>{header}</View> : null}
-      ListEmptyComponent={<View style={cell}>{list.data ? empty : <ReadState read={list} skeleton={skeleton} />}</View>}
-      ListFooterComponent={list.hasMore ? <View style={cell}>{more}</View> : null}
+      ListEmptyComponent={<View style={cell}>{withoutRows}</View>}
+      ListFooterComponent={list.hasMore && !isOpening ? <View style={cell}>{more}</View> : null}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter - gap / 2, paddingBottom: spacing.gutter, minHeight }}
       onViewableItemsChanged={({ viewableItems }) => list.setInView?.(viewableItems.map(({ key }) => key))}
       drawDistance={DRAW_DISTANCE}

@@ -1,4 +1,12 @@
+import { Opening } from '@pet-social/kit';
 import type { ReactElement } from 'react';
+import { UnseenWhenCovered } from './unseen-when-covered';
 
-/** On a phone, the navigators put a covered screen to rest by themselves. */
-export const screenLayout = ({ children }: { children: ReactElement }): ReactElement => children;
+/** What every screen and tab is drawn in. */
+export function screenLayout({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <UnseenWhenCovered>
+      <Opening>{children}</Opening>
+    </UnseenWhenCovered>
+  );
+}

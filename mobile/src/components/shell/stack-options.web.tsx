@@ -2,9 +2,7 @@
 // place and jumps about on the way back. Under a transparent screen it stays laid out, so here it is only made unseen.
 import type { Stack } from 'expo-router';
 import type { ComponentProps } from 'react';
-import { screenLayout } from './screen-layout';
 
 export const STACK_OPTIONS: ComponentProps<typeof Stack> = {
   screenOptions: { headerShown: false, presentation: 'transparentModal' },
-  screenLayout,
 };

@@ -1,6 +1,6 @@
 import { Icon, Pressable, Text, useKeyboardIsOpen, type IconName } from '@pet-social/kit';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AddSheet } from './add-sheet';
 
@@ -11,15 +11,16 @@ const ICONS: Record<string, IconName> = {
   me: 'person-outline',
 };
 
-interface TabProps {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: string;
   label: string;
-  icon: IconName;
   selected: boolean;
   badge?: string | number;
-  onPress: () => void;
 }
 
-function Tab({ label, icon, selected, badge, onPress }: TabProps): ReactElement {
+/** Its props are plain values, so a change of tab draws only the two tabs concerned. */
+const Tab = memo(function Tab({ navigation, routeKey, name, label, selected, badge }: TabProps): ReactElement {
   const tone = selected ? 'action' : 'quiet';
   return (
     <Pressable
@@ -27,11 +28,14 @@ function Tab({ label, icon, selected, badge, onPress }: TabProps): ReactElement 
       aria-label={badge ? `${label}, ${badge} unread` : label}
       aria-selected={selected}
       repeatable
-      onPress={onPress}
+      onPress={() => {
+        navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+        navigation.navigate(name);
+      }}
       className="min-h-14 flex-1 items-center justify-center gap-0.5 active:bg-pressed"
     >
       <View>
-        <Icon name={icon} size={24} tone={tone} />
+        <Icon name={ICONS[name] ?? 'ellipse-outline'} size={24} tone={tone} />
         {Boolean(badge) && (
           <View className="absolute -top-1.5 left-3.5 min-w-[18px] items-center rounded-full bg-action px-1">
             <Text variant="note" tone="page" allowFontScaling={false} className="font-bold">
@@ -45,7 +49,7 @@ function Tab({ label, icon, selected, badge, onPress }: TabProps): ReactElement 
       </Text>
     </Pressable>
   );
-}
+});
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const [adding, setAdding] = useState(false);
@@ -55,14 +59,12 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const tabs = state.routes.map((route, index) => (
     <Tab
       key={route.key}
+      navigation={navigation}
+      routeKey={route.key}
+      name={route.name}
       label={descriptors[route.key]?.options.title ?? route.name}
-      icon={ICONS[route.name] ?? 'ellipse-outline'}
       badge={descriptors[route.key]?.options.tabBarBadge}
       selected={index === state.index}
-      onPress={() => {
-        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-        navigation.navigate(route.name);
-      }}
     />
   ));
 

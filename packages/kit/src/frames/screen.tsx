@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import type { ScrollView } from 'react-native';
 import { useIsCramped } from '../use-is-cramped';
+import { useIsOpening } from './opening';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { ScrollArea } from './scroll-area';
 import { useRefreshControl } from './use-refresh-control';
@@ -14,10 +15,11 @@ interface ScreenProps extends ScreenFrameProps {
 export function Screen({ onRefresh, scrollRef, header, children, ...frame }: ScreenProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
   const isCramped = useIsCramped();
+  const isOpening = useIsOpening();
   return (
     <ScreenFrame header={!isCramped && header} {...frame}>
       <ScrollArea ref={scrollRef} refreshControl={refreshControl} className="gap-4 px-gutter pb-8 pt-1">
-        {children}
+        {!isOpening && children}
       </ScrollArea>
     </ScreenFrame>
   );

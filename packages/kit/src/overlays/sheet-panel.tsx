@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Easing, Platform, View } from 'react-native';
 import { ScrollArea } from '../frames/scroll-area';
 import { useBottomInset } from '../frames/use-bottom-inset';
@@ -16,7 +16,9 @@ export interface SheetContent {
   children: ReactNode;
 }
 
-export function SheetPanel({ visible, title, onClose, children }: SheetContent & { visible: boolean }): ReactElement {
+type SheetPanelProps = SheetContent & { visible: boolean };
+
+function Dialog({ visible, title, onClose, children }: SheetPanelProps): ReactElement {
   const bottom = useBottomInset();
   const still = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(still ? 0 : SLIDE.from));
@@ -31,34 +33,42 @@ export function SheetPanel({ visible, title, onClose, children }: SheetContent &
   }, [translateY]);
 
   return (
-    <View className="absolute inset-0 justify-end bg-black/60" style={{ display: visible ? 'flex' : 'none' }}>
-      <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="min-h-4 grow web:outline-none" />
-      <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
-        <View
-          ref={dialog}
-          role="dialog"
-          aria-label={title}
-          tabIndex={-1}
-          onAccessibilityEscape={onClose}
-          className="w-full max-w-column shrink self-center overflow-hidden rounded-t-sheet border border-b-0 border-hairline bg-card web:outline-none"
-          style={{ paddingBottom: bottom }}
-        >
-          {/* The title scrolls with the rest, so that no length of it can push anything out of view. */}
-          <ScrollArea className="gap-4 px-gutter pb-gutter">
-            <View ref={heading} accessible role="heading" aria-level={2} className="pr-10 pt-[18px]">
-              <Text variant="subhead">{title}</Text>
-            </View>
-            {children}
-          </ScrollArea>
-          <IconButton
-            icon="close"
-            label="Close"
-            tone="soft"
-            className="absolute right-2 top-2 bg-card"
-            onPress={onClose}
-          />
-        </View>
-      </Animated.View>
+    <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
+      <View
+        ref={dialog}
+        role="dialog"
+        aria-label={title}
+        tabIndex={-1}
+        onAccessibilityEscape={onClose}
+        className="w-full max-w-column shrink self-center overflow-hidden rounded-t-sheet border border-b-0 border-hairline bg-card web:outline-none"
+        style={{ paddingBottom: bottom }}
+      >
+        {/* The title scrolls with the rest, so that no length of it can push anything out of view. */}
+        <ScrollArea className="gap-4 px-gutter pb-gutter">
+          <View ref={heading} accessible role="heading" aria-level={2} className="pr-10 pt-[18px]">
+            <Text variant="subhead">{title}</Text>
+          </View>
+          {children}
+        </ScrollArea>
+        <IconButton
+          icon="close"
+          label="Close"
+          tone="soft"
+          className="absolute right-2 top-2 bg-card"
+          onPress={onClose}
+        />
+      </View>
+    </Animated.View>
+  );
+}
+
+/** The screen dims in the frame after the tap, and the dialog slides in once it is drawn. */
+export function SheetPanel(props: SheetPanelProps): ReactElement {
+  const isDimmed = useDeferredValue(true, false);
+  return (
+    <View className="absolute inset-0 justify-end bg-black/60" style={{ display: props.visible ? 'flex' : 'none' }}>
+      <Pressable accessible={false} tabIndex={-1} onPress={props.onClose} className="min-h-4 grow web:outline-none" />
+      {isDimmed && <Dialog {...props} />}
     </View>
   );
 }

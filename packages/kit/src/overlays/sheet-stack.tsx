@@ -1,6 +1,6 @@
 // Sheets are drawn in the app's own tree, over the screens. React Native's `Modal` would cover the banners, and on
 // iOS one that closes while it presents something, such as the photo picker, leaves the app deaf to touches.
-import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { create } from 'zustand';
 import { SheetPanel, type SheetContent } from './sheet-panel';
@@ -34,10 +34,12 @@ export function SheetStack({ children }: { children: ReactNode }): ReactElement 
   const sheets = useSheets();
   const topId = useTopSheetId();
   const covered = topId !== undefined;
+  // Making a whole screen inert is slow, so it waits for the dialog.
+  const inert = useDeferredValue(covered) && covered;
   return (
     <View className="flex-1 overflow-hidden">
       {/* `inert` is the web's attribute, which React Native's types lack. */}
-      <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} className="flex-1">
+      <View collapsable={false} aria-hidden={covered} {...{ inert }} className="flex-1">
         {children}
       </View>
       {Object.entries(sheets).map(([id, { title, onClose, children: content }]) => (

@@ -1,4 +1,4 @@
-import { Screen, ScreenFrame, Skeleton } from '@pet-social/kit';
+import { ScreenFrame, ScrollArea, Skeleton } from '@pet-social/kit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ReadState } from '@/components/common/read-state';
@@ -24,10 +24,12 @@ export default function PetProfileScreen(): ReactElement {
   const pet = read.data;
   if (!pet) {
     return (
-      <Screen back>
-        {!read.error?.isGone && <PetPreview id={id} isLoading={!read.error} />}
-        <ReadState read={read} skeleton={<Skeleton count={2} className="h-28" />} />
-      </Screen>
+      <ScreenFrame back>
+        <ScrollArea className="gap-4 px-gutter pb-8 pt-1">
+          {!read.error?.isGone && <PetPreview id={id} isLoading={!read.error} />}
+          <ReadState read={read} skeleton={<Skeleton count={2} className="h-28" />} />
+        </ScrollArea>
+      </ScreenFrame>
     );
   }
   return (

@@ -5,13 +5,9 @@ import type { CSSProperties, ReactElement } from 'react';
 
 const SHOWN: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 };
 
-function UnseenWhenCovered({ children }: { children: ReactElement }): ReactElement {
+export function UnseenWhenCovered({ children }: { children: ReactElement }): ReactElement {
   const unseen: CSSProperties = CSS.supports('content-visibility', 'hidden')
     ? { contentVisibility: 'hidden' }
     : { visibility: 'hidden' };
   return <div style={useIsFocused() ? SHOWN : { ...SHOWN, ...unseen }}>{children}</div>;
-}
-
-export function screenLayout({ children }: { children: ReactElement }): ReactElement {
-  return <UnseenWhenCovered>{children}</UnseenWhenCovered>;
 }

@@ -1,0 +1,12 @@
+// A screen opens in two steps, so that a tap is answered at once: first its frame, then the rows or fields in it.
+import { createContext, use, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+
+const OpeningContext = createContext(false);
+
+/** Goes round each screen. */
+export function Opening({ children }: { children: ReactNode }): ReactElement {
+  return <OpeningContext value={useDeferredValue(false, true)}>{children}</OpeningContext>;
+}
+
+/** True only in the screen's first frame, when whatever is slow to draw should be left out. */
+export const useIsOpening = (): boolean => use(OpeningContext);
