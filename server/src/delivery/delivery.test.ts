@@ -91,6 +91,23 @@ test('a late delivery goes by the time of each change', async () => {
   expect(await notificationTexts(latecomer)).toEqual(['Quill learned Roll up']);
 });
 
+test('saves that wait for delivery share one job, which goes on until all are delivered', async () => {
+  const { owner, follower, pet, params } = await followedPet(server);
+  const held = holdJobs();
+  await owner.call(api.updatePet, { params, body: { bio: 'Naps a lot.' } });
+  for (const trick of ['Roll up', 'Sit']) {
+    server.skip(7 * HOUR);
+    await owner.call(api.updatePet, { params, body: { tricks: [trick] } });
+  }
+  expect(held).toHaveBeenCalledOnce();
+
+  held.mockRestore();
+  await deliver(pet.id);
+  await server.jobsDone();
+  expect(await notified(pet.id)).toEqual({ notifications: 3, followers: 1 });
+  expect(await notificationTexts(follower)).toEqual(['Quill learned Sit', 'Quill has a new bio']);
+});
+
 test('a delivery whose pet was deleted meanwhile notifies nobody', async () => {
   const { owner, follower, pet, params } = await followedPet(server);
   holdJobs();

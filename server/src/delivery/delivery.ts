@@ -10,7 +10,6 @@ import { WINDOW } from '../change-log/change-log';
 export const FOLLOWERS_PER_BATCH = 2000;
 
 interface ChangedPet {
-  id: string;
   followerCount: number;
   quietUntil: Date | null;
 }
@@ -45,17 +44,31 @@ function readBatch(tx: Db, { petId, changedAt, lastFollowerId }: Delivery): Prom
       order by f.owner_id limit ${FOLLOWERS_PER_BATCH}) followers`);
 }
 
-/** Every follower now has a window. Unless someone has followed since, changes need no delivery until the first closes. */
-async function finish(tx: Db, { petId, changedAt }: Delivery): Promise<void> {
-  await tx.run(sql`
+function saveProgress(tx: Db, { petId, changedAt }: Delivery, batch: Batch): Promise<number> {
+  return tx.run(sql`
+    update deliveries set last_follower_id = ${batch.lastFollowerId},
+                          earliest_window_at = least(earliest_window_at, ${batch.earliestWindowAt})
+    where pet_id = ${petId} and changed_at = ${changedAt}`);
+}
+
+/**
+ * Every follower now has a window. Unless someone has followed since, changes need no delivery until the first closes.
+ * Returns whether that leaves the pet with none.
+ */
+async function finish(tx: Db, { petId, changedAt }: Delivery, lastBatch: Batch): Promise<boolean> {
+  const { isDone } = await tx.one<{ isDone: boolean }>(sql`
     with quiet as (
-      update pets p set quiet_until = d.earliest_window_at + ${WINDOW}
+      update pets p set quiet_until = least(d.earliest_window_at, ${lastBatch.earliestWindowAt}) + ${WINDOW}
       from deliveries d
       where p.id = ${petId} and d.pet_id = p.id and d.changed_at = ${changedAt}
         and coalesce(p.last_followed_at < d.changed_at, true)
-      returning p.quiet_until)
-    delete from deliveries
-    where pet_id = ${petId} and (changed_at = ${changedAt} or changed_at < (select quiet_until from quiet))`);
+      returning p.quiet_until),
+    finished as (
+      delete from deliveries
+      where pet_id = ${petId} and (changed_at = ${changedAt} or changed_at < (select quiet_until from quiet))
+      returning changed_at)
+    select count(*) = (select count(*) from finished) as "isDone" from deliveries where pet_id = ${petId}`);
+  return isDone;
 }
 
 /**
@@ -81,21 +94,23 @@ export const deliverChange: Job<{ petId: string }> = {
           sql`select * from unnest(${batch.dueIds}::uuid[], ${batch.dueMuted}::boolean[])`,
         );
       }
-      await tx.run(sql`
-        update deliveries set last_follower_id = coalesce(${batch.lastFollowerId}, last_follower_id),
-                              earliest_window_at = least(earliest_window_at, ${batch.earliestWindowAt})
-        where pet_id = ${petId} and changed_at = ${delivery.changedAt}`);
+      if (batch.size === FOLLOWERS_PER_BATCH) await saveProgress(tx, delivery, batch);
+      else if (await finish(tx, delivery, batch)) return;
       // The rest goes to the back of the queue, so that a famous pet does not hold up the others.
-      await (batch.size === FOLLOWERS_PER_BATCH ? jobs.enqueue(tx, deliverChange, { petId }) : finish(tx, delivery));
+      await jobs.enqueue(tx, deliverChange, { petId });
     }),
 };
 
-/** Queues the job if a follower may have no open window. Returns the `with` query that the save must run for it. */
-export async function queueDelivery({ db: tx, jobs }: Services, pet: ChangedPet, changedAt: Date): Promise<Sql[]> {
-  if (pet.followerCount === 0 || (pet.quietUntil && changedAt < pet.quietUntil)) return [];
-  await jobs.enqueue(tx, deliverChange, { petId: pet.id });
-  return [
-    sql`delivery as (
-      insert into deliveries (pet_id, changed_at, earliest_window_at) values (${pet.id}, ${changedAt}, ${changedAt}))`,
-  ];
+/** Whether a follower may have no open window. */
+export function needsDelivery(pet: ChangedPet, changedAt: Date): boolean {
+  return pet.followerCount > 0 && !(pet.quietUntil && changedAt < pet.quietUntil);
 }
+
+/** The `with` query that adds a save's delivery. */
+export function addDelivery(petId: string, changedAt: Date): Sql {
+  return sql`delivery as (
+    insert into deliveries (pet_id, changed_at, earliest_window_at) values (${petId}, ${changedAt}, ${changedAt}))`;
+}
+
+/** Whether the pet `p` had a delivery before this statement. If so it has a job, which goes on until none is left. */
+export const HAS_DELIVERY_JOB = sql`exists (select from deliveries where pet_id = p.id)`;

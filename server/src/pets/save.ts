@@ -9,7 +9,7 @@ import {
 import sql, { join } from 'sql-template-tag';
 import { changeTimes, logChanges } from '../change-log/change-log';
 import { amendLog, reviseFields, reviseParts } from '../change-log/revise';
-import { queueDelivery } from '../delivery/delivery';
+import { addDelivery, deliverChange, HAS_DELIVERY_JOB, needsDelivery } from '../delivery/delivery';
 import type { Db } from '../lib/database/db';
 import { inTransaction, type Services } from '../lib/services';
 import type { Viewer } from '../lib/viewer';
@@ -56,15 +56,16 @@ export function savePet(
     const changes = await amendLog(tx, petId, edited, viewer.now);
     const times = changes.length > 0 ? changeTimes(pet, viewer.now) : undefined;
     const notifies = times && changes.some(({ kind }) => !CHANGE_KINDS[kind].cardOnly);
-    const delivery = notifies ? await queueDelivery(services, pet, times.changedAt) : [];
-    const saved = await tx.one<PetProfile>(sql`
+    const delivery = notifies && needsDelivery(pet, times.changedAt) ? [addDelivery(petId, times.changedAt)] : [];
+    const { hasJob, ...saved } = await tx.one<PetProfile & { hasJob: boolean }>(sql`
       ${times ? sql`with ${join([logChanges(pet, times, changes), ...delivery])}` : sql``}
       update pets p set
         ${fieldAssignments(pet)},
         name_words = ${nameWords(pet)}, breed_words = ${breedWords(pet)}, completeness = ${completenessOf(pet)},
         updated_at = ${times?.changedAt ?? pet.updatedAt}, card_opened_at = ${times?.cardOpenedAt ?? pet.cardOpenedAt}
       from owners o where p.id = ${petId} and o.id = p.owner_id
-      returning ${petProfileColumns(viewer)}`);
+      returning ${petProfileColumns(viewer)}, ${HAS_DELIVERY_JOB} as "hasJob"`);
+    if (delivery.length > 0 && !hasJob) await services.jobs.enqueue(tx, deliverChange, { petId });
     if (!fields) await reviseParts(tx, petId, alteredId ? [alteredId] : changes.flatMap(partOf));
     else if (takesAnythingAway(before, pet)) await reviseFields(tx, pet);
     return saved;
