@@ -83,11 +83,13 @@ test('a save whose reply was lost makes no duplicate', async ({ server, openAs }
   });
   await addPetInApp(page, 'Quill', 'Hedgehog');
   await page.goto('/app/me');
-  await expect(page.getByRole('group', { name: 'Quill' })).toContainText('Waiting');
+  await expect(shown(page, /1 change keeps failing/)).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByRole('group', { name: 'Quill' })).toHaveCount(1);
   expect((await owner.call(api.listMyPets)).items).toHaveLength(1);
 
+  await button(page, 'Review').click();
   await page.unrouteAll({ behavior: 'wait' });
-  await expect(page.getByRole('group', { name: 'Quill' })).not.toContainText('Waiting');
+  await expect(shown(page, 'Everything is saved')).toBeVisible({ timeout: 30_000 });
   expect((await owner.call(api.listMyPets)).items).toHaveLength(1);
 });
 
