@@ -21,7 +21,7 @@ export function useAnimatedNumber(target: number): Animated.Value {
     });
     animation.start();
     return animation.stop;
-  }, [value, target, duration]);
+  }, [value, start, target, duration]);
 
   return value;
 }

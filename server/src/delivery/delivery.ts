@@ -2,7 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../lib/database/db';
 import { holdOffWrites, ownersOfPets } from '../lib/database/locks';
 import type { Job } from '../lib/jobs';
-import { inTransaction, type Services } from '../lib/services';
+import { inTransaction } from '../lib/services';
 import { notify } from '../notifications/notify';
 import { WINDOW } from '../change-log/change-log';
 
