@@ -3,9 +3,16 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
+// Tree shaking is still experimental, so only the web build, which the tests run, uses it.
 execSync(['expo export --platform web', ...process.argv.slice(2)].join(' '), {
   stdio: 'inherit',
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  env: {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_TREE_SHAKING: '1',
+    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  },
 });
 
 // A service worker keeps a copy of the app, so that a browser can start it with no connection.
