@@ -43,12 +43,13 @@ function oneForEachItem(newestFirst: LoggedChange[]): LoggedChange[] {
 /** Groups changes by kind: the unseen first, then the most important. `pictures` are the newest of their photos. */
 export function groupChanges(newestFirst: LoggedChange[], pictures: (SignedPicture | null)[]): ChangeGroup[] {
   const groups = new Map<ChangeKind, ChangeGroup>();
-  const unseen = new Set<ChangeKind>();
-  for (const [kind, subject, label, previous, photoId, isUnseen] of oneForEachItem(newestFirst)) {
+  const items = oneForEachItem(newestFirst);
+  // What came after an unseen change has not been seen either, even if a mute keeps it from counting as unread.
+  const unseen = new Set(items.slice(0, items.findLastIndex((item) => item[5]) + 1).map(([kind]) => kind));
+  for (const [kind, subject, label, previous, photoId] of items) {
     const group = groups.get(kind) ?? { kind, count: 0, labels: [], pictures: [] };
     groups.set(kind, group);
     group.count++;
-    if (isUnseen) unseen.add(kind);
 
     if (kind === 'lost') group.activeReportId = label ?? undefined;
     else if (label !== null && group.labels.length < MAX_SHOWN_CHANGES) group.labels.push(label);

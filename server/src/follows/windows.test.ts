@@ -185,3 +185,11 @@ test('what is removed drops out, and an emptied notification is hidden and not c
   expect(await follower.call(api.listNotifications)).toMatchObject({ items: [], unreadCount: 0 });
   expect(await feedTexts(follower)).toEqual(['Quill is new here']);
 });
+
+test('news that came while muted is not folded under older unread news', async () => {
+  const { follower, pet, edit } = await followedPet(server);
+  await edit({ tricks: ['Sit'] });
+  await follower.call(api.followPet, { params: { id: pet.id }, body: { muted: true } });
+  await edit({ diedOn: '2024-05-02' });
+  expect(await notificationTexts(follower)).toEqual([expect.stringMatching(/^Quill has passed away/)]);
+});
