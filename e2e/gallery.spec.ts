@@ -149,3 +149,15 @@ test('a long gallery loads page by page, and a visitor cannot change it', async 
   await expect(page.getByRole('button', { name: 'Report this photo' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Delete photo' })).toBeHidden();
 });
+
+test('a new photo renumbers the others', async ({ server, openAs }) => {
+  const { owner, id, page } = await openOwnPet(server, openAs, async (member, petId) => {
+    await uploadPhoto(member, petId);
+    await uploadPhoto(member, petId);
+  });
+  await expect(page.getByRole('button', { name: /^Photo 2/ })).toBeVisible();
+  await uploadPhoto(owner, id);
+  await expect(page.getByRole('button', { name: /^Photo \d/ })).toHaveCount(3);
+  for (const name of [/^Photo 1/, /^Photo 2/, /^Photo 3/])
+    await expect(page.getByRole('button', { name })).toHaveCount(1);
+});

@@ -11,7 +11,7 @@ const DRAW_DISTANCE = 250;
 
 interface PagedListProps<Each> extends Pick<
   FlashListProps<Each>,
-  'getItemType' | 'extraData' | 'onLoad' | 'onScroll' | 'viewabilityConfigCallbackPairs'
+  'getItemType' | 'onLoad' | 'onScroll' | 'viewabilityConfigCallbackPairs'
 > {
   /** `setInView` is left out for items that came in one response. */
   list: Omit<PagedRead<Each, unknown>, 'setInView' | 'whenFresh'> & Partial<Pick<PagedRead<Each>, 'setInView'>>;
@@ -48,6 +48,8 @@ export function PagedList<Each extends { id: string }>(props: PagedListProps<Eac
     <FlashList
       ref={scroller}
       data={isOpening ? null : list.items}
+      // FlashList does not draw an item again when only its index has changed.
+      extraData={list.items.map(({ id }) => id).join()}
       numColumns={columns}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}

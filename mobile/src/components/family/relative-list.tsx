@@ -30,7 +30,6 @@ export function RelativeList({ pet, read, header }: RelativeListProps): ReactEle
           {cutShort}
         </>
       }
-      extraData={family}
       renderItem={(relative) => {
         if ('linkId' in relative) return <HiddenRelativeRow pet={pet} {...relative} />;
         return family ? <RelativeRow pet={pet} family={family} relative={relative} /> : null;
