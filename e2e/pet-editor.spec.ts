@@ -137,3 +137,32 @@ test('an owner deletes a pet after confirming', async ({ server, openAs }) => {
   await expect(shown(page, 'No pets yet')).toBeVisible();
   await expect.poll(async () => (await owner.send(api.getPet, { params: { id: pet.id } })).status).toBe(404);
 });
+
+test('unsaved text is settled before Memorial opens, so that nothing asks once it is saved', async ({
+  server,
+  openAs,
+}) => {
+  const owner = await server.member();
+  const page = await openAs(owner, `/pet/${(await owner.addPet()).id}`);
+  await button(page, 'Edit').click();
+  await field(page, 'Bio').fill('Not saved');
+  await button(page, /^Make this a memorial/).click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Bio')).toHaveValue('Not saved');
+
+  await button(page, /^Make this a memorial/).click();
+  await button(page, 'Discard').click();
+  await button(page, 'Make a memorial').click();
+  await expect(page.getByRole('heading', { name: 'Quill', level: 1 })).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a step shows its field at the end of a long list', async ({ server, openAs }) => {
+  const owner = await server.member();
+  const { id } = await owner.addPet({ tricks: Array.from({ length: 14 }, (_, n) => `Counts to ${n}`) });
+  const page = await openAs(owner, `/pet/${id}/edit?focus=tricks`);
+  await expect(field(page, 'Trick 15')).toBeFocused();
+  await expect(field(page, 'Name')).not.toBeInViewport();
+  await expectAccessible(page);
+  await expect(field(page, 'Trick 15')).toBeInViewport({ ratio: 0.99 });
+});

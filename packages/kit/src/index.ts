@@ -2,7 +2,7 @@ export { AppFrame } from './frames/app-frame';
 export { Opening, useIsOpening } from './frames/opening';
 export { Screen } from './frames/screen';
 export { goBack, ScreenFrame } from './frames/screen-frame';
-export { ScrollArea } from './frames/scroll-area';
+export { ScrollArea, type ScrollAreaHandle } from './frames/scroll-area';
 export { useRefreshControl } from './frames/use-refresh-control';
 export { askToConfirm, askToDiscard } from './overlays/question';
 export { Sheet } from './overlays/sheet';

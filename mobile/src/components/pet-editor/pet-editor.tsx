@@ -1,7 +1,7 @@
 import type { CompletenessPart, PetProfile } from '@pet-social/domain';
-import { Button, Card, Screen } from '@pet-social/kit';
+import { Button, Card, Screen, type ScrollAreaHandle } from '@pet-social/kit';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import { FormSubmit } from '@/components/common/form-parts';
 import { BasicsFields, DetailsFields } from './basics-fields';
 import { BioField } from './bio-field';
@@ -26,12 +26,12 @@ interface PetEditorProps {
 }
 
 export function PetEditor({ title, form, pet, focus, photo, children }: PetEditorProps): ReactElement {
-  const scroll = useRef<ScrollView>(null);
+  const scroll = useRef<ScrollAreaHandle>(null);
   const arrived = useRef(false);
   const [showsAll, setShowsAll] = useState(!photo);
 
   function arriveAt({ nativeEvent }: LayoutChangeEvent): void {
-    if (!arrived.current) scroll.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    if (!arrived.current) scroll.current?.scrollTo(nativeEvent.layout.y);
     arrived.current = true;
   }
 

@@ -1,14 +1,13 @@
 import type { ReactElement, Ref } from 'react';
-import type { ScrollView } from 'react-native';
 import { useIsCramped } from '../use-is-cramped';
 import { useIsOpening } from './opening';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
-import { ScrollArea } from './scroll-area';
+import { ScrollArea, type ScrollAreaHandle } from './scroll-area';
 import { useRefreshControl } from './use-refresh-control';
 
 interface ScreenProps extends ScreenFrameProps {
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: Ref<ScrollAreaHandle>;
 }
 
 /** A heading, a caption, then a scrolling stack of cards or fields. */

@@ -46,7 +46,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           }}
           onFocus={(event) => {
             setFocused(true);
-            setFocusedField?.(field.current);
+            setFocusedField?.(field);
             onFocus?.(event);
           }}
           onBlur={(event) => {

@@ -59,7 +59,8 @@ function EditPet({ pet, focus }: { pet: PetProfile; focus?: string }): ReactElem
           tone="soft"
           label={pet.diedOn ? 'Memorial' : 'Make this a memorial'}
           caption={pet.diedOn ? 'Change the date, or undo it' : 'For a pet that has died'}
-          onPress={() => router.push(`/pet/${pet.id}/memorial`)}
+          // The editor closes first, so it asks about unsaved changes before the memorial is made and not after.
+          onPress={() => router.replace(`/pet/${pet.id}/memorial`)}
         />
       </MenuGroup>
       <Button variant="alarm-outlined" icon="trash-outline" label="Delete this pet" onPress={remove} />
