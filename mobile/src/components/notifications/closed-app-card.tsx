@@ -24,8 +24,8 @@ export function ClosedAppCard({ me }: { me: PrivateOwner | undefined }): ReactEl
       <Card label="When the app is closed">
         {push === 'unavailable' ? (
           <Text>
-            An open tab hears at once, and shows the unread count in its title. With it closed, only email can reach
-            you.
+            An open tab gets new alerts at once, and shows the unread count in its title. With it closed, only email can
+            reach you.
           </Text>
         ) : (
           push && <PhoneSwitch status={push} />
