@@ -3,6 +3,7 @@ import { uploadPhoto } from '../server/src/testing/media';
 import { expect, expectAccessible, shown, test } from './support';
 import { livingAt, northOf, petAt } from './support/lost';
 import { button } from './support/pets';
+import { storedText } from './support/storage';
 
 test('a report leads with its photo, and can be mapped, called and shared', async ({ server, openAs }) => {
   const { pin, owner, pet, markLost } = await petAt(server, -10);
@@ -137,4 +138,39 @@ test('the nearby list follows a radius that is changed offline', async ({ server
   await expect(shown(page, 'No pets are lost')).toBeHidden();
   await page.context().setOffline(false);
   await expect(card).toBeVisible();
+});
+
+test('the owner lands on the alert, then on a new sighting, and can always reach “Yes, found”', async ({
+  server,
+  openAs,
+}) => {
+  const { owner, pet } = await petAt(server, -65);
+  for (let count = 0; count < 7; count++) await uploadPhoto(owner, pet.id);
+  const page = await openAs(owner, '/me');
+  await page.getByRole('link', { name: /Quill/ }).click();
+  await button(page, /^Photo 7/).scrollIntoViewIfNeeded();
+  await button(page, 'Mark lost').click();
+  await page.getByLabel('Where last seen').fill('-65, 6');
+  await page.getByLabel('Description').fill('Shy');
+  await page.getByLabel('Contact note').fill('Ring 555 0100');
+  await button(page, 'Send alerts').click();
+  await expect(page.getByRole('heading', { name: 'Quill is lost' })).toBeInViewport();
+
+  await button(page, 'Details and sightings').click();
+  const params = { id: (await owner.call(api.getPet, { params: { id: pet.id } })).activeReport.id };
+  const witness = await server.member();
+  for (const note of ['One', 'Two', 'Three', 'Four', 'Behind the bakery']) {
+    await witness.call(api.reportSighting, { params, body: { note } });
+  }
+  await expect.poll(() => storedText(page)).toContain('Behind the bakery');
+  await page.goto('/app/alerts');
+  await page
+    .getByRole('link', { name: /reported a sighting/ })
+    .first()
+    .click();
+  await expect(shown(page, 'Behind the bakery')).toBeInViewport();
+
+  await button(page, 'Mark found').click();
+  await expect(page.getByLabel(`Thank @${witness.handle}`)).toHaveCount(1);
+  await expect(button(page, 'Yes, found')).toBeInViewport({ ratio: 0.99 });
 });

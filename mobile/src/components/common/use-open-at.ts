@@ -1,3 +1,4 @@
+import { useIsOpening } from '@pet-social/kit';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type Ref } from 'react';
 import { useLoadWhile, type PagedRead } from '@/data/reads/use-paged';
@@ -14,7 +15,8 @@ export function useOpenAt<Each extends { id: string }>(
 ): OpenAtProps<Each> {
   const ref = useRef<FlashListRef<Each>>(null);
   const reachedId = useRef<string>(undefined);
-  const [isDrawn, setIsDrawn] = useState(false);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const isDrawn = !useIsOpening() && isLoaded;
   const index = list.items.findIndex((item) => item.id === id);
   useLoadWhile(list, id !== undefined && index < 0);
   useEffect(() => {
@@ -24,5 +26,5 @@ export function useOpenAt<Each extends { id: string }>(
     // The first scroll goes by estimated heights, and has the rows near the item measured.
     void scroll()?.then(scroll);
   }, [isDrawn, index, id]);
-  return { ref, onLoad: () => setIsDrawn(true) };
+  return { ref, onLoad: () => setIsLoaded(true) };
 }

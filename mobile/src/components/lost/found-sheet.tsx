@@ -8,23 +8,18 @@ import { showOutcome } from '@/data/queue/show-outcome';
 import { offerToDismiss } from './sighting-questions';
 
 interface HelperRowProps {
-  sighting: Sighting;
+  reporter: Sighting['reporter'];
+  sightings: Sighting[];
   thanked: boolean;
   onToggle: () => void;
 }
 
-function HelperRow({ sighting, thanked, onToggle }: HelperRowProps): ReactElement {
-  const { reporter, note } = sighting;
+function HelperRow({ reporter, sightings, thanked, onToggle }: HelperRowProps): ReactElement {
   return (
     <View className="gap-2 rounded-inset border border-hairline p-3">
       <View className="flex-row">
         <OwnerLine owner={reporter} />
       </View>
-      {note !== '' && (
-        <Text tone="soft" numberOfLines={2}>
-          {note}
-        </Text>
-      )}
       <ChipRow>
         <Chip
           icon="heart-outline"
@@ -33,13 +28,20 @@ function HelperRow({ sighting, thanked, onToggle }: HelperRowProps): ReactElemen
           selected={thanked}
           onPress={onToggle}
         />
-        <Chip
-          icon="close"
-          label="Dismiss as false"
-          aria-label={`Dismiss as false: @${reporter.handle}’s sighting`}
-          onPress={() => offerToDismiss(sighting, true)}
-        />
       </ChipRow>
+      {sightings.map((sighting) => (
+        <View key={sighting.id} className="flex-row flex-wrap items-center gap-2 border-t border-hairline pt-2">
+          <Text tone="soft" numberOfLines={2} className="min-w-32 flex-1">
+            {sighting.note || 'A pin with no note'}
+          </Text>
+          <Chip
+            icon="close"
+            label="Dismiss as false"
+            aria-label={`Dismiss as false: @${reporter.handle}’s sighting`}
+            onPress={() => offerToDismiss(sighting, true)}
+          />
+        </View>
+      ))}
     </View>
   );
 }
@@ -53,6 +55,7 @@ interface FoundSheetProps {
 /** Confirms that a pet is back, and asks who helped. The answer is optional, and can be given later. */
 export function FoundSheet({ reportId, petName, onClose }: FoundSheetProps): ReactElement {
   const sightings = useSightings(reportId);
+  const reporters = new Map(sightings.items.map(({ reporter }) => [reporter.id, reporter]));
   const [chosen, setChosen] = useState<string[]>([]);
   const toggle = (id: string): void =>
     setChosen(chosen.includes(id) ? chosen.filter((each) => each !== id) : [...chosen, id]);
@@ -69,7 +72,12 @@ export function FoundSheet({ reportId, petName, onClose }: FoundSheetProps): Rea
   }
 
   return (
-    <Sheet open title={`Is ${petName} back?`} onClose={onClose}>
+    <Sheet
+      open
+      title={`Is ${petName} back?`}
+      onClose={onClose}
+      footer={<Button icon="home-outline" label="Yes, found" onPress={confirm} />}
+    >
       <Text tone="soft">This ends the alert, and tells everyone who got it.</Text>
       {!sightings.data && !sightings.error && <Skeleton />}
       {sightings.error && (
@@ -83,16 +91,16 @@ export function FoundSheet({ reportId, petName, onClose }: FoundSheetProps): Rea
           </Text>
         </View>
       )}
-      {sightings.items.map((sighting) => (
+      {[...reporters].map(([id, reporter]) => (
         <HelperRow
-          key={sighting.id}
-          sighting={sighting}
-          thanked={chosen.includes(sighting.reporterId)}
-          onToggle={() => toggle(sighting.reporterId)}
+          key={id}
+          reporter={reporter}
+          sightings={sightings.items.filter(({ reporterId }) => reporterId === id)}
+          thanked={chosen.includes(id)}
+          onToggle={() => toggle(id)}
         />
       ))}
       {sightings.hasMore && <Button variant="plain" label="More sightings" onPress={sightings.loadMore} />}
-      <Button icon="home-outline" label="Yes, found" onPress={confirm} />
     </Sheet>
   );
 }

@@ -1,14 +1,11 @@
-import type { PetProfile } from '@pet-social/domain';
+import type { LostReport, PetProfile } from '@pet-social/domain';
 import { Button } from '@pet-social/kit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FoundButton, SightingButton } from './report-buttons';
 import { ReportCard } from './report-card';
 
-/** Draws nothing unless the pet is lost. */
-export function LostBanner({ pet }: { pet: PetProfile }): ReactElement | null {
-  const report = pet.activeReport;
-  if (!report) return null;
+export function LostBanner({ pet, report }: { pet: PetProfile; report: LostReport }): ReactElement {
   return (
     <ReportCard pet={pet} report={report}>
       {pet.ownerOnly ? (

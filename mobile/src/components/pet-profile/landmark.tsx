@@ -13,14 +13,17 @@ interface Destination {
 export const Arrival = createContext<Destination>({ name: undefined });
 
 interface LandmarkProps {
-  name: 'bio' | 'traits' | 'habits' | 'tricks' | 'sections';
+  /** What `show` is in a link to it. */
+  name: string;
+  /** For a part that stands out without a tint. */
+  plain?: boolean;
   children: ReactNode;
 }
 
-export function Landmark({ name, children }: LandmarkProps): ReactElement {
+export function Landmark({ name, plain, children }: LandmarkProps): ReactElement {
   const { name: wanted, scrollTo } = use(Arrival);
   const marker = useRef<View>(null);
-  const isLit = name === wanted && name !== 'sections';
+  const isLit = name === wanted && !plain;
   return (
     <View className={clsx('-m-2 rounded-control p-2', isLit ? 'bg-action/tint' : 'bg-transparent')}>
       {name === wanted && scrollTo && (

@@ -38,7 +38,8 @@ export function PetSections({ pet, section, onScroll, children }: PetSectionsPro
 
   function scrollTo(marker: View): void {
     if (!headerRef.current) return;
-    marker.measureLayout(headerRef.current, (_left, offset) => {
+    marker.measureLayout(headerRef.current, (_left, top) => {
+      const offset = Math.max(0, top);
       setReached([address]);
       setScrollMemory(createScrollMemory(onScroll, { offset, bottom: offset + height }));
     });
@@ -55,7 +56,7 @@ export function PetSections({ pet, section, onScroll, children }: PetSectionsPro
     <View ref={headerRef} collapsable={false} className="gap-4">
       <Arrival value={arrival}>
         {children}
-        <Landmark name="sections">
+        <Landmark name="sections" plain>
           <Segments label="Sections" options={SECTIONS} value={value} onChange={pick} />
         </Landmark>
       </Arrival>

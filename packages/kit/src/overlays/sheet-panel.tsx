@@ -13,12 +13,14 @@ const SLIDE = { from: 48, ms: 160 };
 export interface SheetContent {
   title: string;
   onClose: () => void;
+  /** Stays in view under content of any length. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 type SheetPanelProps = SheetContent & { visible: boolean };
 
-function Dialog({ visible, title, onClose, children }: SheetPanelProps): ReactElement {
+function Dialog({ visible, title, onClose, footer, children }: SheetPanelProps): ReactElement {
   const bottom = useBottomInset();
   const still = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(still ? 0 : SLIDE.from));
@@ -50,6 +52,7 @@ function Dialog({ visible, title, onClose, children }: SheetPanelProps): ReactEl
           </View>
           {children}
         </ScrollArea>
+        {Boolean(footer) && <View className="border-t border-hairline px-gutter py-3">{footer}</View>}
         <IconButton
           icon="close"
           label="Close"

@@ -42,8 +42,8 @@ export function SheetStack({ children }: { children: ReactNode }): ReactElement 
       <View collapsable={false} aria-hidden={covered} {...{ inert }} className="flex-1">
         {children}
       </View>
-      {Object.entries(sheets).map(([id, { title, onClose, children: content }]) => (
-        <SheetPanel key={id} visible={id === topId} title={title} onClose={onClose}>
+      {Object.entries(sheets).map(([id, { title, onClose, footer, children: content }]) => (
+        <SheetPanel key={id} visible={id === topId} title={title} onClose={onClose} footer={footer}>
           {content}
         </SheetPanel>
       ))}

@@ -5,7 +5,7 @@ import type { SheetContent } from './sheet-panel';
 import { SheetPortal } from './sheet-stack';
 import { UnsavedTextContext } from './unsaved-text';
 
-function OpenSheet({ title, onClose, children }: SheetContent): ReactElement {
+function OpenSheet({ onClose, children, ...sheet }: SheetContent): ReactElement {
   const navigation = useNavigation();
   const [unsavedFields, addToCount] = useReducer((count: number, change: number) => count + change, 0);
 
@@ -18,7 +18,7 @@ function OpenSheet({ title, onClose, children }: SheetContent): ReactElement {
   }
 
   return (
-    <SheetPortal title={title} onClose={dismiss} hidden={!useIsFocused()}>
+    <SheetPortal {...sheet} onClose={dismiss} hidden={!useIsFocused()}>
       <UnsavedTextContext value={addToCount}>{children}</UnsavedTextContext>
     </SheetPortal>
   );

@@ -6,6 +6,7 @@ import { Celebration } from '@/components/completeness/celebration';
 import { CompletenessCard } from '@/components/completeness/completeness-card';
 import { LostBanner } from '@/components/lost/lost-banner';
 import { OwnerChip } from '@/components/owners/owner-chip';
+import { Landmark } from '@/components/pet-profile/landmark';
 import { PetAbout } from '@/components/pet-profile/pet-about';
 import { PetActions } from '@/components/pet-profile/pet-actions';
 import { PetCover } from '@/components/pet-profile/pet-cover';
@@ -35,7 +36,11 @@ export default function PetProfileScreen(): ReactElement {
   return (
     <ScreenFrame back title={scrolled ? pet.name : undefined} actions={<PetActions pet={pet} besideTitle={scrolled} />}>
       <PetSections pet={pet} section={section} onScroll={(offset) => setScrolled(offset > NAME_OFFSET)}>
-        <LostBanner pet={pet} />
+        {pet.activeReport && (
+          <Landmark name={pet.activeReport.id} plain>
+            <LostBanner pet={pet} report={pet.activeReport} />
+          </Landmark>
+        )}
         <PetCover pet={pet} />
         <PetHeading pet={pet} />
         {!pet.diedOn && <CompletenessCard pet={pet} />}

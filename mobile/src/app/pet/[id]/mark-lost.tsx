@@ -1,6 +1,6 @@
 import type { PetProfile } from '@pet-social/domain';
-import { goBack, Notice, Screen, showToast } from '@pet-social/kit';
-import { Redirect } from 'expo-router';
+import { Notice, Screen, showToast } from '@pet-social/kit';
+import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { FormSubmit } from '@/components/common/form-parts';
@@ -23,7 +23,7 @@ function MarkLostForm({ pet }: { pet: PetProfile }): ReactElement {
     async save(fields) {
       await markLost(pet.id, { ...fields, id });
       showToast('Members nearby are being alerted.');
-      goBack();
+      router.dismissTo(`/pet/${pet.id}?show=${id}`);
     },
   });
   const { isDirty } = useFormState({ control: form.control });
