@@ -1,6 +1,6 @@
 import { Icon, Pressable, Text, useKeyboardIsOpen, type IconName } from '@pet-social/kit';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, startTransition, useOptimistic, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AddSheet } from './add-sheet';
 
@@ -11,27 +11,37 @@ const ICONS: Record<string, IconName> = {
   me: 'person-outline',
 };
 
+const afterPaint = (): Promise<void> => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
 interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
   routeKey: string;
   name: string;
   label: string;
   selected: boolean;
   badge?: string | number;
+  onSelect: (name: string) => void;
 }
 
 /** Its props are plain values, so a change of tab draws only the two tabs concerned. */
-const Tab = memo(function Tab({ navigation, routeKey, name, label, selected, badge }: TabProps): ReactElement {
+const Tab = memo(function Tab(props: TabProps): ReactElement {
+  const { navigation, routeKey, name, label, selected, badge, onSelect } = props;
   const tone = selected ? 'action' : 'quiet';
+
+  /** The tab lights first, because its screen takes many frames to draw on a slow phone. */
+  async function open(): Promise<void> {
+    onSelect(name);
+    await afterPaint();
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <Pressable
       role="tab"
       aria-label={badge ? `${label}, ${badge} unread` : label}
       aria-selected={selected}
       repeatable
-      onPress={() => {
-        navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
-        navigation.navigate(name);
-      }}
+      onPress={() => startTransition(open)}
       className="min-h-14 flex-1 items-center justify-center gap-0.5 active:bg-pressed"
     >
       <View>
@@ -53,10 +63,11 @@ const Tab = memo(function Tab({ navigation, routeKey, name, label, selected, bad
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const [adding, setAdding] = useState(false);
+  const [selected, select] = useOptimistic(state.routes[state.index]?.name);
   // The bar would otherwise ride on top of the keyboard.
   const display = useKeyboardIsOpen() ? 'none' : 'flex';
 
-  const tabs = state.routes.map((route, index) => (
+  const tabs = state.routes.map((route) => (
     <Tab
       key={route.key}
       navigation={navigation}
@@ -64,7 +75,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       name={route.name}
       label={descriptors[route.key]?.options.title ?? route.name}
       badge={descriptors[route.key]?.options.tabBarBadge}
-      selected={index === state.index}
+      selected={route.name === selected}
+      onSelect={select}
     />
   ));
 
