@@ -1,10 +1,11 @@
-import { useDeferredValue, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Easing, Platform, View } from 'react-native';
 import { ScrollArea } from '../frames/scroll-area';
 import { useBottomInset } from '../frames/use-bottom-inset';
 import { IconButton } from '../parts/button';
 import { Text } from '../parts/text';
 import { Pressable } from '../taps/pressable';
+import { useIsFirstFrame } from '../use-is-first-frame';
 import { useReducedMotion } from '../use-reduced-motion';
 import { useDialog } from './use-dialog';
 
@@ -67,11 +68,11 @@ function Dialog({ visible, title, onClose, footer, children }: SheetPanelProps):
 
 /** The screen dims in the frame after the tap, and the dialog slides in once it is drawn. */
 export function SheetPanel(props: SheetPanelProps): ReactElement {
-  const isDimmed = useDeferredValue(true, false);
+  const isFirstFrame = useIsFirstFrame();
   return (
     <View className="absolute inset-0 justify-end bg-black/60" style={{ display: props.visible ? 'flex' : 'none' }}>
       <Pressable accessible={false} tabIndex={-1} onPress={props.onClose} className="min-h-4 grow web:outline-none" />
-      {isDimmed && <Dialog {...props} />}
+      {!isFirstFrame && <Dialog {...props} />}
     </View>
   );
 }
